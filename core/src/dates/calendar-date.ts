@@ -1,0 +1,50 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
+
+/** `YYYY-MM-DD`. Calendar dates compare correctly as strings. */
+export type CalendarDate = string;
+
+/** `YYYY-MM-DD` or `YYYY-MM`: the length gives the precision. */
+export type PartialDate = string;
+
+export const calendarDateSchema = z.iso
+  .date()
+  .refine((date) => date >= '1900', 'That date is too long ago.');
+
+export const partialDateSchema = z
+  .string()
+  .refine(
+    (date) => calendarDateSchema.safeParse(toFirstDay(date)).success,
+    "That isn't a real date.",
+  );
+
+export function hasDayPrecision(date: PartialDate): boolean {
+  return date.length === 'YYYY-MM-DD'.length;
+}
+
+/** Returns the first day of a month, and a day unchanged. */
+export function toFirstDay(date: PartialDate): CalendarDate {
+  return hasDayPrecision(date) ? date : `${date}-01`;
+}
+
+/** Returns the date of `instant` in the time zone of this process. */
+export function toLocalDate(instant: Date): CalendarDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+export function addCalendarDays(
+  date: CalendarDate,
+  dayCount: number,
+): CalendarDate {
+  return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+export function countDaysBetween(
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
