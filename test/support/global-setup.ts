@@ -1,1 +1,23 @@
-export default function setUpTests() {}
+import { createScratchDatabase } from '../../dev/database/scratch-database';
+import { createFakeMailer } from '../../dev/fakes/fake-mailer';
+import { createLocalConfig } from '../../dev/local-config';
+import { loadCatalogue } from '../../server/src/features/books/load-catalogue';
+import { systemClock } from '../../server/src/platform/clock';
+import { openContext } from '../../server/src/platform/context';
+import { createLogger } from '../../server/src/platform/logger';
+
+/** Migrates one database for the tests to clone. Returns the teardown. */
+export default async function createTemplateDatabase() {
+  const template = await createScratchDatabase();
+  const context = await openContext({
+    config: createLocalConfig(template.url),
+    clock: systemClock,
+    mailer: createFakeMailer(),
+    logger: createLogger('error'),
+  });
+  await loadCatalogue(context);
+  await context.database.destroy();
+
+  process.env.TEST_TEMPLATE_DATABASE = template.name;
+  return () => template.drop();
+}

@@ -1,0 +1,17 @@
+import pg from 'pg';
+import { createConnectionOptions } from '../../server/src/platform/database/database';
+import { getSiblingDatabaseUrl } from './database-url';
+
+/** Runs one statement on its own connection, by default to `postgres`. */
+export async function runMaintenanceQuery(
+  statement: string,
+  databaseUrl = getSiblingDatabaseUrl('postgres'),
+): Promise<void> {
+  const client = new pg.Client(createConnectionOptions(databaseUrl));
+  try {
+    await client.connect();
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}

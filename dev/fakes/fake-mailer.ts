@@ -1,0 +1,19 @@
+import type { Mail, Mailer } from '../../server/src/platform/mail/mailer';
+
+export interface FakeMailer extends Mailer {
+  /** Oldest first. */
+  sentMails: Mail[];
+}
+
+/** Keeps mail in memory instead of sending it. */
+export function createFakeMailer(onMail?: (mail: Mail) => void): FakeMailer {
+  const sentMails: Mail[] = [];
+  return {
+    sentMails,
+    sendMail(mail) {
+      sentMails.push(mail);
+      onMail?.(mail);
+      return Promise.resolve();
+    },
+  };
+}

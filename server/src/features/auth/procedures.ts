@@ -1,0 +1,30 @@
+import { TRPCError } from '@trpc/server';
+import { publicProcedure } from '../../platform/http/trpc';
+import { findSession } from './sessions';
+
+/** Requires a session, and admits a member who has no display name yet. */
+export const sessionProcedure = publicProcedure.use(async ({ ctx, next }) => {
+  const session = await findSession(ctx, ctx.token);
+  if (!session) {
+    throw new TRPCError({ code: 'UNAUTHORIZED', message: 'Please sign in.' });
+  }
+  return next({ ctx: session });
+});
+
+/** The default for every procedure. Provides `ctx.memberId`. */
+export const memberProcedure = sessionProcedure.use(({ ctx, next }) => {
+  if (ctx.displayName === null) {
+    throw new TRPCError({ code: 'FORBIDDEN', message: 'Choose a name first.' });
+  }
+  return next({ ctx: { displayName: ctx.displayName } });
+});
+
+export const adminProcedure = memberProcedure.use(({ ctx, next }) => {
+  if (!ctx.isAdmin) {
+    throw new TRPCError({
+      code: 'FORBIDDEN',
+      message: 'Only admins can do that.',
+    });
+  }
+  return next();
+});

@@ -1,0 +1,78 @@
+import { jwtVerify, SignJWT } from 'jose';
+import type { ServerContext } from '../../platform/context';
+
+const SESSION_LIFETIME_MS = 365 * 24 * 60 * 60 * 1000;
+
+/** A trigger publishes the id of each deleted `session` row on this channel. */
+export const SESSION_ENDED_CHANNEL = 'session_ended';
+
+export interface Session {
+  sessionId: string;
+  memberId: string;
+  displayName: string | null;
+  isAdmin: boolean;
+}
+
+function getSigningKey({ config }: ServerContext): Uint8Array {
+  return new TextEncoder().encode(config.secret);
+}
+
+/** Inserts a session row and returns the JWT that names it. */
+export async function createSession(
+  context: ServerContext,
+  memberId: string,
+): Promise<string> {
+  const expiresAt = new Date(
+    context.clock.now().getTime() + SESSION_LIFETIME_MS,
+  );
+  const session = await context.database
+    .insertInto('session')
+    .values({ member_id: memberId, expires_at: expiresAt })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  return new SignJWT()
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(memberId)
+    .setJti(session.id)
+    .setExpirationTime(expiresAt)
+    .sign(getSigningKey(context));
+}
+
+async function readSessionId(
+  context: ServerContext,
+  token: string,
+): Promise<string | undefined> {
+  try {
+    const { payload } = await jwtVerify(token, getSigningKey(context), {
+      algorithms: ['HS256'],
+      currentDate: context.clock.now(),
+    });
+    return payload.jti;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Returns undefined unless `token` is valid and its member is not suspended. */
+export async function findSession(
+  context: ServerContext,
+  token: string | null,
+): Promise<Session | undefined> {
+  const sessionId = token && (await readSessionId(context, token));
+  if (!sessionId) {
+    return undefined;
+  }
+  return context.database
+    .selectFrom('session')
+    .innerJoin('member', 'member.id', 'session.member_id')
+    .select([
+      'session.id as sessionId',
+      'member.id as memberId',
+      'member.display_name as displayName',
+      'member.is_admin as isAdmin',
+    ])
+    .where('session.id', '=', sessionId)
+    .where('member.suspended_at', 'is', null)
+    .executeTakeFirst();
+}

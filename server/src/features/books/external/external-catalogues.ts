@@ -1,0 +1,9 @@
+import type { ServerContext } from '../../../platform/context';
+
+export type ExternalCatalogue = object;
+
+export function createExternalCatalogues(
+  _context: ServerContext,
+): ExternalCatalogue[] {
+  return [];
+}

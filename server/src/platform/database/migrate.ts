@@ -1,0 +1,36 @@
+import { Migrator } from 'kysely';
+import type { Database } from './database';
+import * as members from './migrations/0001-members';
+import * as books from './migrations/0002-books';
+import * as wheel from './migrations/0003-wheel';
+import * as imports from './migrations/0004-imports';
+import * as people from './migrations/0005-people';
+import * as chat from './migrations/0006-chat';
+import * as moderation from './migrations/0007-moderation';
+import * as digests from './migrations/0008-digests';
+
+/** Append only: a released migration is never edited or renamed. */
+const MIGRATIONS = {
+  '0001-members': members,
+  '0002-books': books,
+  '0003-wheel': wheel,
+  '0004-imports': imports,
+  '0005-people': people,
+  '0006-chat': chat,
+  '0007-moderation': moderation,
+  '0008-digests': digests,
+};
+
+/** Safe to run concurrently: kysely takes an advisory lock for the transaction. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw error instanceof Error
+      ? error
+      : new Error('Migration failed', { cause: error });
+  }
+}

@@ -1,0 +1,17 @@
+import type { BookTables } from './tables/books';
+import type { ChatTables } from './tables/chat';
+import type { DigestTables } from './tables/digests';
+import type { ImportTables } from './tables/imports';
+import type { MemberTables } from './tables/members';
+import type { ModerationTables } from './tables/moderation';
+import type { PeopleTables } from './tables/people';
+import type { WheelTables } from './tables/wheel';
+
+export type Schema = MemberTables &
+  BookTables &
+  WheelTables &
+  ImportTables &
+  PeopleTables &
+  ChatTables &
+  ModerationTables &
+  DigestTables;

@@ -1,0 +1,31 @@
+import type { Generated } from 'kysely';
+
+interface MemberTable {
+  id: Generated<string>;
+  email: string;
+  /** Null until the member has chosen a name; they are hidden until then. */
+  display_name: string | null;
+  /** `display_name` after NFKC and case folding. */
+  name_key: string | null;
+  bio: string | null;
+  avatar_url: string | null;
+  invite_code: string;
+  invited_by: string | null;
+  digest_enabled: Generated<boolean>;
+  digest_freq: Generated<'daily' | 'weekly'>;
+  allows_new_conversations: Generated<boolean>;
+  is_admin: Generated<boolean>;
+  suspended_at: Date | null;
+  created_at: Date;
+}
+
+interface SessionTable {
+  id: Generated<string>;
+  member_id: string;
+  expires_at: Date;
+}
+
+export interface MemberTables {
+  member: MemberTable;
+  session: SessionTable;
+}

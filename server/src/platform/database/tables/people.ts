@@ -1,0 +1,3 @@
+export interface PeopleTables {
+  block: { blocker: string; blocked: string };
+}

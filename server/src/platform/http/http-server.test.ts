@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+import {
+  startIsolatedServer,
+  startSharedServer,
+} from '../../../../test/support/test-server';
+
+const server = await startSharedServer();
+
+async function getHealthStatus(serverUrl, forwardedFor) {
+  const headers = { 'x-forwarded-for': forwardedFor };
+  return (await fetch(`${serverUrl}/health`, { headers })).status;
+}
+
+test('/health answers ok while the database is reachable', async () => {
+  const response = await fetch(`${server.url}/health`);
+
+  expect(await response.json()).toEqual({ status: 'ok' });
+});
+
+test('/health answers 503 without the database', async () => {
+  const { url, context } = await startIsolatedServer();
+  await context.database.destroy();
+
+  expect((await fetch(`${url}/health`)).status).toBe(503);
+});
+
+test('responses restrict content to their own origin', async () => {
+  const response = await fetch(`${server.url}/health`);
+
+  expect(response.headers.get('content-security-policy')).toContain(
+    "default-src 'self';script-src 'self' 'wasm-unsafe-eval';",
+  );
+});
+
+test('clients behind a trusted proxy have separate rate limits', async () => {
+  const { url } = await startIsolatedServer({
+    config: { maxRequestsPerMinute: 1, trustedProxies: ['127.0.0.1'] },
+  });
+  await getHealthStatus(url, '192.0.2.1');
+
+  expect(await getHealthStatus(url, '192.0.2.1')).toBe(429);
+  expect(await getHealthStatus(url, '192.0.2.2')).toBe(200);
+});
+
+test('X-Forwarded-For is ignored when no proxy is trusted', async () => {
+  const { url } = await startIsolatedServer({
+    config: { maxRequestsPerMinute: 1 },
+  });
+  await getHealthStatus(url, '192.0.2.1');
+
+  expect(await getHealthStatus(url, '192.0.2.2')).toBe(429);
+});

@@ -1,0 +1,70 @@
+import type { AnyTRPCRouter } from '@trpc/server';
+import { fetchRequestHandler } from '@trpc/server/adapters/fetch';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { ServerContext } from '../context';
+import { getBearerToken } from './bearer-token';
+import type { RequestContext } from './trpc';
+
+type ProcedureRoute = { Body: string | undefined };
+
+export interface TrpcRouteOptions {
+  router: AnyTRPCRouter;
+  /** Byte limits of the procedures that need more than the server's default. */
+  bodyLimits: Record<string, number>;
+}
+
+/** Queries are POSTs too, so that no search text appears in a URL or a proxy's log. */
+export async function registerTrpcRoutes(
+  app: FastifyInstance,
+  context: ServerContext,
+  { router, bodyLimits }: TrpcRouteOptions,
+): Promise<void> {
+  // tRPC's Fastify plugin has a single body limit and streams its responses,
+  // which makes the compression plugin ignore its size threshold.
+  async function callProcedure(
+    request: FastifyRequest<ProcedureRoute>,
+    reply: FastifyReply,
+  ): Promise<FastifyReply> {
+    const response = await fetchRequestHandler({
+      router,
+      endpoint: '/trpc',
+      req: new Request(new URL(request.url, context.config.publicUrl), {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: request.body,
+      }),
+      allowBatching: false,
+      allowMethodOverride: true,
+      createContext: (): RequestContext => ({
+        ...context,
+        token: getBearerToken(request),
+        clientIp: request.ip,
+      }),
+      onError({ error, path }) {
+        if (error.code === 'INTERNAL_SERVER_ERROR') {
+          const err = error.cause ?? error;
+          context.logger.error({ err, procedure: path }, 'Procedure failed');
+        }
+      },
+    });
+    return reply
+      .code(response.status)
+      .header('cache-control', 'no-store')
+      .type('application/json')
+      .send(await response.text());
+  }
+
+  await app.register((scope, _options, done) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser(
+      'application/json',
+      { parseAs: 'string' },
+      scope.defaultTextParser,
+    );
+    scope.post<ProcedureRoute>('/trpc/:procedure', callProcedure);
+    for (const [name, bodyLimit] of Object.entries(bodyLimits)) {
+      scope.post<ProcedureRoute>(`/trpc/${name}`, { bodyLimit }, callProcedure);
+    }
+    done();
+  });
+}

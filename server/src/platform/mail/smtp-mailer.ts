@@ -1,0 +1,30 @@
+import { createTransport } from 'nodemailer';
+import type { Mailer } from './mailer';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const IDLE_TIMEOUT_MS = 15_000;
+
+export interface SmtpConfig {
+  url: string;
+  fromAddress: string;
+}
+
+export function createSmtpMailer({ url, fromAddress }: SmtpConfig): Mailer {
+  const transport = createTransport({
+    url,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    greetingTimeout: CONNECTION_TIMEOUT_MS,
+    socketTimeout: IDLE_TIMEOUT_MS,
+  });
+
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({
+        ...mail,
+        from: { name: 'Book Lovers Social', address: fromAddress },
+        // An address object is never parsed as a list of recipients.
+        to: { name: '', address: mail.to },
+      });
+    },
+  };
+}
