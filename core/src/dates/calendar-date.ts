@@ -30,6 +30,12 @@ export function toFirstDay(date: PartialDate): CalendarDate {
   return hasDayPrecision(date) ? date : `${date}-01`;
 }
 
+/** Compares at the coarser precision: no day is after its own month. */
+export function isDateAfter(date: PartialDate, other: PartialDate): boolean {
+  const length = Math.min(date.length, other.length);
+  return date.slice(0, length) > other.slice(0, length);
+}
+
 /** Returns the date of `instant` in the time zone of this process. */
 export function toLocalDate(instant: Date): CalendarDate {
   return lightFormat(instant, 'yyyy-MM-dd');

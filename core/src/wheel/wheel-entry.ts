@@ -4,6 +4,8 @@ import type { PartialDate } from '../dates/calendar-date';
 export const ENTRY_STATES = ['pile', 'reading', 'shelf'] as const;
 export type EntryState = (typeof ENTRY_STATES)[number];
 
+export const MAX_PROGRESS = 4;
+
 /** The fields of an entry that other members may see. */
 export interface PublicEntry {
   id: string;
@@ -25,4 +27,12 @@ export interface WheelEntry extends PublicEntry {
   startedOn: PartialDate | null;
   /** Quarters of the book read, 0 to 4. Rooms fold spoilers past it. */
   progress: number;
+  /** ISO timestamp, like the two below. */
+  addedAt: string;
+  /** When `state` last changed. Orders books with the same finish date. */
+  movedAt: string;
+  /** Replaces `addedAt` as the start of the pile review interval. */
+  lastPromptedAt: string | null;
 }
+
+export type EntriesById = ReadonlyMap<string, WheelEntry>;

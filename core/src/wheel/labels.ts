@@ -1,0 +1,21 @@
+import type { PartialDate } from '../dates/calendar-date';
+import { formatPartialDate, formatShortMonth } from '../dates/format-date';
+import type { EntryState } from './wheel-entry';
+
+const LONG_AGO = 'long ago';
+
+export const STATE_LABELS: Record<EntryState, string> = {
+  pile: 'On your pile',
+  reading: 'Reading now',
+  shelf: 'On your shelf',
+};
+
+/** Formats as "12 March 2026", "March 2026" or "long ago". */
+export function formatFinishDate(finishedOn: PartialDate | null): string {
+  return finishedOn === null ? LONG_AGO : formatPartialDate(finishedOn);
+}
+
+/** Formats as "Mar 2026" or "long ago". */
+export function formatShortFinishDate(finishedOn: PartialDate | null): string {
+  return finishedOn === null ? LONG_AGO : formatShortMonth(finishedOn);
+}

@@ -1,0 +1,15 @@
+import { REFUSALS } from './change-result';
+import { wheelChangeSchema, type WheelChange } from './wheel-change';
+
+export type ParsedChange =
+  { change: WheelChange; refusal: null } | { change: null; refusal: string };
+
+export function parseChange(input: unknown): ParsedChange {
+  const result = wheelChangeSchema.safeParse(input);
+  if (result.success) {
+    return { change: result.data, refusal: null };
+  }
+  // Only refinements have messages that are written for members.
+  const issue = result.error.issues.find(({ code }) => code === 'custom');
+  return { change: null, refusal: issue?.message ?? REFUSALS.invalidChange };
+}
