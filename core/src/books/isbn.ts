@@ -1,0 +1,61 @@
+export type ParsedIsbn =
+  | { status: 'valid'; isbn13: string }
+  | { status: 'wrong-check-digit' }
+  | { status: 'not-isbn' };
+
+const LABEL = /^ISBN(?:-?1[03](?=[:\s]))?:?/;
+const SEPARATORS = /[\s\u2010-\u2015-]/g;
+const ISBN_10 = /^\d{9}[\dX]$/;
+const ISBN_13 = /^97[89]\d{10}$/;
+
+/**
+ * Parses an ISBN-10 or ISBN-13, with or without hyphens, spaces and an "ISBN"
+ * label. Registration ranges are not checked, since new ones appear monthly.
+ */
+export function parseIsbn(text: string): ParsedIsbn {
+  const digits = text
+    .normalize('NFKC')
+    .trim()
+    .toUpperCase()
+    .replace(LABEL, '')
+    .replace(SEPARATORS, '');
+  const body = digits.slice(0, -1);
+
+  if (ISBN_13.test(digits)) {
+    return digits === appendIsbn13CheckDigit(body)
+      ? { status: 'valid', isbn13: digits }
+      : { status: 'wrong-check-digit' };
+  }
+  if (ISBN_10.test(digits)) {
+    return digits === appendIsbn10CheckDigit(body)
+      ? { status: 'valid', isbn13: appendIsbn13CheckDigit(`978${body}`) }
+      : { status: 'wrong-check-digit' };
+  }
+  return { status: 'not-isbn' };
+}
+
+/** Returns the ISBN-13 form of `text`, or null if it is not a valid ISBN. */
+export function toIsbn13(text: string): string | null {
+  const isbn = parseIsbn(text);
+  return isbn.status === 'valid' ? isbn.isbn13 : null;
+}
+
+function appendIsbn13CheckDigit(body: string): string {
+  const sum = sumDigits(body, (index) => (index % 2 === 0 ? 1 : 3));
+  return `${body}${(10 - (sum % 10)) % 10}`;
+}
+
+function appendIsbn10CheckDigit(body: string): string {
+  const remainder = sumDigits(body, (index) => index + 1) % 11;
+  return `${body}${remainder === 10 ? 'X' : remainder}`;
+}
+
+function sumDigits(
+  digits: string,
+  getWeight: (index: number) => number,
+): number {
+  return Array.from(digits).reduce(
+    (sum, digit, index) => sum + Number(digit) * getWeight(index),
+    0,
+  );
+}

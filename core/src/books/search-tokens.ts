@@ -1,0 +1,61 @@
+const NON_ASCII = /[^ -~]/;
+/** Latin, Greek and Cyrillic accents, and optional Hebrew and Arabic vowel marks. */
+const DIACRITICS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u065f]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+const TYPOGRAPHIC_APOSTROPHES = /[‘’ʼʻ´]/g;
+const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+/** The rest of a word after an elision, such as "etranger" in "l'etranger". */
+const WORD_AFTER_ELISION = /(?<=\b[a-z]')[a-z]+/g;
+/** Kana and Han are written without spaces, so each character is a token. */
+const UNSPACED_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff]/g;
+
+/** Letters that Unicode normalization does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  ς: 'σ',
+};
+const REPLACED_LETTERS = new RegExp(
+  `[${Object.keys(LETTER_REPLACEMENTS).join('')}]`,
+  'g',
+);
+
+/** Folds case, accents and compatibility forms. Keeps punctuation and every script. */
+export function foldText(text: string): string {
+  if (!NON_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
+  return text
+    .replace(TYPOGRAPHIC_APOSTROPHES, "'")
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(DIACRITICS, '')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(
+      REPLACED_LETTERS,
+      (letter) => LETTER_REPLACEMENTS[letter] ?? letter,
+    )
+    .normalize('NFC');
+}
+
+/** Splits the output of `foldText` into words. An apostrophe does not end a word. */
+export function splitWords(foldedText: string): string[] {
+  return foldedText.replaceAll("'", '').match(WORD) ?? [];
+}
+
+/**
+ * Returns the distinct tokens of a title, a name or a query. A book matches a
+ * query when every query token is a prefix of one of the book's tokens.
+ */
+export function toSearchTokens(text: string): string[] {
+  const foldedText = foldText(text).replace(UNSPACED_CHARACTER, ' $& ');
+  const elidedWords = foldedText.match(WORD_AFTER_ELISION) ?? [];
+  return [...new Set([...splitWords(foldedText), ...elidedWords])];
+}
