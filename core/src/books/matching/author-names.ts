@@ -1,0 +1,97 @@
+import { foldText, splitWords } from '../search-tokens';
+
+export interface AuthorName {
+  words: string[];
+  /** All words joined, so that "De Landa" equals "DeLanda". */
+  compactName: string;
+  firstName: string;
+  firstNameKey: string;
+  surnameKey: string;
+}
+
+const LIST_SEPARATOR = /[,;/&]| and /;
+const BRACKETED_TEXT = /\([^()]*\)/g;
+const CONTRIBUTOR_ROLE = /\((?:transl|narrat|illustr|introd|foreword|preface)/;
+const IGNORED_WORDS = new Set('the sir dr jr sr ii iii phd md'.split(' '));
+
+/** Parses the writers among `authors`. One string may hold a list of names. */
+export function parseAuthorNames(authors: readonly string[]): AuthorName[] {
+  const names = authors.map(foldText).flatMap(splitNameList);
+  const writerNames = names.filter((name) => !CONTRIBUTOR_ROLE.test(name));
+  return (writerNames.length > 0 ? writerNames : names).map(parseName);
+}
+
+export function hasCommonAuthor(
+  left: readonly AuthorName[],
+  right: readonly AuthorName[],
+): boolean {
+  return left.some((name) => right.some((other) => isSamePerson(name, other)));
+}
+
+/** Splits "Ann Lee, Bo Park" in two, and reorders "Lee, Ann". */
+function splitNameList(text: string): string[] {
+  const parts = text
+    .split(LIST_SEPARATOR)
+    .filter((part) => toNameWords(part).length > 0);
+  const [surname = '', givenNames = ''] = parts;
+  const isSurnameFirst =
+    parts.length === 2 &&
+    text.includes(',') &&
+    toNameWords(surname).length === 1 &&
+    !CONTRIBUTOR_ROLE.test(text);
+  if (isSurnameFirst) {
+    return [`${givenNames} ${surname}`];
+  }
+  return parts.length > 0 ? parts : [text];
+}
+
+function toNameWords(name: string): string[] {
+  return splitWords(name.replace(BRACKETED_TEXT, ' ')).filter(
+    (word) => !IGNORED_WORDS.has(word),
+  );
+}
+
+function parseName(name: string): AuthorName {
+  const [firstName = name, ...otherWords] = toNameWords(name);
+  const words = [firstName, ...otherWords];
+  return {
+    words,
+    compactName: words.join(''),
+    firstName,
+    firstNameKey: toPhoneticKey(firstName),
+    surnameKey: toPhoneticKey(otherWords.pop() ?? firstName),
+  };
+}
+
+/** Drops what transliterations disagree on: Dostoevsky, Dostoyevsky, Dostojewski. */
+function toPhoneticKey(word: string): string {
+  const consonants = word
+    .slice(1)
+    .replace(/[aeijouy]/g, '')
+    .replaceAll('x', 'ks')
+    .replaceAll('w', 'v')
+    .replaceAll('z', 's');
+  return word.charAt(0) + consonants;
+}
+
+function isSamePerson(left: AuthorName, right: AuthorName): boolean {
+  return (
+    left.compactName === right.compactName ||
+    isShortFormOf(left, right) ||
+    isShortFormOf(right, left) ||
+    (left.surnameKey === right.surnameKey && hasSameFirstName(left, right))
+  );
+}
+
+/** Ignores word order: "Liu Cixin" is "Cixin Liu", and "Seneca" is "Lucius Seneca". */
+function isShortFormOf(shortName: AuthorName, fullName: AuthorName): boolean {
+  return shortName.words.every((word) => fullName.words.includes(word));
+}
+
+function hasSameFirstName(left: AuthorName, right: AuthorName): boolean {
+  return (
+    left.firstName.startsWith(right.firstName) ||
+    right.firstName.startsWith(left.firstName) ||
+    left.firstNameKey === right.firstNameKey
+  );
+}

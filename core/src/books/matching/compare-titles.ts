@@ -1,0 +1,170 @@
+import { isRange } from './numbers';
+import type { ParsedTitle, Phrase, Subtitle } from './parse-title';
+
+const FIRST_VOLUME = '1';
+const MIN_CONTAINED_WORD_COUNT = 3;
+
+export function isSameTitle(left: ParsedTitle, right: ParsedTitle): boolean {
+  if (left.format !== right.format) {
+    return false;
+  }
+  if (isPrefixedWithSeries(left, right) || isPrefixedWithSeries(right, left)) {
+    return true;
+  }
+  if (!isSameVolume(left, right)) {
+    return false;
+  }
+  return (
+    getFullKey(left) === getFullKey(right) ||
+    (left.main.key === right.main.key && hasCompatibleSubtitles(left, right))
+  );
+}
+
+/** Whether the titles are provably two volumes, whatever their ISBNs say. */
+export function isOtherVolume(left: ParsedTitle, right: ParsedTitle): boolean {
+  const areComparable =
+    left.main.key === right.main.key ||
+    (getVolume(left) !== null && getVolume(right) !== null);
+  return areComparable && !isSameVolume(left, right);
+}
+
+/** Returns index keys. Two titles that satisfy `isSameTitle` share at least one. */
+export function getTitleKeys(title: ParsedTitle): string[] {
+  const volume = getVolume(title) ?? FIRST_VOLUME;
+  // The suffix keeps the volumes of a long series out of one bucket.
+  const suffix = volume === FIRST_VOLUME || isRange(volume) ? '' : `#${volume}`;
+  const keys = [title.main.key + suffix];
+  if (title.subtitle) {
+    keys.push(getFullKey(title), getFullKey(title) + suffix);
+  }
+  if (title.series) {
+    keys.push(title.series.key + title.main.key);
+  }
+  return [...new Set(keys)];
+}
+
+export function getFullKey({ main, subtitle }: ParsedTitle): string {
+  return main.key + (subtitle?.key ?? '');
+}
+
+/** "Mistborn: The Final Empire" against "The Final Empire (Mistborn, #1)". */
+function isPrefixedWithSeries(
+  prefixed: ParsedTitle,
+  plain: ParsedTitle,
+): boolean {
+  return (
+    prefixed.main.key === plain.series?.key &&
+    prefixed.subtitle?.key === plain.main.key &&
+    plain.volume === null &&
+    (prefixed.volume === null || prefixed.volume === plain.series.position)
+  );
+}
+
+function isNamedAfterSeries({ main, series }: ParsedTitle): boolean {
+  return main.key === series?.key;
+}
+
+/** In "Saga (Saga, #2)", only the series position tells the volume. */
+function getVolume(title: ParsedTitle): string | null {
+  const impliedVolume = isNamedAfterSeries(title)
+    ? title.series?.position
+    : null;
+  return title.volume ?? impliedVolume ?? null;
+}
+
+function isSameVolume(left: ParsedTitle, right: ParsedTitle): boolean {
+  if (hasSeriesConflict(left, right)) {
+    return false;
+  }
+  return (
+    getVolume(left) === getVolume(right) ||
+    (canOmitVolume(left) && canOmitVolume(right))
+  );
+}
+
+/** "Dune (Dune, #1)" and "1Q84 (1Q84, #1-3)" are usually written without a number. */
+function canOmitVolume(title: ParsedTitle): boolean {
+  const volume = getVolume(title) ?? FIRST_VOLUME;
+  return title.volume === null && (volume === FIRST_VOLUME || isRange(volume));
+}
+
+/**
+ * Services number a series differently, so a different position is a conflict
+ * only for a box set, or when the title does no more than name the series.
+ */
+function hasSeriesConflict(left: ParsedTitle, right: ParsedTitle): boolean {
+  if (
+    !left.series ||
+    !right.series ||
+    left.series.position === right.series.position
+  ) {
+    return false;
+  }
+  return (
+    isRange(left.series.position) ||
+    isRange(right.series.position) ||
+    (left.series.key === right.series.key &&
+      containsWords(left.main, left.series) &&
+      containsWords(right.main, right.series))
+  );
+}
+
+function hasCompatibleSubtitles(
+  left: ParsedTitle,
+  right: ParsedTitle,
+): boolean {
+  if (left.subtitle && right.subtitle) {
+    return isSubtitleVariant(left.subtitle, right.subtitle);
+  }
+  return canOmitSubtitle(left) && canOmitSubtitle(right);
+}
+
+function canOmitSubtitle(title: ParsedTitle): boolean {
+  const { subtitle, series, volume } = title;
+  if (!subtitle || volume !== null) {
+    return true;
+  }
+  if (series && isRange(series.position)) {
+    return false;
+  }
+  return (
+    subtitle.kind === 'explanation' ||
+    (subtitle.kind === 'description' && !isNamedAfterSeries(title))
+  );
+}
+
+function isSubtitleVariant(left: Subtitle, right: Subtitle): boolean {
+  const kinds = [left.kind, right.kind];
+  if (kinds.includes('name') || hasDifferentNumbers(left, right)) {
+    return false;
+  }
+  return (
+    kinds.includes('explanation') ||
+    isExtensionOf(left, right) ||
+    isExtensionOf(right, left)
+  );
+}
+
+function isExtensionOf(longer: Phrase, shorter: Phrase): boolean {
+  return (
+    shorter.words.length >= MIN_CONTAINED_WORD_COUNT &&
+    containsWords(longer, shorter)
+  );
+}
+
+function containsWords(phrase: Phrase, part: Phrase): boolean {
+  return part.words.every((word) => phrase.words.includes(word));
+}
+
+/** "Diaries, 1931-1934" against "Diaries, 1934-1939". */
+function hasDifferentNumbers(left: Phrase, right: Phrase): boolean {
+  const leftNumbers = joinNumbers(left);
+  const rightNumbers = joinNumbers(right);
+  return (
+    leftNumbers !== '' && rightNumbers !== '' && leftNumbers !== rightNumbers
+  );
+}
+
+function joinNumbers({ words }: Phrase): string {
+  return words.filter((word) => /^\d+$/.test(word)).join();
+}

@@ -1,0 +1,56 @@
+const CARDINALS =
+  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';
+const ORDINALS =
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth';
+const TENS = 'ten twenty thirty forty fifty sixty seventy eighty ninety';
+const ROMAN_NUMERALS =
+  'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx';
+
+function enumerateWords(words: string, step = 1): [string, number][] {
+  return words.split(' ').map((word, index) => [word, (index + 1) * step]);
+}
+
+const NUMBER_WORD_VALUES = new Map([
+  ...enumerateWords(CARDINALS),
+  ...enumerateWords(ORDINALS),
+  ...enumerateWords(TENS, 10),
+]);
+const ROMAN_NUMERAL_VALUES = new Map(enumerateWords(ROMAN_NUMERALS));
+
+const LATIN_WORD = /[a-z]+(?:'[a-z]+)?/g;
+const COMPOUND_NUMBER = /\b([a-z]+ty)[ -]([a-z]+)\b/g;
+const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b/g;
+const NUMERALS = /\d+(?:\.\d+)?|\b[ivx]+\b/g;
+
+/** Rewrites English numbers as digits: "eighty-four" as "84", "20th" as "20". */
+export function replaceNumberWords(foldedText: string): string {
+  return foldedText
+    .replace(COMPOUND_NUMBER, replaceCompoundNumber)
+    .replace(LATIN_WORD, (word) => String(NUMBER_WORD_VALUES.get(word) ?? word))
+    .replace(ORDINAL_SUFFIX, '$1');
+}
+
+/** Normalizes a number or a range: "03" to "3", "i & ii" to "1-2". */
+export function normalizeNumbering(numbering: string): string {
+  return (numbering.match(NUMERALS) ?? [])
+    .map(
+      (numeral) =>
+        ROMAN_NUMERAL_VALUES.get(numeral) ?? numeral.replace(/^0+(?=\d)/, ''),
+    )
+    .join('-');
+}
+
+/** Whether the output of `normalizeNumbering` spans several volumes. */
+export function isRange(numbering: string): boolean {
+  return numbering.includes('-');
+}
+
+function replaceCompoundNumber(
+  text: string,
+  tensWord: string,
+  unitsWord: string,
+): string {
+  const tens = NUMBER_WORD_VALUES.get(tensWord);
+  const units = NUMBER_WORD_VALUES.get(unitsWord);
+  return tens && units && units < 10 ? String(tens + units) : text;
+}

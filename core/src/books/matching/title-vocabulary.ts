@@ -1,0 +1,80 @@
+/**
+ * The word lists of title parsing. Every pattern applies to folded text in
+ * which number words are already digits.
+ */
+
+function joinAlternatives(...lines: string[]): string {
+  return `(?:${lines.join('|')})`;
+}
+
+export const LEADING_ARTICLES = new Set(
+  'a an el la los las le les il der die das het'.split(' '),
+);
+
+export const TRAILING_ARTICLE = new RegExp(
+  `, ${joinAlternatives('the', ...LEADING_ARTICLES)} ?(?=:|$)`,
+);
+
+/** "The", and the conjunctions that "&" can replace. */
+export const IGNORED_WORDS = new Set('the and et und ve'.split(' '));
+
+/** Words that a series name may add to the title of its first book. */
+export const SERIES_WORDS = new Set(
+  'series saga trilogy duology quartet chronicles cycle'.split(' '),
+);
+
+export const VOLUME_WORD = joinAlternatives(
+  'vols?|volumes?|volumen|parts?|pt|parte|partie|books?|bk|no|issue',
+  'season|episode|chapter|level|tome|tomo|tom|livre|libro|livro',
+  'band|bd|teil|buch|deel|cilt|kitap|tap|том|книга|часть|الجزء|جلد',
+);
+
+const EDITION_ADJECTIVE = joinAlternatives(
+  'anniversary|annotated|illustrated|revised|updated|expanded|unabridged',
+  'deluxe|definitive|(?:movie|film|tv) tie-in',
+);
+const EDITION_QUALIFIER = joinAlternatives(
+  EDITION_ADJECTIVE,
+  "\\d+|the|a|an|and|&|fully|new|special|limited|collector'?s|international",
+  "critical|original|restored|corrected|classic|centennial|author's preferred",
+);
+const EDITION_NOUN = '(?:edition|ed\\.|text|translation)';
+
+/** A clause such as ", 30th anniversary edition" or ": annotated and illustrated". */
+export const EDITION_CLAUSE = new RegExp(
+  joinAlternatives(
+    `[,:]?(?: ${EDITION_QUALIFIER},?){1,6} ${EDITION_NOUN}`,
+    `[,:](?: ${EDITION_QUALIFIER},?){0,6} ${EDITION_ADJECTIVE}`,
+  ) + ' ?(?=[,:]|$)',
+  'g',
+);
+
+/** Products that reuse the title of a work without being that work. */
+export const DERIVATIVE_FORMATS: Record<string, RegExp> = {
+  comic: /\b(?:graphic (?:novel|history|adapt|edition)|manga\b|comics?\b)/,
+  adaptation:
+    /\b(?:adapt(?:ation|ed)|dramati[sz]|screenplay|script\b|radio (?:play|drama)|young (?:reader|adult|people)|pop-up)/,
+  companion:
+    /\b(?:workbook|cookbook|companion|study guide|summary|colou?ring|(?:guided|official) journal|calendar)\b/,
+  collection:
+    /\b(?:box(?:ed)? ?set|omnibus|bundle|\d-in-1|books? (?:set|collection)|complete (?:series|collection|trilogy|novels))\b/,
+  extra: /\b(?:bonus|sampler|preview|excerpt|epilogue)\b/,
+};
+
+const GENRE_NOUN = joinAlternatives(
+  'novel|memoirs?|(?:auto)?biography|stories|essays|poems|thriller|romance',
+  'mystery|roman|novela',
+);
+
+/** A subtitle that only names the genre, such as "a novel" or "stories". */
+export const GENRE_LABEL = new RegExp(
+  `(?:[,:]? an? |: (?:the )?)${GENRE_NOUN} ?$`,
+);
+
+/** A subtitle that explains the book: "why we sleep", "a short history of…". */
+export const EXPLANATORY_SUBTITLE = new RegExp(
+  joinAlternatives(
+    '^(?:how|why|what|when|or)\\b',
+    `^an? .*\\b(?:${GENRE_NOUN}|history|story|life|guide|introduction|manifesto)\\b`,
+  ),
+);

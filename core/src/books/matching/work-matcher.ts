@@ -1,0 +1,105 @@
+import {
+  canMatchByIsbn,
+  isSameWork,
+  type WorkSignature,
+} from './work-signature';
+
+export interface WorkQuery {
+  signature: WorkSignature;
+  id?: string | null;
+  workKey?: string | null;
+  isbn13?: string | null;
+}
+
+interface TitleEntry<Value> {
+  signature: WorkSignature;
+  value: Value;
+  insertionIndex: number;
+}
+
+interface IsbnEntry<Value> {
+  signature: WorkSignature;
+  value: Value;
+  /** True if a catalogue supplied the ISBN; false if a member did. */
+  isVerified: boolean;
+}
+
+/**
+ * Finds the work that a query names, in constant time. The client and the server
+ * share this class, and so the order of precedence. The first value added for
+ * an identifier or a title wins, which keeps results stable as works are added.
+ */
+export class WorkMatcher<Value> {
+  private readonly valuesById = new Map<string, Value>();
+  private readonly valuesByWorkKey = new Map<string, Value>();
+  private readonly entriesByIsbn = new Map<string, IsbnEntry<Value>>();
+  private readonly entriesByTitleKey = new Map<string, TitleEntry<Value>[]>();
+  private titleCount = 0;
+
+  addId(id: string, value: Value): void {
+    setIfAbsent(this.valuesById, id, value);
+  }
+
+  addWorkKey(workKey: string, value: Value): void {
+    setIfAbsent(this.valuesByWorkKey, workKey, value);
+  }
+
+  addIsbn(isbn13: string, entry: IsbnEntry<Value>): void {
+    setIfAbsent(this.entriesByIsbn, isbn13, entry);
+  }
+
+  addTitle(signature: WorkSignature, value: Value): void {
+    const entry = { signature, value, insertionIndex: this.titleCount++ };
+    for (const titleKey of signature.titleKeys) {
+      setIfAbsent(this.entriesByTitleKey, titleKey, []);
+      this.entriesByTitleKey.get(titleKey)?.push(entry);
+    }
+  }
+
+  hasIsbn(isbn13: string): boolean {
+    return this.entriesByIsbn.has(isbn13);
+  }
+
+  find(query: WorkQuery): Value | undefined {
+    const { id, workKey, signature } = query;
+    const isbnEntry = this.findIsbnEntry(query);
+    return (
+      (id ? this.valuesById.get(id) : undefined) ??
+      (workKey ? this.valuesByWorkKey.get(workKey) : undefined) ??
+      (isbnEntry?.isVerified ? isbnEntry.value : undefined) ??
+      this.findByTitle(signature) ??
+      isbnEntry?.value
+    );
+  }
+
+  private findIsbnEntry({
+    isbn13,
+    signature,
+  }: WorkQuery): IsbnEntry<Value> | undefined {
+    const entry = isbn13 ? this.entriesByIsbn.get(isbn13) : undefined;
+    return entry && canMatchByIsbn(signature, entry.signature, entry.isVerified)
+      ? entry
+      : undefined;
+  }
+
+  private findByTitle(signature: WorkSignature): Value | undefined {
+    const matches = signature.titleKeys.flatMap(
+      (titleKey) =>
+        this.entriesByTitleKey
+          .get(titleKey)
+          ?.find((entry) => isSameWork(signature, entry.signature)) ?? [],
+    );
+    matches.sort((left, right) => left.insertionIndex - right.insertionIndex);
+    return matches[0]?.value;
+  }
+}
+
+function setIfAbsent<Value>(
+  map: Map<string, Value>,
+  key: string,
+  value: Value,
+): void {
+  if (!map.has(key)) {
+    map.set(key, value);
+  }
+}

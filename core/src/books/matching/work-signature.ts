@@ -1,0 +1,63 @@
+import {
+  type AuthorName,
+  hasCommonAuthor,
+  parseAuthorNames,
+} from './author-names';
+import {
+  getFullKey,
+  getTitleKeys,
+  isOtherVolume,
+  isSameTitle,
+} from './compare-titles';
+import { type ParsedTitle, parseTitle } from './parse-title';
+
+export interface TitleAndAuthors {
+  title: string;
+  authors: readonly string[];
+}
+
+/** A title and its authors, parsed once for repeated comparison. */
+export interface WorkSignature {
+  title: ParsedTitle;
+  authors: AuthorName[];
+  /** Two signatures of the same work share at least one of these keys. */
+  titleKeys: string[];
+}
+
+export function createWorkSignature(book: TitleAndAuthors): WorkSignature {
+  const title = parseTitle(book.title);
+  return {
+    title,
+    authors: parseAuthorNames(book.authors),
+    titleKeys: getTitleKeys(title),
+  };
+}
+
+/** Symmetric, and false when in doubt: a wrong match cannot be undone. */
+export function isSameWork(left: WorkSignature, right: WorkSignature): boolean {
+  const areBothAnonymous =
+    left.authors.length === 0 && right.authors.length === 0;
+  const isSameOrigin = areBothAnonymous
+    ? getFullKey(left.title) === getFullKey(right.title)
+    : hasCommonAuthor(left.authors, right.authors);
+  return isSameOrigin && isSameTitle(left.title, right.title);
+}
+
+/**
+ * Whether a reference may resolve to the book that has its ISBN. Sets share one
+ * ISBN between volumes, and an unverified ISBN can belong to an unrelated book.
+ */
+export function canMatchByIsbn(
+  reference: WorkSignature,
+  book: WorkSignature,
+  isIsbnVerified: boolean,
+): boolean {
+  if (isOtherVolume(reference.title, book.title)) {
+    return false;
+  }
+  return (
+    isIsbnVerified ||
+    reference.title.main.key === book.title.main.key ||
+    hasCommonAuthor(reference.authors, book.authors)
+  );
+}
