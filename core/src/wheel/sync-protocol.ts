@@ -3,7 +3,8 @@ import { calendarDateSchema } from '../dates/calendar-date';
 import { idSchema } from './wheel-change';
 import type { WheelEntry } from './wheel-entry';
 
-export const MAX_CHANGES_PER_SYNC = 25;
+/** Keeps a request of the largest changes under the server's body limit. */
+export const MAX_CHANGES_PER_SYNC = 20;
 
 export const syncRequestSchema = z.object({
   /** The cursor of the last stored reply. Null requests a snapshot. */
