@@ -7,11 +7,6 @@ import {
 /** Any `Book` or `BookReference`. */
 export type IndexableBook = TitleAndAuthors & Omit<WorkQuery, 'signature'>;
 
-export function toWorkQuery(book: IndexableBook): WorkQuery {
-  const { id, workKey, isbn13 } = book;
-  return { id, workKey, isbn13, signature: createWorkSignature(book) };
-}
-
 /** A map from books to values, in which all editions of a work are one key. */
 export class BookIndex<Value> {
   private readonly matcher = new WorkMatcher<Value>();
@@ -36,6 +31,6 @@ export class BookIndex<Value> {
 
   /** Returns the value of the first added book that is the same work. */
   find(book: IndexableBook): Value | undefined {
-    return this.matcher.find(toWorkQuery(book));
+    return this.matcher.find({ ...book, signature: createWorkSignature(book) });
   }
 }

@@ -1,3 +1,6 @@
+/** Well under the size limits of a PostgreSQL index entry and lexeme. */
+const MAX_KEY_LENGTH = 100;
+
 const NON_ASCII = /[^ -~]/;
 /** Latin, Greek and Cyrillic accents, and optional Hebrew and Arabic vowel marks. */
 const DIACRITICS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u065f]/g;
@@ -57,5 +60,13 @@ export function splitWords(foldedText: string): string[] {
 export function toSearchTokens(text: string): string[] {
   const foldedText = foldText(text).replace(UNSPACED_CHARACTER, ' $& ');
   const elidedWords = foldedText.match(WORD_AFTER_ELISION) ?? [];
-  return [...new Set([...splitWords(foldedText), ...elidedWords])];
+  const words = [...splitWords(foldedText), ...elidedWords];
+  return [...new Set(words.map(truncateKey))];
+}
+
+/** Bounds the length of an index key without splitting a surrogate pair. */
+export function truncateKey(key: string): string {
+  return key.length > MAX_KEY_LENGTH
+    ? Array.from(key).slice(0, MAX_KEY_LENGTH).join('')
+    : key;
 }

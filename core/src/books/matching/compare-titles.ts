@@ -1,3 +1,4 @@
+import { truncateKey } from '../search-tokens';
 import { isRange } from './numbers';
 import type { ParsedTitle, Phrase, Subtitle } from './parse-title';
 
@@ -40,7 +41,7 @@ export function getTitleKeys(title: ParsedTitle): string[] {
   if (title.series) {
     keys.push(title.series.key + title.main.key);
   }
-  return [...new Set(keys)];
+  return [...new Set(keys.map(truncateKey))];
 }
 
 export function getFullKey({ main, subtitle }: ParsedTitle): string {
