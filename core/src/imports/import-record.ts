@@ -1,0 +1,30 @@
+import { unescapeCell } from '../exports/escape-cell';
+import { normalizeCell } from './cell-text';
+import type { Header } from './find-header';
+import type { ImportField } from './import-formats';
+
+/** The raw cells of one row, with the header that names them. */
+export interface ImportRecord {
+  header: Header;
+  cells: string[];
+}
+
+/** Returns the non-empty cells of `field`, in order of preference. */
+export function readCells(
+  { header, cells }: ImportRecord,
+  field: ImportField,
+): string[] {
+  return (header.columnIndexes[field] ?? [])
+    .map((index) => normalizeCell(cells[index] ?? ''))
+    .map((text) => (header.format.hasEscapedCells ? unescapeCell(text) : text))
+    .filter((text) => text !== '');
+}
+
+/** Returns the preferred non-empty cell of `field`, or an empty string. */
+export function readCell(record: ImportRecord, field: ImportField): string {
+  return readCells(record, field)[0] ?? '';
+}
+
+export function hasColumn(record: ImportRecord, field: ImportField): boolean {
+  return Boolean(record.header.columnIndexes[field]?.length);
+}

@@ -1,0 +1,34 @@
+import type { EntryState } from '../wheel/wheel-entry';
+import { toKeyword } from './cell-text';
+import { PLAIN_FORMAT, type ImportFormat } from './import-formats';
+import { readCell, type ImportRecord } from './import-record';
+
+/** When a file gives one book several states, the first of these wins. */
+export const STATE_PRECEDENCE: EntryState[] = ['reading', 'shelf', 'pile'];
+
+/** Matches whole status words only: "to-read-poetry" is not "to-read". */
+function parseStatus(status: string, format: ImportFormat): EntryState | null {
+  const words = format.hasStatusList ? status.split(',') : [status];
+  const keywords = words.map(toKeyword);
+  const state = STATE_PRECEDENCE.find((candidate) =>
+    format.statuses[candidate].some((word) =>
+      keywords.includes(toKeyword(word)),
+    ),
+  );
+  return state ?? null;
+}
+
+/** Returns where a record's book goes, or null if the member has to choose. */
+export function readTarget(record: ImportRecord): EntryState | null {
+  const { format } = record.header;
+  const status = readCell(record, 'status');
+  const state = parseStatus(status, format);
+  if (state) {
+    return state;
+  }
+  // A finish date does not override a status such as "did-not-finish".
+  const hasNoStatus =
+    format.hasStatusList || (format === PLAIN_FORMAT && status === '');
+  const hasFinishDate = /\d/.test(readCell(record, 'finishDate'));
+  return hasNoStatus && hasFinishDate ? 'shelf' : null;
+}
