@@ -1,8 +1,27 @@
+import { toLocalDate } from '../dates/calendar-date';
 import { REFUSALS } from './change-result';
-import { wheelChangeSchema, type WheelChange } from './wheel-change';
+import {
+  wheelChangeSchema,
+  type ChangeInput,
+  type ChangeMetadata,
+  type WheelChange,
+} from './wheel-change';
 
 export type ParsedChange =
   { change: WheelChange; refusal: null } | { change: null; refusal: string };
+
+export function addChangeMetadata(
+  input: ChangeInput,
+  id: string,
+  now: Date,
+): ChangeInput & ChangeMetadata {
+  return {
+    ...input,
+    id,
+    createdAt: now.toISOString(),
+    localDate: toLocalDate(now),
+  };
+}
 
 export function parseChange(input: unknown): ParsedChange {
   const result = wheelChangeSchema.safeParse(input);

@@ -3,6 +3,7 @@ import { bookReferenceSchema } from '../books/book';
 import { calendarDateSchema, partialDateSchema } from '../dates/calendar-date';
 import { FIVE_SLOT_COUNT, MAX_NOTE_LENGTH } from '../limits';
 import { createTextSchema } from '../text/text-schema';
+import { MERGED_NOTE_SEPARATOR } from './merge-entries';
 import { ENTRY_STATES, MAX_PROGRESS } from './wheel-entry';
 
 /** Leaves a 32-bit column room to grow at both ends of the pile. */
@@ -17,6 +18,12 @@ export const noteFormSchema = z.object({
   isNoteShared: z.boolean(),
 });
 export type NoteForm = z.infer<typeof noteFormSchema>;
+
+/** Merging two books can join two notes of the maximum length. */
+const storedNoteSchema = createTextSchema({
+  label: 'Your note',
+  maxLength: 2 * MAX_NOTE_LENGTH + MERGED_NOTE_SEPARATOR.length,
+});
 
 const timestampSchema = z.iso
   .datetime({ precision: 3 })
@@ -38,7 +45,7 @@ const entryFieldsSchema = z.object({
   startedOn: partialDateSchema.nullable(),
   finishedOn: partialDateSchema.nullable(),
   fiveSlot: fiveSlotSchema.nullable(),
-  note: noteFormSchema.shape.note.nullable(),
+  note: storedNoteSchema.nullable(),
   isNoteShared: z.boolean(),
   isPrivate: z.boolean(),
   progress: z.int().min(0).max(MAX_PROGRESS),
@@ -125,8 +132,10 @@ export type ChangeOfType<Type extends WheelChange['type']> = Extract<
   { type: Type }
 >;
 
+export type ChangeMetadata = z.infer<typeof metadataSchema>;
+
 type OmitMetadata<Change> = Change extends unknown
-  ? Omit<Change, keyof typeof metadataSchema.shape>
+  ? Omit<Change, keyof ChangeMetadata>
   : never;
 
 /** A change before it has been given its id and dates. */

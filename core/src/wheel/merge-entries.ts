@@ -1,0 +1,50 @@
+import { canFillFiveSlot } from './five';
+import { isFinishBeforeStart } from './reading-dates';
+import type { EntryState, WheelEntry } from './wheel-entry';
+
+export const MERGED_NOTE_SEPARATOR = '\n\n';
+
+/** Of two records of one book, the state with the higher precedence wins. */
+export const STATE_PRECEDENCE: Record<EntryState, number> = {
+  pile: 0,
+  shelf: 1,
+  reading: 2,
+};
+
+function isPreferred(entry: WheelEntry, other: WheelEntry): boolean {
+  return entry.state === other.state
+    ? (entry.finishedOn ?? '') >= (other.finishedOn ?? '')
+    : STATE_PRECEDENCE[entry.state] > STATE_PRECEDENCE[other.state];
+}
+
+/**
+ * Combines one member's two entries for the same work. The result has the id of
+ * one of them, keeps both notes, and reveals nothing that either kept private.
+ */
+export function mergeEntries(
+  first: WheelEntry,
+  second: WheelEntry,
+): WheelEntry {
+  const [kept, dropped] = isPreferred(first, second)
+    ? [first, second]
+    : [second, first];
+  const notedEntries = [kept, dropped].filter((entry) => entry.note !== null);
+  const notes = new Set(notedEntries.map((entry) => entry.note));
+  const merged: WheelEntry = {
+    ...kept,
+    finishedOn: kept.finishedOn ?? dropped.finishedOn,
+    note: notes.size > 0 ? [...notes].join(MERGED_NOTE_SEPARATOR) : null,
+    isNoteShared:
+      notes.size > 0 && notedEntries.every((entry) => entry.isNoteShared),
+    isPrivate: kept.isPrivate || dropped.isPrivate,
+  };
+  const hasDateConflict =
+    merged.state === 'shelf' && isFinishBeforeStart(merged);
+  return {
+    ...merged,
+    startedOn: hasDateConflict ? dropped.startedOn : kept.startedOn,
+    fiveSlot: canFillFiveSlot(merged)
+      ? (kept.fiveSlot ?? dropped.fiveSlot)
+      : null,
+  };
+}

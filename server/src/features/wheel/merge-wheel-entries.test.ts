@@ -1,0 +1,104 @@
+import { expect, test } from 'vitest';
+import { sendChanges, sendSyncRequest } from '../../../../dev/wheel-client';
+import { startSharedServer } from '../../../../test/support/test-server';
+import { addBook, listTitles } from '../../../../test/support/wheel-helpers';
+import { mergeWheelEntries } from './merge-wheel-entries';
+
+const server = await startSharedServer();
+const { database } = server.context;
+
+function mergeBooks(source, target) {
+  return database.transaction().execute((transaction) =>
+    mergeWheelEntries(transaction, {
+      sourceBookId: source.bookId,
+      targetBookId: target.bookId,
+      now: new Date(),
+    }),
+  );
+}
+
+test('a holder of the source book receives the target book in the next delta', async () => {
+  const member = await server.createMember();
+  const source = await addBook(member, 'Ash');
+  const target = await addBook(await server.createMember(), 'Fern');
+  const { cursor } = await sendSyncRequest(member);
+
+  await mergeBooks(source, target);
+
+  const { entries } = await sendSyncRequest(member, { cursor });
+  expect(listTitles(entries)).toEqual(['Fern']);
+});
+
+test('a holder of both books keeps the further state, the five slot and both notes', async () => {
+  const member = await server.createMember();
+  const source = await addBook(member, 'Ash', 'shelf', {
+    note: 'Loved it',
+    isInFive: true,
+  });
+  const target = await addBook(member, 'Fern', 'pile', { note: 'From Mum' });
+
+  await mergeBooks(source, target);
+
+  expect((await sendSyncRequest(member)).entries).toMatchObject([
+    {
+      book: { title: 'Fern' },
+      state: 'shelf',
+      fiveSlot: 1,
+      note: 'Loved it\n\nFrom Mum',
+    },
+  ]);
+});
+
+test('a merged entry is private if either entry was', async () => {
+  const member = await server.createMember();
+  const source = await addBook(member, 'Ash', 'pile', { isPrivate: true });
+  const target = await addBook(member, 'Fern', 'shelf', { isInFive: true });
+
+  await mergeBooks(source, target);
+
+  const { entries } = await sendSyncRequest(member);
+  expect(entries).toMatchObject([{ isPrivate: true, fiveSlot: null }]);
+});
+
+test('a shared note joined with a private one is not shared', async () => {
+  const member = await server.createMember();
+  const source = await addBook(member, 'Ash', 'pile', { note: 'Secret' });
+  const target = await addBook(member, 'Fern', 'shelf', {
+    note: 'Open',
+    isNoteShared: true,
+  });
+
+  await mergeBooks(source, target);
+
+  const { entries } = await sendSyncRequest(member);
+  expect(entries).toMatchObject([{ isNoteShared: false }]);
+});
+
+test('a queued edit of the dropped entry applies to the merged entry', async () => {
+  const member = await server.createMember();
+  const source = await addBook(member, 'Ash', 'pile');
+  const target = await addBook(member, 'Fern', 'shelf');
+  await mergeBooks(source, target);
+
+  await sendChanges(member, [
+    { type: 'setPrivacy', entryId: source.entryId, isPrivate: true },
+  ]);
+
+  const { entries } = await sendSyncRequest(member);
+  expect(entries).toMatchObject([{ id: target.entryId, isPrivate: true }]);
+});
+
+test('a member who shelved both books is left with one shelf event', async () => {
+  const member = await server.createMember();
+  const source = await addBook(member, 'Ash');
+  const target = await addBook(member, 'Fern');
+
+  await mergeBooks(source, target);
+
+  const events = await database
+    .selectFrom('shelf_event')
+    .select('book_id')
+    .where('member_id', '=', member.id)
+    .execute();
+  expect(events).toEqual([{ book_id: target.bookId }]);
+});

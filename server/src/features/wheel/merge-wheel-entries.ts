@@ -1,0 +1,108 @@
+import { mergeEntries } from '@book-lovers/core/wheel/merge-entries';
+import { sql } from 'kysely';
+import type { DatabaseTransaction } from '../../platform/database/database';
+import { listWheelEntries } from './read-entries';
+import { VERSION_INCREMENT, type WheelWrite } from './wheel-write';
+import { deleteEntries, writeEntries } from './write-entries';
+
+interface BookMerge {
+  sourceBookId: string;
+  targetBookId: string;
+  now: Date;
+}
+
+/** Locks the source book's holders in id order and raises their versions. */
+async function raiseHolderVersions(
+  transaction: DatabaseTransaction,
+  sourceBookId: string,
+): Promise<void> {
+  const holderIds = transaction
+    .selectFrom('member')
+    .innerJoin('wheel_entry', 'wheel_entry.member_id', 'member.id')
+    .select('member.id')
+    .where('book_id', '=', sourceBookId)
+    .orderBy('member.id')
+    .forNoKeyUpdate('member');
+  await transaction
+    .updateTable('member')
+    .set(VERSION_INCREMENT)
+    .where('id', 'in', holderIds)
+    .execute();
+}
+
+function listHoldersOfBoth(
+  transaction: DatabaseTransaction,
+  { sourceBookId, targetBookId }: BookMerge,
+): Promise<{ memberId: string; version: number }[]> {
+  return transaction
+    .selectFrom('member')
+    .innerJoin('wheel_entry as source', 'source.member_id', 'member.id')
+    .innerJoin('wheel_entry as target', 'target.member_id', 'member.id')
+    .select(['member.id as memberId', 'member.wheel_version as version'])
+    .where('source.book_id', '=', sourceBookId)
+    .where('target.book_id', '=', targetBookId)
+    .execute();
+}
+
+async function combineMemberEntries(
+  write: WheelWrite,
+  { sourceBookId, targetBookId }: BookMerge,
+): Promise<void> {
+  const entries = await listWheelEntries(
+    write.transaction,
+    write.memberId,
+    sql`book_id in (${sourceBookId}, ${targetBookId})`,
+  );
+  const mergedEntry = entries.reduce(mergeEntries);
+  const droppedIds = entries
+    .map((entry) => entry.id)
+    .filter((id) => id !== mergedEntry.id);
+  await deleteEntries(write, droppedIds, mergedEntry.id);
+  await writeEntries(write, [mergedEntry]);
+  await write.transaction
+    .updateTable('wheel_tombstone')
+    .set({ replacement_entry_id: mergedEntry.id })
+    .where('member_id', '=', write.memberId)
+    .where('replacement_entry_id', 'in', droppedIds)
+    .execute();
+}
+
+async function moveShelfEvents(
+  transaction: DatabaseTransaction,
+  { sourceBookId, targetBookId }: BookMerge,
+): Promise<void> {
+  await sql`
+    delete from shelf_event source using shelf_event target
+    where source.book_id = ${sourceBookId}
+      and target.book_id = ${targetBookId}
+      and target.member_id = source.member_id
+  `.execute(transaction);
+  await transaction
+    .updateTable('shelf_event')
+    .set({ book_id: targetBookId })
+    .where('book_id', '=', sourceBookId)
+    .execute();
+}
+
+/** Moves every entry and shelf event from the source book to the target. */
+export async function mergeWheelEntries(
+  transaction: DatabaseTransaction,
+  merge: BookMerge,
+): Promise<void> {
+  const { sourceBookId, targetBookId, now } = merge;
+  await raiseHolderVersions(transaction, sourceBookId);
+  for (const holder of await listHoldersOfBoth(transaction, merge)) {
+    await combineMemberEntries({ transaction, now, ...holder }, merge);
+  }
+  // An entry added since the holders were locked stays on the source book,
+  // whose deletion then fails and rolls the merge back.
+  await sql`
+    update wheel_entry
+    set book_id = ${targetBookId}, version = member.wheel_version
+    from member
+    where member.id = member_id
+      and member.wheel_xid = pg_current_xact_id()
+      and book_id = ${sourceBookId}
+  `.execute(transaction);
+  await moveShelfEvents(transaction, merge);
+}

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/database';
+
+const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+
+/**
+ * An unacknowledged receipt is kept for good, since its change can still be
+ * resent. The retention period covers requests that were already in flight.
+ */
+async function pruneReceipts(database: Database, cutoff: Date): Promise<void> {
+  await database
+    .deleteFrom('wheel_receipt')
+    .where('acknowledged_at', '<', cutoff)
+    .execute();
+}
+
+/** A client whose cursor is gone receives a snapshot. */
+async function pruneCursors(database: Database, cutoff: Date): Promise<void> {
+  await database
+    .deleteFrom('wheel_cursor')
+    .where('issued_at', '<', cutoff)
+    .execute();
+}
+
+/** Keeps those that a cursor still needs, or that still redirect queued edits. */
+async function pruneTombstones(database: Database): Promise<void> {
+  await sql`
+    delete from wheel_tombstone tombstone
+    where not exists (
+      select from wheel_cursor
+      where member_id = tombstone.member_id and version < tombstone.version
+    ) and not exists (
+      select from wheel_entry
+      where member_id = tombstone.member_id
+        and id = tombstone.replacement_entry_id
+    )
+  `.execute(database);
+}
+
+export async function pruneSyncRecords(
+  database: Database,
+  now: Date,
+): Promise<void> {
+  const cutoff = new Date(now.getTime() - RETENTION_MS);
+  await pruneReceipts(database, cutoff);
+  await pruneCursors(database, cutoff);
+  await pruneTombstones(database);
+}

@@ -1,0 +1,57 @@
+import { TRPCError } from '@trpc/server';
+import { sql } from 'kysely';
+import type { DatabaseTransaction } from '../../platform/database/database';
+
+/** A transaction that holds the lock on one member's wheel. */
+export interface WheelScope {
+  transaction: DatabaseTransaction;
+  memberId: string;
+  now: Date;
+}
+
+/** A scope that has raised the wheel's version, and so may write entries. */
+export interface WheelWrite extends WheelScope {
+  version: number;
+}
+
+/**
+ * Serializes access to one wheel until the transaction ends. To avoid
+ * deadlocks, call it before `resolveBooks`.
+ */
+export async function lockWheel(
+  transaction: DatabaseTransaction,
+  memberId: string,
+): Promise<void> {
+  await transaction
+    .selectFrom('member')
+    .select('id')
+    .where('id', '=', memberId)
+    // FOR UPDATE would also block every insert that references the member.
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createDeletedMemberError);
+}
+
+/** The update of a member's row that every wheel write makes. */
+export const VERSION_INCREMENT = {
+  wheel_version: sql<number>`wheel_version + 1`,
+  wheel_xid: sql<string>`pg_current_xact_id()`,
+};
+
+export async function beginWheelWrite(
+  transaction: DatabaseTransaction,
+  memberId: string,
+  now: Date,
+): Promise<WheelWrite> {
+  const member = await transaction
+    .updateTable('member')
+    .set(VERSION_INCREMENT)
+    .where('id', '=', memberId)
+    .returning('wheel_version')
+    .executeTakeFirstOrThrow(createDeletedMemberError);
+  return { transaction, memberId, version: member.wheel_version, now };
+}
+
+/** The account was deleted after the request's session was checked. */
+function createDeletedMemberError(): TRPCError {
+  return new TRPCError({ code: 'UNAUTHORIZED', message: 'Please sign in.' });
+}
