@@ -1,6 +1,7 @@
-import { randomInt } from 'node:crypto';
 import { createTRPCClient, httpLink, type TRPCClient } from '@trpc/client';
+import { createAccount } from '../server/src/features/auth/accounts';
 import { createSession } from '../server/src/features/auth/sessions';
+import { updateProfile } from '../server/src/features/members/profile';
 import type { ServerContext } from '../server/src/platform/context';
 import type { AppRouter } from '../server/src/router';
 
@@ -33,17 +34,8 @@ export async function createMemberClient(
   serverUrl: string,
   { displayName, email }: { displayName: string; email: string },
 ): Promise<MemberClient> {
-  const { id } = await context.database
-    .insertInto('member')
-    .values({
-      email,
-      display_name: displayName,
-      name_key: displayName.toLowerCase(),
-      invite_code: String(randomInt(22_222_222, 99_999_999)),
-      created_at: context.clock.now(),
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const id = await createAccount(context, { email, inviterId: null });
+  await updateProfile(context, id, { displayName, bio: '' });
   const token = await createSession(context, id);
   return {
     id,

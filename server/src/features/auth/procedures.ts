@@ -2,11 +2,15 @@ import { TRPCError } from '@trpc/server';
 import { publicProcedure } from '../../platform/http/trpc';
 import { findSession } from './sessions';
 
+export function createUnauthorizedError(): TRPCError {
+  return new TRPCError({ code: 'UNAUTHORIZED', message: 'Please sign in.' });
+}
+
 /** Requires a session, and admits a member who has no display name yet. */
 export const sessionProcedure = publicProcedure.use(async ({ ctx, next }) => {
   const session = await findSession(ctx, ctx.token);
   if (!session) {
-    throw new TRPCError({ code: 'UNAUTHORIZED', message: 'Please sign in.' });
+    throw createUnauthorizedError();
   }
   return next({ ctx: session });
 });

@@ -1,7 +1,9 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { millisecondsInDay } from 'date-fns/constants';
 import { jwtVerify, SignJWT } from 'jose';
 import type { ServerContext } from '../../platform/context';
 
-const SESSION_LIFETIME_MS = 365 * 24 * 60 * 60 * 1000;
+const SESSION_LIFETIME_MS = 365 * millisecondsInDay;
 
 /** A trigger publishes the id of each deleted `session` row on this channel. */
 export const SESSION_ENDED_CHANNEL = 'session_ended';
@@ -22,9 +24,7 @@ export async function createSession(
   context: ServerContext,
   memberId: string,
 ): Promise<string> {
-  const expiresAt = new Date(
-    context.clock.now().getTime() + SESSION_LIFETIME_MS,
-  );
+  const expiresAt = addMilliseconds(context.clock.now(), SESSION_LIFETIME_MS);
   const session = await context.database
     .insertInto('session')
     .values({ member_id: memberId, expires_at: expiresAt })
@@ -75,4 +75,11 @@ export async function findSession(
     .where('session.id', '=', sessionId)
     .where('member.suspended_at', 'is', null)
     .executeTakeFirst();
+}
+
+export async function deleteSession(
+  { database }: ServerContext,
+  sessionId: string,
+): Promise<void> {
+  await database.deleteFrom('session').where('id', '=', sessionId).execute();
 }

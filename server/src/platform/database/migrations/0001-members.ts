@@ -37,5 +37,26 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     end $$;
     create trigger session_ended after delete on session
       for each row execute function notify_session_ended();
+
+    create table sign_in_code (
+      email_hmac text primary key,
+      code_hmac text not null,
+      attempt_count integer not null,
+      expires_at timestamptz not null
+    );
+
+    create table rate_limit_counter (
+      key_hmac text primary key,
+      hit_count integer not null,
+      expires_at timestamptz not null
+    );
+
+    create table feedback (
+      id bigint primary key generated always as identity,
+      member_id uuid not null references member on delete cascade,
+      body text not null,
+      created_at timestamptz not null
+    );
+    create index on feedback (member_id);
   `.execute(database);
 }

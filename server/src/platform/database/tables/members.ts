@@ -1,3 +1,4 @@
+import type { DigestFrequency } from '@book-lovers/core/members/digest-preferences';
 import type { Generated } from 'kysely';
 
 interface MemberTable {
@@ -12,7 +13,7 @@ interface MemberTable {
   invite_code: string;
   invited_by: string | null;
   digest_enabled: Generated<boolean>;
-  digest_freq: Generated<'daily' | 'weekly'>;
+  digest_freq: Generated<DigestFrequency>;
   allows_new_conversations: Generated<boolean>;
   is_admin: Generated<boolean>;
   suspended_at: Date | null;
@@ -25,7 +26,32 @@ interface SessionTable {
   expires_at: Date;
 }
 
+/** The latest code of an address. */
+interface SignInCodeTable {
+  email_hmac: string;
+  code_hmac: string;
+  attempt_count: number;
+  expires_at: Date;
+}
+
+interface RateLimitCounterTable {
+  /** The HMAC of the limit's name and its subject, such as an address. */
+  key_hmac: string;
+  hit_count: number;
+  expires_at: Date;
+}
+
+interface FeedbackTable {
+  id: Generated<number>;
+  member_id: string;
+  body: string;
+  created_at: Date;
+}
+
 export interface MemberTables {
   member: MemberTable;
   session: SessionTable;
+  sign_in_code: SignInCodeTable;
+  rate_limit_counter: RateLimitCounterTable;
+  feedback: FeedbackTable;
 }

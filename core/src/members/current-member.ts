@@ -1,0 +1,15 @@
+import type { DigestPreferences } from './digest-preferences';
+
+/** A member's own account. It is never sent to another member. */
+export interface CurrentMember {
+  id: string;
+  email: string;
+  /** Null until the member has chosen a name. */
+  displayName: string | null;
+  bio: string;
+  inviteCode: string;
+  inviteLink: string;
+  digest: DigestPreferences;
+  allowsNewConversations: boolean;
+  isAdmin: boolean;
+}

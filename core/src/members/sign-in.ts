@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { inviteCodeSchema } from './invite-code';
+
+export const SIGN_IN_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+
+const MAX_EMAIL_LENGTH = 254;
+const EMAIL_MESSAGE = 'Enter an e-mail address, like ada@example.org.';
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)
+  .pipe(z.email(EMAIL_MESSAGE));
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const codeVerificationSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .trim()
+    .regex(
+      new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
+      `The code has ${SIGN_IN_CODE_LENGTH} digits.`,
+    ),
+  inviteCode: inviteCodeSchema.nullish(),
+});
+
+export type CodeVerification = z.infer<typeof codeVerificationSchema>;

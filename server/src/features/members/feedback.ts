@@ -1,0 +1,22 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { ServerContext } from '../../platform/context';
+import { consumeRateLimit, type RateLimit } from '../auth/rate-limits';
+
+const FEEDBACK_PER_MEMBER: RateLimit = {
+  name: 'feedback-per-member',
+  maxHitCount: 20,
+  windowMs: millisecondsInDay,
+  message: "Thank you, that's plenty for one day. Please send more tomorrow.",
+};
+
+export async function saveFeedback(
+  context: ServerContext,
+  memberId: string,
+  body: string,
+): Promise<void> {
+  await consumeRateLimit(context, FEEDBACK_PER_MEMBER, memberId);
+  await context.database
+    .insertInto('feedback')
+    .values({ member_id: memberId, body, created_at: context.clock.now() })
+    .execute();
+}
