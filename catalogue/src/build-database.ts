@@ -1,0 +1,89 @@
+import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
+import initSqlJs, { type Database } from 'sql.js';
+import type { CatalogueWork } from './catalogue-work';
+
+// popularity_rank is the rowid, so a table scan returns the best-known works first.
+const SCHEMA = `
+  CREATE TABLE work (
+    popularity_rank INTEGER PRIMARY KEY,
+    work_key TEXT NOT NULL,
+    title TEXT NOT NULL,
+    alternative_titles TEXT NOT NULL, -- JSON array
+    authors TEXT NOT NULL, -- JSON array
+    year INTEGER,
+    isbn13 TEXT,
+    cover_file TEXT,
+    folded_title TEXT NOT NULL,
+    search_text TEXT NOT NULL -- the work's search tokens, each after a space
+  );
+  CREATE INDEX work_folded_title ON work (folded_title);
+
+  CREATE TABLE search_token (
+    token TEXT,
+    popularity_rank INTEGER REFERENCES work,
+    PRIMARY KEY (token, popularity_rank)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE edition (
+    isbn13 INTEGER PRIMARY KEY,
+    popularity_rank INTEGER NOT NULL REFERENCES work
+  );
+`;
+
+/** Returns the bytes of a SQLite catalogue. `works` is ordered best-known first. */
+export async function buildCatalogueDatabase(
+  works: CatalogueWork[],
+): Promise<Uint8Array> {
+  const sqlite = await initSqlJs();
+  const database = new sqlite.Database();
+  try {
+    database.run(SCHEMA);
+    database.run('BEGIN');
+    insertWorks(database, works);
+    database.run('COMMIT; VACUUM');
+    return database.export();
+  } finally {
+    database.close();
+  }
+}
+
+function insertWorks(database: Database, works: CatalogueWork[]): void {
+  const insertWork = database.prepare(
+    'INSERT INTO work VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+  );
+  const insertToken = database.prepare(
+    'INSERT INTO search_token VALUES (?, ?)',
+  );
+  // Open Library lists some ISBNs under several works. The best-known work keeps them.
+  const insertEdition = database.prepare(
+    'INSERT OR IGNORE INTO edition VALUES (?, ?)',
+  );
+
+  for (const [index, work] of works.entries()) {
+    const popularityRank = index + 1;
+    const tokens = listSearchTokens(work);
+    insertWork.run([
+      popularityRank,
+      work.workKey,
+      work.title,
+      JSON.stringify(work.alternativeTitles),
+      JSON.stringify(work.authors),
+      work.year,
+      work.isbns[0] ?? null,
+      work.coverFile,
+      toSearchTokens(work.title).join(' '),
+      tokens.map((token) => ` ${token}`).join(''),
+    ]);
+    for (const token of tokens) {
+      insertToken.run([token, popularityRank]);
+    }
+    for (const isbn of work.isbns) {
+      insertEdition.run([isbn, popularityRank]);
+    }
+  }
+}
+
+function listSearchTokens(work: CatalogueWork): string[] {
+  const texts = [work.title, ...work.alternativeTitles, ...work.authors];
+  return [...new Set(texts.flatMap((text) => toSearchTokens(text)))];
+}
