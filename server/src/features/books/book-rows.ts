@@ -45,8 +45,8 @@ export async function lockBookTables(
 }
 
 /**
- * Inserts books, or replaces the description of existing ones when the new
- * source has priority: bundled, then external, then manual.
+ * Inserts books. Any catalogue overwrites a member-made row, and the bundled
+ * catalogue also overwrites any row that it has not ranked yet.
  */
 export async function upsertBooks(
   transaction: DatabaseTransaction,
@@ -81,7 +81,8 @@ export async function upsertBooks(
       source = excluded.source,
       popularity_rank = excluded.popularity_rank,
       search_vector = excluded.search_vector
-    where excluded.source = 'bundled' or book.source = 'manual'
+    where book.source = 'manual'
+      or (excluded.source = 'bundled' and book.popularity_rank is null)
   `.execute(transaction);
 }
 
@@ -139,5 +140,20 @@ export async function insertWorkKeys(
       "workKey" text, "bookId" uuid
     )
     on conflict do nothing
+  `.execute(transaction);
+}
+
+/** Gives each stored book that lacks a cover the one in `books`. */
+export async function fillMissingCovers(
+  transaction: DatabaseTransaction,
+  books: BookRow[],
+): Promise<void> {
+  const rows = books.filter((book) => book.coverUrl !== null);
+  await sql`
+    update book set cover_url = input."coverUrl"
+    from json_to_recordset(${JSON.stringify(rows)}) as input (
+      id uuid, "coverUrl" text
+    )
+    where book.id = input.id and book.cover_url is null
   `.execute(transaction);
 }

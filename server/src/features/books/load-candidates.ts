@@ -3,9 +3,9 @@ import type {
   WorkQuery,
 } from '@book-lovers/core/books/matching/work-matcher';
 import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
-import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { isBookPublic } from './book-columns';
+import { matchAny } from './match-any';
 
 /**
  * Adds to `matcher` the id of every stored book that one of `queries` could
@@ -64,9 +64,4 @@ export async function loadCandidates(
   for (const row of titleRows) {
     matcher.addTitle(createWorkSignature(row), row.book_id);
   }
-}
-
-/** Unlike IN, this takes one parameter and accepts an empty list. */
-function matchAny(values: string[]): RawBuilder<string> {
-  return sql<string>`any(${values})`;
 }

@@ -18,6 +18,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on book (popularity_rank, id);
     create index on book using gin (search_vector);
+    create index on book (cover_url) where cover_url is not null;
 
     create table book_work_key (
       work_key text collate "C" primary key,
@@ -43,11 +44,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on book_title (book_id);
 
-    create table book_cover (
-      id integer primary key,
-      image bytea,
-      fetched_at timestamptz
-    );
+    create table book_cover (id integer primary key, image bytea);
 
     create table loaded_catalogue (content_hash text primary key);
 

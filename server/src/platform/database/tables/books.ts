@@ -37,9 +37,8 @@ export interface BookTables {
   book_cover: {
     /** Open Library's cover id. */
     id: number;
-    /** Null before the first request, and when Open Library has no image. */
+    /** Null if Open Library has no usable image. */
     image: Buffer | null;
-    fetched_at: Date | null;
   };
   loaded_catalogue: {
     content_hash: string;
