@@ -1,0 +1,61 @@
+import { beforeEach, expect, test } from 'vitest';
+import { createWheelModel } from '../../../../test/support/wheel-model';
+
+let wheel;
+beforeEach(() => {
+  wheel = createWheelModel();
+  wheel.addBooks('shelf', ['A']);
+});
+
+function setNote(note, expectedNote) {
+  return wheel.applyInput({
+    type: 'setNote',
+    entryId: 'A',
+    note,
+    expectedNote,
+    isNoteShared: true,
+  });
+}
+
+function setDates(dates) {
+  return wheel.applyInput({ type: 'setDates', entryId: 'A', ...dates });
+}
+
+test('an edit does not overwrite a note that the member has not seen', () => {
+  setNote('From the phone', null);
+
+  expect(setNote('From the laptop', null)).toBe(
+    'This book has a different note from another device.',
+  );
+});
+
+test('emptying a note deletes it and stops sharing it', () => {
+  setNote('Lovely', null);
+
+  setNote('', 'Lovely');
+
+  expect(wheel.entries.get('A')).toMatchObject({
+    note: null,
+    isNoteShared: false,
+  });
+});
+
+test('setting one date leaves the other unchanged', () => {
+  setDates({ finishedOn: '2024-03-20' });
+
+  setDates({ startedOn: '2024-02' });
+
+  expect(wheel.entries.get('A').finishedOn).toBe('2024-03-20');
+});
+
+test('a finish before the start is refused', () => {
+  expect(setDates({ startedOn: '2024-03-20', finishedOn: '2024-03-19' })).toBe(
+    "The finish can't be before the start.",
+  );
+});
+
+test('a finish month may contain the start day', () => {
+  expect(
+    setDates({ startedOn: '2024-03-20', finishedOn: '2024-03' }),
+  ).toBeNull();
+});

@@ -1,0 +1,52 @@
+import { beforeEach, expect, test } from 'vitest';
+import { createWheelModel } from '../../../../test/support/wheel-model';
+
+let wheel;
+beforeEach(() => {
+  wheel = createWheelModel();
+  wheel.addBooks('shelf', ['A', 'B', 'C', 'D', 'E', 'F', 'G']);
+  ['A', 'B', 'C', 'D', 'E'].forEach((entryId) => addToFive(entryId));
+});
+
+function addToFive(entryId, options = {}) {
+  return wheel.applyInput({ type: 'addToFive', entryId, ...options });
+}
+
+test('a swap puts the new book in the slot of the chosen one', () => {
+  addToFive('F', { replacedEntryId: 'C' });
+
+  expect(wheel.listIds('five')).toEqual(['A', 'B', 'F', 'D', 'E']);
+});
+
+test('an add that meets five full slots is refused', () => {
+  expect(addToFive('F', { preferredSlot: 3 })).toBe(
+    'Your five is already full.',
+  );
+});
+
+test("a stale swap does not evict the slot's new holder", () => {
+  addToFive('F', { replacedEntryId: 'C' });
+
+  addToFive('G', { replacedEntryId: 'C' });
+
+  expect(wheel.listIds('five')).toEqual(['A', 'B', 'F', 'D', 'E']);
+});
+
+test('a book fills only one slot', () => {
+  wheel.applyInput({ type: 'removeFromFive', entryId: 'E' });
+
+  addToFive('A');
+
+  expect(wheel.listIds('five')).toEqual(['A', 'B', 'C', 'D', null]);
+});
+
+test.each([{ type: 'moveToPile' }, { type: 'setPrivacy', isPrivate: true }])(
+  '$type frees the slot, and the book cannot refill it',
+  (input) => {
+    wheel.applyInput({ ...input, entryId: 'B' });
+
+    addToFive('B');
+
+    expect(wheel.listIds('five')).toEqual(['A', null, 'C', 'D', 'E']);
+  },
+);

@@ -1,0 +1,47 @@
+import { applyChange } from '@book-lovers/core/wheel/apply-change';
+import { arrangeOwnWheel } from '@book-lovers/core/wheel/arrange-wheel';
+import { addChangeMetadata } from '@book-lovers/core/wheel/parse-change';
+import type {
+  ChangeInput,
+  WheelChange,
+} from '@book-lovers/core/wheel/wheel-change';
+import type {
+  EntryState,
+  WheelEntry,
+} from '@book-lovers/core/wheel/wheel-entry';
+
+/** An in-memory wheel for testing the rules. An entry's id is its title. */
+export function createWheelModel() {
+  const entries = new Map<string, WheelEntry>();
+
+  /** Returns the refusal, or null. */
+  function applyInput(input: ChangeInput, localDate = '2024-06-15') {
+    const change = addChangeMetadata(
+      input,
+      'id',
+      new Date(`${localDate}T12:00`),
+    );
+    const result = applyChange(entries, change as WheelChange);
+    result.removedEntryIds.forEach((entryId) => entries.delete(entryId));
+    result.savedEntries.forEach((entry) => entries.set(entry.id, entry));
+    return result.refusal;
+  }
+
+  function addBooks(state: EntryState, titles: string[], localDate?: string) {
+    for (const title of titles) {
+      const book = { id: title, title, authors: [] };
+      const defaults = { finishedOn: null, isPrivate: false };
+      applyInput(
+        { type: 'addBook', entryId: title, book, state, ...defaults },
+        localDate,
+      );
+    }
+  }
+
+  function listIds(section: EntryState | 'five') {
+    const wheel = arrangeOwnWheel(entries.values());
+    return wheel[section].map((entry) => entry?.id ?? null);
+  }
+
+  return { entries, applyInput, addBooks, listIds };
+}
