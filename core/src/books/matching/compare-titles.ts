@@ -91,7 +91,7 @@ function canOmitVolume(title: ParsedTitle): boolean {
 
 /**
  * Services number a series differently, so a different position is a conflict
- * only for a box set, or when the title does no more than name the series.
+ * only for a box set, or when the title may just name the series or a franchise.
  */
 function hasSeriesConflict(left: ParsedTitle, right: ParsedTitle): boolean {
   if (
@@ -104,6 +104,7 @@ function hasSeriesConflict(left: ParsedTitle, right: ParsedTitle): boolean {
   return (
     isRange(left.series.position) ||
     isRange(right.series.position) ||
+    (left.subtitle !== null && right.subtitle !== null) ||
     (left.series.key === right.series.key &&
       containsWords(left.main, left.series) &&
       containsWords(right.main, right.series))

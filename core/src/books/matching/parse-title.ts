@@ -1,6 +1,7 @@
 import { foldText, splitWords } from '../search-tokens';
 import { normalizeNumbering, replaceNumberWords } from './numbers';
 import {
+  ABBREVIATIONS,
   DERIVATIVE_FORMATS,
   EDITION_CLAUSE,
   EXPLANATORY_SUBTITLE,
@@ -50,13 +51,18 @@ const VOLUME_LABEL = `(?:${VOLUME_WORD}(?:\\.? |\\.|(?=\\d))#?|# ?)`;
 
 const BRACKETED_NOTE = /[([【]([^()[\]【】]*)[)\]】]/g;
 const SUBTITLE_SEPARATOR = / ?(?:[:;—]|--| [-–] |,(?= or\b)| (?=or,)) ?/g;
-/** "akira, vol. 4", or a bare number at the end of a clause: "akira 4". */
+/** The contents of an omnibus: "clouds / wasps / birds". */
+const TITLE_LIST = /[a-z] ?\/ ?[a-z]/;
+const INDEFINITE_PHRASE = /^[: ]*an? /;
+/** A number that ends a clause, as in "akira 4" but not "19 84" or "world war ii". */
+const BARE_VOLUME = `(?<!\\d |world war )(${NUMBERING})\\.?(?=:|$)`;
+/** "akira, vol. 4" or "akira 4". */
 const VOLUME_IN_TITLE = new RegExp(
-  `[ ,.](?:${VOLUME_LABEL}(${NUMBERING})${VOLUME_TOTAL}|(${NUMBERING})\\.?(?=:|$))`,
+  `[ ,.](?:${VOLUME_LABEL}(${NUMBERING})${VOLUME_TOTAL}|${BARE_VOLUME})`,
 );
 /** "(volume 2)", "(7)" or "(series, #3, part 1 of 2)". */
 const VOLUME_IN_NOTE = new RegExp(
-  `(?:^${VOLUME_WORD}\\.? |\\bpart )(${NUMBERING})|^(\\d{1,3}|[ivx]+)${VOLUME_TOTAL}(?:\\.? ${VOLUME_WORD})?$`,
+  `(?:^${VOLUME_LABEL}|\\bpart )(${NUMBERING})${VOLUME_TOTAL}(?! [a-z])|^(\\d{1,3}|[ivx]+)${VOLUME_TOTAL}(?:\\.? ${VOLUME_WORD})?$`,
 );
 /** "(discworld, #8; city watch #1)", "(the expanse book 2)" or "(bladesmith, 1)". */
 const SERIES_IN_NOTE = new RegExp(
@@ -124,10 +130,13 @@ function removeEditionText(text: string): string {
 }
 
 function toPhrase(text: string): Phrase {
-  const words = splitWords(text).filter(
-    (word, index) =>
-      !IGNORED_WORDS.has(word) && !(index === 0 && LEADING_ARTICLES.has(word)),
-  );
+  const words = splitWords(text)
+    .filter(
+      (word, index) =>
+        !IGNORED_WORDS.has(word) &&
+        !(index === 0 && LEADING_ARTICLES.has(word)),
+    )
+    .map((word) => ABBREVIATIONS.get(word) ?? word);
   // A title such as "?" or "The" has no significant word.
   return { words, key: words.join('') || text.trim() };
 }
@@ -135,15 +144,20 @@ function toPhrase(text: string): Phrase {
 function parseSubtitle(text: string): Subtitle | null {
   const words = splitWords(text);
   return words.length > 0
-    ? { ...toPhrase(text), kind: classifySubtitle(words) }
+    ? { ...toPhrase(text), kind: classifySubtitle(text, words) }
     : null;
 }
 
-function classifySubtitle(words: string[]): Subtitle['kind'] {
+function classifySubtitle(text: string, words: string[]): Subtitle['kind'] {
+  if (TITLE_LIST.test(text)) {
+    return 'name';
+  }
   if (EXPLANATORY_SUBTITLE.test(words.join(' '))) {
     return 'explanation';
   }
-  return words.length >= MIN_DESCRIPTION_WORD_COUNT ? 'description' : 'name';
+  const isDescription =
+    words.length >= MIN_DESCRIPTION_WORD_COUNT || INDEFINITE_PHRASE.test(text);
+  return isDescription ? 'description' : 'name';
 }
 
 function parseNoteVolume(note: string): string | null {

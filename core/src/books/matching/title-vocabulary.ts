@@ -18,6 +18,14 @@ export const TRAILING_ARTICLE = new RegExp(
 /** "The", and the conjunctions that "&" can replace. */
 export const IGNORED_WORDS = new Set('the and et und ve'.split(' '));
 
+export const ABBREVIATIONS = new Map([
+  ['doctor', 'dr'],
+  ['mister', 'mr'],
+  ['mount', 'mt'],
+  ['saint', 'st'],
+  ['versus', 'vs'],
+]);
+
 /** Words that a series name may add to the title of its first book. */
 export const SERIES_WORDS = new Set(
   'series saga trilogy duology quartet chronicles cycle'.split(' '),
@@ -51,14 +59,15 @@ export const EDITION_CLAUSE = new RegExp(
 
 /** Products that reuse the title of a work without being that work. */
 export const DERIVATIVE_FORMATS: Record<string, RegExp> = {
-  comic: /\b(?:graphic (?:novel|history|adapt|edition)|manga\b|comics?\b)/,
+  comic:
+    /\b(?:graphic (?:novel|history|adapt|edition)|(?:manga|webtoon|comics?)\b)/,
   adaptation:
-    /\b(?:adapt(?:ation|ed)|dramati[sz]|screenplay|script\b|radio (?:play|drama)|young (?:reader|adult|people)|pop-up)/,
+    /\b(?:adapt(?:ation|ed)|dramati[sz]|screenplay|script\b|(?:radio|stage|set of) (?:play|drama)|young (?:reader|adult|people)|pop-up)/,
   companion:
-    /\b(?:workbook|cookbook|companion|study guide|summary|colou?ring|(?:guided|official) journal|calendar)\b/,
+    /\b(?:workbook|cookbook|companion|study (?:guide|aids)|summary|colou?ring|(?:guided|official) journal|calendar)\b/,
   collection:
     /\b(?:box(?:ed)? ?set|omnibus|bundle|\d-in-1|books? (?:set|collection)|complete (?:series|collection|trilogy|novels))\b/,
-  extra: /\b(?:bonus|sampler|preview|excerpt|epilogue)\b/,
+  extra: /\b(?:bonus|sampler|preview|excerpts?|selections|epilogue)\b/,
 };
 
 const GENRE_NOUN = joinAlternatives(

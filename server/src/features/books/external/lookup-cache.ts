@@ -1,7 +1,7 @@
-import { createHmac } from 'node:crypto';
 import { foldText } from '@book-lovers/core/books/search-tokens';
 import type { ServerContext } from '../../../platform/context';
 import type { ExternalSource } from '../../../platform/database/tables/books';
+import { computeHmac } from '../../auth/hmac';
 import type { ExternalQuery } from './external-catalogue';
 
 const CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
@@ -12,9 +12,11 @@ export function hashQuery(
   source: ExternalSource,
   { kind, value }: ExternalQuery,
 ): string {
-  return createHmac('sha256', config.secret)
-    .update(`external-lookup:${source}:${kind}:${foldText(value)}`)
-    .digest('base64url');
+  return computeHmac(
+    config.secret,
+    `${source}-${kind}-lookup`,
+    foldText(value),
+  );
 }
 
 export async function readCachedLookup(

@@ -79,7 +79,7 @@ function toRecord(
   isbns: string[],
 ): CatalogueRecord {
   return {
-    workKey: document.key,
+    workKey: document.key.replace(/^.*\//, ''),
     title: document.title,
     alternativeTitles: [],
     authors: document.author_name,
