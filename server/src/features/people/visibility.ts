@@ -1,7 +1,14 @@
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { MemberSummary } from '@book-lovers/core/people/member-summary';
+import { TRPCError } from '@trpc/server';
+import { sql, type Expression, type NotNull, type RawBuilder } from 'kysely';
+import type { Database } from '../../platform/database/database';
 
 /** A member id, or a column that holds one: `sql.ref('member.id')`. */
 type MemberIdOperand = string | Expression<unknown>;
+
+export interface PublicMember extends MemberSummary {
+  bio: string | null;
+}
 
 /**
  * The SQL condition that `memberId` is not hidden from `viewerId` by a block, a
@@ -15,4 +22,26 @@ export function isVisibleTo(
     select from hidden_members(${viewerId}) as hidden_member
     where hidden_member.member_id = ${memberId}
   )`;
+}
+
+/** The one error for a missing member and a hidden one. */
+export function createMemberNotFoundError(): TRPCError {
+  return new TRPCError({
+    code: 'NOT_FOUND',
+    message: "This member isn't available.",
+  });
+}
+
+export function getVisibleMember(
+  database: Database,
+  viewerId: string,
+  memberId: string,
+): Promise<PublicMember> {
+  return database
+    .selectFrom('member')
+    .select(['id', 'display_name as displayName', 'bio'])
+    .where('id', '=', memberId)
+    .where(isVisibleTo(viewerId, memberId))
+    .$narrowType<{ displayName: NotNull }>()
+    .executeTakeFirstOrThrow(createMemberNotFoundError);
 }

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+import { idSchema } from '../wheel/wheel-change';
+
+/** What an avatar and a name in a list need. */
+export interface MemberSummary {
+  id: string;
+  displayName: string;
+}
+
+export const memberInputSchema = z.object({ memberId: idSchema });

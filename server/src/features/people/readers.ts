@@ -1,0 +1,95 @@
+import type { MemberSummary } from '@book-lovers/core/people/member-summary';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../platform/database/database';
+import type { Schema } from '../../platform/database/schema';
+import { isVisibleTo } from './visibility';
+
+const AVATAR_COUNT = 5;
+
+interface ReaderFilter {
+  viewerId: string;
+  bookId: string;
+  states: readonly Schema['shareable_entry']['state'][];
+}
+
+interface BookReaders {
+  count: number;
+  members: MemberSummary[];
+}
+
+interface ReaderSummary {
+  /** Other members who are reading the book now. */
+  readingCount: number;
+  /** The first few of them. */
+  readers: MemberSummary[];
+  /** Other members who are reading the book or have read it. */
+  roomMemberCount: number;
+}
+
+function selectReaders(
+  database: Database,
+  { viewerId, bookId, states }: ReaderFilter,
+): SelectQueryBuilder<Schema, 'shareable_entry', object> {
+  return database
+    .selectFrom('shareable_entry')
+    .where('book_id', '=', bookId)
+    .where('state', 'in', states)
+    .where('member_id', '<>', viewerId)
+    .where(isVisibleTo(viewerId, sql.ref('shareable_entry.member_id')));
+}
+
+async function countReaders(
+  database: Database,
+  filter: ReaderFilter,
+): Promise<number> {
+  const { count } = await selectReaders(database, filter)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Lists the readers that the viewer may see, current ones first, without the viewer. */
+export async function listBookReaders(
+  database: Database,
+  { limit, ...filter }: ReaderFilter & { limit: number },
+): Promise<BookReaders> {
+  // The limit precedes the join, so only `limit` member rows are read.
+  const firstReaders = selectReaders(database, filter)
+    .select(['member_id', 'state'])
+    .orderBy('state')
+    .orderBy('member_id')
+    .limit(limit);
+  const [count, members] = await Promise.all([
+    countReaders(database, filter),
+    database
+      .selectFrom(firstReaders.as('reader'))
+      .innerJoin('member', 'member.id', 'reader.member_id')
+      .select(['member.id', 'member.display_name as displayName'])
+      .orderBy('reader.state')
+      .orderBy('member.id')
+      .$narrowType<{ displayName: NotNull }>()
+      .execute(),
+  ]);
+  return { count, members };
+}
+
+export async function summarizeReaders(
+  database: Database,
+  viewerId: string,
+  bookId: string,
+): Promise<ReaderSummary> {
+  const [reading, roomMemberCount] = await Promise.all([
+    listBookReaders(database, {
+      viewerId,
+      bookId,
+      states: ['reading'],
+      limit: AVATAR_COUNT,
+    }),
+    countReaders(database, { viewerId, bookId, states: ['reading', 'shelf'] }),
+  ]);
+  return {
+    readingCount: reading.count,
+    readers: reading.members,
+    roomMemberCount,
+  };
+}
