@@ -1,0 +1,4 @@
+/* global navigator, window */
+window.addEventListener('load', () => {
+  navigator.serviceWorker?.register('/service-worker.js');
+});

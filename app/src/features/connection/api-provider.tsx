@@ -1,0 +1,58 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { createApiClient } from '../../data/api/api-client';
+import { useConnection } from './connection-provider';
+import { TRPCProvider } from './trpc';
+
+function createQueryClient(): QueryClient {
+  // 'always' makes an offline call fail, so that the screen can say so,
+  // instead of pausing it.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+interface ApiProviderProps {
+  token: string | null;
+  onUnauthorized: () => void;
+  children: ReactNode;
+}
+
+/** Key it by member, so that no cached response outlives its account. */
+export function ApiProvider({ token, onUnauthorized, children }: ApiProviderProps): ReactNode {
+  const connection = useConnection();
+  const [queryClient] = useState(createQueryClient);
+  const apiClient = useMemo(
+    () => createApiClient({ ...connection, token, onUnauthorized }),
+    [connection, token, onUnauthorized],
+  );
+
+  useEffect(() => {
+    const unsubscribe = connection.connectivity.subscribe(({ isOnline }) => {
+      if (isOnline) {
+        void queryClient.invalidateQueries({}, { cancelRefetch: false });
+      }
+    });
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        void queryClient.invalidateQueries();
+      }
+    });
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
+  }, [connection, queryClient]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <TRPCProvider trpcClient={apiClient} queryClient={queryClient}>
+        {children}
+      </TRPCProvider>
+    </QueryClientProvider>
+  );
+}

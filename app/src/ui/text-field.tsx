@@ -1,0 +1,66 @@
+import { formatNumber } from '@book-lovers/core/text/format-count';
+import { countCodePoints } from '@book-lovers/core/text/text-schema';
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Text } from './text';
+import { createStylesHook, RADIUS, SPACING, useColors } from './theme';
+import { useAnnouncement } from './use-announcement';
+
+const COUNTER_THRESHOLD_RATIO = 0.7;
+
+const useStyles = createStylesHook((colors) => ({
+  field: { gap: 6 },
+  labelRow: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
+  label: { flexShrink: 1 },
+  input: {
+    minHeight: 50,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 112, maxHeight: 220, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger },
+}));
+
+export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  value: string;
+  hint?: string;
+  error?: string | null;
+  /** Shows a counter near this many code points. Typed text is never truncated. */
+  lengthLimit?: number;
+}
+
+export function TextField({ label, hint, error, lengthLimit = Infinity, style, ...inputProps }: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const length = countCodePoints(inputProps.value);
+  useAnnouncement(error);
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <Text variant="label" aria-hidden style={styles.label}>{label}</Text>
+        {length >= lengthLimit * COUNTER_THRESHOLD_RATIO && (
+          <Text variant="caption" color={length > lengthLimit ? 'danger' : 'textMuted'}>
+            {formatNumber(length)} / {formatNumber(lengthLimit)}
+          </Text>
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textMuted}
+        {...inputProps}
+        style={[styles.input, inputProps.multiline && styles.multiline, Boolean(error) && styles.invalid, style]}
+      />
+      {error ? <Text role="alert" variant="caption" color="danger">{error}</Text> : null}
+      {hint && !error ? <Text variant="caption" color="textMuted">{hint}</Text> : null}
+    </View>
+  );
+}

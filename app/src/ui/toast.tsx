@@ -1,0 +1,84 @@
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './text';
+import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
+import { Touchable } from './touchable';
+import { useAccessibilityPreferences } from './use-accessibility-preferences';
+import { useAnnouncement } from './use-announcement';
+import { useRequiredContext } from './use-required-context';
+
+const MESSAGE_DURATION_MS = 3500;
+const ACTION_DURATION_MS = 9000;
+const SCREEN_READER_DURATION_FACTOR = 3;
+/** Clears the header, whose buttons must stay reachable. */
+const TOP_OFFSET = 58;
+
+interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+const useStyles = createStylesHook((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.text,
+    pointerEvents: 'box-none',
+  },
+  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, pointerEvents: 'none' },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isScreenReaderEnabled } = useAccessibilityPreferences();
+  const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const durationMs = toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const factor = isScreenReaderEnabled ? SCREEN_READER_DURATION_FACTOR : 1;
+    const timer = setTimeout(() => setToast(null), durationMs * factor);
+    return () => clearTimeout(timer);
+  }, [toast, isScreenReaderEnabled]);
+
+  function runAction(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <ShowToastContext value={setToast}>
+      {children}
+      {toast && (
+        <View role="status" style={[styles.toast, { top: insets.top + TOP_OFFSET }]}>
+          <View style={styles.message}>
+            <Text color="background" numberOfLines={3}>{toast.message}</Text>
+          </View>
+          {toast.action && (
+            <Touchable onPress={runAction} style={styles.action}>
+              <Text variant="label" color="background" style={styles.actionLabel}>{toast.action.label}</Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </ShowToastContext>
+  );
+}
+
+/** A toast replaces the previous one. An open sheet covers it, so use a `Notice` there. */
+export function useShowToast(): (toast: Toast) => void {
+  return useRequiredContext(ShowToastContext);
+}
