@@ -20,5 +20,7 @@ startApp().catch((error: unknown) => {
   console.error(error);
   document
     .getElementById('splash')
-    ?.replaceChildren("The app couldn't load. Check your connection and reload.");
+    ?.replaceChildren(
+      "The app couldn't load. Check your connection and reload.",
+    );
 });

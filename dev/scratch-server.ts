@@ -1,3 +1,4 @@
+import { ensureStarterCatalogue } from '@book-lovers/catalogue/starter-catalogue';
 import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
 import { createServer } from '../server/src/create-server';
@@ -45,6 +46,7 @@ export interface ScratchServer {
 export async function startScratchServer(
   options: ScratchServerOptions = {},
 ): Promise<ScratchServer> {
+  await ensureStarterCatalogue();
   const scratchDatabase = await createScratchDatabase(options.templateName);
   const clock = createFakeClock();
   const mailer = createFakeMailer();

@@ -1,3 +1,4 @@
+import { ensureStarterCatalogue } from '@book-lovers/catalogue/starter-catalogue';
 import { createScratchDatabase } from '../../dev/database/scratch-database';
 import { createFakeMailer } from '../../dev/fakes/fake-mailer';
 import { createLocalConfig } from '../../dev/local-config';
@@ -8,6 +9,7 @@ import { createLogger } from '../../server/src/platform/logger';
 
 /** Migrates one database for the tests to clone. Returns the teardown. */
 export default async function createTemplateDatabase() {
+  await ensureStarterCatalogue();
   const template = await createScratchDatabase();
   const context = await openContext({
     config: createLocalConfig(template.url),

@@ -3,11 +3,26 @@ import { StyleSheet, Text, View } from 'react-native';
 import { selectByHash } from './select-by-hash';
 import { FONTS, LIGHT_COLORS } from './theme';
 
-const PLATE_COLORS = ['#2F5D62', '#7A3B2E', '#3F4A75', '#56632F', '#6B3F5F', '#7A5420', '#34503F', '#8A3B46'] as const;
+const PLATE_COLORS = [
+  '#2F5D62',
+  '#7A3B2E',
+  '#3F4A75',
+  '#56632F',
+  '#6B3F5F',
+  '#7A5420',
+  '#34503F',
+  '#8A3B46',
+] as const;
 const INK_COLOR = LIGHT_COLORS.background;
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderColor: `${INK_COLOR}80` },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: `${INK_COLOR}80`,
+  },
   initials: { fontFamily: FONTS.serifBold, color: INK_COLOR },
 });
 
@@ -36,12 +51,20 @@ export function Avatar({ member, size = 44 }: AvatarProps): ReactNode {
     width: size * 0.88,
     height: size,
     padding: Math.max(2, size * 0.06),
-    backgroundColor: member ? selectByHash(PLATE_COLORS, member.id) : LIGHT_COLORS.textMuted,
+    backgroundColor: member
+      ? selectByHash(PLATE_COLORS, member.id)
+      : LIGHT_COLORS.textMuted,
   };
   return (
     <View aria-hidden style={[archStyle, plateStyle]}>
       <View style={[archStyle, styles.frame]}>
-        <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.31, marginTop: size * 0.06 }]}>
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.initials,
+            { fontSize: size * 0.31, marginTop: size * 0.06 },
+          ]}
+        >
           {member ? getInitials(member.displayName) : '–'}
         </Text>
       </View>

@@ -11,12 +11,23 @@ interface BookRowProps extends Omit<ListRowProps, 'leading'> {
 }
 
 /** A cover, a title and its authors. The children are further lines. */
-export function BookRow({ book, detail, children, ...rowProps }: BookRowProps): ReactNode {
+export function BookRow({
+  book,
+  detail,
+  children,
+  ...rowProps
+}: BookRowProps): ReactNode {
   const byline = [book.authors.join(', '), detail].filter(Boolean).join(' · ');
   return (
     <ListRow leading={<Cover book={book} width={44} />} {...rowProps}>
-      <Text variant="name" numberOfLines={2}>{book.title}</Text>
-      {byline !== '' && <Text variant="caption" color="textMuted" numberOfLines={2}>{byline}</Text>}
+      <Text variant="name" numberOfLines={2}>
+        {book.title}
+      </Text>
+      {byline !== '' && (
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {byline}
+        </Text>
+      )}
       {children}
     </ListRow>
   );

@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Icon, type IconGlyph } from './icon';
 import { Text } from './text';
-import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+import {
+  createStylesHook,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  useColors,
+} from './theme';
 import { Touchable } from './touchable';
 
 const LABEL_COLORS = {
@@ -46,7 +56,15 @@ interface ButtonProps {
 }
 
 export function Button({
-  label, onPress, variant = 'primary', icon, isCompact, isDisabled, isBusy, accessibilityLabel = label, style,
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isDisabled,
+  isBusy,
+  accessibilityLabel = label,
+  style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -57,11 +75,21 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        styles[variant],
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {icon && !isBusy && <Icon glyph={icon} size={19} color={labelColor} />}
-      <Text variant="label" color={labelColor} align="center" style={styles.label}>
+      <Text
+        variant="label"
+        color={labelColor}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -16,14 +16,28 @@ interface ConfirmSheetProps {
 }
 
 /** Asks before a destructive action. */
-export function ConfirmSheet({ title, message, confirmLabel, cancelLabel = 'Cancel', isBusy, error, onConfirm, onClose }: ConfirmSheetProps): ReactNode {
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isBusy,
+  error,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactNode {
   return (
     <Sheet
       title={title}
       onClose={onClose}
       footer={
         <>
-          <Button label={confirmLabel} variant="danger" isBusy={isBusy} onPress={onConfirm} />
+          <Button
+            label={confirmLabel}
+            variant="danger"
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
           <Button label={cancelLabel} onPress={onClose} />
         </>
       }

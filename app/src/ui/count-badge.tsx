@@ -6,7 +6,13 @@ import { createStylesHook, RADIUS } from './theme';
 const MAX_DISPLAYED_COUNT = 99;
 
 const useStyles = createStylesHook((colors) => ({
-  badge: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 2, borderRadius: RADIUS.pill, backgroundColor: colors.shelf },
+  badge: {
+    minWidth: 22,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.shelf,
+  },
   count: { fontWeight: '700' },
 }));
 
@@ -22,7 +28,14 @@ export function CountBadge({ count }: { count: number }): ReactNode {
   }
   return (
     <View style={styles.badge}>
-      <Text variant="caption" color="background" align="center" style={styles.count}>{formatBadgeCount(count)}</Text>
+      <Text
+        variant="caption"
+        color="background"
+        align="center"
+        style={styles.count}
+      >
+        {formatBadgeCount(count)}
+      </Text>
     </View>
   );
 }

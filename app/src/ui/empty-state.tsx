@@ -5,9 +5,24 @@ import { Text } from './text';
 import { createStylesHook, RADIUS, SPACING } from './theme';
 
 const useStyles = createStylesHook((colors) => ({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.xxl },
-  outerRing: { padding: 7, borderRadius: RADIUS.pill, borderWidth: 1, borderColor: colors.border },
-  innerRing: { padding: 20, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xxl,
+  },
+  outerRing: {
+    padding: 7,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  innerRing: {
+    padding: 20,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 }));
 
@@ -19,7 +34,12 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.container}>
@@ -28,8 +48,14 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           <Icon glyph={icon} size={30} color="shelf" />
         </View>
       </View>
-      <Text variant="heading" align="center">{title}</Text>
-      {message ? <Text color="textMuted" align="center">{message}</Text> : null}
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      ) : null}
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );

@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
 import { Icon, type IconGlyph } from './icon';
-import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, type ColorName } from './theme';
+import {
+  createStylesHook,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  type ColorName,
+} from './theme';
 import { Touchable } from './touchable';
 
 const useStyles = createStylesHook((colors) => ({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   filled: { backgroundColor: colors.text },
 }));
 
@@ -18,16 +27,32 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, color, size = MIN_TOUCH_SIZE, isFilled, isDisabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  color,
+  size = MIN_TOUCH_SIZE,
+  isFilled,
+  isDisabled,
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, { width: size, height: size }, isFilled && styles.filled]}
+      style={[
+        styles.button,
+        { width: size, height: size },
+        isFilled && styles.filled,
+      ]}
     >
-      <Icon glyph={icon} size={size / 2} color={isFilled ? 'background' : color} />
+      <Icon
+        glyph={icon}
+        size={size / 2}
+        color={isFilled ? 'background' : color}
+      />
     </Touchable>
   );
 }

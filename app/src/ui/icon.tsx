@@ -13,7 +13,11 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ glyph: Glyph, size = 22, color = 'text' }: IconProps): ReactNode {
+export function Icon({
+  glyph: Glyph,
+  size = 22,
+  color = 'text',
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>

@@ -28,7 +28,14 @@ export interface ListRowProps extends AccessibilityProps {
 }
 
 /** A row over a hairline. Its list supplies the horizontal margin. */
-export function ListRow({ leading, trailing, onPress, isDisabled, children, ...accessibilityProps }: ListRowProps): ReactNode {
+export function ListRow({
+  leading,
+  trailing,
+  onPress,
+  isDisabled,
+  children,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
   const styles = useStyles();
   const content = (
     <>
@@ -38,9 +45,18 @@ export function ListRow({ leading, trailing, onPress, isDisabled, children, ...a
     </>
   );
   return onPress ? (
-    <Touchable {...accessibilityProps} disabled={isDisabled} onPress={() => onPress()} style={styles.row}>{content}</Touchable>
+    <Touchable
+      {...accessibilityProps}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
   ) : (
-    <View {...accessibilityProps} style={styles.row}>{content}</View>
+    <View {...accessibilityProps} style={styles.row}>
+      {content}
+    </View>
   );
 }
 
@@ -52,7 +68,13 @@ interface MenuRowProps extends Omit<ListRowProps, 'leading' | 'children'> {
 }
 
 /** A labelled row of a menu or of settings. `trailing={null}` removes the chevron. */
-export function MenuRow({ label, description, icon, color, ...rowProps }: MenuRowProps): ReactNode {
+export function MenuRow({
+  label,
+  description,
+  icon,
+  color,
+  ...rowProps
+}: MenuRowProps): ReactNode {
   return (
     <ListRow
       aria-label={label}
@@ -62,7 +84,11 @@ export function MenuRow({ label, description, icon, color, ...rowProps }: MenuRo
       {...rowProps}
     >
       <Text color={color}>{label}</Text>
-      {description ? <Text variant="caption" color="textMuted">{description}</Text> : null}
+      {description ? (
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+      ) : null}
     </ListRow>
   );
 }

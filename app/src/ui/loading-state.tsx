@@ -8,5 +8,11 @@ const styles = StyleSheet.create({
 
 export function LoadingState(): ReactNode {
   const colors = useColors();
-  return <ActivityIndicator aria-label="Loading" color={colors.shelf} style={styles.indicator} />;
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      color={colors.shelf}
+      style={styles.indicator}
+    />
+  );
 }

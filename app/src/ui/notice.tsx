@@ -16,7 +16,12 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.surfaceMuted,
   },
-  message: { flex: 1, paddingVertical: SPACING.md, fontSize: 14, lineHeight: 19 },
+  message: {
+    flex: 1,
+    paddingVertical: SPACING.md,
+    fontSize: 14,
+    lineHeight: 19,
+  },
 }));
 
 interface NoticeProps {
@@ -27,7 +32,12 @@ interface NoticeProps {
   action?: ReactNode;
 }
 
-export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactNode {
+export function Notice({
+  message,
+  tone = 'info',
+  icon,
+  action,
+}: NoticeProps): ReactNode {
   const styles = useStyles();
   const isError = tone === 'error';
   const color = isError ? 'danger' : 'textMuted';
@@ -35,8 +45,18 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
 
   return (
     <View style={styles.notice}>
-      <Icon glyph={icon ?? (isError ? CircleAlert : Info)} size={18} color={color} />
-      <Text role={isError ? 'alert' : 'status'} color={color} style={styles.message}>{message}</Text>
+      <Icon
+        glyph={icon ?? (isError ? CircleAlert : Info)}
+        size={18}
+        color={color}
+      />
+      <Text
+        role={isError ? 'alert' : 'status'}
+        color={color}
+        style={styles.message}
+      >
+        {message}
+      </Text>
       {action}
     </View>
   );

@@ -7,7 +7,12 @@ import { Text } from './text';
 import { SCREEN_MARGIN, SPACING } from './theme';
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
   tabHeader: { paddingLeft: SCREEN_MARGIN, paddingTop: SPACING.sm },
   titles: { flex: 1, paddingHorizontal: SPACING.xs },
   tabTitle: { flex: 1 },
@@ -24,20 +29,43 @@ export interface HeaderProps {
 export function TabHeader({ title, actions }: HeaderProps): ReactNode {
   return (
     <View style={[styles.header, styles.tabHeader]}>
-      <Text role="heading" variant="title" numberOfLines={1} style={styles.tabTitle}>{title}</Text>
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        style={styles.tabTitle}
+      >
+        {title}
+      </Text>
       {actions}
     </View>
   );
 }
 
-export function DetailHeader({ title, subtitle, actions }: HeaderProps): ReactNode {
+export function DetailHeader({
+  title,
+  subtitle,
+  actions,
+}: HeaderProps): ReactNode {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton label="Back" icon={ArrowLeft} onPress={() => navigation.goBack()} />
+      <IconButton
+        label="Back"
+        icon={ArrowLeft}
+        onPress={() => navigation.goBack()}
+      />
       <View style={styles.titles}>
-        {title !== '' && <Text role="heading" variant="name" numberOfLines={1}>{title}</Text>}
-        {subtitle ? <Text variant="caption" color="textMuted" numberOfLines={1}>{subtitle}</Text> : null}
+        {title !== '' && (
+          <Text role="heading" variant="name" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        {subtitle ? (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {actions}
     </View>

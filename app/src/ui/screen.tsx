@@ -16,7 +16,11 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xl,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.md,
+  },
 }));
 
 interface ScreenProps extends Partial<HeaderProps> {
@@ -28,7 +32,13 @@ interface ScreenProps extends Partial<HeaderProps> {
 }
 
 /** The frame of every screen: safe areas, keyboard avoidance and, with a title, a header. */
-export function Screen({ title, isScrollable, footer, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  isScrollable,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -36,11 +46,23 @@ export function Screen({ title, isScrollable, footer, children, ...headerProps }
   const Header = isTab ? TabHeader : DetailHeader;
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
-      <View style={[styles.body, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View
+        style={[
+          styles.body,
+          { paddingTop: insets.top, paddingBottom: bottomInset },
+        ]}
+      >
         {title !== undefined && <Header title={title} {...headerProps} />}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrollContent}
+          >
             {children}
           </ScrollView>
         ) : (

@@ -4,7 +4,13 @@ import type { ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+import {
+  createStylesHook,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  useColors,
+} from './theme';
 
 const useStyles = createStylesHook((colors) => ({
   field: { justifyContent: 'center' },
@@ -27,7 +33,10 @@ interface SearchFieldProps extends TextInputProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  ...inputProps
+}: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -48,7 +57,12 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
       </View>
       {inputProps.value !== '' && (
         <View style={styles.clearButton}>
-          <IconButton label="Clear" icon={X} color="textMuted" onPress={() => inputProps.onChangeText('')} />
+          <IconButton
+            label="Clear"
+            icon={X}
+            color="textMuted"
+            onPress={() => inputProps.onChangeText('')}
+          />
         </View>
       )}
     </View>

@@ -12,6 +12,18 @@ interface SectionHeadingProps {
   color?: ColorName;
 }
 
-export function SectionHeading({ title, color = 'textMuted' }: SectionHeadingProps): ReactNode {
-  return <Text role="heading" variant="overline" color={color} style={styles.heading}>{title}</Text>;
+export function SectionHeading({
+  title,
+  color = 'textMuted',
+}: SectionHeadingProps): ReactNode {
+  return (
+    <Text
+      role="heading"
+      variant="overline"
+      color={color}
+      style={styles.heading}
+    >
+      {title}
+    </Text>
+  );
 }

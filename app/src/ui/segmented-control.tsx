@@ -5,7 +5,11 @@ import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
 import { Touchable } from './touchable';
 
 const useStyles = createStylesHook((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADIUS.sheet, backgroundColor: colors.surfaceMuted },
+  track: {
+    flexDirection: 'row',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surfaceMuted,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -26,7 +30,12 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string | number>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -40,7 +49,13 @@ export function SegmentedControl<Value extends string | number>({ label, options
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="label" align="center" color={isSelected ? 'text' : 'textMuted'}>{option.label}</Text>
+            <Text
+              variant="label"
+              align="center"
+              color={isSelected ? 'text' : 'textMuted'}
+            >
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}

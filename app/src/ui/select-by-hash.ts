@@ -1,5 +1,8 @@
 /** Picks an item by the FNV-1a hash of `key`: the same one on every device. */
-export function selectByHash<Item>(items: readonly [Item, ...Item[]], key: string): Item {
+export function selectByHash<Item>(
+  items: readonly [Item, ...Item[]],
+  key: string,
+): Item {
   let hash = 0x811c9dc5;
   for (let index = 0; index < key.length; index += 1) {
     hash = Math.imul(hash ^ key.charCodeAt(index), 0x01000193);

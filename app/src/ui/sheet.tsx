@@ -2,17 +2,32 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SCREEN_MARGIN, SPACING } from './theme';
+import {
+  createStylesHook,
+  MAX_CONTENT_WIDTH,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from './theme';
 
 const SLIDE_DISTANCE = 160;
 const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 const useStyles = createStylesHook((colors) => ({
-  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  backdrop: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.backdrop,
+  },
   panel: {
     flexShrink: 1,
     width: '100%',
@@ -22,10 +37,20 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.sm, paddingTop: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SPACING.sm,
+    paddingTop: SPACING.md,
+  },
   title: { flex: 1 },
   scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.sm,
+  },
 }));
 
 interface SheetProps {
@@ -41,11 +66,18 @@ interface SheetProps {
  * A bottom sheet, open while it is mounted. iOS presents one modal for each
  * parent, so render a second sheet inside the first or instead of it.
  */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offsetY.get() }],
+  }));
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
 
   const safeAreaStyle = {
@@ -53,15 +85,49 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
     paddingBottom: insets.bottom + SPACING.md,
   };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, safeAreaStyle, slideStyle]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.backdrop}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, safeAreaStyle, slideStyle]}
+        >
           <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>{title}</Text>
-            <IconButton label="Close" icon={X} color="textMuted" onPress={onClose} />
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <IconButton
+              label="Close"
+              icon={X}
+              color="textMuted"
+              onPress={onClose}
+            />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView} contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer ? <View style={styles.content}>{footer}</View> : null}

@@ -20,7 +20,14 @@ interface SwitchRowProps {
   onValueChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ label, description, icon, value, isDisabled, onValueChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  label,
+  description,
+  icon,
+  value,
+  isDisabled,
+  onValueChange,
+}: SwitchRowProps): ReactNode {
   const colors = useColors();
   return (
     <ListRow
@@ -40,9 +47,18 @@ export function SwitchRow({ label, description, icon, value, isDisabled, onValue
       }
     >
       {/* Widens the touch target; the switch is the accessible control. */}
-      <Touchable role={undefined} accessible={false} tabIndex={-1} onPress={isDisabled ? undefined : () => onValueChange(!value)}>
+      <Touchable
+        role={undefined}
+        accessible={false}
+        tabIndex={-1}
+        onPress={isDisabled ? undefined : () => onValueChange(!value)}
+      >
         <Text>{label}</Text>
-        {description ? <Text variant="caption" color="textMuted">{description}</Text> : null}
+        {description ? (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        ) : null}
       </Touchable>
     </ListRow>
   );

@@ -10,7 +10,11 @@ const COUNTER_THRESHOLD_RATIO = 0.7;
 
 const useStyles = createStylesHook((colors) => ({
   field: { gap: 6 },
-  labelRow: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
+  labelRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
   label: { flexShrink: 1 },
   input: {
     minHeight: 50,
@@ -37,7 +41,14 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   lengthLimit?: number;
 }
 
-export function TextField({ label, hint, error, lengthLimit = Infinity, style, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  hint,
+  error,
+  lengthLimit = Infinity,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const length = countCodePoints(inputProps.value);
@@ -46,9 +57,14 @@ export function TextField({ label, hint, error, lengthLimit = Infinity, style, .
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
-        <Text variant="label" aria-hidden style={styles.label}>{label}</Text>
+        <Text variant="label" aria-hidden style={styles.label}>
+          {label}
+        </Text>
         {length >= lengthLimit * COUNTER_THRESHOLD_RATIO && (
-          <Text variant="caption" color={length > lengthLimit ? 'danger' : 'textMuted'}>
+          <Text
+            variant="caption"
+            color={length > lengthLimit ? 'danger' : 'textMuted'}
+          >
             {formatNumber(length)} / {formatNumber(lengthLimit)}
           </Text>
         )}
@@ -57,10 +73,23 @@ export function TextField({ label, hint, error, lengthLimit = Infinity, style, .
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         {...inputProps}
-        style={[styles.input, inputProps.multiline && styles.multiline, Boolean(error) && styles.invalid, style]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
       />
-      {error ? <Text role="alert" variant="caption" color="danger">{error}</Text> : null}
-      {hint && !error ? <Text variant="caption" color="textMuted">{hint}</Text> : null}
+      {error ? (
+        <Text role="alert" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 }

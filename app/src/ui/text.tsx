@@ -1,9 +1,18 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { FONTS, useColors, type ColorName } from './theme';
 
 const variantStyles = StyleSheet.create({
-  title: { fontFamily: FONTS.serifBold, fontSize: 30, lineHeight: 38, letterSpacing: -0.4 },
+  title: {
+    fontFamily: FONTS.serifBold,
+    fontSize: 30,
+    lineHeight: 38,
+    letterSpacing: -0.4,
+  },
   heading: { fontFamily: FONTS.serifBold, fontSize: 22, lineHeight: 29 },
   /** A book's title or a member's name in a row. */
   name: { fontFamily: FONTS.serifBold, fontSize: 17, lineHeight: 23 },
@@ -12,7 +21,13 @@ const variantStyles = StyleSheet.create({
   body: { fontSize: 16, lineHeight: 22 },
   label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18 },
-  overline: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 1.1, textTransform: 'uppercase' },
+  overline: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '600',
+    letterSpacing: 1.1,
+    textTransform: 'uppercase',
+  },
 });
 
 export interface TextProps extends NativeTextProps {
@@ -21,13 +36,23 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
       {...props}
-      style={[variantStyles[variant], { color: colors[color], textAlign: align ?? 'left' }, style]}
+      style={[
+        variantStyles[variant],
+        { color: colors[color], textAlign: align ?? 'left' },
+        style,
+      ]}
     />
   );
 }

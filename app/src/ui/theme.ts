@@ -40,7 +40,14 @@ export const FONTS = {
   serifBold: 'Literata_600SemiBold',
 } as const;
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
 export const RADIUS = { field: 12, sheet: 24, pill: 999 } as const;
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;

@@ -32,12 +32,25 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.text,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, pointerEvents: 'none' },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  message: {
+    flex: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    pointerEvents: 'none',
+  },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+export function ToastProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isScreenReaderEnabled } = useAccessibilityPreferences();
@@ -63,13 +76,24 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ShowToastContext value={setToast}>
       {children}
       {toast && (
-        <View role="status" style={[styles.toast, { top: insets.top + TOP_OFFSET }]}>
+        <View
+          role="status"
+          style={[styles.toast, { top: insets.top + TOP_OFFSET }]}
+        >
           <View style={styles.message}>
-            <Text color="background" numberOfLines={3}>{toast.message}</Text>
+            <Text color="background" numberOfLines={3}>
+              {toast.message}
+            </Text>
           </View>
           {toast.action && (
             <Touchable onPress={runAction} style={styles.action}>
-              <Text variant="label" color="background" style={styles.actionLabel}>{toast.action.label}</Text>
+              <Text
+                variant="label"
+                color="background"
+                style={styles.actionLabel}
+              >
+                {toast.action.label}
+              </Text>
             </Touchable>
           )}
         </View>

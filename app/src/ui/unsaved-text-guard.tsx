@@ -1,11 +1,21 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from './confirm-sheet';
 
 /** While `isActive`, asks before the member leaves the screen. */
-export function UnsavedTextGuard({ isActive }: { isActive: boolean }): ReactNode {
+export function UnsavedTextGuard({
+  isActive,
+}: {
+  isActive: boolean;
+}): ReactNode {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) {

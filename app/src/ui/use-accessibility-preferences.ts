@@ -16,8 +16,13 @@ export function useAccessibilityPreferences(): AccessibilityPreferences {
     if (Platform.OS === 'web') {
       return;
     }
-    void AccessibilityInfo.isScreenReaderEnabled().then(setIsScreenReaderEnabled);
-    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsScreenReaderEnabled);
+    void AccessibilityInfo.isScreenReaderEnabled().then(
+      setIsScreenReaderEnabled,
+    );
+    const subscription = AccessibilityInfo.addEventListener(
+      'screenReaderChanged',
+      setIsScreenReaderEnabled,
+    );
     return () => subscription.remove();
   }, []);
 

@@ -1,6 +1,8 @@
 import { useContext, type Context } from 'react';
 
-export function useRequiredContext<Value>(context: Context<Value | null>): Value {
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+): Value {
   const value = useContext(context);
   if (value === null) {
     throw new Error('A context was read outside its provider.');

@@ -5,7 +5,8 @@ import { isTRPCClientError } from '@trpc/client';
 export class NetworkError extends Error {}
 
 /** Only `rejected` is final: the same request can succeed after the others. */
-export type ApiErrorKind = 'offline' | 'unavailable' | 'unauthorized' | 'rejected';
+export type ApiErrorKind =
+  'offline' | 'unavailable' | 'unauthorized' | 'rejected';
 
 export function classifyApiError(error: unknown): ApiErrorKind {
   if (!isTRPCClientError<AppRouter>(error)) {

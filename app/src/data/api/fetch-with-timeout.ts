@@ -19,7 +19,10 @@ function setOnline(connectivity: Connectivity, isOnline: boolean): void {
 export async function fetchWithTimeout(
   { connectivity, fetch = globalThis.fetch }: Transport,
   url: string,
-  { timeoutMs = DEFAULT_TIMEOUT_MS, ...init }: RequestInit & { timeoutMs?: number } = {},
+  {
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    ...init
+  }: RequestInit & { timeoutMs?: number } = {},
 ): Promise<Response> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);

@@ -10,6 +10,10 @@ export const nativeFilePicker: FilePicker = {
       return null;
     }
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      sizeBytes: file.size,
+      readBytes: () => file.bytes(),
+    };
   },
 };

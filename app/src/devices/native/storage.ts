@@ -18,7 +18,9 @@ export function createSqliteStorage(): KeyValueStorage {
   // Every statement on a connection joins its open transaction, so
   // operations run one at a time.
   let previousOperation: Promise<unknown> = Promise.resolve();
-  function runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function runInOrder<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
     const result = previousOperation.then(operation, operation);
     previousOperation = result;
     return result;
@@ -41,7 +43,10 @@ export function createSqliteStorage(): KeyValueStorage {
   return {
     async getItem(key) {
       const row = await runInOrder(() =>
-        database.getFirstAsync<ItemRow>('select * from item where key = ?', key),
+        database.getFirstAsync<ItemRow>(
+          'select * from item where key = ?',
+          key,
+        ),
       );
       return row?.value ?? null;
     },

@@ -27,7 +27,8 @@ function downloadFile(file: File): void {
 
 export const webSharing: Sharing = {
   async shareFile({ name, mimeType, content }) {
-    const part = typeof content === 'string' ? content : new Uint8Array(content);
+    const part =
+      typeof content === 'string' ? content : new Uint8Array(content);
     const file = new File([part], name, { type: mimeType });
     if (!(await openShareSheet({ files: [file] }))) {
       downloadFile(file);

@@ -17,7 +17,9 @@ export function createIndexedDbStorage(): KeyValueStorage {
           promisifyRequest(store.getAllKeys(range)),
           promisifyRequest<unknown[]>(store.getAll(range)),
         ]);
-        return keys.map((key, index) => [key, values[index]] as [string, string]);
+        return keys.map(
+          (key, index) => [key, values[index]] as [string, string],
+        );
       }),
     writeItems: (items) =>
       withStore('readwrite', (store) => {

@@ -10,7 +10,11 @@ function createQueryClient(): QueryClient {
   // instead of pausing it.
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+      },
       mutations: { networkMode: 'always' },
     },
   });
@@ -23,7 +27,11 @@ interface ApiProviderProps {
 }
 
 /** Key it by member, so that no cached response outlives its account. */
-export function ApiProvider({ token, onUnauthorized, children }: ApiProviderProps): ReactNode {
+export function ApiProvider({
+  token,
+  onUnauthorized,
+  children,
+}: ApiProviderProps): ReactNode {
   const connection = useConnection();
   const [queryClient] = useState(createQueryClient);
   const apiClient = useMemo(

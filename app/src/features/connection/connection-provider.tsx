@@ -1,7 +1,16 @@
 import { addNetworkStateListener } from 'expo-network';
-import { createContext, useCallback, useEffect, useMemo, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  type ReactNode,
+} from 'react';
 import { useStore } from 'zustand';
-import { createConnectivity, type Connectivity } from '../../data/api/connectivity';
+import {
+  createConnectivity,
+  type Connectivity,
+} from '../../data/api/connectivity';
 import { fetchWithTimeout } from '../../data/api/fetch-with-timeout';
 import { useRequiredContext } from '../../ui/use-required-context';
 
@@ -20,7 +29,10 @@ interface ConnectionProviderProps {
 }
 
 /** Tracks whether the server is reachable, and probes it while it is not. */
-export function ConnectionProvider({ serverUrl, children }: ConnectionProviderProps): ReactNode {
+export function ConnectionProvider({
+  serverUrl,
+  children,
+}: ConnectionProviderProps): ReactNode {
   const connection = useMemo(
     () => ({ serverUrl, connectivity: createConnectivity() }),
     [serverUrl],

@@ -29,7 +29,11 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactNode {
         };
   return (
     <EmptyState {...content}>
-      <Button label="Try again" variant="secondary" onPress={() => query.refetch()} />
+      <Button
+        label="Try again"
+        variant="secondary"
+        onPress={() => query.refetch()}
+      />
     </EmptyState>
   );
 }

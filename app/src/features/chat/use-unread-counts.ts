@@ -1,0 +1,3 @@
+export function useUnreadCounts(): { messageCount: number; roomCount: number } {
+  return { messageCount: 0, roomCount: 0 };
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export function WheelProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return children;
+}

@@ -1,0 +1,53 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { useColors, useIsDarkMode } from '../ui/theme';
+import { ToastProvider } from '../ui/toast';
+import type { StackParams } from './routes';
+
+const DOCUMENT_TITLE = { formatter: (): string => 'Book Lovers Social' };
+
+function useNavigationTheme(): Theme {
+  const colors = useColors();
+  return {
+    dark: useIsDarkMode(),
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.shelf,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.shelf,
+    },
+  };
+}
+
+interface NavigationRootProps {
+  linking?: LinkingOptions<StackParams>;
+  initialState?: InitialState;
+  children: ReactNode;
+}
+
+export function NavigationRoot({
+  children,
+  ...containerProps
+}: NavigationRootProps): ReactNode {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer
+      {...containerProps}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={hideSplashScreen}
+    >
+      <ToastProvider>{children}</ToastProvider>
+    </NavigationContainer>
+  );
+}

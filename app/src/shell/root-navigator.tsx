@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useSessionState } from '../features/session/session-provider';
+import { ChooseNameScreen } from '../features/sign-in/choose-name-screen';
+import { MemberNavigator } from './member-navigator';
+import { NavigationRoot } from './navigation-root';
+import { Stack, STACK_OPTIONS } from './stack';
+import { VisitorNavigator } from './visitor-navigator';
+
+export function RootNavigator(): ReactNode {
+  const { session, isNewMember } = useSessionState();
+  if (!session) {
+    return <VisitorNavigator />;
+  }
+  if (session.isNamed) {
+    return <MemberNavigator isNewMember={isNewMember} />;
+  }
+  return (
+    <NavigationRoot>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="ChooseName" component={ChooseNameScreen} />
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

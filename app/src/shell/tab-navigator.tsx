@@ -1,0 +1,94 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import Armchair from 'lucide-react-native/icons/armchair';
+import CircleUser from 'lucide-react-native/icons/circle-user-round';
+import LoaderPinwheel from 'lucide-react-native/icons/loader-pinwheel';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Users from 'lucide-react-native/icons/users-round';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadCounts } from '../features/chat/use-unread-counts';
+import { MessagesScreen } from '../features/messages/messages-screen';
+import { MyWheelScreen } from '../features/my-wheel/my-wheel-screen';
+import { PeopleScreen } from '../features/people/people-screen';
+import { ProfileScreen } from '../features/profile/profile-screen';
+import { RoomsScreen } from '../features/rooms/rooms-screen';
+import { formatBadgeCount } from '../ui/count-badge';
+import { Icon, type IconGlyph } from '../ui/icon';
+import { useColors } from '../ui/theme';
+import type { TabParams } from './routes';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function createTabOptions(
+  title: string,
+  glyph: IconGlyph,
+  unreadCount = 0,
+): BottomTabNavigationOptions {
+  const hasUnread = unreadCount > 0;
+  return {
+    title,
+    tabBarAccessibilityLabel: hasUnread
+      ? `${title}, ${unreadCount} unread`
+      : title,
+    tabBarBadge: hasUnread ? formatBadgeCount(unreadCount) : undefined,
+    tabBarIcon: ({ focused }) => (
+      <Icon glyph={glyph} size={24} color={focused ? 'shelf' : 'textMuted'} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { messageCount, roomCount } = useUnreadCounts();
+
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.shelf,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, maxWidth: '120%' },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.shelf,
+          color: colors.background,
+          fontSize: 11,
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="MyWheel"
+        component={MyWheelScreen}
+        options={createTabOptions('My wheel', LoaderPinwheel)}
+      />
+      <Tab.Screen
+        name="People"
+        component={PeopleScreen}
+        options={createTabOptions('People', Users)}
+      />
+      <Tab.Screen
+        name="Rooms"
+        component={RoomsScreen}
+        options={createTabOptions('Rooms', Armchair, roomCount)}
+      />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={createTabOptions('Messages', MessageCircle, messageCount)}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={createTabOptions('Profile', CircleUser)}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './dev/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: [
+    './test/e2e/support/build-web-app.ts',
+    './test/support/global-setup.ts',
+  ],
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumLaunchOptions(['--deny-permission-prompts']),
+  },
+});

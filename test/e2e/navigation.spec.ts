@@ -1,0 +1,27 @@
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { openTab, pressButton } from './support/navigation';
+import { openAsMember } from './support/session';
+
+test('each tab has its own address', async ({ page, server }) => {
+  await openAsMember(page, await server.createMember());
+
+  for (const name of ['People', 'Rooms', 'Messages', 'Profile']) {
+    await openTab(page, name);
+    await expect(page).toHaveURL(`/${name.toLowerCase()}`);
+    await expectAccessible(page);
+  }
+});
+
+test('Back on a screen opened by its address leads to the wheel', async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember(), '/import');
+
+  await pressButton(page, 'Back');
+
+  await expect(
+    page.getByRole('tab', { name: 'My wheel', selected: true }),
+  ).toBeVisible();
+});
