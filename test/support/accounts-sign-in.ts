@@ -25,3 +25,14 @@ export async function signInByEmail(
 export function getIncorrectCode(code: string) {
   return code === '00000000' ? '11111111' : '00000000';
 }
+
+export async function suspendMember(
+  { context }: ScratchServer,
+  memberId: string,
+) {
+  await context.database
+    .updateTable('member')
+    .set({ suspended_at: context.clock.now() })
+    .where('id', '=', memberId)
+    .execute();
+}
