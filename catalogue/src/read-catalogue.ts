@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import initSqlJs from 'sql.js';
 import type { RankedWork } from './catalogue-work';
-import { selectRows } from './select-rows';
+import { openInMemoryDatabase } from './in-memory-database';
 
 const SELECT_WORKS = `
   SELECT json_object(
@@ -38,12 +37,10 @@ export async function readCatalogueHash(
 export async function readCatalogueWorks(
   filePath: string = resolveBuiltCatalogue(),
 ): Promise<RankedWork[]> {
-  const sqlite = await initSqlJs();
-  const database = new sqlite.Database(await readFile(filePath));
+  const database = await openInMemoryDatabase(await readFile(filePath));
   try {
-    return selectRows<{ json: string }>(database, SELECT_WORKS).map(
-      (row) => JSON.parse(row.json) as RankedWork,
-    );
+    const rows = await database.selectRows<{ json: string }>(SELECT_WORKS);
+    return rows.map((row) => JSON.parse(row.json) as RankedWork);
   } finally {
     database.close();
   }

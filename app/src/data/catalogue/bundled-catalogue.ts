@@ -9,8 +9,8 @@ import {
   type WorkRow,
 } from './bundled-queries';
 
-const MAX_RESULT_COUNT = 20;
-const MAX_EXACT_TITLE_COUNT = 3;
+export const MAX_RESULT_COUNT = 20;
+export const MAX_EXACT_TITLE_COUNT = 3;
 const MAX_PREFIX_COUNT = 12;
 
 export interface BundledCatalogue {

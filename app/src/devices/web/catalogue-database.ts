@@ -1,7 +1,6 @@
 import catalogueAsset from '@book-lovers/catalogue/catalogue.db';
-import { selectRows } from '@book-lovers/catalogue/select-rows';
+import { openInMemoryDatabase } from '@book-lovers/catalogue/in-memory-database';
 import { Asset } from 'expo-asset';
-import initSqlJs from 'sql.js';
 import sqliteWasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { CatalogueDatabase } from '../devices';
 
@@ -12,12 +11,7 @@ export async function openCatalogueDatabase(): Promise<CatalogueDatabase> {
     downloadAsset(sqliteWasmAsset),
     downloadAsset(catalogueAsset),
   ]);
-  const sqlite = await initSqlJs({ wasmBinary });
-  const database = new sqlite.Database(new Uint8Array(catalogueBytes));
-  return {
-    selectRows: (sql, parameters) =>
-      Promise.resolve(selectRows(database, sql, parameters)),
-  };
+  return openInMemoryDatabase(new Uint8Array(catalogueBytes), { wasmBinary });
 }
 
 async function downloadAsset(assetModule: number): Promise<ArrayBuffer> {
