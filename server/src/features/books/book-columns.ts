@@ -1,5 +1,6 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
-import { sql } from 'kysely';
+import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
+import { type RawBuilder, sql } from 'kysely';
 
 /** A `StoredBook` from the query's `book` row: `.select(bookJson.as('book'))`. */
 export const bookJson = sql<StoredBook>`json_build_object(
@@ -29,3 +30,12 @@ export const isBookPublic = sql<boolean>`(
     limit 1
   ) is not null
 )`;
+
+/** Whether each word of `query` starts a word of the `book` row's titles or authors. */
+export function matchesBookSearch(query: string): RawBuilder<boolean> {
+  // Tokens hold only letters and digits, so they cannot inject tsquery syntax.
+  const prefixQuery = toSearchTokens(query)
+    .map((token) => `'${token}':*`)
+    .join(' & ');
+  return sql<boolean>`book.search_vector @@ ${prefixQuery}::tsquery`;
+}

@@ -1,10 +1,9 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
 import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
-import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import type { Schema } from '../../platform/database/schema';
-import { bookJson, isBookPublic } from './book-columns';
+import { bookJson, isBookPublic, matchesBookSearch } from './book-columns';
 import { matchAny } from './match-any';
 
 const MAX_EXACT_RESULT_COUNT = 10;
@@ -22,10 +21,6 @@ export async function searchBooks(
     .selectFrom('book_title')
     .select('book_id')
     .where('title_key', 'in', titleKeys);
-  // Tokens hold only letters and digits, so they cannot inject tsquery syntax.
-  const prefixQuery = toSearchTokens(query)
-    .map((token) => `'${token}':*`)
-    .join(' & ');
   const rankedBooks = selectPublicBooks(database)
     .orderBy('popularity_rank')
     .orderBy('id');
@@ -35,7 +30,7 @@ export async function searchBooks(
     .limit(MAX_EXACT_RESULT_COUNT)
     .execute();
   const prefixRows = await rankedBooks
-    .where('search_vector', '@@', sql<string>`${prefixQuery}::tsquery`)
+    .where(matchesBookSearch(query))
     .limit(MAX_PREFIX_RESULT_COUNT)
     .execute();
   const booksById = new Map(

@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+import { BookIndex, type IndexableBook } from './book-index';
+
+const ISBN = '9780306406157';
+const HARBOUR = { title: 'The Harbour', authors: ['Ann Lee'] };
+const MEADOW = { title: 'The Meadow', authors: ['Ann Lee'] };
+
+function createIndex(...books: IndexableBook[]) {
+  const index = new BookIndex<string>();
+  books.forEach((book) => index.add(book, book.title));
+  return index;
+}
+
+test.each(['id', 'workKey'])(
+  'an equal %s matches whatever the title',
+  (field) => {
+    const index = createIndex({ ...HARBOUR, [field]: 'key' });
+
+    expect(index.find({ title: 'Other', authors: [], [field]: 'key' })).toBe(
+      'The Harbour',
+    );
+  },
+);
+
+test('an ISBN matches a translation by the same author', () => {
+  const index = createIndex({ ...HARBOUR, isbn13: ISBN });
+
+  expect(index.find({ ...HARBOUR, title: 'Der Hafen', isbn13: ISBN })).toBe(
+    'The Harbour',
+  );
+});
+
+test('an ISBN does not match another title by another author', () => {
+  const index = createIndex({ ...HARBOUR, isbn13: ISBN });
+
+  expect(
+    index.find({ title: 'Salt', authors: ['Bo Park'], isbn13: ISBN }),
+  ).toBeUndefined();
+});
+
+test('a title match takes precedence over an unverified ISBN', () => {
+  const index = createIndex({ ...HARBOUR, isbn13: ISBN }, MEADOW);
+
+  expect(index.find({ ...MEADOW, isbn13: ISBN })).toBe('The Meadow');
+});
+
+test('the first added of two matching books is returned', () => {
+  const index = createIndex(
+    { ...HARBOUR, title: 'Tides: The Pull of the Moon' },
+    { ...HARBOUR, title: 'Tides: Science of the Open Sea' },
+  );
+
+  expect(index.find({ ...HARBOUR, title: 'Tides' })).toBe(
+    'Tides: The Pull of the Moon',
+  );
+});

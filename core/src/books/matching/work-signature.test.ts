@@ -1,0 +1,144 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { createWorkSignature, isSameWork } from './work-signature';
+
+function createSignature(title: string, authors = ['Ann Lee']) {
+  return createWorkSignature({ title, authors });
+}
+
+function isSameTitle(left: string, right: string) {
+  return isSameWork(createSignature(left), createSignature(right));
+}
+
+function isSameAuthor(left: string, right: string) {
+  return isSameWork(
+    createSignature('Tides', [left]),
+    createSignature('Tides', [right]),
+  );
+}
+
+describe('titles by one author', () => {
+  // prettier-ignore
+  test.each([
+    ['case and punctuation', 'The Sailor’s Non-Return', "the sailor's nonreturn"],
+    ['an ampersand', 'Salt & Smoke', 'Salt and Smoke'],
+    ['a leading article', 'A Cold Harbour', 'Cold Harbour'],
+    ['a trailing article', 'El puerto', 'Puerto, El'],
+    ['a number in words', 'Nineteen Sixty-Two', '1962'],
+    ['an abbreviation', 'Dr. Salt', 'Doctor Salt'],
+    ['a series note', 'Salt (Tides, #2)', 'Salt'],
+    ['the series position', 'Salt (Tides, #2)', 'Salt (Tides #4)'],
+    ['a series named after its first book', 'Tides (Tides Saga, #1)', 'Tides'],
+    ['a series prefix', 'Tides II: Salt', 'Salt (Tides, #2)'],
+    ['a series that starts with a number', 'Salt (No. 9 Harbour Lane, #3)', 'Salt'],
+    ['an imprint', 'Salt (Seagull Classics)', 'Salt'],
+    ['an edition', 'Salt, 10th Anniversary Edition', 'Salt'],
+    ['a genre label', 'Salt: A Novel', 'Salt'],
+    ['a descriptive subtitle', 'Salt: The Rock That Fed the World', 'Salt'],
+    ['an alternative title', 'Salt, or, The Wreck', 'Salt'],
+    ['two explanations', 'Salt: Why We Crave It', 'Salt: A Natural History'],
+    ['the volume label', 'Tides, Vol. 03: Salt', 'Tides 3'],
+    ['the range of a whole work', 'Tides (Tides, #1-3)', 'Tides'],
+  ])('match despite %s', (_, left, right) => {
+    expect(isSameTitle(left, right)).toBe(true);
+  });
+
+  // prettier-ignore
+  test.each([
+    ['one character', 'Harbour 2033', 'Harbour 2034'],
+    ['a volume', 'Tides, Volume One', 'Tides, Volume II'],
+    ['a volume in brackets', '潮 (Volume 1)', '潮 (Volume 2)'],
+    ['a volume in a subtitle', 'Tides: Tales of the Open Sea 2', 'Tides'],
+    ['a part of the whole', 'Salt (Tides, #1)', 'Salt, Part One'],
+    ['a part in a series note', 'Salt (Tides, #3, Part 1 of 2)', 'Salt (Tides, #3)'],
+    ['a position in a series of that name', 'Tides (Tides, #2)', 'Tides'],
+    ['a range', 'Tides (Tides, #1-3)', 'Tides (Tides, #1)'],
+    ['a box set', 'Tides (Boxed Set)', 'Tides'],
+    ['a list of contents', 'Salt: Salt / Smoke / The Wreck', 'Salt'],
+    ['an adaptation', 'Salt: A Graphic Novel Adaptation', 'Salt'],
+    ['a short subtitle', 'Salt: The Finale', 'Salt'],
+    ['unrelated subtitles', 'Tides: The Isle of Glass', 'Tides: A Wreck in Winter'],
+    ['the years in a subtitle', 'Salt: A History, 1500-1700', 'Salt: A History, 1700-1900'],
+    ['a programming symbol', 'Learning C', 'Learning C++'],
+    ['symbols alone', '?', '!'],
+  ])('stay apart when they differ by %s', (_, left, right) => {
+    expect(isSameTitle(left, right)).toBe(false);
+  });
+});
+
+describe('authors of one title', () => {
+  test.each([
+    ['Ann   Lée', 'ann lee'],
+    ['A. B. Lee', 'Ann Lee'],
+    ['Lee, A.', 'Ann Lee'],
+    ['Lee Ann', 'Ann Lee'],
+    ['Ann Lee Jr.', 'Ann Lee'],
+    ['Lee', 'Ann Marie Lee'],
+    ['Ann De Lee', 'Ann DeLee'],
+    ['Alexei Rayevsky', 'Aleksey Rajewski'],
+    ['Bo Park, Ann Lee', 'Ann Lee'],
+  ])('"%s" matches "%s"', (left, right) => {
+    expect(isSameAuthor(left, right)).toBe(true);
+  });
+
+  test.each([
+    ['Ann Lee', 'Bo Park'],
+    ['John Lee', 'Jane Lee'],
+    ['Ann Lee, Cy Orr (Translator)', 'Bo Park, Cy Orr (Translator)'],
+  ])('"%s" does not match "%s"', (left, right) => {
+    expect(isSameAuthor(left, right)).toBe(false);
+  });
+
+  test('a missing author does not match a named one', () => {
+    expect(
+      isSameWork(createSignature('Tides', []), createSignature('Tides')),
+    ).toBe(false);
+  });
+
+  test('two books without authors match by their full title', () => {
+    expect(
+      isSameWork(createSignature('Tides', []), createSignature('TIDES', [])),
+    ).toBe(true);
+  });
+});
+
+describe('generated titles', () => {
+  const options = { seed: 1, numRuns: 5000 };
+  const signature = fc
+    .tuple(
+      fc.constantFrom('Tides', 'Salt', 'Tides Salt'),
+      fc.constantFrom('', ' 1', ', Vol. 2'),
+      fc.constantFrom('', ': Salt', ': Why We Crave It'),
+      fc.constantFrom('', ' (Tides, #1)', ' (Tides, #2)', ' (Tides, #1-3)'),
+    )
+    .map((parts) => createSignature(parts.join('')));
+
+  test('matching is symmetric', () => {
+    const property = fc.property(signature, signature, (left, right) => {
+      expect(isSameWork(left, right)).toBe(isSameWork(right, left));
+    });
+    fc.assert(property, options);
+  });
+
+  test('matching titles share an index key', () => {
+    const property = fc.property(
+      signature,
+      signature,
+      (left, right) =>
+        !isSameWork(left, right) ||
+        left.titleKeys.some((key) => right.titleKeys.includes(key)),
+    );
+    fc.assert(property, options);
+  });
+
+  test('any title and author match themselves', () => {
+    const text = fc.string({ unit: 'grapheme', minLength: 1 });
+    const property = fc.property(text, text, (title, author) =>
+      isSameWork(
+        createSignature(title, [author]),
+        createSignature(title, [author]),
+      ),
+    );
+    fc.assert(property, options);
+  });
+});
