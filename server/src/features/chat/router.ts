@@ -1,3 +1,78 @@
+import { bookSearchSchema } from '@book-lovers/core/books/book-query';
+import { channelSchema } from '@book-lovers/core/chat/channel';
+import {
+  newMessageSchema,
+  sequenceSchema,
+} from '@book-lovers/core/chat/message';
+import { memberInputSchema } from '@book-lovers/core/people/member-summary';
+import { idSchema } from '@book-lovers/core/wheel/wheel-change';
+import { z } from 'zod';
 import { createRouter } from '../../platform/http/trpc';
+import { memberProcedure } from '../auth/procedures';
+import { deleteOwnMessage } from './delete-message';
+import { getRoom } from './get-room';
+import { countUnreadRooms, listRooms } from './list-rooms';
+import { listThreads } from './list-threads';
+import { markRead } from './mark-read';
+import { listMessages } from './read-messages';
+import { sendMessage } from './send-message';
+import { getThreadAccess } from './thread-access';
 
-export const chatRouter = createRouter({});
+const offsetSchema = z.int32().nonnegative().nullish();
+const querySchema = bookSearchSchema.shape.query.default('');
+
+export const chatRouter = createRouter({
+  listRooms: memberProcedure
+    .input(z.object({ query: querySchema, cursor: offsetSchema }))
+    .query(({ ctx, input }) =>
+      listRooms(ctx.database, ctx.memberId, {
+        query: input.query,
+        offset: input.cursor ?? 0,
+      }),
+    ),
+
+  countUnreadRooms: memberProcedure.query(({ ctx }) =>
+    countUnreadRooms(ctx.database, ctx.memberId),
+  ),
+
+  getRoom: memberProcedure
+    .input(z.object({ bookId: idSchema }))
+    .query(({ ctx, input }) =>
+      getRoom(ctx.database, ctx.memberId, input.bookId),
+    ),
+
+  listThreads: memberProcedure
+    .input(z.object({ cursor: offsetSchema }))
+    .query(({ ctx, input }) =>
+      listThreads(ctx.database, ctx.memberId, input.cursor ?? 0),
+    ),
+
+  getThreadAccess: memberProcedure
+    .input(memberInputSchema)
+    .query(({ ctx, input }) =>
+      getThreadAccess(ctx.database, ctx.memberId, input.memberId),
+    ),
+
+  listMessages: memberProcedure
+    .input(
+      z.object({
+        channel: channelSchema,
+        beforeSequence: sequenceSchema.optional(),
+      }),
+    )
+    .query(({ ctx, input }) => listMessages(ctx.database, ctx.memberId, input)),
+
+  sendMessage: memberProcedure
+    .input(newMessageSchema)
+    .mutation(({ ctx, input }) => sendMessage(ctx, ctx.memberId, input)),
+
+  deleteMessage: memberProcedure
+    .input(z.object({ messageId: idSchema }))
+    .mutation(({ ctx, input }) =>
+      deleteOwnMessage(ctx.database, ctx.memberId, input.messageId),
+    ),
+
+  markRead: memberProcedure
+    .input(z.object({ channel: channelSchema, sequence: sequenceSchema }))
+    .mutation(({ ctx, input }) => markRead(ctx, ctx.memberId, input)),
+});

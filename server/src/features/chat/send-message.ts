@@ -1,0 +1,168 @@
+import type { Message, NewMessage } from '@book-lovers/core/chat/message';
+import { TRPCError } from '@trpc/server';
+import type { Clock } from '../../platform/clock';
+import type { ServerContext } from '../../platform/context';
+import type { DatabaseTransaction } from '../../platform/database/database';
+import { selectMessages } from './message-query';
+import { publishStreamChange } from './notifications';
+import { getRoomAccess } from './room-access';
+import {
+  enforceMessageRateLimit,
+  enforceNewConversationLimit,
+} from './send-limits';
+import {
+  advanceSequence,
+  findStreamHead,
+  toStream,
+  toThreadStream,
+  type Stream,
+} from './stream';
+import { getThreadAccess } from './thread-access';
+
+interface SendScope {
+  transaction: DatabaseTransaction;
+  clock: Clock;
+  senderId: string;
+  stream: Stream;
+}
+
+/**
+ * Takes the lock that wheel writes take, in id order. Until commit, the access
+ * checks stay true, and a retry or the other member's first message waits.
+ */
+async function lockParticipants({
+  transaction,
+  senderId,
+  stream,
+}: SendScope): Promise<void> {
+  const memberIds =
+    stream.kind === 'room' ? [senderId] : [stream.memberA, stream.memberB];
+  await transaction
+    .selectFrom('member')
+    .select('id')
+    .where('id', 'in', memberIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Throws if `messageId` belongs to another author or another stream. */
+async function isRetry(
+  { transaction, senderId, stream }: SendScope,
+  messageId: string,
+): Promise<boolean> {
+  const stored = await transaction
+    .selectFrom('chat_message')
+    .select(['author_id', 'stream_id'])
+    .where('id', '=', messageId)
+    .executeTakeFirst();
+  if (!stored) {
+    return false;
+  }
+  const head = await findStreamHead(transaction, stream);
+  if (stored.author_id !== senderId || stored.stream_id !== head?.id) {
+    throw new TRPCError({
+      code: 'CONFLICT',
+      message: "That message couldn't be sent. Please write it again.",
+    });
+  }
+  return true;
+}
+
+async function insertRoomMessage(
+  { transaction, clock, senderId }: SendScope,
+  { id, channel, body, spoilerLevel }: NewMessage,
+): Promise<void> {
+  if ((await getRoomAccess(transaction, senderId, channel.id)) !== 'full') {
+    throw new TRPCError({
+      code: 'FORBIDDEN',
+      message: 'Start reading this book to join the conversation.',
+    });
+  }
+  await transaction
+    .insertInto('room')
+    .values({ id: channel.id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await transaction
+    .insertInto('room_message')
+    .values({
+      id,
+      book_id: channel.id,
+      member_id: senderId,
+      sequence: await advanceSequence(transaction, 'room', channel.id),
+      body,
+      spoiler_level: spoilerLevel,
+      created_at: clock.now(),
+    })
+    .execute();
+}
+
+async function createConversation(
+  { transaction, clock, senderId }: SendScope,
+  recipientId: string,
+): Promise<{ id: string }> {
+  await enforceNewConversationLimit(transaction, senderId, clock.now());
+  const { memberA, memberB } = toThreadStream(senderId, recipientId);
+  return transaction
+    .insertInto('conversation')
+    .values({
+      member_a: memberA,
+      member_b: memberB,
+      started_by: senderId,
+      created_at: clock.now(),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+async function insertDirectMessage(
+  scope: SendScope,
+  { id, channel, body }: NewMessage,
+): Promise<void> {
+  const { transaction, clock, senderId, stream } = scope;
+  const { refusal } = await getThreadAccess(transaction, senderId, channel.id);
+  if (refusal) {
+    throw new TRPCError({ code: 'FORBIDDEN', message: refusal });
+  }
+  const conversation =
+    (await findStreamHead(transaction, stream)) ??
+    (await createConversation(scope, channel.id));
+  await transaction
+    .insertInto('direct_message')
+    .values({
+      id,
+      conversation_id: conversation.id,
+      sender_id: senderId,
+      sequence: await advanceSequence(transaction, 'thread', conversation.id),
+      body,
+      created_at: clock.now(),
+    })
+    .execute();
+}
+
+const INSERT_MESSAGE = { room: insertRoomMessage, thread: insertDirectMessage };
+
+/** Returns the stored message, or null for the retry of one deleted since. */
+export async function sendMessage(
+  { database, clock }: ServerContext,
+  senderId: string,
+  message: NewMessage,
+): Promise<Message | null> {
+  const stream = toStream(senderId, message.channel);
+  await database.transaction().execute(async (transaction) => {
+    const scope = { transaction, clock, senderId, stream };
+    await lockParticipants(scope);
+    if (!(await isRetry(scope, message.id))) {
+      await enforceMessageRateLimit(transaction, senderId, clock.now());
+      // Sent on commit. Queuing it first shortens the lock on the counter.
+      await publishStreamChange(transaction, stream);
+      await INSERT_MESSAGE[stream.kind](scope, message);
+    }
+  });
+  const row = await selectMessages(database)
+    .where('id', '=', message.id)
+    .where('author_id', '=', senderId)
+    .executeTakeFirst();
+  return row?.message ?? null;
+}
