@@ -40,9 +40,12 @@ async function compressFile(filePath: string): Promise<void> {
 }
 
 await addServiceWorker();
-const relativePaths = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+const entries = await readdir(OUTPUT_DIRECTORY, {
+  recursive: true,
+  withFileTypes: true,
+});
 await Promise.all(
-  relativePaths
-    .filter((path) => COMPRESSIBLE_FILE.test(path))
-    .map((path) => compressFile(`${OUTPUT_DIRECTORY}/${path}`)),
+  entries
+    .filter((entry) => entry.isFile() && COMPRESSIBLE_FILE.test(entry.name))
+    .map((entry) => compressFile(`${entry.parentPath}/${entry.name}`)),
 );
