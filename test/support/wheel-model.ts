@@ -1,5 +1,6 @@
 import { applyChange } from '@book-lovers/core/wheel/apply-change';
 import { arrangeOwnWheel } from '@book-lovers/core/wheel/arrange-wheel';
+import { updateEntries } from '@book-lovers/core/wheel/change-result';
 import { addChangeMetadata } from '@book-lovers/core/wheel/parse-change';
 import type {
   ChangeInput,
@@ -22,8 +23,7 @@ export function createWheelModel() {
       new Date(`${localDate}T12:00`),
     );
     const result = applyChange(entries, change as WheelChange);
-    result.removedEntryIds.forEach((entryId) => entries.delete(entryId));
-    result.savedEntries.forEach((entry) => entries.set(entry.id, entry));
+    updateEntries(entries, result);
     return result.refusal;
   }
 

@@ -34,3 +34,12 @@ export function saveEntries(savedEntries: WheelEntry[]): ChangeResult {
 export function refuseChange(refusal: string): ChangeResult {
   return { ...NO_EFFECT, refusal };
 }
+
+/** Modifies `entries`. Removals come first, so one entry may be in both lists. */
+export function updateEntries(
+  entries: Map<string, WheelEntry>,
+  { savedEntries, removedEntryIds }: Omit<ChangeResult, 'refusal'>,
+): void {
+  removedEntryIds.forEach((entryId) => entries.delete(entryId));
+  savedEntries.forEach((entry) => entries.set(entry.id, entry));
+}
