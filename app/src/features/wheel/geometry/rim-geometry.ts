@@ -1,0 +1,163 @@
+import { interpolateLinear } from './interpolation';
+import {
+  getPointAngle,
+  getPolarPoint,
+  PANEL_RADIUS,
+  RIM_RADIUS,
+  type Point,
+} from './stage-geometry';
+
+export const TOP_COVER_SIZE = { width: 88, height: 132 };
+export const SPINE_SIZE = { width: 12, height: 52 };
+/** Spines pass under the bookend beyond this offset from the top. */
+export const MAX_SPINE_OFFSET = 18;
+/** The books within this offset have room for a full date beside them. */
+export const MAX_FULL_DATE_OFFSET = 2;
+
+const MAX_SPARSE_ENTRY_COUNT = 9;
+const PREMOUNTED_COVER_COUNT = 2;
+const DATE_TAG_RADIUS = RIM_RADIUS + 4;
+
+/** Keyframes by a book's offset from the top. The left side mirrors them. */
+export interface RimLayout {
+  hasSpines: boolean;
+  maxFaceOutOffset: number;
+  offsets: number[];
+  angles: number[];
+  coverWidths: number[];
+  spineWidths: number[];
+  heights: number[];
+}
+
+const DENSE_LAYOUT: RimLayout = {
+  hasSpines: true,
+  maxFaceOutOffset: 2,
+  offsets: [0, 1, 2, 3, 22],
+  angles: [0, 33, 57, 71, 181.2],
+  coverWidths: [TOP_COVER_SIZE.width, 60, 44, 0, 0],
+  spineWidths: [0, 0, 0, SPINE_SIZE.width, SPINE_SIZE.width],
+  heights: [
+    TOP_COVER_SIZE.height,
+    90,
+    66,
+    SPINE_SIZE.height,
+    SPINE_SIZE.height,
+  ],
+};
+
+const SPARSE_LAYOUT: RimLayout = {
+  hasSpines: false,
+  maxFaceOutOffset: MAX_SPARSE_ENTRY_COUNT,
+  offsets: [0, 1, 2, 3, 10],
+  angles: [0, 33, 57, 76, 195],
+  coverWidths: [TOP_COVER_SIZE.width, 60, 44, 34, 34],
+  spineWidths: [0, 0, 0, 0, 0],
+  heights: [TOP_COVER_SIZE.height, 90, 66, 51, 51],
+};
+
+/** A book standing on the rim. While it turns, its spine is left of its cover. */
+export interface BookPose {
+  angle: number;
+  coverWidth: number;
+  spineWidth: number;
+  height: number;
+}
+
+export function selectRimLayout(rimEntryCount: number): RimLayout {
+  return rimEntryCount > MAX_SPARSE_ENTRY_COUNT ? DENSE_LAYOUT : SPARSE_LAYOUT;
+}
+
+/** Covers are mounted before they turn face out, since renders lag the animation. */
+export function getMountRadius(layout: RimLayout): number {
+  return layout.maxFaceOutOffset + PREMOUNTED_COVER_COUNT;
+}
+
+/** `offset` is a rim index minus the wheel's position. */
+export function getAngleAtOffset(layout: RimLayout, offset: number): number {
+  'worklet';
+  const angle = interpolateLinear(
+    Math.abs(offset),
+    layout.offsets,
+    layout.angles,
+  );
+  return offset < 0 ? -angle : angle;
+}
+
+export function getOffsetAtAngle(layout: RimLayout, angle: number): number {
+  'worklet';
+  const offset = interpolateLinear(
+    Math.abs(angle),
+    layout.angles,
+    layout.offsets,
+  );
+  return angle < 0 ? -offset : offset;
+}
+
+/** The offset of the spine at `point`, or null where the rim shows no spines. */
+export function findSpineOffset(
+  layout: RimLayout,
+  point: Point,
+): number | null {
+  'worklet';
+  const radius = Math.hypot(point.x, point.y);
+  const offset = getOffsetAtAngle(layout, getPointAngle(point));
+  const distance = Math.abs(offset);
+  const isOnRim = radius >= RIM_RADIUS && radius <= PANEL_RADIUS;
+  const isAmongSpines =
+    distance > layout.maxFaceOutOffset + 0.7 &&
+    distance < MAX_SPINE_OFFSET + 0.5;
+  return isOnRim && isAmongSpines ? offset : null;
+}
+
+/** `heightRatio` shortens the book as it turns from its cover to its spine. */
+export function getBookPose(
+  layout: RimLayout,
+  offset: number,
+  heightRatio: number,
+): BookPose {
+  'worklet';
+  const distance = Math.abs(offset);
+  const { offsets } = layout;
+  const spineWidth = interpolateLinear(distance, offsets, layout.spineWidths);
+  const heightLoss = ((1 - heightRatio) * spineWidth) / SPINE_SIZE.width;
+  return {
+    angle: getAngleAtOffset(layout, offset),
+    coverWidth: interpolateLinear(distance, offsets, layout.coverWidths),
+    spineWidth,
+    height:
+      interpolateLinear(distance, offsets, layout.heights) * (1 - heightLoss),
+  };
+}
+
+/** The angle of the boundary between the shelf and the pile. */
+export function getNowAngle(layout: RimLayout, position: number): number {
+  'worklet';
+  return getAngleAtOffset(layout, -0.5 - position);
+}
+
+/** A date fades out halfway between the offsets at which its format changes. */
+export function getDatePose(
+  layout: RimLayout,
+  offset: number,
+): Point & { opacity: number } {
+  'worklet';
+  const distance = Math.abs(offset);
+  const opacity = interpolateLinear(
+    distance,
+    [0.15, 0.5, 0.85, 2.1, 2.5, 2.9],
+    [1, 0, 1, 1, 0, layout.hasSpines ? 0 : 1],
+  );
+  if (distance > MAX_FULL_DATE_OFFSET + 0.5) {
+    const angle = getAngleAtOffset(layout, offset);
+    const { x, y } = getPolarPoint(angle, DATE_TAG_RADIUS);
+    return { x, y, opacity };
+  }
+  const distances = [0, 0.5, 1, 1.5, 2];
+  const x = interpolateLinear(distance, distances, [0, 76, 140, 168, 171]);
+  const y = interpolateLinear(
+    distance,
+    distances,
+    [-283, -262, -218, -181, -150],
+  );
+  return { x: offset < 0 ? -x : x, y, opacity };
+}

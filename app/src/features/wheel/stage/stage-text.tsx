@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from '../../../ui/text';
+
+const MIN_FONT_SIZE = 10;
+
+interface StageTextProps extends TextProps {
+  /** In points. It is raised to a legible minimum on a small stage. */
+  size: number;
+}
+
+/** Text in a gap of the drawing. The list view shows the same facts at any text size. */
+export function StageText({
+  size,
+  style,
+  ...props
+}: StageTextProps): ReactNode {
+  const fontSize = Math.max(MIN_FONT_SIZE, size);
+  return (
+    <Text
+      align="center"
+      maxFontSizeMultiplier={1.15}
+      {...props}
+      style={[{ fontSize, lineHeight: fontSize * 1.25 }, style]}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { formatNumber } from '@book-lovers/core/text/format-count';
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { WheelCanvas } from '../canvas/wheel-canvas';
+import { scaleSize, STAGE } from '../geometry/stage-geometry';
+import { useDesktopInput } from '../motion/use-desktop-input';
+import { useStageGesture } from '../motion/use-stage-gesture';
+import { countEntries } from '../wheel-contents';
+import type { OwnerActions, RimState, SelectEntry } from '../wheel-types';
+import { FiveRing } from './five-ring';
+import { ReadingCenter } from './reading-center';
+import { ReadingGrid } from './reading-grid';
+import { RimCovers } from './rim-covers';
+import { IsDraggingContext } from './stage-button';
+import { StageAnchor } from './stage-layout';
+import { StageText } from './stage-text';
+
+const BOOKEND_CENTER = { x: 0, y: 161 };
+
+interface WheelStageProps {
+  rim: RimState;
+  scale: number;
+  ownerActions?: OwnerActions;
+  onSelectEntry: SelectEntry;
+}
+
+/** The canvas and the views above it, all moved by one position. */
+export function WheelStage({
+  rim,
+  scale,
+  ownerActions,
+  onSelectEntry,
+}: WheelStageProps): ReactNode {
+  const { contents, layout, range, motion } = rim;
+  const { opacity } = motion;
+  const stageRef = useRef<View>(null);
+  const [isGridRequested, setIsGridRequested] = useState(false);
+  const { gesture, isDragging } = useStageGesture({
+    motion,
+    layout,
+    range,
+    scale,
+  });
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useDesktopInput(stageRef, motion.turnByCount);
+
+  const size = scaleSize(STAGE, scale);
+  const isGridOpen = isGridRequested && contents.reading.length > 0;
+  const faceProps = { contents, scale, onSelectEntry };
+
+  return (
+    <View ref={stageRef} role="group" aria-label="Wheel" style={size}>
+      <IsDraggingContext value={isDragging}>
+        <GestureDetector gesture={gesture}>
+          <Animated.View style={[size, fadeStyle]}>
+            <WheelCanvas rim={rim} scale={scale} />
+            {layout.hasSpines && (
+              <StageAnchor center={BOOKEND_CENTER} scale={scale}>
+                <StageText variant="name" size={21 * scale}>
+                  {formatNumber(countEntries(contents))}
+                </StageText>
+                <StageText variant="quote" color="textMuted" size={12 * scale}>
+                  books
+                </StageText>
+              </StageAnchor>
+            )}
+            <RimCovers
+              rim={rim}
+              scale={scale}
+              onSelectEntry={onSelectEntry}
+              onAddBook={ownerActions?.onAddBook}
+            />
+            {!isGridOpen && (
+              <>
+                <FiveRing
+                  {...faceProps}
+                  onEditFive={ownerActions?.onEditFive}
+                />
+                <ReadingCenter
+                  {...faceProps}
+                  ownerActions={ownerActions}
+                  onShowAll={() => setIsGridRequested(true)}
+                />
+              </>
+            )}
+          </Animated.View>
+        </GestureDetector>
+      </IsDraggingContext>
+      {isGridOpen && (
+        <ReadingGrid {...faceProps} onClose={() => setIsGridRequested(false)} />
+      )}
+    </View>
+  );
+}
