@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { createTextSchema } from '../text/text-schema';
-import { parseIsbn } from './isbn';
+import { bookReferenceSchema } from './book';
+import { parseIsbn, toIsbn13 } from './isbn';
 
 /** ISBNdb refuses longer queries. */
-export const MAX_QUERY_LENGTH = 150;
+const MAX_QUERY_LENGTH = 150;
 
 export const ISBN_ERROR_MESSAGES = {
   'wrong-check-digit':
@@ -29,3 +30,30 @@ export const isbnSchema = z.string().transform((text, context) => {
 });
 
 export const isbnLookupSchema = z.object({ isbn13: isbnSchema });
+
+export const manualBookSchema = z.object({
+  title: bookReferenceSchema.shape.title,
+  author: bookReferenceSchema.shape.authors.element,
+});
+
+export interface BookQuery {
+  kind: 'text' | 'isbn';
+  /** Words of a title or an author, or an ISBN-13. */
+  value: string;
+}
+
+/** Interprets the text of the search field. */
+export function parseBookQuery(text: string): BookQuery {
+  const isbn13 = toIsbn13(text);
+  if (isbn13 !== null) {
+    return { kind: 'isbn', value: isbn13 };
+  }
+  const value = Array.from(text.trim()).slice(0, MAX_QUERY_LENGTH).join('');
+  return { kind: 'text', value };
+}
+
+/** Whether `text` is a whole ISBN with a wrong check digit, and not a partly typed one. */
+export function isMistypedIsbn(text: string): boolean {
+  const isPartialIsbn13 = /^97[89]\d{7}$/.test(text.replace(/\D/g, ''));
+  return parseIsbn(text).status === 'wrong-check-digit' && !isPartialIsbn13;
+}

@@ -8,7 +8,7 @@ const owner = await server.createMember();
 const searcher = await server.createMember();
 
 async function searchTitles(query: string) {
-  const { books } = await searcher.api.books.searchBooks.query({ query });
+  const books = await searcher.api.books.searchBooks.query({ query });
   return books.map((book) => book.title);
 }
 

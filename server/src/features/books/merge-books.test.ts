@@ -33,7 +33,7 @@ describe('after a merge', async () => {
   });
 
   test("a search for the source's title finds only the target", async () => {
-    const { books } = await member.api.books.searchBooks.query({
+    const books = await member.api.books.searchBooks.query({
       query: 'quillhaf',
     });
 

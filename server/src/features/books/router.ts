@@ -15,10 +15,11 @@ export function createBooksRouter(externalCatalogues: ExternalCatalogue[]) {
   return createRouter({
     searchBooks: memberProcedure
       .input(bookSearchSchema)
-      .query(async ({ ctx, input }) => ({
-        books: await searchBooks(ctx.database, input.query),
-        hasExternalCatalogues: externalCatalogues.length > 0,
-      })),
+      .query(({ ctx, input }) => searchBooks(ctx.database, input.query)),
+
+    listExternalSources: memberProcedure.query(() =>
+      externalCatalogues.map((catalogue) => catalogue.source),
+    ),
 
     searchExternalBooks: memberProcedure
       .input(bookSearchSchema)

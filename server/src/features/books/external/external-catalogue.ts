@@ -1,4 +1,5 @@
 import { bookReferenceSchema } from '@book-lovers/core/books/book';
+import type { BookQuery } from '@book-lovers/core/books/book-query';
 import { MAX_AUTHOR_COUNT } from '@book-lovers/core/limits';
 import { z } from 'zod';
 import type { ExternalSource } from '../../../platform/database/tables/books';
@@ -6,19 +7,14 @@ import type { CatalogueRecord } from '../store-catalogue-works';
 
 export const MAX_EXTERNAL_RESULT_COUNT = 10;
 
-export interface ExternalQuery {
-  kind: 'text' | 'isbn';
-  value: string;
-}
-
 /** A third-party book catalogue, reached over HTTP. */
 export interface ExternalCatalogue {
   source: ExternalSource;
   minRequestIntervalMs: number;
   /** Returns null if the catalogue would refuse the query. */
-  createRequest(query: ExternalQuery): Request | null;
+  createRequest(query: BookQuery): Request | null;
   /** Throws if `body` is not a response of this catalogue. */
-  parseResponse(body: unknown, query: ExternalQuery): CatalogueRecord[];
+  parseResponse(body: unknown, query: BookQuery): CatalogueRecord[];
 }
 
 /** An array schema that drops invalid elements, since external records are uneven. */

@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { BookQuery } from '@book-lovers/core/books/book-query';
 import type { ServerContext } from '../../../platform/context';
 import type { CatalogueRecord } from '../store-catalogue-works';
-import type { ExternalCatalogue, ExternalQuery } from './external-catalogue';
+import type { ExternalCatalogue } from './external-catalogue';
 import { reserveRequestSlot, startBackoff } from './rate-limit';
 import { readResponseBody } from './response-body';
 
@@ -13,7 +14,7 @@ const MAX_RESPONSE_BYTES = 1024 * 1024;
 export async function fetchRecords(
   context: ServerContext,
   catalogue: ExternalCatalogue,
-  query: ExternalQuery,
+  query: BookQuery,
 ): Promise<CatalogueRecord[]> {
   const request = catalogue.createRequest(query);
   if (!request) {

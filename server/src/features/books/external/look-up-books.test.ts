@@ -56,9 +56,7 @@ async function startServers({
 test('external catalogues are off without their config', async () => {
   const member = await (await startIsolatedServer()).createMember();
 
-  const result = await member.api.books.searchBooks.query({ query: 'zyxwv' });
-
-  expect(result).toEqual({ books: [], hasExternalCatalogues: false });
+  expect(await member.api.books.listExternalSources.query()).toEqual([]);
 });
 
 test('an ordinary search makes no external request', async () => {
@@ -75,7 +73,7 @@ describe('Open Library', () => {
 
     await searchBooks();
 
-    const { books } = await api.searchBooks.query({ query: 'quill harb' });
+    const books = await api.searchBooks.query({ query: 'quill harb' });
     expect(books).toMatchObject([
       {
         workKey: 'OL7W',

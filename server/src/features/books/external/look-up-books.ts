@@ -1,8 +1,9 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
+import type { BookQuery } from '@book-lovers/core/books/book-query';
 import type { ServerContext } from '../../../platform/context';
 import { listBooksById } from '../find-books';
 import { storeCatalogueWorks } from '../store-catalogue-works';
-import type { ExternalCatalogue, ExternalQuery } from './external-catalogue';
+import type { ExternalCatalogue } from './external-catalogue';
 import { fetchRecords } from './fetch-records';
 import { hashQuery, readCachedLookup, writeCachedLookup } from './lookup-cache';
 
@@ -16,7 +17,7 @@ export interface ExternalLookupResult {
 export async function lookUpExternalBooks(
   context: ServerContext,
   catalogues: ExternalCatalogue[],
-  query: ExternalQuery,
+  query: BookQuery,
 ): Promise<ExternalLookupResult> {
   let hasFailed = false;
   for (const catalogue of catalogues) {
@@ -40,7 +41,7 @@ export async function lookUpExternalBooks(
 async function lookUpBookIds(
   context: ServerContext,
   catalogue: ExternalCatalogue,
-  query: ExternalQuery,
+  query: BookQuery,
 ): Promise<string[]> {
   const queryHash = hashQuery(context, catalogue.source, query);
   const cachedIds = await readCachedLookup(context, queryHash);

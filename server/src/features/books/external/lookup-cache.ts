@@ -1,8 +1,8 @@
+import type { BookQuery } from '@book-lovers/core/books/book-query';
 import { foldText } from '@book-lovers/core/books/search-tokens';
 import type { ServerContext } from '../../../platform/context';
 import type { ExternalSource } from '../../../platform/database/tables/books';
 import { computeHmac } from '../../auth/hmac';
-import type { ExternalQuery } from './external-catalogue';
 
 const CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -10,7 +10,7 @@ const CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
 export function hashQuery(
   { config }: ServerContext,
   source: ExternalSource,
-  { kind, value }: ExternalQuery,
+  { kind, value }: BookQuery,
 ): string {
   return computeHmac(
     config.secret,
