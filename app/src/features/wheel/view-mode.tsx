@@ -1,5 +1,5 @@
 import List from 'lucide-react-native/icons/list';
-import ShipWheel from 'lucide-react-native/icons/ship-wheel';
+import LoaderPinwheel from 'lucide-react-native/icons/loader-pinwheel';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../../ui/icon-button';
@@ -39,7 +39,7 @@ export function ViewModeButtons({
       )}
       <IconButton
         label={isWheel ? 'Show as list' : 'Show as wheel'}
-        icon={isWheel ? List : ShipWheel}
+        icon={isWheel ? List : LoaderPinwheel}
         onPress={() => onChange(isWheel ? 'list' : 'wheel')}
       />
     </>

@@ -1,3 +1,4 @@
+import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
 import type { LayoutRectangle } from 'react-native';
 import type { RimLayout } from './geometry/rim-geometry';
 import type { WheelMotion } from './motion/use-wheel-motion';
@@ -13,7 +14,7 @@ export type SelectEntry = (selection: EntrySelection) => void;
 
 /** What the wheel offers to its owner only. */
 export interface OwnerActions {
-  onAddBook: () => void;
+  onAddBook: (target: EntryState) => void;
   onEditFive: () => void;
   onStartReading: (entryId: string) => void;
 }

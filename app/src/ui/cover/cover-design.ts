@@ -9,6 +9,18 @@ import { fitText, type FittedText, type TextBox } from './fit-text';
 /** A design's coordinate space. It scales to the width of the rendered cover. */
 export const COVER_SIZE = { width: 100, height: 150 } as const;
 
+/** The shadow and highlight of the spine, painted over the motif. */
+export const HINGE_LAYERS = [
+  { path: 'M0 0h1.6v150H0zM4.2 0h1.3v150H4.2z', color: 'black', opacity: 0.2 },
+  {
+    path: 'M1.6 0h1.4v150H1.6zM5.5 0h0.9v150H5.5z',
+    color: 'white',
+    opacity: 0.13,
+  },
+] as const;
+/** Text is centred on the board, which starts right of the hinge. */
+export const TEXT_CENTER_X = 52;
+
 const TITLE_BOX: TextBox = {
   width: 80,
   height: 62,

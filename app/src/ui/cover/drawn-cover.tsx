@@ -6,17 +6,15 @@ import { FONTS } from '../theme';
 import {
   COVER_SIZE,
   getCoverDesign,
+  HINGE_LAYERS,
   layOutAuthor,
   layOutTitle,
+  TEXT_CENTER_X,
   type CoverText,
 } from './cover-design';
 import { LINE_HEIGHT_RATIO } from './fit-text';
 
 const VIEW_BOX = `0 0 ${COVER_SIZE.width} ${COVER_SIZE.height}`;
-const HINGE_SHADOW = 'M0 0h1.6v150H0zM4.2 0h1.3v150H4.2z';
-const HINGE_HIGHLIGHT = 'M1.6 0h1.4v150H1.6zM5.5 0h0.9v150H5.5z';
-/** Text is centred on the board, which starts right of the hinge. */
-const TEXT_CENTER_X = 52;
 /** On a narrower cover the author's name is illegible. */
 const MIN_WIDTH_WITH_AUTHOR = 60;
 
@@ -77,8 +75,9 @@ export function DrawnCover({ book, width }: DrawnCoverProps): ReactNode {
         {motif.map(([color, path], index) => (
           <Path key={index} d={path} fill={palette[color]} />
         ))}
-        <Path d={HINGE_SHADOW} fill="black" fillOpacity={0.2} />
-        <Path d={HINGE_HIGHLIGHT} fill="white" fillOpacity={0.13} />
+        {HINGE_LAYERS.map(({ path, color, opacity }) => (
+          <Path key={color} d={path} fill={color} fillOpacity={opacity} />
+        ))}
       </Svg>
       {width >= MIN_WIDTH_WITH_AUTHOR && (
         <Lettering

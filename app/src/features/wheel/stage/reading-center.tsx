@@ -131,7 +131,7 @@ function EmptyCenter({
         label="Put the book you are reading here"
         color="outline"
         width={COVER_WIDTHS[1] * scale}
-        onPress={ownerActions.onAddBook}
+        onPress={() => ownerActions.onAddBook('reading')}
       />
     );
   }

@@ -14,7 +14,7 @@ import {
   scaleSize,
 } from '../geometry/stage-geometry';
 import { listRimWindow } from '../wheel-contents';
-import type { RimState, SelectEntry } from '../wheel-types';
+import type { OwnerActions, RimState, SelectEntry } from '../wheel-types';
 import { CoverButton } from './cover-button';
 import { EmptySlot } from './empty-slot';
 import { RimDate } from './rim-date';
@@ -85,7 +85,7 @@ interface RimCoversProps {
   rim: RimState;
   scale: number;
   onSelectEntry: SelectEntry;
-  onAddBook?: () => void;
+  onAddBook?: OwnerActions['onAddBook'];
 }
 
 /** The face-out books with their dates and, on a sparse rim, a slot at each end. */
@@ -135,7 +135,7 @@ export function RimCovers({
               label={`Put a book on your ${state}`}
               color={state}
               width={coverWidth}
-              onPress={onAddBook}
+              onPress={() => onAddBook(state)}
             />
           </RimItem>
         ))}
