@@ -1,6 +1,5 @@
 import { ensureStarterCatalogue } from '@book-lovers/catalogue/starter-catalogue';
 import type { FastifyInstance } from 'fastify';
-import { pino } from 'pino';
 import { createServer } from '../server/src/create-server';
 import type { ServerConfig } from '../server/src/platform/config';
 import {
@@ -9,6 +8,7 @@ import {
   type ServerDependencies,
 } from '../server/src/platform/context';
 import { registerWebApp } from '../server/src/platform/http/web-app';
+import { createConsoleLogger } from './console-logger';
 import { createScratchDatabase } from './database/scratch-database';
 import { createFakeClock, type FakeClock } from './fakes/fake-clock';
 import { createFakeMailer, type FakeMailer } from './fakes/fake-mailer';
@@ -54,7 +54,7 @@ export async function startScratchServer(
     config: { ...createLocalConfig(scratchDatabase.url), ...options.config },
     clock,
     mailer: options.mailer ?? mailer,
-    logger: options.logger ?? pino({ level: 'error' }, process.stderr),
+    logger: options.logger ?? createConsoleLogger(),
   });
 
   const app = await createServer(context);

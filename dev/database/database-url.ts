@@ -25,13 +25,16 @@ export function getDevDatabaseUrl(): string {
   );
 }
 
-export function getDatabaseName(databaseUrl: string): string {
-  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+export function replaceDatabaseName(
+  databaseUrl: string,
+  databaseName: string,
+): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
 }
 
 /** The URL of another database on the dev database's server. */
 export function getSiblingDatabaseUrl(databaseName: string): string {
-  const url = new URL(getDevDatabaseUrl());
-  url.pathname = `/${databaseName}`;
-  return url.href;
+  return replaceDatabaseName(getDevDatabaseUrl(), databaseName);
 }

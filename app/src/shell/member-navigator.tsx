@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { CatalogueProvider } from '../features/catalogue/catalogue-provider';
 import { ChatProvider } from '../features/chat/chat-provider';
 import { AddBookScreen } from '../features/add-book/add-book-screen';
 import { ScanBookScreen } from '../features/add-book/scan-book-screen';
@@ -36,41 +37,43 @@ export function MemberNavigator({
 
   return (
     <NavigationRoot linking={MEMBER_LINKING} initialState={initialState}>
-      <WheelProvider>
-        <ChatProvider>
-          <Stack.Navigator screenOptions={STACK_OPTIONS}>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-            <Stack.Screen name="AddBook" component={AddBookScreen} />
-            <Stack.Screen name="ScanBook" component={ScanBookScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="Export" component={ExportScreen} />
-            <Stack.Screen name="Five" component={FiveScreen} />
-            <Stack.Screen name="ShareFive" component={ShareFiveScreen} />
-            <Stack.Screen name="MemberWheel" component={MemberWheelScreen} />
-            <Stack.Screen name="Room" component={RoomScreen} />
-            <Stack.Screen name="Thread" component={ThreadScreen} />
-            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-            <Stack.Screen
-              name="InviteFriends"
-              component={InviteFriendsScreen}
-            />
-            <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
-            <Stack.Screen name="Feedback" component={FeedbackScreen} />
-            <Stack.Screen name="HouseRules" component={HouseRulesScreen} />
-            <Stack.Screen
-              name="BlockedMembers"
-              component={BlockedMembersScreen}
-            />
-            <Stack.Screen
-              name="DeleteAccount"
-              component={DeleteAccountScreen}
-            />
-            <Stack.Screen name="Admin" component={AdminScreen} />
-          </Stack.Navigator>
-          <PileReview />
-        </ChatProvider>
-      </WheelProvider>
+      <CatalogueProvider>
+        <WheelProvider>
+          <ChatProvider>
+            <Stack.Navigator screenOptions={STACK_OPTIONS}>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+              <Stack.Screen name="AddBook" component={AddBookScreen} />
+              <Stack.Screen name="ScanBook" component={ScanBookScreen} />
+              <Stack.Screen name="Import" component={ImportScreen} />
+              <Stack.Screen name="Export" component={ExportScreen} />
+              <Stack.Screen name="Five" component={FiveScreen} />
+              <Stack.Screen name="ShareFive" component={ShareFiveScreen} />
+              <Stack.Screen name="MemberWheel" component={MemberWheelScreen} />
+              <Stack.Screen name="Room" component={RoomScreen} />
+              <Stack.Screen name="Thread" component={ThreadScreen} />
+              <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+              <Stack.Screen
+                name="InviteFriends"
+                component={InviteFriendsScreen}
+              />
+              <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
+              <Stack.Screen name="Feedback" component={FeedbackScreen} />
+              <Stack.Screen name="HouseRules" component={HouseRulesScreen} />
+              <Stack.Screen
+                name="BlockedMembers"
+                component={BlockedMembersScreen}
+              />
+              <Stack.Screen
+                name="DeleteAccount"
+                component={DeleteAccountScreen}
+              />
+              <Stack.Screen name="Admin" component={AdminScreen} />
+            </Stack.Navigator>
+            <PileReview />
+          </ChatProvider>
+        </WheelProvider>
+      </CatalogueProvider>
     </NavigationRoot>
   );
 }

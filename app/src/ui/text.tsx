@@ -10,12 +10,12 @@ const variantStyles = StyleSheet.create({
   title: {
     fontFamily: FONTS.serifBold,
     fontSize: 30,
-    lineHeight: 38,
+    lineHeight: 44,
     letterSpacing: -0.4,
   },
-  heading: { fontFamily: FONTS.serifBold, fontSize: 22, lineHeight: 29 },
+  heading: { fontFamily: FONTS.serifBold, fontSize: 22, lineHeight: 31 },
   /** A book's title or a member's name in a row. */
-  name: { fontFamily: FONTS.serifBold, fontSize: 17, lineHeight: 23 },
+  name: { fontFamily: FONTS.serifBold, fontSize: 17, lineHeight: 24 },
   prose: { fontFamily: FONTS.serif, fontSize: 17, lineHeight: 26 },
   quote: { fontFamily: FONTS.serifItalic, fontSize: 16, lineHeight: 24 },
   body: { fontSize: 16, lineHeight: 22 },

@@ -4,6 +4,8 @@ import type { SmtpConfig } from './mail/smtp-mailer';
 
 const MIN_SECRET_LENGTH = 32;
 
+type RawVariables = Record<string, string | undefined>;
+
 export interface Environment {
   config: ServerConfig;
   smtp: SmtpConfig;
@@ -13,12 +15,12 @@ export interface Environment {
   logLevel: string;
 }
 
-function createIntegerSchema(max: number): z.ZodType<number> {
-  const message = `must be an integer from 0 to ${max}`;
+function createIntegerSchema(min: number, max: number): z.ZodType<number> {
+  const message = `must be an integer from ${min} to ${max}`;
   return z.coerce
     .number(message)
     .int(message)
-    .min(0, message)
+    .min(min, message)
     .max(max, message);
 }
 
@@ -37,34 +39,35 @@ const proxySchema = z.union(
   'must be a comma-separated list of IP addresses or CIDR ranges',
 );
 
-const variablesSchema = z.object({
+const addressSchema = z.email('must be an e-mail address');
+
+const serverVariablesSchema = z.object({
   DATABASE_URL: z
     .string(DATABASE_URL_MESSAGE)
     .regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
   PUBLIC_URL: z.string(PUBLIC_URL_MESSAGE).refine(isOrigin, PUBLIC_URL_MESSAGE),
   SECRET: z.string(SECRET_MESSAGE).min(MIN_SECRET_LENGTH, SECRET_MESSAGE),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: 'must be a URL such as smtps://user:password@host:465',
-  }),
-  MAIL_FROM: z.email('must be the e-mail address that mail is sent from'),
-  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
+  CONTACT_EMAIL: addressSchema,
   SIGN_UP: z.enum(['open', 'invite'], 'must be open or invite').default('open'),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: createIntegerSchema(65_535).default(3000),
-  WORKER_PORT: createIntegerSchema(65_535).default(3001),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(',').map((address) => address.trim()))
     .pipe(z.array(proxySchema))
     .default([]),
-  MAX_REQUESTS_PER_MINUTE: z.coerce
-    .number('must be a positive integer')
-    .int('must be a positive integer')
-    .positive('must be a positive integer')
-    .default(1200),
-  OPEN_LIBRARY_CONTACT: z.email('must be an e-mail address').optional(),
+  MAX_REQUESTS_PER_MINUTE: createIntegerSchema(1, 1_000_000).default(1200),
+  OPEN_LIBRARY_CONTACT: addressSchema.optional(),
   ISBNDB_API_KEY: z.string().optional(),
+});
+
+const processVariablesSchema = serverVariablesSchema.extend({
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be a URL such as smtps://user:password@host:465',
+  }),
+  MAIL_FROM: addressSchema.optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: createIntegerSchema(0, 65_535).default(3000),
+  WORKER_PORT: createIntegerSchema(0, 65_535).default(3001),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -73,9 +76,26 @@ const variablesSchema = z.object({
     .default('info'),
 });
 
-type Variables = z.infer<typeof variablesSchema>;
+/** Throws an error with one line for each invalid variable. Empty means unset. */
+function parseVariables<Variables>(
+  schema: z.ZodType<Variables>,
+  rawVariables: RawVariables,
+): Variables {
+  const nonEmptyEntries = Object.entries(rawVariables).filter(
+    ([, value]) => value !== '',
+  );
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (!result.success) {
+    const lines = result.error.issues.map(
+      (issue) => `${String(issue.path[0])} ${issue.message}.`,
+    );
+    throw new Error(lines.join('\n'));
+  }
+  return result.data;
+}
 
-function toServerConfig(variables: Variables): ServerConfig {
+export function parseServerConfig(rawVariables: RawVariables): ServerConfig {
+  const variables = parseVariables(serverVariablesSchema, rawVariables);
   const { OPEN_LIBRARY_CONTACT: contact, ISBNDB_API_KEY: apiKey } = variables;
   return {
     databaseUrl: variables.DATABASE_URL,
@@ -97,23 +117,14 @@ function toServerConfig(variables: Variables): ServerConfig {
   };
 }
 
-/** Validates the variables. Throws an error with one line for each invalid one. */
-export function parseEnvironment(rawVariables: NodeJS.ProcessEnv): Environment {
-  const nonEmptyEntries = Object.entries(rawVariables).filter(
-    ([, value]) => value !== '',
-  );
-  const result = variablesSchema.safeParse(Object.fromEntries(nonEmptyEntries));
-  if (!result.success) {
-    const lines = result.error.issues.map(
-      (issue) => `${String(issue.path[0])} ${issue.message}.`,
-    );
-    throw new Error(lines.join('\n'));
-  }
-
-  const variables = result.data;
+export function parseEnvironment(rawVariables: RawVariables): Environment {
+  const variables = parseVariables(processVariablesSchema, rawVariables);
   return {
-    config: toServerConfig(variables),
-    smtp: { url: variables.SMTP_URL, fromAddress: variables.MAIL_FROM },
+    config: parseServerConfig(rawVariables),
+    smtp: {
+      url: variables.SMTP_URL,
+      fromAddress: variables.MAIL_FROM ?? variables.CONTACT_EMAIL,
+    },
     host: variables.HOST,
     port: variables.PORT,
     workerPort: variables.WORKER_PORT,

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import type { Channel } from '@book-lovers/core/chat/channel';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { Database } from '../../server/src/platform/database/database';
+import { createMemberClient, type MemberClient } from '../member-client';
+import type { ScratchServer } from '../scratch-server';
+import { DEMO_MEMBERS } from './demo-members';
+import {
+  DEMO_ROOM_MESSAGES,
+  DEMO_THREAD_MESSAGES,
+  type DemoMessage,
+} from './demo-messages';
+import { addOverduePileBook, seedDemoWheel } from './demo-wheel';
+
+const MESSAGE_INTERVAL_MS = 97 * millisecondsInMinute;
+
+type RunningServer = Pick<ScratchServer, 'clock' | 'context' | 'url'>;
+
+export interface DemoCommunity {
+  /** `name` is the part of the member's address before the @. */
+  getMember: (name: string) => MemberClient;
+  getBook: (title: string) => { id: string; title: string; authors: string[] };
+}
+
+function getOrThrow<Value>(map: Map<string, Value>, key: string): Value {
+  const value = map.get(key);
+  if (!value) {
+    throw new Error(`The demo data refers to "${key}", which does not exist.`);
+  }
+  return value;
+}
+
+function listDemoMessages({
+  getBook,
+  getMember,
+}: DemoCommunity): (DemoMessage & { channel: Channel })[] {
+  const roomMessages = Object.entries(DEMO_ROOM_MESSAGES).flatMap(
+    ([title, messages]) => {
+      const channel: Channel = { kind: 'room', id: getBook(title).id };
+      return messages.map((message) => ({ ...message, channel }));
+    },
+  );
+  const threadMessages = DEMO_THREAD_MESSAGES.map((message) => {
+    const recipient = getMember(message.sender === 'ada' ? 'mei' : 'ada');
+    const channel: Channel = { kind: 'thread', id: recipient.id };
+    return { ...message, channel };
+  });
+  return [...roomMessages, ...threadMessages];
+}
+
+/** Backdates the messages, and leaves the clock at the present. */
+async function seedMessages(
+  { clock }: RunningServer,
+  community: DemoCommunity,
+): Promise<void> {
+  const messages = listDemoMessages(community);
+  clock.advanceTime(-messages.length * MESSAGE_INTERVAL_MS);
+  for (const { sender, ...message } of messages) {
+    const { api } = community.getMember(sender);
+    await api.chat.sendMessage.mutate({ id: randomUUID(), ...message });
+    clock.advanceTime(MESSAGE_INTERVAL_MS);
+  }
+}
+
+export async function hasMembers(database: Database): Promise<boolean> {
+  const rows = await database
+    .selectFrom('member')
+    .select('id')
+    .limit(1)
+    .execute();
+  return rows.length > 0;
+}
+
+/** Creates the demo members, then fills their wheels and rooms through the API. */
+export async function seedDemoCommunity(
+  server: RunningServer,
+): Promise<DemoCommunity> {
+  const books = await server.context.database
+    .selectFrom('book')
+    .select(['id', 'title', 'authors'])
+    .execute();
+  const booksByTitle = new Map(books.map((book) => [book.title, book]));
+  const clientsByEmail = new Map<string, MemberClient>();
+  const community: DemoCommunity = {
+    getBook: (title) => getOrThrow(booksByTitle, title),
+    getMember: (name) => getOrThrow(clientsByEmail, `${name}@demo.example`),
+  };
+
+  for (const member of DEMO_MEMBERS) {
+    const client = await createMemberClient(server.context, server.url, member);
+    await client.api.members.updateProfile.mutate(member);
+    await seedDemoWheel(client, member, community.getBook);
+    clientsByEmail.set(member.email, client);
+  }
+  await addOverduePileBook(
+    community.getMember('ada'),
+    community.getBook('Great Expectations'),
+  );
+  await seedMessages(server, community);
+  return community;
+}

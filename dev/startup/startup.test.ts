@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { expect, onTestFinished, test } from 'vitest';
+import { runMaintenanceQuery } from '../database/maintenance-query';
+import { createScratchDatabase } from '../database/scratch-database';
+import { ensureDatabase } from './ensure-database';
+import { assertPortsFree } from './ports';
+
+async function listenOnFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => server.close());
+  return { server, port: server.address().port };
+}
+
+test('a port in use is named with its service', async () => {
+  const { port } = await listenOnFreePort();
+
+  await expect(assertPortsFree({ API: port })).rejects.toThrow(
+    `The API port ${port} is in use`,
+  );
+});
+
+test('an unreachable database server is named with the fix', async () => {
+  const { server, port } = await listenOnFreePort();
+  await once(server.close(), 'close');
+
+  await expect(
+    ensureDatabase(`postgresql://127.0.0.1:${port}/books`),
+  ).rejects.toThrow(
+    `PostgreSQL is not reachable at 127.0.0.1, port ${port} (ECONNREFUSED): start it`,
+  );
+});
+
+test('a missing database is created', async () => {
+  const database = await createScratchDatabase();
+  await database.drop();
+
+  await ensureDatabase(database.url);
+  onTestFinished(() => database.drop());
+
+  await expect(
+    runMaintenanceQuery('select 1', database.url),
+  ).resolves.toBeUndefined();
+});

@@ -1,0 +1,41 @@
+import { expect, test } from 'vitest';
+import { parseEnvironment } from './environment';
+
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgresql:///books',
+  PUBLIC_URL: 'https://books.example/',
+  SECRET: 's'.repeat(32),
+  CONTACT_EMAIL: 'hello@books.example',
+  SMTP_URL: 'smtp://127.0.0.1:2525',
+};
+
+test('every missing variable is reported on its own line', () => {
+  expect(() => parseEnvironment({ SECRET: '' })).toThrow(
+    /^DATABASE_URL .+\nPUBLIC_URL .+\nSECRET .+\nCONTACT_EMAIL .+\nSMTP_URL .+$/,
+  );
+});
+
+test('by default the server is on loopback and calls no outside catalogue', () => {
+  expect(parseEnvironment(REQUIRED_VARIABLES)).toMatchObject({
+    host: '127.0.0.1',
+    config: { trustedProxies: [], openLibrary: null, isbndb: null },
+  });
+});
+
+test('a trailing slash is removed from PUBLIC_URL', () => {
+  expect(parseEnvironment(REQUIRED_VARIABLES).config.publicUrl).toBe(
+    'https://books.example',
+  );
+});
+
+test.each([
+  ['SECRET', 'short'],
+  ['PUBLIC_URL', 'https://books.example/app'],
+  ['PORT', 'eighty'],
+  ['SIGN_UP', 'closed'],
+  ['TRUSTED_PROXIES', '127.0.0.1, true'],
+])('%s=%s is rejected by name', (name, value) => {
+  expect(() =>
+    parseEnvironment({ ...REQUIRED_VARIABLES, [name]: value }),
+  ).toThrow(`${name} must`);
+});
