@@ -1,6 +1,93 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { useShowToast } from '../../ui/toast';
+import { OfflineNotice } from '../connection/offline-notice';
+import { QueryFallback } from '../connection/query-fallback';
+import { useLastMovedEntry, useWheel } from '../wheel-store/use-wheel';
+import { useWheelActions } from '../wheel-store/use-wheel-actions';
+import { useViewMode, ViewModeButtons } from '../wheel/view-mode';
+import { countEntries } from '../wheel/wheel-contents';
+import type { EntrySelection, OwnerActions } from '../wheel/wheel-types';
+import { WheelView } from '../wheel/wheel-view';
+
+const TITLE = 'My wheel';
+const ADD_BUTTON_SIZE = 54;
+
+const styles = StyleSheet.create({
+  notices: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
+});
+
+function useOwnerActions(): OwnerActions {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { startReading } = useWheelActions();
+  return {
+    onAddBook: (target) => navigation.navigate('AddBook', { target }),
+    onEditFive: () => navigation.navigate('Five'),
+    onStartReading: (entryId) =>
+      void startReading(entryId).then((refusal) => {
+        if (refusal) {
+          showToast({ message: refusal });
+        }
+      }),
+  };
+}
 
 export function MyWheelScreen(): ReactNode {
-  return <Screen title="MyWheel">{null}</Screen>;
+  const navigation = useNavigation();
+  const wheel = useWheel();
+  const { syncNow } = useWheelActions();
+  const lastMovedEntry = useLastMovedEntry();
+  const ownerActions = useOwnerActions();
+  const [mode, setMode] = useViewMode();
+  const [selection, setSelection] = useState<EntrySelection | null>(null);
+
+  if (wheel.status !== 'ready') {
+    return (
+      <Screen title={TITLE}>
+        <QueryFallback query={{ error: wheel.error, refetch: syncNow }} />
+      </Screen>
+    );
+  }
+
+  const isEmpty = countEntries(wheel) === 0;
+  return (
+    <Screen
+      title={TITLE}
+      actions={<ViewModeButtons mode={mode} onChange={setMode} />}
+    >
+      <View style={styles.notices}>
+        <OfflineNotice detail="Changes will sync later." />
+      </View>
+      <WheelView
+        mode={mode}
+        contents={wheel}
+        emptyMessage={
+          isEmpty
+            ? 'Your wheel is empty — add a book.'
+            : 'What will you read next?'
+        }
+        revealedEntry={lastMovedEntry}
+        ownerActions={ownerActions}
+        onSelectEntry={setSelection}
+        accessory={
+          <IconButton
+            label="Add a book"
+            icon={Plus}
+            size={ADD_BUTTON_SIZE}
+            isFilled
+            onPress={() => navigation.navigate('AddBook')}
+          />
+        }
+      />
+      {selection && (
+        null
+      )}
+    </Screen>
+  );
 }
