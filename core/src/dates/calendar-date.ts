@@ -10,9 +10,13 @@ export type CalendarDate = string;
 /** `YYYY-MM-DD` or `YYYY-MM`: the length gives the precision. */
 export type PartialDate = string;
 
+export type DatePrecision = 'day' | 'month';
+
+export const MIN_YEAR = '1900';
+
 export const calendarDateSchema = z.iso
   .date()
-  .refine((date) => date >= '1900', 'That date is too long ago.');
+  .refine((date) => date >= MIN_YEAR, 'That date is too long ago.');
 
 export const partialDateSchema = z
   .string()
@@ -23,6 +27,10 @@ export const partialDateSchema = z
 
 export function hasDayPrecision(date: PartialDate): boolean {
   return date.length === 'YYYY-MM-DD'.length;
+}
+
+export function getPrecision(date: PartialDate): DatePrecision {
+  return hasDayPrecision(date) ? 'day' : 'month';
 }
 
 /** Returns the first day of a month, and a day unchanged. */

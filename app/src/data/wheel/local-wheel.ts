@@ -100,7 +100,7 @@ export class LocalWheel {
     });
   }
 
-  dismissRefusal(changeId: string): Promise<void> {
+  dequeueChange(changeId: string): Promise<void> {
     return this.tabs.runExclusive(async () => {
       await this.writeBatch({ removedChangeIds: [changeId] });
       await this.refreshState();

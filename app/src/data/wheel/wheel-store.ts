@@ -68,6 +68,13 @@ export class WheelStore {
     return refusal;
   }
 
+  dismissRefusal(changeId: string): Promise<string | null> {
+    return this.local.dequeueChange(changeId).then(
+      () => null,
+      () => STORAGE_REFUSAL,
+    );
+  }
+
   private async syncOnce(): Promise<boolean> {
     const request = await this.local.createRequest();
     const reply = await this.options.api.wheel.syncChanges.mutate(

@@ -3,6 +3,7 @@ import type { ReadingDates } from '@book-lovers/core/wheel/reading-dates';
 import type {
   ChangeInput,
   NoteForm,
+  PileDirection,
 } from '@book-lovers/core/wheel/wheel-change';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { useMemo } from 'react';
@@ -25,10 +26,7 @@ export interface WheelActions {
   readAgain: (entryId: string) => ActionResult;
   markRead: (entryId: string, finishedOn: PartialDate | null) => ActionResult;
   moveToPile: (entryId: string) => ActionResult;
-  reorderPile: (
-    entryId: string,
-    direction: ChangeOptions<'reorderPile'>['direction'],
-  ) => ActionResult;
+  reorderPile: (entryId: string, direction: PileDirection) => ActionResult;
   keepOnPile: (entryId: string) => ActionResult;
   keepAllOnPile: () => ActionResult;
   setNote: (entry: WheelEntry, form: NoteForm) => ActionResult;
@@ -42,7 +40,7 @@ export interface WheelActions {
   removeFromFive: (entryId: string) => ActionResult;
   removeEntry: (entry: WheelEntry) => ActionResult;
   restoreEntry: (entry: WheelEntry) => ActionResult;
-  dismissRefusal: (changeId: string) => Promise<void>;
+  dismissRefusal: (changeId: string) => ActionResult;
   /** Resolves when the wheel is up to date or the attempt has failed. */
   syncNow: () => Promise<void>;
 }
@@ -105,7 +103,7 @@ export function useWheelActions(): WheelActions {
         }),
       restoreEntry: ({ id: entryId, book, ...fields }) =>
         submitMove({ type: 'restoreEntry', entryId, book, fields }),
-      dismissRefusal: (changeId) => store.local.dismissRefusal(changeId),
+      dismissRefusal: (changeId) => store.dismissRefusal(changeId),
       syncNow: () => store.scheduler.requestSync(),
     };
   }, [store, lastMove, createUuid]);

@@ -1,23 +1,15 @@
 import {
-  hasDayPrecision,
+  getPrecision,
   toFirstDay,
-  type PartialDate,
 } from '@book-lovers/core/dates/calendar-date';
 import type { EntryFields } from '@book-lovers/core/wheel/create-entry';
 import { sql, type Selectable } from 'kysely';
-import type {
-  DatePrecision,
-  WheelEntryTable,
-} from '../../platform/database/tables/wheel';
+import type { WheelEntryTable } from '../../platform/database/tables/wheel';
 import type { WheelWrite } from './wheel-write';
 
 export interface WritableEntry extends EntryFields {
   id: string;
   book: { id: string | null };
-}
-
-function getPrecision(date: PartialDate | null): DatePrecision {
-  return date === null || hasDayPrecision(date) ? 'day' : 'month';
 }
 
 function toEntryRow(
@@ -41,9 +33,11 @@ function toEntryRow(
     added_at: new Date(entry.addedAt),
     moved_at: new Date(entry.movedAt),
     started_at: entry.startedOn && toFirstDay(entry.startedOn),
-    started_precision: getPrecision(entry.startedOn),
+    started_precision: entry.startedOn ? getPrecision(entry.startedOn) : 'day',
     finished_on: entry.finishedOn && toFirstDay(entry.finishedOn),
-    finished_precision: getPrecision(entry.finishedOn),
+    finished_precision: entry.finishedOn
+      ? getPrecision(entry.finishedOn)
+      : 'day',
     last_prompted_at: entry.lastPromptedAt
       ? new Date(entry.lastPromptedAt)
       : null,

@@ -1,8 +1,9 @@
-import type { CalendarDate } from '@book-lovers/core/dates/calendar-date';
+import type {
+  CalendarDate,
+  DatePrecision,
+} from '@book-lovers/core/dates/calendar-date';
 import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
 import type { Generated } from 'kysely';
-
-export type DatePrecision = 'day' | 'month';
 
 interface MemberWheelColumns {
   /** Raised once by each transaction that writes the wheel. */

@@ -1,0 +1,85 @@
+import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
+import { useState, type ReactNode } from 'react';
+import type { LayoutRectangle } from 'react-native';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { SwapSheet } from '../five/swap-sheet';
+import { useActionRunner } from '../wheel-store/use-action-runner';
+import { useWheel, useWheelEntry } from '../wheel-store/use-wheel';
+import { ActionGrid } from './action-grid';
+import { BookReaders } from './book-readers';
+import { DatesSheet } from './dates-sheet';
+import { listEntryActions } from './entry-actions';
+import { EntryNote } from './entry-note';
+import { EntryStatus } from './entry-status';
+import { FlipCard } from './flip-card';
+import { NoteSheet } from './note-sheet';
+import { useEntryCommands, type EntrySheetName } from './use-entry-commands';
+
+const SHEETS = { note: NoteSheet, dates: DatesSheet, swap: SwapSheet };
+
+interface EntryDetailsProps {
+  entry: WheelEntry;
+  onClose: () => void;
+}
+
+function EntryDetails({ entry, onClose }: EntryDetailsProps): ReactNode {
+  const { pile } = useWheel();
+  const [sheetName, setSheetName] = useState<EntrySheetName | null>(null);
+  const runner = useActionRunner();
+  const commands = useEntryCommands(entry, runner, {
+    onClose,
+    onOpenSheet: setSheetName,
+  });
+  const [mainAction, ...otherActions] = listEntryActions(entry, pile, commands);
+  const isNoteVisible = entry.isNoteShared && !entry.isPrivate;
+  const OpenSheet = sheetName && SHEETS[sheetName];
+
+  return (
+    <>
+      <EntryStatus entry={entry} />
+      {entry.note !== null && (
+        <EntryNote
+          note={entry.note}
+          caption={isNoteVisible ? 'Shown to members' : 'Only you see this'}
+        />
+      )}
+      <BookReaders bookId={entry.book.id} onNavigate={onClose} />
+      <Button {...mainAction} />
+      {runner.refusal !== null && (
+        <Notice tone="error" message={runner.refusal} />
+      )}
+      <ActionGrid actions={otherActions} />
+      {OpenSheet && (
+        <OpenSheet entry={entry} onClose={() => setSheetName(null)} />
+      )}
+    </>
+  );
+}
+
+interface EntryCardProps {
+  entryId: string;
+  /** The tapped cover, in window coordinates. */
+  originRect?: LayoutRectangle;
+  onClose: () => void;
+}
+
+/** The back of one of the member's own books. Open while mounted. */
+export function EntryCard({
+  entryId,
+  originRect,
+  onClose,
+}: EntryCardProps): ReactNode {
+  const currentEntry = useWheelEntry(entryId);
+  // If another device removes the entry, a note being typed must stay on screen.
+  const [initialEntry] = useState(currentEntry);
+  const entry = currentEntry ?? initialEntry;
+  if (!entry) {
+    return null;
+  }
+  return (
+    <FlipCard book={entry.book} originRect={originRect} onClose={onClose}>
+      <EntryDetails entry={entry} onClose={onClose} />
+    </FlipCard>
+  );
+}

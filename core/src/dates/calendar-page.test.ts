@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+import { getCalendarPage } from './calendar-page';
+
+test('February 2024 has 29 days and starts on a Thursday', () => {
+  const page = getCalendarPage('day', '2024-02-15');
+
+  expect([page.cells.length, page.leadingBlankCount]).toEqual([29, 3]);
+});
+
+test('the page before January is the previous December', () => {
+  expect(getCalendarPage('day', '2024-01-31').previousAnchor).toBe('2023-12');
+});
+
+test('a year alone anchors its page of months', () => {
+  expect(getCalendarPage('month', '1998').cells[2]).toEqual({
+    value: '1998-03',
+    label: 'Mar',
+    fullLabel: 'March 1998',
+  });
+});
+
+test('consecutive pages of years leave no gap', () => {
+  const page = getCalendarPage('year', '2024-06');
+  const previousPage = getCalendarPage('year', page.previousAnchor);
+
+  expect([previousPage.title, page.title]).toEqual(['2004–2015', '2016–2027']);
+});
