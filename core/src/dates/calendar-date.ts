@@ -13,6 +13,7 @@ export type PartialDate = string;
 export type DatePrecision = 'day' | 'month';
 
 export const MIN_YEAR = '1900';
+const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
 
 export const calendarDateSchema = z.iso
   .date()
@@ -47,6 +48,12 @@ export function isDateAfter(date: PartialDate, other: PartialDate): boolean {
 /** Returns the date of `instant` in the time zone of this process. */
 export function toLocalDate(instant: Date): CalendarDate {
   return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns the latest date that `instant` has in any time zone. */
+export function getMaxLocalDate(instant: Date): CalendarDate {
+  const shiftedInstant = new Date(instant.getTime() + MAX_UTC_OFFSET_MS);
+  return shiftedInstant.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function addCalendarDays(

@@ -11,7 +11,10 @@ export const STATE_PRECEDENCE: Record<EntryState, number> = {
   reading: 2,
 };
 
-function isPreferred(entry: WheelEntry, other: WheelEntry): boolean {
+type BookRecord = Pick<WheelEntry, 'state' | 'finishedOn'>;
+
+/** True in a tie. */
+export function isPreferred(entry: BookRecord, other: BookRecord): boolean {
   return entry.state === other.state
     ? (entry.finishedOn ?? '') >= (other.finishedOn ?? '')
     : STATE_PRECEDENCE[entry.state] > STATE_PRECEDENCE[other.state];

@@ -1,3 +1,4 @@
+import { getMaxLocalDate } from '@book-lovers/core/dates/calendar-date';
 import { applyChange } from '@book-lovers/core/wheel/apply-change';
 import { parseChange } from '@book-lovers/core/wheel/parse-change';
 import {
@@ -24,14 +25,10 @@ import {
 import { loadWorkingSet } from './working-set';
 import { clearRedirect, deleteEntries, writeEntries } from './write-entries';
 
-const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
-
 /** Caps the dates from a device whose clock is ahead of every time zone. */
 function clampChangeDates(change: WheelChange, now: Date): WheelChange {
   const maxCreatedAt = now.toISOString();
-  const maxLocalDate = new Date(now.getTime() + MAX_UTC_OFFSET_MS)
-    .toISOString()
-    .slice(0, 'YYYY-MM-DD'.length);
+  const maxLocalDate = getMaxLocalDate(now);
   const { createdAt, localDate } = change;
   return {
     ...change,
