@@ -24,12 +24,25 @@ export function isVisibleTo(
   )`;
 }
 
-/** The one error for a missing member and a hidden one. */
-export function createMemberNotFoundError(): TRPCError {
-  return new TRPCError({
-    code: 'NOT_FOUND',
-    message: "This member isn't available.",
-  });
+/** Throws the same error for a missing member and for one who fails `condition`. */
+function getMemberWhere(
+  database: Database,
+  memberId: string,
+  condition: Expression<boolean>,
+): Promise<PublicMember> {
+  return database
+    .selectFrom('member')
+    .select(['id', 'display_name as displayName', 'bio'])
+    .where('id', '=', memberId)
+    .where(condition)
+    .$narrowType<{ displayName: NotNull }>()
+    .executeTakeFirstOrThrow(
+      () =>
+        new TRPCError({
+          code: 'NOT_FOUND',
+          message: "This member isn't available.",
+        }),
+    );
 }
 
 export function getVisibleMember(
@@ -37,11 +50,13 @@ export function getVisibleMember(
   viewerId: string,
   memberId: string,
 ): Promise<PublicMember> {
-  return database
-    .selectFrom('member')
-    .select(['id', 'display_name as displayName', 'bio'])
-    .where('id', '=', memberId)
-    .where(isVisibleTo(viewerId, memberId))
-    .$narrowType<{ displayName: NotNull }>()
-    .executeTakeFirstOrThrow(createMemberNotFoundError);
+  return getMemberWhere(database, memberId, isVisibleTo(viewerId, memberId));
+}
+
+/** For moderation only: a hidden member can still be blocked, reported or restored. */
+export function getNamedMember(
+  database: Database,
+  memberId: string,
+): Promise<PublicMember> {
+  return getMemberWhere(database, memberId, sql`display_name is not null`);
 }

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import type { MemberSummary } from '../people/member-summary';
+import { createTextSchema } from '../text/text-schema';
+import { idSchema } from '../wheel/wheel-change';
+
+export const MAX_REPORT_DETAILS_LENGTH = 1000;
+
+export const REPORT_REASONS = [
+  'harassment',
+  'offensive',
+  'spam',
+  'other',
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
+  harassment: 'Harassment or threats',
+  offensive: 'Hateful or sexual content',
+  spam: 'Spam or a scam',
+  other: 'Something else',
+};
+
+const reportTargetSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('member'), memberId: idSchema }),
+  z.object({ kind: z.literal('message'), messageId: idSchema }),
+]);
+export type ReportTarget = z.infer<typeof reportTargetSchema>;
+
+export const reportFormSchema = z.object({
+  reason: z.enum(REPORT_REASONS, 'Choose a reason.'),
+  details: createTextSchema({
+    label: 'Your report',
+    maxLength: MAX_REPORT_DETAILS_LENGTH,
+  }),
+});
+export type ReportForm = z.infer<typeof reportFormSchema>;
+
+export const reportInputSchema = reportFormSchema.extend({
+  target: reportTargetSchema,
+});
+export type ReportInput = z.infer<typeof reportInputSchema>;
+
+export type ReportSubject = 'member' | 'roomMessage' | 'directMessage';
+
+/** A report as an admin sees it. A deleted member is null. */
+export interface Report extends ReportForm {
+  id: number;
+  subject: ReportSubject;
+  reportedText: string;
+  reporterName: string | null;
+  reportedMember: (MemberSummary & { isSuspended: boolean }) | null;
+  /** False once the message is deleted, and for a report on a member. */
+  canRemoveMessage: boolean;
+  isResolved: boolean;
+  /** ISO timestamp. */
+  createdAt: string;
+}
