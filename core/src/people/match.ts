@@ -30,7 +30,7 @@ export interface Match {
 }
 
 export interface MatchPage {
-  matches: Match[];
+  items: Match[];
   nextCursor: MatchCursor | null;
 }
 

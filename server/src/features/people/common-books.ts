@@ -1,16 +1,11 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
+import type { BookSample } from '@book-lovers/core/people/book-sample';
 import { sql, type AliasedRawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { bookJson } from '../books/book-columns';
 import { getVisibleMember } from './visibility';
 
 const MAX_LISTED_BOOK_COUNT = 20;
-
-interface BookSample {
-  totalCount: number;
-  /** At most `MAX_LISTED_BOOK_COUNT` of them. */
-  books: StoredBook[];
-}
 
 interface CommonBooks {
   shared: BookSample;

@@ -3,6 +3,7 @@ import type { MatchPage, MatchQuery } from '@book-lovers/core/people/match';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { bookJson } from '../books/book-columns';
+import { matchAny } from '../books/match-any';
 import type { BookRarity, LibraryIndex } from './index/library-index';
 import { rankMembers, type RankedMember } from './rank-members';
 import { isVisibleTo } from './visibility';
@@ -28,7 +29,7 @@ async function findVisibleNames(
   const members = await database
     .selectFrom('member')
     .select(['id', 'display_name'])
-    .where(sql<boolean>`id = any(${memberIds})`)
+    .where('id', '=', matchAny(memberIds))
     .where(isVisibleTo(viewerId, sql.ref('member.id')))
     .execute();
   return new Map(members.map((member) => [member.id, member.display_name]));
@@ -41,7 +42,7 @@ async function findBooks(
   const rows = await database
     .selectFrom('book')
     .select(bookJson.as('book'))
-    .where(sql<boolean>`id = any(${bookIds})`)
+    .where('id', '=', matchAny(bookIds))
     .execute();
   return new Map(rows.map(({ book }) => [book.id, book]));
 }
@@ -82,7 +83,7 @@ export async function listMatches(
     page.flatMap(({ rarities }) => rarities.map((rarity) => rarity.bookId)),
   );
 
-  const matches = page.map((member) => ({
+  const items = page.map((member) => ({
     member: { id: member.memberId, displayName: member.displayName },
     sharedCount: member.sharedCount,
     // A book is missing if an admin merged it after the index was refreshed.
@@ -93,7 +94,7 @@ export async function listMatches(
   }));
   const last = members.length > MATCH_PAGE_SIZE ? page.at(-1) : undefined;
   return {
-    matches,
+    items,
     nextCursor: last ? { score: last.score, memberId: last.memberId } : null,
   };
 }

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
+import { matchAny } from '../../books/match-any';
 
 /** The point in the database's history that an index has caught up with. */
 export interface Checkpoint {
@@ -80,6 +81,6 @@ export function readLibraries(
         select book_id from shareable_entry where member_id = member.id
       ))`.as('bookIds'),
     ])
-    .where(sql<boolean>`id = any(${memberIds})`)
+    .where('id', '=', matchAny(memberIds))
     .execute();
 }

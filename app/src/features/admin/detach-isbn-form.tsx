@@ -1,0 +1,72 @@
+import { isbnLookupSchema } from '@book-lovers/core/books/book-query';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { BookRow } from '../../ui/book-row';
+import { Button } from '../../ui/button';
+import { FormField } from '../../ui/form-field';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { QueryFallback } from '../connection/query-fallback';
+import { useTRPC } from '../connection/trpc';
+import { ConfirmActionSheet } from '../safety/confirm-action-sheet';
+import { createDetachIsbnAction } from './admin-actions';
+
+function IsbnLookupResult({ isbn13 }: { isbn13: string }): ReactNode {
+  const trpc = useTRPC();
+  const query = useQuery(trpc.books.findBookByIsbn.queryOptions({ isbn13 }));
+  const [isConfirming, setIsConfirming] = useState(false);
+  const book = query.data;
+
+  if (book === undefined) {
+    return <QueryFallback query={query} />;
+  }
+  if (book === null) {
+    return <Notice message={`No book has the ISBN ${isbn13}.`} />;
+  }
+  return (
+    <>
+      <BookRow book={book} detail={isbn13} />
+      <Button
+        label="Detach from this book"
+        variant="danger"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmActionSheet
+          action={createDetachIsbnAction(isbn13, book)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function DetachIsbnForm(): ReactNode {
+  const [isbn13, setIsbn13] = useState<string | null>(null);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(isbnLookupSchema),
+    defaultValues: { isbn13: '' },
+  });
+  const submitIsbn = handleSubmit((form) => setIsbn13(form.isbn13));
+
+  return (
+    <>
+      <Text color="textMuted">
+        When a scan or an import finds the wrong book, detach the ISBN from it.
+      </Text>
+      <FormField
+        control={control}
+        name="isbn13"
+        label="ISBN"
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        returnKeyType="search"
+        onSubmitEditing={() => void submitIsbn()}
+      />
+      <Button label="Find the book" onPress={() => void submitIsbn()} />
+      {isbn13 !== null && <IsbnLookupResult isbn13={isbn13} />}
+    </>
+  );
+}

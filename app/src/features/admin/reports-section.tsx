@@ -1,0 +1,98 @@
+import type { Report } from '@book-lovers/core/moderation/report';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../data/api/api-error';
+import { EmptyState } from '../../ui/empty-state';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { useShowToast } from '../../ui/toast';
+import { useTRPC } from '../connection/trpc';
+import { PagedList } from '../paged-list/paged-list';
+import {
+  ConfirmActionSheet,
+  type ConfirmableAction,
+} from '../safety/confirm-action-sheet';
+import { ReportRow } from './report-row';
+
+const STATUS_OPTIONS = [
+  { value: 'open', label: 'Open' },
+  { value: 'resolved', label: 'Resolved' },
+] as const;
+
+const EMPTY_STATES = {
+  open: {
+    title: 'No open reports',
+    message: "You'll get a mail when a member sends one.",
+  },
+  resolved: {
+    title: 'No resolved reports',
+    message: 'A report stays here for 90 days after it is resolved.',
+  },
+};
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+});
+
+function useToggleResolved(): (report: Report) => void {
+  const trpc = useTRPC();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+  const { mutate } = useMutation(
+    trpc.moderation.setReportResolved.mutationOptions({
+      onSuccess: () =>
+        queryClient.invalidateQueries(trpc.moderation.listReports.pathFilter()),
+      onError: (error) => showToast({ message: getErrorMessage(error) }),
+    }),
+  );
+  return (report) =>
+    mutate({ reportId: report.id, isResolved: !report.isResolved });
+}
+
+export function ReportsSection(): ReactNode {
+  const trpc = useTRPC();
+  const toggleResolved = useToggleResolved();
+  const [status, setStatus] = useState<'open' | 'resolved'>('open');
+  const [action, setAction] = useState<ConfirmableAction | null>(null);
+  const query = useInfiniteQuery(
+    trpc.moderation.listReports.infiniteQueryOptions(
+      { isResolved: status === 'resolved' },
+      { getNextPageParam: (page) => page.nextCursor },
+    ),
+  );
+
+  return (
+    <>
+      <View style={styles.filter}>
+        <SegmentedControl
+          label="Status"
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={setStatus}
+        />
+      </View>
+      <PagedList
+        key={status}
+        query={query}
+        getKey={(report) => String(report.id)}
+        renderItem={(report) => (
+          <ReportRow
+            report={report}
+            onAction={setAction}
+            onToggleResolved={() => toggleResolved(report)}
+          />
+        )}
+        emptyState={<EmptyState icon={Flag} {...EMPTY_STATES[status]} />}
+      />
+      {action && (
+        <ConfirmActionSheet action={action} onClose={() => setAction(null)} />
+      )}
+    </>
+  );
+}

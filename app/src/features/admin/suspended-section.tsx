@@ -1,0 +1,40 @@
+import type { MemberSummary } from '@book-lovers/core/people/member-summary';
+import { useQuery } from '@tanstack/react-query';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useState, type ReactNode } from 'react';
+import { EmptyState } from '../../ui/empty-state';
+import { useTRPC } from '../connection/trpc';
+import { ConfirmActionSheet } from '../safety/confirm-action-sheet';
+import { MemberActionList } from '../safety/member-action-list';
+import { createRestoreAction } from './admin-actions';
+
+export function SuspendedSection(): ReactNode {
+  const trpc = useTRPC();
+  const query = useQuery(trpc.moderation.listSuspendedMembers.queryOptions());
+  const [selectedMember, setSelectedMember] = useState<MemberSummary | null>(
+    null,
+  );
+
+  return (
+    <>
+      <MemberActionList
+        query={query}
+        actionLabel="Restore"
+        onAction={setSelectedMember}
+        emptyState={
+          <EmptyState
+            icon={UserCheck}
+            title="Nobody is suspended"
+            message="You can suspend a member from a report about them."
+          />
+        }
+      />
+      {selectedMember && (
+        <ConfirmActionSheet
+          action={createRestoreAction(selectedMember)}
+          onClose={() => setSelectedMember(null)}
+        />
+      )}
+    </>
+  );
+}
