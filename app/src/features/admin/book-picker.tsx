@@ -43,7 +43,7 @@ function SearchResults({
   if (!query.data) {
     return <QueryFallback query={query} />;
   }
-  const books = query.data.books.filter((book) => book.id !== excludedBookId);
+  const books = query.data.filter((book) => book.id !== excludedBookId);
   if (books.length === 0) {
     return <Text color="textMuted">No book matches. Try fewer words.</Text>;
   }

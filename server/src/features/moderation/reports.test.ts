@@ -1,0 +1,215 @@
+import { randomUUID } from 'node:crypto';
+import type { Channel } from '@book-lovers/core/chat/channel';
+import type { ReportTarget } from '@book-lovers/core/moderation/report';
+import { millisecondsInDay } from 'date-fns/constants';
+import { expect, test } from 'vitest';
+import type { MemberClient } from '../../../../dev/member-client';
+import type { ScratchServerOptions } from '../../../../dev/scratch-server';
+import {
+  blockMember,
+  createAdmin,
+  createReader,
+} from '../../../../test/support/people-helpers';
+import { startIsolatedServer } from '../../../../test/support/test-server';
+import { addBook } from '../../../../test/support/wheel-helpers';
+import { pruneResolvedReports } from './prune';
+
+async function createClub(options?: ScratchServerOptions) {
+  const server = await startIsolatedServer(options);
+  const admin = await createAdmin(server);
+  const ada = await createReader(server, 'Ada', ['Emma', 'Dune']);
+  const ben = await createReader(server, 'Ben', ['Emma']);
+  const { bookId } = await addBook(ben, 'Dune');
+  const room: Channel = { kind: 'room', id: bookId };
+  return { server, admin, ada, ben, room };
+}
+
+async function postMessage(author: MemberClient, channel: Channel) {
+  const messageId = randomUUID();
+  await author.api.chat.sendMessage.mutate({
+    id: messageId,
+    channel,
+    body: 'Buy my pills',
+  });
+  return { kind: 'message' as const, messageId };
+}
+
+function sendReport(reporter: MemberClient, target: ReportTarget) {
+  return reporter.api.moderation.createReport.mutate({
+    target,
+    reason: 'spam',
+    details: 'Third time today.',
+  });
+}
+
+function reportMember(reporter: MemberClient, reported: MemberClient) {
+  return sendReport(reporter, { kind: 'member', memberId: reported.id });
+}
+
+async function fetchReports(admin: MemberClient, { isResolved = false } = {}) {
+  const page = await admin.api.moderation.listReports.query({ isResolved });
+  return page.items;
+}
+
+function resolveReport(admin: MemberClient, reportId: number) {
+  return admin.api.moderation.setReportResolved.mutate({
+    reportId,
+    isResolved: true,
+  });
+}
+
+test('a report on a member keeps their name and bio as they were', async () => {
+  const { admin, ada, ben } = await createClub();
+  await ben.api.members.updateProfile.mutate({
+    displayName: 'Ben',
+    bio: 'Buy my pills',
+  });
+
+  await reportMember(ada, ben);
+  await ben.api.members.updateProfile.mutate({
+    displayName: 'Benjamin',
+    bio: '',
+  });
+
+  expect(await fetchReports(admin)).toMatchObject([
+    {
+      subject: 'member',
+      reportedText: 'Ben\nBuy my pills',
+      reportedMember: { id: ben.id, displayName: 'Benjamin' },
+      reporterName: 'Ada',
+      reason: 'spam',
+      details: 'Third time today.',
+    },
+  ]);
+});
+
+test('a report keeps the text of a message that its author deletes', async () => {
+  const { admin, ada, ben, room } = await createClub();
+  const target = await postMessage(ben, room);
+
+  await sendReport(ada, target);
+  await ben.api.chat.deleteMessage.mutate({ messageId: target.messageId });
+
+  expect(await fetchReports(admin)).toMatchObject([
+    {
+      subject: 'roomMessage',
+      reportedText: 'Buy my pills',
+      canRemoveMessage: false,
+    },
+  ]);
+});
+
+test('a direct message stays reportable after its author blocks the recipient', async () => {
+  const { admin, ada, ben } = await createClub();
+  const target = await postMessage(ben, { kind: 'thread', id: ada.id });
+  await blockMember(ben, ada);
+
+  await sendReport(ada, target);
+
+  expect(await fetchReports(admin)).toMatchObject([
+    { subject: 'directMessage' },
+  ]);
+});
+
+test("even an admin cannot report a message in others' thread", async () => {
+  const { admin, ada, ben } = await createClub();
+  const target = await postMessage(ben, { kind: 'thread', id: ada.id });
+
+  await expect(sendReport(admin, target)).rejects.toThrow(
+    "This message isn't available.",
+  );
+});
+
+test('a member cannot report themselves', async () => {
+  const { ada } = await createClub();
+
+  await expect(reportMember(ada, ada)).rejects.toThrow(
+    "You can't report yourself.",
+  );
+});
+
+test("a member's 21st report in a day is refused", async () => {
+  const { ada, ben } = await createClub();
+  await Promise.all(Array.from({ length: 20 }, () => reportMember(ada, ben)));
+
+  await expect(reportMember(ada, ben)).rejects.toMatchObject({
+    data: { code: 'TOO_MANY_REQUESTS' },
+  });
+});
+
+test('admins get a mail that does not quote the message', async () => {
+  const { server, admin, ada, ben } = await createClub();
+
+  await sendReport(ada, await postMessage(ben, { kind: 'thread', id: ada.id }));
+
+  expect(server.mailer.sentMails).toEqual([
+    {
+      to: admin.email,
+      subject: 'A new report on Book Lovers Social',
+      text: expect.not.stringContaining('pills'),
+    },
+  ]);
+});
+
+test.each([
+  ['refuses', () => Promise.reject(new Error('550 Mailbox unavailable'))],
+  ['hangs', () => new Promise<void>(() => {})],
+])('a report succeeds when SMTP %s', async (_, sendMail) => {
+  const { admin, ada, ben } = await createClub({ mailer: { sendMail } });
+
+  await reportMember(ada, ben);
+
+  expect(await fetchReports(admin)).toHaveLength(1);
+});
+
+test('an admin removes a reported message from its room', async () => {
+  const { admin, ada, ben, room } = await createClub();
+  await sendReport(ada, await postMessage(ben, room));
+
+  await admin.api.moderation.removeReportedMessage.mutate({ reportId: 1 });
+
+  const { messages } = await ada.api.chat.listMessages.query({ channel: room });
+  expect(messages).toEqual([]);
+});
+
+test('a resolved report moves to the resolved list', async () => {
+  const { admin, ada, ben } = await createClub();
+  await reportMember(ada, ben);
+
+  await resolveReport(admin, 1);
+
+  expect(await fetchReports(admin)).toEqual([]);
+  expect(await fetchReports(admin, { isResolved: true })).toMatchObject([
+    { id: 1 },
+  ]);
+});
+
+test('a report outlives both accounts and loses their ids', async () => {
+  const { server, admin, ada, ben, room } = await createClub();
+  await sendReport(ada, await postMessage(ben, room));
+
+  await server.context.database
+    .deleteFrom('member')
+    .where('id', 'in', [ada.id, ben.id])
+    .execute();
+
+  expect(await fetchReports(admin)).toMatchObject([
+    { reportedText: 'Buy my pills', reportedMember: null, reporterName: null },
+  ]);
+});
+
+test('pruning deletes only the reports resolved at least 90 days ago', async () => {
+  const { server, admin, ada, ben } = await createClub();
+  await Promise.all(Array.from({ length: 3 }, () => reportMember(ada, ben)));
+  await resolveReport(admin, 1);
+  server.clock.advanceTime(2 * millisecondsInDay);
+  await resolveReport(admin, 2);
+  server.clock.advanceTime(89 * millisecondsInDay);
+
+  await pruneResolvedReports(server.context);
+
+  expect(await fetchReports(admin, { isResolved: true })).toMatchObject([
+    { id: 2 },
+  ]);
+  expect(await fetchReports(admin)).toMatchObject([{ id: 3 }]);
+});

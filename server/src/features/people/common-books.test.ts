@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import type { MemberClient } from '../../../../dev/member-client';
+import { createReader } from '../../../../test/support/people-helpers';
+import { startSharedServer } from '../../../../test/support/test-server';
+import { addBook, addBooks } from '../../../../test/support/wheel-helpers';
+
+const server = await startSharedServer();
+
+function fetchCommonBooks(viewer: MemberClient, other: MemberClient) {
+  return viewer.api.people.getCommonBooks.query({ memberId: other.id });
+}
+
+test('25 shared books give a count of 25 and a sample of 20', async () => {
+  const titles = Array.from(
+    { length: 25 },
+    (_, index) => `Almanac ${index + 1}`,
+  );
+  const ada = await createReader(server, 'Ada', titles);
+  const ben = await createReader(server, 'Ben', [...titles, 'Emma']);
+
+  const { shared } = await fetchCommonBooks(ada, ben);
+
+  expect(shared.totalCount).toBe(25);
+  expect(shared.books).toHaveLength(20);
+});
+
+test("books on both piles follow the viewer's pile order", async () => {
+  const viewer = await server.createMember();
+  const other = await server.createMember();
+  await addBooks(viewer, ['Kim', 'Sula', 'Emma'], 'pile');
+  await addBooks(other, ['Emma', 'Kim', 'Dune'], 'pile');
+
+  const { onBothPiles } = await fetchCommonBooks(viewer, other);
+
+  expect(onBothPiles.books).toMatchObject([
+    { title: 'Kim' },
+    { title: 'Emma' },
+  ]);
+});
+
+test('a private pile book is not listed as on both piles', async () => {
+  const viewer = await server.createMember();
+  const other = await server.createMember();
+  await addBook(viewer, 'Emma', 'pile');
+  await addBook(other, 'Emma', 'pile', { isPrivate: true });
+
+  const { onBothPiles } = await fetchCommonBooks(viewer, other);
+
+  expect(onBothPiles).toEqual({ totalCount: 0, books: [] });
+});
