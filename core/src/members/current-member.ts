@@ -1,15 +1,18 @@
-import type { DigestPreferences } from './digest-preferences';
+import { z } from 'zod';
+import { digestPreferencesSchema } from './digest-preferences';
+
+export const currentMemberSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  /** Null until the member has chosen a name. */
+  displayName: z.string().nullable(),
+  bio: z.string(),
+  inviteCode: z.string(),
+  inviteLink: z.string(),
+  digest: digestPreferencesSchema,
+  allowsNewConversations: z.boolean(),
+  isAdmin: z.boolean(),
+});
 
 /** A member's own account. It is never sent to another member. */
-export interface CurrentMember {
-  id: string;
-  email: string;
-  /** Null until the member has chosen a name. */
-  displayName: string | null;
-  bio: string;
-  inviteCode: string;
-  inviteLink: string;
-  digest: DigestPreferences;
-  allowsNewConversations: boolean;
-  isAdmin: boolean;
-}
+export type CurrentMember = z.infer<typeof currentMemberSchema>;

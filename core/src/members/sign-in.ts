@@ -29,3 +29,11 @@ export const codeVerificationSchema = z.object({
 });
 
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;
+
+/** Reads a whole or partial code from typed or pasted text. */
+export function extractSignInCode(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\D/g, '')
+    .slice(0, SIGN_IN_CODE_LENGTH);
+}

@@ -1,17 +1,46 @@
-import type { Page } from '@playwright/test';
-import type { MemberClient } from '../../../dev/member-client';
+import { expect, type Page } from '@playwright/test';
+import type { ScratchServer } from '../../../dev/scratch-server';
+import { readSignInCode } from '../../support/accounts-sign-in';
+import { pressButton } from './navigation';
 
-/** Stores the member's session in the browser, as signing in does, and opens `path`. */
-export async function openAsMember(
+export { openAsMember } from '../../../dev/browser-session';
+
+/** Submits `email` on the Sign-in screen, and returns the code that is mailed. */
+export async function submitEmail(
   page: Page,
-  member: MemberClient,
-  path = '/',
+  server: ScratchServer,
+  email: string,
 ) {
-  const session = { token: member.token, memberId: member.id, isNamed: true };
-  await page.goto('/health');
-  await page.evaluate(
-    (json) => localStorage.setItem('session', json),
-    JSON.stringify(session),
-  );
-  await page.goto(path);
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await pressButton(page, 'Send me a code');
+  await expect(page.getByText('Check your mail')).toBeVisible();
+  return readSignInCode(server, email);
+}
+
+export async function enterCode(page: Page, code: string) {
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(code);
+}
+
+/** Signs in from the Welcome screen with the e-mailed code. */
+export async function signIn(page: Page, server: ScratchServer, email: string) {
+  await pressButton(page, 'Sign in');
+  await enterCode(page, await submitEmail(page, server, email));
+}
+
+export async function chooseName(page: Page, displayName: string) {
+  await page.getByRole('textbox', { name: 'Display name' }).fill(displayName);
+  await pressButton(page, 'Join');
+}
+
+/** Opens the app and creates an account through its screens. Ends on Onboarding. */
+export async function signUp(
+  page: Page,
+  server: ScratchServer,
+  displayName: string,
+  email = `${displayName.toLowerCase().replace(/\W/g, '')}@books.example`,
+) {
+  await page.goto('/');
+  await signIn(page, server, email);
+  await chooseName(page, displayName);
+  await expect(page).toHaveURL('/start');
 }

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../ui/screen';
+import { HouseRules } from './house-rules';
 
 export function HouseRulesScreen(): ReactNode {
-  return <Screen title="HouseRules">{null}</Screen>;
+  return (
+    <Screen title="House rules" isScrollable>
+      <HouseRules />
+    </Screen>
+  );
 }

@@ -1,6 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../ui/avatar';
+import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { OfflineNotice } from '../connection/offline-notice';
+import { InviteSection } from '../invites/invite-section';
+import { useCurrentMember } from '../session/use-current-member';
+import { AccountSection } from './account-section';
+import { BooksSection } from './books-section';
+import { DigestSection } from './digest-section';
+import { SafetySection } from './safety-section';
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', gap: SPACING.lg },
+  identityText: { flex: 1, justifyContent: 'center' },
+});
 
 export function ProfileScreen(): ReactNode {
-  return <Screen title="Profile">{null}</Screen>;
+  const navigation = useNavigation();
+  const member = useCurrentMember();
+
+  return (
+    <Screen
+      title="Profile"
+      isScrollable
+      actions={
+        <IconButton
+          label="Edit profile"
+          icon={Pencil}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      }
+    >
+      <OfflineNotice />
+      <View style={styles.identity}>
+        <Avatar member={member} size={76} />
+        <View style={styles.identityText}>
+          <Text variant="heading">{member.displayName}</Text>
+          {member.bio !== '' && (
+            <Text variant="quote" color="textMuted">
+              {member.bio}
+            </Text>
+          )}
+        </View>
+      </View>
+      <InviteSection />
+      <BooksSection />
+      <DigestSection />
+      <SafetySection />
+      <AccountSection />
+    </Screen>
+  );
 }

@@ -1,77 +1,58 @@
+import { useQuery } from '@tanstack/react-query';
 import {
   createContext,
   useCallback,
   useEffect,
   useMemo,
   useState,
+  type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import {
+  openSessionStore,
+  type SessionState,
+  type SessionStore,
+} from '../../data/session/session-store';
 import type { KeyValueStorage } from '../../devices/devices';
 import { useDevices } from '../../devices/devices-context';
-import { createPrefixedStorage } from '../../devices/prefixed-storage';
 import { useRequiredContext } from '../../ui/use-required-context';
 import { ApiProvider } from '../connection/api-provider';
+import { useTRPC } from '../connection/trpc';
 
-const SESSION_KEY = 'session';
-
-export interface Session {
+interface Session {
   token: string;
   memberId: string;
   /** False until the member has chosen a display name. */
   isNamed: boolean;
 }
 
-interface SessionState {
-  session: Session | null;
-  /** True from choosing a name until the app restarts. */
-  isNewMember: boolean;
-  saveSession: (session: Session) => Promise<void>;
-}
+const SessionStoreContext = createContext<SessionStore | null>(null);
 
-const SessionContext = createContext<SessionState | null>(null);
-
-/** Restores the stored session and provides an API client that uses it. */
-export function SessionProvider({
-  children,
-}: {
-  children: ReactNode;
-}): ReactNode {
-  const { secrets } = useDevices();
-  const [session, setSession] = useState<Session | null>();
-
-  useEffect(() => {
-    void secrets
-      .getSecret(SESSION_KEY)
-      .then((json) => setSession(json ? (JSON.parse(json) as Session) : null));
-  }, [secrets]);
-
-  const expireSession = useCallback(() => {
-    setSession(null);
-    void secrets.deleteSecret(SESSION_KEY);
-  }, [secrets]);
-
-  if (session === undefined) {
-    return null;
-  }
-  async function saveSession(newSession: Session): Promise<void> {
-    await secrets.setSecret(SESSION_KEY, JSON.stringify(newSession));
-    setSession(newSession);
-  }
+function selectSession({ session }: SessionState): Session | null {
   return (
-    <SessionContext value={{ session, isNewMember: false, saveSession }}>
-      <ApiProvider
-        key={session?.memberId}
-        token={session?.token ?? null}
-        onUnauthorized={expireSession}
-      >
-        {children}
-      </ApiProvider>
-    </SessionContext>
+    session && {
+      token: session.token,
+      memberId: session.member.id,
+      isNamed: session.member.displayName !== null,
+    }
   );
 }
 
-export function useSessionState(): SessionState {
-  return useRequiredContext(SessionContext);
+export function useSessionStore(): SessionStore {
+  return useRequiredContext(SessionStoreContext);
+}
+
+export function useSessionState(): {
+  session: Session | null;
+  isNewMember: boolean;
+} {
+  const { state } = useSessionStore();
+  return {
+    session: useStore(state, useShallow(selectSession)),
+    isNewMember: useStore(state, ({ isNewMember }) => isNewMember),
+  };
 }
 
 /** For components that are mounted only while a member is signed in. */
@@ -85,10 +66,59 @@ export function useSession(): Session {
 
 /** The signed-in member's storage. Sign-out deletes all of it. */
 export function useMemberStorage(): KeyValueStorage {
-  const { storage } = useDevices();
+  const { createMemberStorage } = useSessionStore();
   const { memberId } = useSession();
   return useMemo(
-    () => createPrefixedStorage(storage, `member/${memberId}/`),
-    [storage, memberId],
+    () => createMemberStorage(memberId),
+    [createMemberStorage, memberId],
+  );
+}
+
+/** Copies changes made elsewhere, such as an unsubscription, to the store. */
+function CurrentMemberRefresher(): ReactNode {
+  const { updateMember } = useSessionStore();
+  const { data: member } = useQuery(
+    useTRPC().members.getCurrentMember.queryOptions(),
+  );
+  useEffect(() => {
+    if (member) {
+      void updateMember(member);
+    }
+  }, [member, updateMember]);
+  return null;
+}
+
+function SessionApiProvider({ children }: PropsWithChildren): ReactNode {
+  const { expireSession } = useSessionStore();
+  const token = useSessionState().session?.token ?? null;
+  const handleUnauthorized = useCallback(() => {
+    if (token) {
+      void expireSession(token);
+    }
+  }, [expireSession, token]);
+
+  return (
+    <ApiProvider key={token} token={token} onUnauthorized={handleUnauthorized}>
+      {token !== null && <CurrentMemberRefresher />}
+      {children}
+    </ApiProvider>
+  );
+}
+
+/** Restores the stored session and provides an API client that uses it. */
+export function SessionProvider({ children }: PropsWithChildren): ReactNode {
+  const devices = useDevices();
+  const [store, setStore] = useState<SessionStore | null>(null);
+
+  useEffect(() => {
+    void openSessionStore(devices).then(setStore);
+  }, [devices]);
+
+  return (
+    store && (
+      <SessionStoreContext value={store}>
+        <SessionApiProvider>{children}</SessionApiProvider>
+      </SessionStoreContext>
+    )
   );
 }

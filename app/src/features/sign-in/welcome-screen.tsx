@@ -1,6 +1,54 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../shell/routes';
+import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { WelcomeArt } from './welcome-art';
 
-export function WelcomeScreen(): ReactNode {
-  return <Screen title="Welcome">{null}</Screen>;
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.lg, paddingVertical: SPACING.lg },
+  section: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+});
+
+export function WelcomeScreen({
+  navigation,
+}: ScreenProps<'Welcome'>): ReactNode {
+  return (
+    <Screen>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <Text variant="overline" color="shelf" align="center">
+          Book Lovers Social
+        </Text>
+        <WelcomeArt />
+        <View style={styles.section}>
+          <Text role="heading" variant="title" align="center">
+            Meet people through the books you love
+          </Text>
+          <Text color="textMuted" align="center">
+            No photos, no swiping. Keep your reading on one wheel, and find the
+            readers who share your books.
+          </Text>
+        </View>
+        <View style={styles.section}>
+          <Button
+            label="Sign in"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Button
+            label="I have an invite"
+            variant="secondary"
+            onPress={() => navigation.navigate('ScanInvite')}
+          />
+          <Text variant="caption" color="textMuted" align="center">
+            Members only. No ads, no tracking.
+          </Text>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
 }

@@ -105,7 +105,7 @@ export function buildDigestMail(
     rows: digest.readers.map((reader) => ({
       displayName: reader.displayName,
       books: describeBooks(reader),
-      wheelUrl: `${publicUrl}/members/${reader.memberId}`,
+      wheelUrl: `${publicUrl}/people/${reader.memberId}`,
     })),
     paragraphs: buildParagraphs(digest),
     footnote: `You switched on this ${recipient.frequency} digest in Profile.`,

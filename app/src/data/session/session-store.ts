@@ -1,0 +1,129 @@
+import {
+  currentMemberSchema,
+  type CurrentMember,
+} from '@book-lovers/core/members/current-member';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type {
+  Devices,
+  KeyValueStorage,
+  SecretStorage,
+} from '../../devices/devices';
+import { createPrefixedStorage } from '../../devices/prefixed-storage';
+
+const SESSION_KEY = 'session';
+
+const storedSessionSchema = z.object({
+  token: z.string(),
+  member: currentMemberSchema,
+});
+
+type StoredSession = z.infer<typeof storedSessionSchema>;
+
+export interface SessionState {
+  session: StoredSession | null;
+  /** True from choosing a first name until the app restarts. */
+  isNewMember: boolean;
+}
+
+export interface SessionStore {
+  state: StoreApi<SessionState>;
+  startSession: (session: StoredSession) => Promise<void>;
+  /** Replaces the offline copy of the signed-in member. */
+  updateMember: (member: CurrentMember) => Promise<void>;
+  /** Handles a 401. Unsent changes stay until the same member signs in again. */
+  expireSession: (token: string) => Promise<void>;
+  /** Signs out, and deletes everything that the device stores for the member. */
+  endSession: (token: string, memberId: string) => Promise<void>;
+  createMemberStorage: (memberId: string) => KeyValueStorage;
+}
+
+/** An unreadable value, as after a restore from backup, means signed out. */
+async function readStoredSession(
+  secrets: SecretStorage,
+): Promise<StoredSession | null> {
+  try {
+    const json = await secrets.getSecret(SESSION_KEY);
+    return json ? storedSessionSchema.parse(JSON.parse(json)) : null;
+  } catch {
+    return null;
+  }
+}
+
+export async function openSessionStore({
+  secrets,
+  storage,
+}: Pick<Devices, 'secrets' | 'storage'>): Promise<SessionStore> {
+  const restoredSession = await readStoredSession(secrets);
+  const state = createStore<SessionState>(() => ({
+    session: restoredSession,
+    isNewMember: false,
+  }));
+  const signedOutMemberIds = new Set<string>();
+
+  /** Another browser tab may have stored a different session since. */
+  async function isTokenStored(token: string): Promise<boolean> {
+    return (await readStoredSession(secrets))?.token === token;
+  }
+
+  async function startSession(session: StoredSession): Promise<void> {
+    await secrets.setSecret(SESSION_KEY, JSON.stringify(session));
+    signedOutMemberIds.delete(session.member.id);
+    state.setState({ session, isNewMember: false });
+  }
+
+  async function updateMember(member: CurrentMember): Promise<void> {
+    const { session: previous, isNewMember } = state.getState();
+    if (previous?.member.id !== member.id) {
+      return;
+    }
+    const session = { token: previous.token, member };
+    const isFirstName =
+      previous.member.displayName === null && member.displayName !== null;
+    state.setState({ session, isNewMember: isNewMember || isFirstName });
+
+    const isStored = await isTokenStored(session.token);
+    if (isStored && state.getState().session === session) {
+      await secrets.setSecret(SESSION_KEY, JSON.stringify(session));
+    }
+  }
+
+  async function expireSession(token: string): Promise<void> {
+    if (state.getState().session?.token === token) {
+      state.setState({ session: null, isNewMember: false });
+    }
+    if (await isTokenStored(token)) {
+      await secrets.deleteSecret(SESSION_KEY);
+    }
+  }
+
+  function createMemberStorage(memberId: string): KeyValueStorage {
+    const memberStorage = createPrefixedStorage(storage, `member/${memberId}/`);
+    return {
+      ...memberStorage,
+      async writeItems(items) {
+        // A response that arrives after sign-out must not store data again.
+        if (!signedOutMemberIds.has(memberId)) {
+          await memberStorage.writeItems(items);
+        }
+      },
+    };
+  }
+
+  async function endSession(token: string, memberId: string): Promise<void> {
+    signedOutMemberIds.add(memberId);
+    await Promise.all([
+      expireSession(token),
+      createMemberStorage(memberId).deleteItems(''),
+    ]);
+  }
+
+  return {
+    state,
+    startSession,
+    updateMember,
+    expireSession,
+    endSession,
+    createMemberStorage,
+  };
+}

@@ -1,0 +1,8 @@
+import { useSession, useSessionStore } from './session-provider';
+
+/** Returns a function that signs out and deletes the member's local data. */
+export function useEndSession(): () => Promise<void> {
+  const { endSession } = useSessionStore();
+  const { token, memberId } = useSession();
+  return () => endSession(token, memberId);
+}

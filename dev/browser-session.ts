@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+import type { MemberClient } from './member-client';
+
+/** Stores the member's session in the browser, as signing in does, and opens `path`. */
+export async function openAsMember(
+  page: Page,
+  { token, api }: Pick<MemberClient, 'token' | 'api'>,
+  path = '/',
+): Promise<void> {
+  const member = await api.members.getCurrentMember.query();
+  await page.goto('/health');
+  await page.evaluate(
+    (json) => localStorage.setItem('session', json),
+    JSON.stringify({ token, member }),
+  );
+  await page.goto(path);
+}
