@@ -6,10 +6,14 @@ import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 
 interface InviteCodeFormProps {
+  onFocus: () => void;
   onSubmit: (inviteCode: string) => void;
 }
 
-export function InviteCodeForm({ onSubmit }: InviteCodeFormProps): ReactNode {
+export function InviteCodeForm({
+  onFocus,
+  onSubmit,
+}: InviteCodeFormProps): ReactNode {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(inviteSchema),
     defaultValues: { inviteCode: '' },
@@ -27,6 +31,7 @@ export function InviteCodeForm({ onSubmit }: InviteCodeFormProps): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
+        onFocus={onFocus}
         onSubmitEditing={() => void submitForm()}
       />
       <Button label="Use invite" onPress={() => void submitForm()} />

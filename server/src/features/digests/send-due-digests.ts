@@ -1,10 +1,13 @@
 import PQueue from 'p-queue';
 import type { ServerContext } from '../../platform/context';
+import type { Database } from '../../platform/database/database';
+import { countUnreadDirectMessages } from '../chat/inbox';
 import { buildDigestMail } from './digest-mail';
 import {
   claimRecipient,
   listDueRecipientIds,
   recordDelivery,
+  type Recipient,
 } from './recipients';
 import { collectShelfNews } from './shelf-news';
 
@@ -21,6 +24,15 @@ export interface DigestRunOptions {
 export interface DigestRunResult {
   sentCount: number;
   failedCount: number;
+}
+
+/** An unread message is news once, not in every digest until it is read. */
+async function hasUnreportedMessages(
+  database: Database,
+  { memberId, lastSentAt }: Recipient,
+): Promise<boolean> {
+  const sentAfter = lastSentAt ?? undefined;
+  return (await countUnreadDirectMessages(database, memberId, sentAfter)) > 0;
 }
 
 /**
@@ -44,11 +56,20 @@ function deliverDigest(
       recipient,
       now,
     );
-    if (news.readerCount === 0) {
+    const hasNews =
+      news.readerCount > 0 ||
+      (await hasUnreportedMessages(transaction, recipient));
+    if (!hasNews) {
       return false;
     }
 
-    const digest = { ...news, unreadMessageCount: 0 };
+    const digest = {
+      ...news,
+      unreadMessageCount: await countUnreadDirectMessages(
+        transaction,
+        memberId,
+      ),
+    };
     await mailer.sendMail(buildDigestMail(recipient, digest, config.publicUrl));
     await recordDelivery(transaction, memberId, nextCursor, now);
     return true;

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../platform/context';
 import { deleteSignInCode } from '../auth/sign-in-codes';
+import { eraseRoomMessages } from '../chat/rewrite-rooms';
 
 /** Foreign keys delete or anonymize every row that refers to the member. */
 export async function deleteAccount(
@@ -8,17 +9,20 @@ export async function deleteAccount(
   { shouldEraseRoomMessages }: { shouldEraseRoomMessages: boolean },
 ): Promise<void> {
   await context.database.transaction().execute(async (transaction) => {
-    void shouldEraseRoomMessages;
     const member = await transaction
-      .deleteFrom('member')
+      .selectFrom('member')
+      .select('email')
       .where('id', '=', memberId)
-      .returning('email')
+      .forUpdate()
       .executeTakeFirst();
-    if (member) {
-      await deleteSignInCode(
-        { ...context, database: transaction },
-        member.email,
-      );
+    if (!member) {
+      return;
     }
+
+    if (shouldEraseRoomMessages) {
+      await eraseRoomMessages(transaction, memberId);
+    }
+    await deleteSignInCode({ ...context, database: transaction }, member.email);
+    await transaction.deleteFrom('member').where('id', '=', memberId).execute();
   });
 }
