@@ -20,11 +20,13 @@ function removeNumberFormatting(text: string): string {
 }
 
 function parseIsbnCell(cell: string): string | null {
-  const text = removeNumberFormatting(cell.replace(ISBN_WRAPPER, ''))
+  // Padding precedes unwrapping: a wrapped cell was text and lost no zeros.
+  const text = removeNumberFormatting(cell)
     .replace(EXACT_EXPONENT, '$1')
     .replace(ISBN_WITHOUT_LEADING_ZEROS, (digits) =>
       digits.padStart(ISBN10_LENGTH, '0'),
-    );
+    )
+    .replace(ISBN_WRAPPER, '');
   return ROUNDED_ISBN.test(text) ? null : toIsbn13(text);
 }
 
