@@ -27,7 +27,7 @@ export function createReportFormatter(
           title: row.book.title,
           authors: row.book.authors,
           isbn13: row.book.isbn13,
-          target: row.target,
+          target: bookId === null ? null : row.target,
           finishedOn: row.finishedOn,
           book: bookId === null ? null : assignBookNumber(bookId),
           inCatalogue: bookId !== null && catalogueBookIds.has(bookId),

@@ -1,4 +1,5 @@
 import type { EntryState } from '../wheel/wheel-entry';
+import { toKeyword } from './cell-text';
 import type { AuthorStyle } from './parse-authors';
 
 export type ImportField =
@@ -35,6 +36,10 @@ export interface ImportFormat {
   hasEscapedCells?: boolean;
 }
 
+function toKeywords(...words: string[]): string[] {
+  return words.map(toKeyword);
+}
+
 const GOODREADS: ImportFormat = {
   id: 'goodreads',
   displayName: 'Goodreads',
@@ -53,9 +58,9 @@ const GOODREADS: ImportFormat = {
     privacy: ['Privacy'],
   },
   statuses: {
-    pile: ['to-read'],
-    reading: ['currently-reading'],
-    shelf: ['read'],
+    pile: toKeywords('to-read'),
+    reading: toKeywords('currently-reading'),
+    shelf: toKeywords('read'),
   },
   authorStyle: 'single',
 };
@@ -108,9 +113,9 @@ const LIBRARYTHING: ImportFormat = {
     addedDate: ['Entry Date'],
   },
   statuses: {
-    pile: ['To read', 'Wishlist'],
-    reading: ['Currently reading'],
-    shelf: ['Read but unowned'],
+    pile: toKeywords('To read', 'Wishlist'),
+    reading: toKeywords('Currently reading'),
+    shelf: toKeywords('Read but unowned'),
   },
   authorStyle: 'surname-first',
   hasStatusList: true,
@@ -132,9 +137,9 @@ const HARDCOVER: ImportFormat = {
     privacy: ['Privacy'],
   },
   statuses: {
-    pile: ['Want to Read'],
-    reading: ['Currently Reading'],
-    shelf: ['Read'],
+    pile: toKeywords('Want to Read'),
+    reading: toKeywords('Currently Reading'),
+    shelf: toKeywords('Read'),
   },
   authorStyle: 'comma-list',
 };
@@ -152,7 +157,11 @@ const BOOKWYRM: ImportFormat = {
     finishDate: ['finish_date'],
     addedDate: ['shelf_date'],
   },
-  statuses: { pile: ['to-read'], reading: ['reading'], shelf: ['read'] },
+  statuses: {
+    pile: toKeywords('to-read'),
+    reading: toKeywords('reading'),
+    shelf: toKeywords('read'),
+  },
   authorStyle: 'comma-list',
 };
 
@@ -170,9 +179,9 @@ const OPENREADS: ImportFormat = {
     deleted: ['deleted'],
   },
   statuses: {
-    pile: ['planned'],
-    reading: ['in_progress'],
-    shelf: ['finished'],
+    pile: toKeywords('planned'),
+    reading: toKeywords('in_progress'),
+    shelf: toKeywords('finished'),
   },
   authorStyle: 'free-text',
 };
@@ -211,9 +220,16 @@ export const PLAIN_FORMAT: ImportFormat = {
     deleted: ['Deleted'],
   },
   statuses: {
-    pile: ['pile', 'to read', 'want to read', 'tbr', 'unread', 'planned'],
-    reading: ['reading', 'currently reading', 'in progress'],
-    shelf: ['shelf', 'read', 'finished'],
+    pile: toKeywords(
+      'pile',
+      'to read',
+      'want to read',
+      'tbr',
+      'unread',
+      'planned',
+    ),
+    reading: toKeywords('reading', 'currently reading', 'in progress'),
+    shelf: toKeywords('shelf', 'read', 'finished'),
   },
   authorStyle: 'free-text',
 };

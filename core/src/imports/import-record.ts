@@ -14,10 +14,15 @@ export function readCells(
   { header, cells }: ImportRecord,
   field: ImportField,
 ): string[] {
-  return (header.columnIndexes[field] ?? [])
-    .map((index) => normalizeCell(cells[index] ?? ''))
-    .map((text) => (header.format.hasEscapedCells ? unescapeCell(text) : text))
-    .filter((text) => text !== '');
+  const texts: string[] = [];
+  for (const columnIndex of header.columnIndexes[field] ?? []) {
+    const cell = cells[columnIndex];
+    const text = cell && normalizeCell(cell);
+    if (text) {
+      texts.push(header.format.hasEscapedCells ? unescapeCell(text) : text);
+    }
+  }
+  return texts;
 }
 
 /** Returns the preferred non-empty cell of `field`, or an empty string. */

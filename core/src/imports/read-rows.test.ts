@@ -54,6 +54,15 @@ test('a row with an author but no title is counted', () => {
   });
 });
 
+test('a totals row is ignored, but a book called Total is not', () => {
+  const { rows } = readCsv([
+    'Title,Author,Pages',
+    'Total,Rebecca Miller,192',
+    'Total,,192',
+  ]);
+  expect(rows).toMatchObject([{ book: { authors: ['Rebecca Miller'] } }]);
+});
+
 const fragmentArbitrary = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 8 }),
   fc.nat(99_999).map(String),

@@ -16,6 +16,7 @@ import { readTarget } from './read-target';
 
 /** Invalid UTF-8 decodes to U+FFFD; a legacy code page saves a word as "???". */
 const DAMAGED_TEXT = /\uFFFD|(^| )\?{2,}( |$)/;
+const FOOTER_TEXT = /^((grand )?totals?|sum|[`=_-]{3,}):?$/i;
 const PILE_POSITION = /(?:^|, ?)to-read \(#(\d+)\)/i;
 
 /** Why a row is not selected by default, whatever its status. */
@@ -75,6 +76,15 @@ function isDeleted(record: ImportRecord): boolean {
   return /^(true|yes|1)$/i.test(readCell(record, 'deleted'));
 }
 
+/** A line below the table, such as a totals row, that starts in the title column. */
+function isFooter(record: ImportRecord): boolean {
+  return (
+    readCell(record, 'authors') === '' &&
+    readCell(record, 'status') === '' &&
+    FOOTER_TEXT.test(readCell(record, 'title'))
+  );
+}
+
 /**
  * Interprets the records of `table`, or throws an `ImportFileError` if none is
  * a book. `options.dateOrder` applies only if the file does not determine one.
@@ -85,7 +95,10 @@ export function readRows(
 ): ImportContents {
   const records: ImportRecord[] = [];
   let untitledRowCount = 0;
-  for (const record of table.records.filter((item) => !isDeleted(item))) {
+  for (const record of table.records) {
+    if (isDeleted(record) || isFooter(record)) {
+      continue;
+    }
     if (readCell(record, 'title')) {
       records.push(record);
     } else if (readCell(record, 'authors') || readCell(record, 'isbn')) {

@@ -113,7 +113,7 @@ function splitRows(text: string, header: Header): string[][] {
     const rows = lines.map((line) => line.split('\t'));
     // A spreadsheet that saves the file again quotes "Surname, Given".
     const [authorIndex = 0] = header.columnIndexes.authors ?? [];
-    if (!rows.some((cells) => /^".*"$/.test(cells[authorIndex] ?? ''))) {
+    if (!rows.some((cells) => /^"[^,]*,.*"$/.test(cells[authorIndex] ?? ''))) {
       return rows;
     }
   }

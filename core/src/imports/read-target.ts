@@ -11,9 +11,7 @@ function parseStatus(status: string, format: ImportFormat): EntryState | null {
   const words = format.hasStatusList ? status.split(',') : [status];
   const keywords = words.map(toKeyword);
   const state = STATE_PRECEDENCE.find((candidate) =>
-    format.statuses[candidate].some((word) =>
-      keywords.includes(toKeyword(word)),
-    ),
+    format.statuses[candidate].some((keyword) => keywords.includes(keyword)),
   );
   return state ?? null;
 }

@@ -15,5 +15,7 @@ export const importsRouter = createRouter({
 
   undoImport: memberProcedure
     .input(importRequestSchema.pick({ importId: true }))
-    .mutation(({ ctx, input }) => undoImport(ctx, ctx.memberId, input.importId)),
+    .mutation(({ ctx, input }) =>
+      undoImport(ctx, ctx.memberId, input.importId),
+    ),
 });
