@@ -32,3 +32,31 @@ export function updateChoices(
     return { isSelected: isSelected && target !== null, target, isPrivate };
   });
 }
+
+/** What a set of rows has in common. */
+export interface ChoiceSummary {
+  isSelected: boolean | 'mixed';
+  target: EntryState | 'mixed' | null;
+  hasMissingTarget: boolean;
+  /** True if every row is private. */
+  isPrivate: boolean;
+}
+
+function findCommonValue<Value>(values: Value[]): Value | 'mixed' | undefined {
+  return values.every((value) => value === values[0]) ? values[0] : 'mixed';
+}
+
+export function summarizeChoices(
+  choices: RowChoice[],
+  rowIndexes: number[],
+): ChoiceSummary {
+  const subset = rowIndexes.flatMap((rowIndex) => choices[rowIndex] ?? []);
+  const targets = subset.map((choice) => choice.target);
+  return {
+    isSelected:
+      findCommonValue(subset.map((choice) => choice.isSelected)) ?? false,
+    target: findCommonValue(targets) ?? null,
+    hasMissingTarget: targets.includes(null),
+    isPrivate: subset.every((choice) => choice.isPrivate),
+  };
+}
