@@ -81,14 +81,6 @@ function ExportOption({
 export function ExportScreen(): ReactNode {
   const api = useTRPCClient();
 
-  async function fetchMemberJson(): Promise<string> {
-    const data = await api.exports.exportMemberData.query(
-      undefined,
-      LONG_RUNNING,
-    );
-    return JSON.stringify(data, null, 2);
-  }
-
   return (
     <Screen title="Export" isScrollable>
       <OfflineNotice detail="Exports need a connection." />
@@ -103,10 +95,12 @@ export function ExportScreen(): ReactNode {
       />
       <ExportOption
         title="All your data"
-        description="Your profile, settings and books, with the messages, feedback and reports that you have written."
+        description="Your profile, settings and books, with your conversations, room messages, feedback and reports."
         extension="json"
         variant="secondary"
-        fetchContent={fetchMemberJson}
+        fetchContent={() =>
+          api.exports.exportMemberData.query(undefined, LONG_RUNNING)
+        }
       />
       <Text variant="caption" color="textMuted">
         Both files include your private books and notes, so take care where you
