@@ -1,0 +1,81 @@
+import { expect, test } from 'vitest';
+import {
+  createCorrespondent,
+  sendMessage,
+  toRoomChannel,
+  toThreadChannel,
+} from '../../../../test/support/chat-helpers';
+import { createImportRequest } from '../../../../test/support/imports-helpers';
+import { startSharedServer } from '../../../../test/support/test-server';
+import { addBook } from '../../../../test/support/wheel-helpers';
+
+const server = await startSharedServer();
+const ada = await createCorrespondent(server, 'Ada');
+const ben = await createCorrespondent(server, 'Ben');
+const cleo = await createCorrespondent(server, 'Cleo');
+
+await addBook(ada, 'Marker Diary', 'reading', {
+  isPrivate: true,
+  note: 'Marker note',
+});
+await ada.api.imports.importBooks.mutate(
+  createImportRequest(['Marker Import']),
+);
+await sendMessage(
+  ada,
+  toRoomChannel(ada.entries[0].bookId),
+  'Marker in a room',
+);
+await sendMessage(ada, toThreadChannel(ben), 'Marker to Ben');
+await sendMessage(ben, toThreadChannel(ada), 'Marker to Ada');
+await ada.api.members.sendFeedback.mutate({ body: 'Marker feedback' });
+await ada.api.moderation.createReport.mutate({
+  target: { kind: 'member', memberId: cleo.id },
+  reason: 'spam',
+  details: 'Marker report',
+});
+await ada.api.moderation.blockMember.mutate({ memberId: cleo.id });
+
+test('the export has every kind of data that the member created', async () => {
+  const data = JSON.parse(await ada.api.exports.exportMemberData.query());
+
+  expect(data).toMatchObject({
+    profile: { displayName: 'Ada', email: 'member1@books.example' },
+    wheel: {
+      reading: [
+        {
+          book: { title: 'Marker Diary' },
+          note: 'Marker note',
+          isPrivate: true,
+        },
+      ],
+    },
+    shelfEvents: [{ title: 'Winter Orchard' }, { title: 'Salt Road' }],
+    roomMessages: [{ room: 'Winter Orchard', body: 'Marker in a room' }],
+    directMessages: [
+      { conversationWith: 'Ben', isSentByMe: true, body: 'Marker to Ben' },
+      { conversationWith: 'Ben', isSentByMe: false, body: 'Marker to Ada' },
+    ],
+    blockedMembers: [{ displayName: 'Cleo' }],
+    reports: [{ reportedMember: 'Cleo', details: 'Marker report' }],
+    feedback: [{ body: 'Marker feedback' }],
+    imports: [{ fileName: 'library.csv', addedCount: 1 }],
+  });
+});
+
+test("a third member's export has none of it, not even the block or the report on them", async () => {
+  const json = await cleo.api.exports.exportMemberData.query();
+
+  expect(json).not.toContain('Marker');
+  expect(JSON.parse(json)).toMatchObject({
+    blockedMembers: [],
+    reports: [],
+    imports: [],
+  });
+});
+
+test("a correspondent's export does not have the member's address", async () => {
+  expect(await ben.api.exports.exportMemberData.query()).not.toContain(
+    ada.email,
+  );
+});
