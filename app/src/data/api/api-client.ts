@@ -11,6 +11,9 @@ import { fetchWithTimeout, type Transport } from './fetch-with-timeout';
 
 const LONG_RUNNING_TIMEOUT_MS = 60_000;
 
+/** Call options that select the longer timeout. */
+export const LONG_RUNNING_CALL = { context: { isLongRunning: true } };
+
 export type ApiClient = TRPCClient<AppRouter>;
 export type ApiOutputs = inferRouterOutputs<AppRouter>;
 
@@ -20,7 +23,6 @@ export interface ApiClientOptions extends Transport {
   onUnauthorized?: () => void;
 }
 
-/** A call with `context: { isLongRunning: true }` gets a longer timeout. */
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const { serverUrl, token, onUnauthorized } = options;
 

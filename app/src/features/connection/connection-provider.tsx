@@ -1,25 +1,11 @@
 import { addNetworkStateListener } from 'expo-network';
-import {
-  createContext,
-  useCallback,
-  useEffect,
-  useMemo,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import {
-  createConnectivity,
-  type Connectivity,
-} from '../../data/api/connectivity';
-import { fetchWithTimeout } from '../../data/api/fetch-with-timeout';
+import { createConnectivity } from '../../data/api/connectivity';
+import { probeServer, type Connection } from '../../data/api/probe-server';
 import { useRequiredContext } from '../../ui/use-required-context';
 
 const OFFLINE_PROBE_INTERVAL_MS = 5000;
-
-interface Connection {
-  serverUrl: string;
-  connectivity: Connectivity;
-}
 
 const ConnectionContext = createContext<Connection | null>(null);
 
@@ -39,25 +25,22 @@ export function ConnectionProvider({
   );
   const { isOnline } = useStore(connection.connectivity);
 
-  const probeServer = useCallback(() => {
-    fetchWithTimeout(connection, `${connection.serverUrl}/health`).catch(() => {
-      // The failure is already recorded in `connectivity`.
-    });
-  }, [connection]);
-
   useEffect(() => {
     // The system's network state is only a hint: a LAN server needs no internet.
-    const subscription = addNetworkStateListener(probeServer);
+    const subscription = addNetworkStateListener(() => probeServer(connection));
     return () => subscription.remove();
-  }, [probeServer]);
+  }, [connection]);
 
   useEffect(() => {
     if (isOnline) {
       return;
     }
-    const timer = setInterval(probeServer, OFFLINE_PROBE_INTERVAL_MS);
+    const timer = setInterval(
+      () => probeServer(connection),
+      OFFLINE_PROBE_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
-  }, [isOnline, probeServer]);
+  }, [isOnline, connection]);
 
   return <ConnectionContext value={connection}>{children}</ConnectionContext>;
 }
