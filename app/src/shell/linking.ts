@@ -19,6 +19,11 @@ export const VISITOR_LINKING: LinkingOptions<StackParams> = {
   },
 };
 
+export const UNNAMED_MEMBER_LINKING: LinkingOptions<StackParams> = {
+  prefixes,
+  config: { screens: { ChooseName: 'join' } },
+};
+
 export const MEMBER_LINKING: LinkingOptions<StackParams> = {
   prefixes,
   config: {
@@ -45,6 +50,7 @@ export const MEMBER_LINKING: LinkingOptions<StackParams> = {
       Thread: 'messages/:memberId',
       EditProfile: 'profile/edit',
       InviteFriends: 'profile/invite',
+      InviteLanding: 'invite/:code',
       ScanInvite: 'profile/scan-invite',
       Feedback: 'profile/feedback',
       HouseRules: 'profile/house-rules',

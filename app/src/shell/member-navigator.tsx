@@ -9,6 +9,7 @@ import { FiveScreen } from '../features/five/five-screen';
 import { ShareFiveScreen } from '../features/five/share-five-screen';
 import { ImportScreen } from '../features/import/import-screen';
 import { InviteFriendsScreen } from '../features/invites/invite-friends-screen';
+import { InviteLandingScreen } from '../features/invites/invite-landing-screen';
 import { ScanInviteScreen } from '../features/invites/scan-invite-screen';
 import { MemberWheelScreen } from '../features/member-wheel/member-wheel-screen';
 import { ThreadScreen } from '../features/messages/thread-screen';
@@ -56,6 +57,10 @@ export function MemberNavigator({
               <Stack.Screen
                 name="InviteFriends"
                 component={InviteFriendsScreen}
+              />
+              <Stack.Screen
+                name="InviteLanding"
+                component={InviteLandingScreen}
               />
               <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
               <Stack.Screen name="Feedback" component={FeedbackScreen} />

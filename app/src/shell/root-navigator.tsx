@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSessionState } from '../features/session/session-provider';
 import { ChooseNameScreen } from '../features/sign-in/choose-name-screen';
+import { UNNAMED_MEMBER_LINKING } from './linking';
 import { MemberNavigator } from './member-navigator';
 import { NavigationRoot } from './navigation-root';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -15,7 +16,7 @@ export function RootNavigator(): ReactNode {
     return <MemberNavigator isNewMember={isNewMember} />;
   }
   return (
-    <NavigationRoot>
+    <NavigationRoot linking={UNNAMED_MEMBER_LINKING}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="ChooseName" component={ChooseNameScreen} />
       </Stack.Navigator>

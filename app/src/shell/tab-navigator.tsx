@@ -4,7 +4,6 @@ import {
 } from '@react-navigation/bottom-tabs';
 import Armchair from 'lucide-react-native/icons/armchair';
 import CircleUser from 'lucide-react-native/icons/circle-user-round';
-import LoaderPinwheel from 'lucide-react-native/icons/loader-pinwheel';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
@@ -18,6 +17,7 @@ import { RoomsScreen } from '../features/rooms/rooms-screen';
 import { formatBadgeCount } from '../ui/count-badge';
 import { Icon, type IconGlyph } from '../ui/icon';
 import { useColors } from '../ui/theme';
+import { WheelGlyph } from '../ui/wheel-glyph';
 import type { TabParams } from './routes';
 
 const TAB_BAR_HEIGHT = 58;
@@ -67,7 +67,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="MyWheel"
         component={MyWheelScreen}
-        options={createTabOptions('My wheel', LoaderPinwheel)}
+        options={createTabOptions('My wheel', WheelGlyph)}
       />
       <Tab.Screen
         name="People"

@@ -1,10 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
+export interface GlyphProps {
+  size: number;
+  color: string;
+  strokeWidth: number;
+}
+
 /** Import each from `lucide-react-native/icons/<name>`: Metro bundles whole modules. */
-export type IconGlyph = LucideIcon;
+export type IconGlyph = ComponentType<GlyphProps>;
 
 interface IconProps {
   glyph: IconGlyph;
