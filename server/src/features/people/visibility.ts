@@ -24,7 +24,14 @@ export function isVisibleTo(
   )`;
 }
 
-/** Throws the same error for a missing member and for one who fails `condition`. */
+/** The one error for a missing member and a hidden one. */
+export function createMemberNotFoundError(): TRPCError {
+  return new TRPCError({
+    code: 'NOT_FOUND',
+    message: "This member isn't available.",
+  });
+}
+
 function getMemberWhere(
   database: Database,
   memberId: string,
@@ -36,13 +43,7 @@ function getMemberWhere(
     .where('id', '=', memberId)
     .where(condition)
     .$narrowType<{ displayName: NotNull }>()
-    .executeTakeFirstOrThrow(
-      () =>
-        new TRPCError({
-          code: 'NOT_FOUND',
-          message: "This member isn't available.",
-        }),
-    );
+    .executeTakeFirstOrThrow(createMemberNotFoundError);
 }
 
 export function getVisibleMember(
