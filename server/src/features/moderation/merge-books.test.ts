@@ -1,6 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { resolveReference } from '../../../../test/support/books-helpers';
+import {
+  fetchBodies,
+  sendMessage,
+  toRoomChannel,
+} from '../../../../test/support/chat-helpers';
 import {
   createAdmin,
   fetchMatchNames,
@@ -73,21 +77,14 @@ test("the target's room has the messages of both rooms", async () => {
   const { ada, targetBookId, mergeBooks } = await createDuplicates();
   for (const book of [SOURCE, TARGET]) {
     const { bookId } = await addBook(ada, book);
-    await ada.api.chat.sendMessage.mutate({
-      id: randomUUID(),
-      channel: { kind: 'room', id: bookId },
-      body: `On ${book.title}`,
-    });
+    await sendMessage(ada, toRoomChannel(bookId), `On ${book.title}`);
   }
 
   await mergeBooks();
 
-  const { messages } = await ada.api.chat.listMessages.query({
-    channel: { kind: 'room', id: targetBookId },
-  });
-  expect(messages).toMatchObject([
-    { body: 'On Salzwiesen' },
-    { body: 'On The Salt Meadows' },
+  expect(await fetchBodies(ada, toRoomChannel(targetBookId))).toEqual([
+    'On Salzwiesen',
+    'On The Salt Meadows',
   ]);
 });
 

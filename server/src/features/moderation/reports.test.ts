@@ -1,10 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import type { Channel } from '@book-lovers/core/chat/channel';
 import type { ReportTarget } from '@book-lovers/core/moderation/report';
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 import type { MemberClient } from '../../../../dev/member-client';
 import type { ScratchServerOptions } from '../../../../dev/scratch-server';
+import {
+  fetchBodies,
+  sendMessage,
+} from '../../../../test/support/chat-helpers';
 import {
   blockMember,
   createAdmin,
@@ -25,13 +28,8 @@ async function createClub(options?: ScratchServerOptions) {
 }
 
 async function postMessage(author: MemberClient, channel: Channel) {
-  const messageId = randomUUID();
-  await author.api.chat.sendMessage.mutate({
-    id: messageId,
-    channel,
-    body: 'Buy my pills',
-  });
-  return { kind: 'message' as const, messageId };
+  const { id } = await sendMessage(author, channel, 'Buy my pills');
+  return { kind: 'message' as const, messageId: id };
 }
 
 function sendReport(reporter: MemberClient, target: ReportTarget) {
@@ -168,8 +166,7 @@ test('an admin removes a reported message from its room', async () => {
 
   await admin.api.moderation.removeReportedMessage.mutate({ reportId: 1 });
 
-  const { messages } = await ada.api.chat.listMessages.query({ channel: room });
-  expect(messages).toEqual([]);
+  expect(await fetchBodies(ada, room)).toEqual([]);
 });
 
 test('a resolved report moves to the resolved list', async () => {

@@ -66,20 +66,20 @@ test('a match has the three shared books with the fewest readers', async () => {
 });
 
 test.each([
-  { state: 'reading', isPrivate: false, matchCount: 1 },
-  { state: 'shelf', isPrivate: false, matchCount: 1 },
-  { state: 'pile', isPrivate: false, matchCount: 0 },
-  { state: 'shelf', isPrivate: true, matchCount: 0 },
+  { state: 'reading', isPrivate: false, isShared: true },
+  { state: 'shelf', isPrivate: false, isShared: true },
+  { state: 'pile', isPrivate: false, isShared: false },
+  { state: 'shelf', isPrivate: true, isShared: false },
 ] as const)(
-  'a book in $state with isPrivate $isPrivate gives both members $matchCount matches',
-  async ({ state, isPrivate, matchCount }) => {
+  'a book in $state with isPrivate $isPrivate counts as shared: $isShared',
+  async ({ state, isPrivate, isShared }) => {
     const server = await startIsolatedServer();
     const ada = await createReader(server, 'Ada', ['Emma']);
     const ben = await server.createMember('Ben');
     await addBook(ben, 'Emma', state, { isPrivate });
 
-    expect(await fetchAllMatches(ada)).toHaveLength(matchCount);
-    expect(await fetchAllMatches(ben)).toHaveLength(matchCount);
+    expect(await fetchMatchNames(ada)).toEqual(isShared ? ['Ben'] : []);
+    expect(await fetchMatchNames(ben)).toEqual(isShared ? ['Ada'] : []);
   },
 );
 

@@ -8,13 +8,14 @@ import { listMatches } from './list-matches';
 import { getMemberWheel } from './member-wheel';
 import type { PeopleIndex } from './people-index';
 import { summarizeReaders } from './readers';
+import { waitForIndex } from './wait-for-index';
 
 export function createPeopleRouter(peopleIndex: PeopleIndex) {
   return createRouter({
     listMatches: memberProcedure
       .input(matchQuerySchema)
       .query(async ({ ctx: { database, memberId }, input }) => {
-        const index = await peopleIndex.getFreshIndex();
+        const index = await waitForIndex(peopleIndex);
         return listMatches({ database, index, viewerId: memberId }, input);
       }),
 
