@@ -50,7 +50,7 @@ export function RefusedChangeItem({
   const { sharing } = useDevices();
   const { setNote, dismissRefusal } = useWheelActions();
   const { refusal, showRefusal, runAction } = useActionRunner();
-  const entry = useWheelEntry('entryId' in change ? change.entryId : '');
+  const entry = useWheelEntry('entryId' in change ? change.entryId : null);
   const note = getTypedNote(change);
   const copyNote = useMutation({
     mutationFn: (text: string) => sharing.copyText(text),

@@ -1,6 +1,91 @@
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../shell/routes';
+import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { useContentWidth } from '../../ui/use-content-width';
+import { QueryFallback } from '../connection/query-fallback';
+import { useWheel } from '../wheel-store/use-wheel';
+import { useWheelActions } from '../wheel-store/use-wheel-actions';
+import { FiveSlot } from './five-slot';
+import { SlotSheet } from './slot-sheet';
 
-export function FiveScreen(): ReactNode {
-  return <Screen title="Five">{null}</Screen>;
+const COLUMN_COUNT = 3;
+const COLUMN_GAP = SPACING.md;
+
+const styles = StyleSheet.create({
+  slots: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: COLUMN_GAP,
+    rowGap: SPACING.lg,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});
+
+export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
+  const { five, status, error, pendingEntryIds } = useWheel();
+  const { syncNow } = useWheelActions();
+  const [openSheet, setOpenSheet] = useState<{ slot?: number } | null>(null);
+  const rowWidth = useContentWidth() - 2 * SCREEN_MARGIN + COLUMN_GAP;
+  const slotWidth = Math.floor(rowWidth / COLUMN_COUNT) - COLUMN_GAP;
+
+  if (status !== 'ready') {
+    return (
+      <Screen title="My five">
+        <QueryFallback query={{ error, refetch: syncNow }} />
+      </Screen>
+    );
+  }
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        label="Add to five"
+        icon={Plus}
+        variant="secondary"
+        style={styles.button}
+        onPress={() => setOpenSheet({})}
+      />
+      <Button
+        label="Share"
+        icon={Share}
+        isDisabled={five.every((entry) => entry === null)}
+        style={styles.button}
+        onPress={() => navigation.navigate('ShareFive')}
+      />
+    </View>
+  );
+  return (
+    <Screen title="My five" isScrollable footer={buttons}>
+      <Text variant="heading" align="center">
+        Five books that say{'\n'}something about you
+      </Text>
+      <View style={styles.slots}>
+        {five.map((entry, index) => (
+          <FiveSlot
+            key={index}
+            slot={index + 1}
+            entry={entry}
+            isPending={entry !== null && pendingEntryIds.has(entry.id)}
+            width={slotWidth}
+            onPress={() => setOpenSheet({ slot: index + 1 })}
+          />
+        ))}
+      </View>
+      <Text variant="caption" color="textMuted" align="center">
+        Members see these framed in gold on your wheel.
+      </Text>
+      {openSheet && (
+        <SlotSheet slot={openSheet.slot} onClose={() => setOpenSheet(null)} />
+      )}
+    </Screen>
+  );
 }

@@ -70,11 +70,14 @@ export function useWheel(): Wheel {
 }
 
 /** Follows an entry that the server has replaced with an existing one. */
-export function useWheelEntry(entryId: string): WheelEntry | undefined {
-  return useWheelState(
-    ({ entries, replacements }) =>
-      entries.get(entryId) ?? entries.get(replacements.get(entryId) ?? entryId),
-  );
+export function useWheelEntry(entryId: string | null): WheelEntry | undefined {
+  return useWheelState(({ entries, replacements }) => {
+    if (entryId === null) {
+      return undefined;
+    }
+    const replacementId = replacements.get(entryId) ?? entryId;
+    return entries.get(entryId) ?? entries.get(replacementId);
+  });
 }
 
 /** Returns a function that finds the member's entry for any edition of a book. */
