@@ -8,6 +8,8 @@ import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
 import { useShowToast } from '../../ui/toast';
 import { OfflineNotice } from '../connection/offline-notice';
 import { QueryFallback } from '../connection/query-fallback';
+import { EntryCard } from '../entry/entry-card';
+import { RefusedChanges } from '../entry/refused-changes';
 import { useLastMovedEntry, useWheel } from '../wheel-store/use-wheel';
 import { useWheelActions } from '../wheel-store/use-wheel-actions';
 import { useViewMode, ViewModeButtons } from '../wheel/view-mode';
@@ -63,6 +65,7 @@ export function MyWheelScreen(): ReactNode {
     >
       <View style={styles.notices}>
         <OfflineNotice detail="Changes will sync later." />
+        <RefusedChanges />
       </View>
       <WheelView
         mode={mode}
@@ -86,7 +89,7 @@ export function MyWheelScreen(): ReactNode {
         }
       />
       {selection && (
-        null
+        <EntryCard {...selection} onClose={() => setSelection(null)} />
       )}
     </Screen>
   );

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { SPACING } from '../../ui/theme';
+import { useContentWidth } from '../../ui/use-content-width';
 import { JumpButtons } from './controls/jump-buttons';
 import { TurnControls } from './controls/turn-controls';
 import { clampNumber } from './geometry/interpolation';
@@ -23,11 +24,10 @@ import {
   type WheelContents,
 } from './wheel-contents';
 import type { OwnerActions, RimState, SelectEntry } from './wheel-types';
-import { useContentWidth } from '../../ui/use-content-width';
 
 const styles = StyleSheet.create({
   wheel: { flex: 1, overflow: 'hidden' },
-  display: { flex: 1, justifyContent: 'center' },
+  display: { flex: 1, justifyContent: 'space-evenly' },
   stageArea: { flexShrink: 1, alignItems: 'center' },
   toolbar: {
     flexDirection: 'row',
@@ -62,7 +62,7 @@ interface WheelProps {
   /** Omitted for a read-only wheel. */
   ownerActions?: OwnerActions;
   /** A control at the trailing end of the toolbar. */
-  accessory: ReactNode;
+  accessory?: ReactNode;
   onSelectEntry: SelectEntry;
 }
 

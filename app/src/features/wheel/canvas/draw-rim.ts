@@ -17,13 +17,18 @@ import {
   type BookPose,
   type RimLayout,
 } from '../geometry/rim-geometry';
-import { FACE_RADIUS, RIM_RADIUS } from '../geometry/stage-geometry';
+import {
+  FACE_RADIUS,
+  RIM_RADIUS,
+  type Point,
+} from '../geometry/stage-geometry';
 import type { RimRange } from '../wheel-contents';
 import { SPINE_IMAGE_MARGIN } from './spine-image';
 import type { Spine } from './use-spines';
 
 const FALLBACK_COLORS = COVER_PALETTES.map((palette) => palette.cloth);
 const GOLD_FRAME_WIDTH = 1.3;
+const MARK_RADIUS = 3.2;
 const STUD_Y = -(FACE_RADIUS + RIM_RADIUS) / 2;
 
 /** What a frame needs besides the position. Its size is independent of the library's. */
@@ -78,6 +83,21 @@ function drawSpineImage(
   canvas.restore();
 }
 
+/** A disc with a border of paper, which separates it from the spine and the ring. */
+function drawDot(
+  { canvas, paint }: Painter,
+  center: Point,
+  radius: number,
+  color: string,
+  borderColor: string,
+): void {
+  'worklet';
+  paint.setColor(Skia.Color(borderColor));
+  canvas.drawCircle(center.x, center.y, radius * 1.35, paint);
+  paint.setColor(Skia.Color(color));
+  canvas.drawCircle(center.x, center.y, radius, paint);
+}
+
 function drawSpine(
   painter: Painter,
   spine: Spine,
@@ -85,7 +105,6 @@ function drawSpine(
   colors: Colors,
 ): void {
   'worklet';
-  const { canvas, paint } = painter;
   const left = -(pose.coverWidth + pose.spineWidth) / 2;
   const turnFraction = pose.spineWidth / SPINE_SIZE.width;
   if (spine.isInFive) {
@@ -102,13 +121,14 @@ function drawSpine(
   if (spine.image) {
     drawSpineImage(canvas, spine.image, pose);
   }
+  const x = left + pose.spineWidth / 2;
+  const radius = MARK_RADIUS * turnFraction;
+  if (spine.isInFive) {
+    drawDot(painter, { x, y: STUD_Y }, radius, colors.gold, colors.surface);
+  }
   if (spine.isShared) {
-    const x = left + pose.spineWidth / 2;
     const y = -RIM_RADIUS - pose.height;
-    paint.setColor(Skia.Color(colors.surface));
-    canvas.drawCircle(x, y, 4.8 * turnFraction, paint);
-    paint.setColor(Skia.Color(colors.pile));
-    canvas.drawCircle(x, y, 3.5 * turnFraction, paint);
+    drawDot(painter, { x, y }, radius, colors.pile, colors.surface);
   }
 }
 

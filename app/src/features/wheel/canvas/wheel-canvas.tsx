@@ -47,8 +47,8 @@ export function WheelCanvas({ rim, scale }: WheelCanvasProps): ReactNode {
         ]}
       >
         <Sectors colors={colors} nowAngle={nowAngle} />
-        <Picture picture={rimPicture} />
         <Face colors={colors} nowAngle={nowAngle} />
+        <Picture picture={rimPicture} />
         {layout.hasSpines && <Bookend colors={colors} />}
       </Group>
     ),

@@ -51,7 +51,7 @@ interface WheelListProps {
   emptyMessage: string;
   isSearchAutoFocused: boolean;
   /** A control that floats where the wheel's toolbar has it. */
-  accessory: ReactNode;
+  accessory?: ReactNode;
   onSelectEntry: SelectEntry;
 }
 

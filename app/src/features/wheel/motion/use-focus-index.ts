@@ -1,4 +1,8 @@
-import { selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
 import { useCallback, useState } from 'react';
 import { Platform } from 'react-native';
 import {
@@ -10,10 +14,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const THROTTLE_INTERVAL_MS = 60;
 
+/** Android's view feedback needs no vibration permission. Browsers have no tick. */
 function playHapticTick(): void {
-  // The browser's equivalent is a long vibration, not a tick.
-  if (Platform.OS !== 'web') {
+  if (Platform.OS === 'ios') {
     void selectionAsync();
+  } else if (Platform.OS === 'android') {
+    void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick);
   }
 }
 

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Cover } from '../../../ui/cover/cover';
+import { Cover, COVER_ASPECT_RATIO } from '../../../ui/cover/cover';
 import { createStylesHook, useColors } from '../../../ui/theme';
 import { PendingBadge, SharedBadge } from '../entry-badges';
 import { formatEntryLabel } from '../entry-labels';
@@ -59,9 +59,12 @@ export function CoverButton({
   };
 
   function selectEntry(): void {
-    bookRef.current?.measureInWindow((x, y, width, height) =>
-      onSelect({ entryId: entry.id, originRect: { x, y, width, height } }),
-    );
+    bookRef.current?.measureInWindow((left, y, boundsWidth, height) => {
+      // The bounds of a tilted cover are wider than the cover.
+      const width = height * COVER_ASPECT_RATIO;
+      const x = left + (boundsWidth - width) / 2;
+      onSelect({ entryId: entry.id, originRect: { x, y, width, height } });
+    });
   }
 
   return (

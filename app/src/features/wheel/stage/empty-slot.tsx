@@ -1,8 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus';
+import BookPlus from 'lucide-react-native/icons/book-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { COVER_ASPECT_RATIO } from '../../../ui/cover/cover';
-import { Icon } from '../../../ui/icon';
+import { Icon, type IconGlyph } from '../../../ui/icon';
 import { createStylesHook, useColors, type ColorName } from '../../../ui/theme';
 import { StageButton } from './stage-button';
 
@@ -19,6 +19,7 @@ const useStyles = createStylesHook((colors) => ({
 interface EmptySlotProps {
   label: string;
   color: ColorName;
+  icon?: IconGlyph;
   width: number;
   onPress: () => void;
 }
@@ -27,6 +28,7 @@ interface EmptySlotProps {
 export function EmptySlot({
   label,
   color,
+  icon = BookPlus,
   width,
   onPress,
 }: EmptySlotProps): ReactNode {
@@ -40,7 +42,7 @@ export function EmptySlot({
   return (
     <StageButton aria-label={label} onPress={onPress}>
       <View style={[styles.outline, outlineStyle]}>
-        <Icon glyph={Plus} size={width * 0.42} color={color} />
+        <Icon glyph={icon} size={width * 0.42} color={color} />
       </View>
     </StageButton>
   );

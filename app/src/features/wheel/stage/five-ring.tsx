@@ -1,4 +1,5 @@
 import { FIVE_SLOT_COUNT } from '@book-lovers/core/limits';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook, RADIUS } from '../../../ui/theme';
@@ -71,6 +72,7 @@ export function FiveRing({
             <EmptySlot
               label={`Fill slot ${index + 1} of your five`}
               color="gold"
+              icon={Star}
               width={width}
               onPress={onEditFive}
             />

@@ -1,4 +1,3 @@
-import { formatNumber } from '@book-lovers/core/text/format-count';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -10,14 +9,11 @@ import { useStageGesture } from '../motion/use-stage-gesture';
 import { countEntries } from '../wheel-contents';
 import type { OwnerActions, RimState, SelectEntry } from '../wheel-types';
 import { FiveRing } from './five-ring';
+import { BookendLabel, SectorLabels } from './panel-labels';
 import { ReadingCenter } from './reading-center';
 import { ReadingGrid } from './reading-grid';
 import { RimCovers } from './rim-covers';
 import { IsDraggingContext } from './stage-button';
-import { StageAnchor } from './stage-layout';
-import { StageText } from './stage-text';
-
-const BOOKEND_CENTER = { x: 0, y: 161 };
 
 interface WheelStageProps {
   rim: RimState;
@@ -56,15 +52,10 @@ export function WheelStage({
         <GestureDetector gesture={gesture}>
           <Animated.View style={[size, fadeStyle]}>
             <WheelCanvas rim={rim} scale={scale} />
-            {layout.hasSpines && (
-              <StageAnchor center={BOOKEND_CENTER} scale={scale}>
-                <StageText variant="name" size={21 * scale}>
-                  {formatNumber(countEntries(contents))}
-                </StageText>
-                <StageText variant="quote" color="textMuted" size={12 * scale}>
-                  books
-                </StageText>
-              </StageAnchor>
+            {layout.hasSpines ? (
+              <BookendLabel bookCount={countEntries(contents)} scale={scale} />
+            ) : (
+              <SectorLabels scale={scale} />
             )}
             <RimCovers
               rim={rim}
