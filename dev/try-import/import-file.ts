@@ -29,7 +29,7 @@ export async function importFile(
   const entries = selectEntries(contents.rows, choices);
 
   const importId = randomUUID();
-  const request = { importId, fileName: file.name, localDate: today, entries };
+  const request = { importId, fileName: file.name, entries };
   const { addedCount, skippedCount, bookIds } =
     entries.length > 0
       ? await member.api.imports.importBooks.mutate(request)

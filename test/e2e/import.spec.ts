@@ -7,6 +7,7 @@ import { expect, test } from './support/fixtures';
 import { chooseCsvFile } from './support/imports';
 import { pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
+import { getBook } from './support/wheel';
 
 const HEADER =
   'Title,Author,Exclusive Shelf,Date Read,Bookshelves with positions';
@@ -47,9 +48,7 @@ test('acceptance 9: a file of 10 rows with 2 owned books adds 8 and skips 2', as
   await expectAccessible(page);
   expect(listTitles((await fetchWheel(member)).pile)).toEqual(titles.slice(2));
   await pressButton(page, 'See my wheel');
-  await expect(
-    page.getByRole('button', { name: /Story 3/ }).first(),
-  ).toBeVisible();
+  await expect(getBook(page, 'Story 3')).toBeVisible();
 });
 
 test('only the ticked rows are imported', async ({ page, server }) => {

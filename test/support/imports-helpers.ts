@@ -22,7 +22,6 @@ export function createImportRequest(
   return {
     importId: randomUUID(),
     fileName: 'library.csv',
-    localDate: TODAY,
     entries: titles.map((title) => ({
       book: toBookReference(title),
       state: 'pile',

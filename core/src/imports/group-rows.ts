@@ -1,6 +1,6 @@
+import { STATE_PRECEDENCE } from '../wheel/merge-entries';
 import type { EntryState } from '../wheel/wheel-entry';
 import type { ImportRow, RowDefect } from './read-rows';
-import { STATE_PRECEDENCE } from './read-target';
 
 type GroupCriterion =
   | { kind: 'target'; value: EntryState }
@@ -18,11 +18,16 @@ function getCriterion(row: ImportRow): GroupCriterion {
     : { kind: 'unknownStatus', value: row.status };
 }
 
-function getSortRank(group: RowGroup): number {
-  if (group.kind === 'target') {
-    return STATE_PRECEDENCE.indexOf(group.value);
+/** Groups with a higher priority are listed first. */
+function getPriority(group: RowGroup): number {
+  switch (group.kind) {
+    case 'target':
+      return STATE_PRECEDENCE[group.value];
+    case 'unknownStatus':
+      return -1;
+    case 'defect':
+      return -2;
   }
-  return STATE_PRECEDENCE.length + (group.kind === 'defect' ? 1 : 0);
 }
 
 /** Groups rows by target, then by unknown status, then by defect. */
@@ -36,6 +41,6 @@ export function groupRows(rows: ImportRow[]): RowGroup[] {
     groupsByKey.set(key, group);
   }
   return Array.from(groupsByKey.values()).sort(
-    (a, b) => getSortRank(a) - getSortRank(b),
+    (a, b) => getPriority(b) - getPriority(a),
   );
 }

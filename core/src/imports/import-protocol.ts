@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bookReferenceSchema } from '../books/book';
-import { calendarDateSchema, partialDateSchema } from '../dates/calendar-date';
+import { partialDateSchema } from '../dates/calendar-date';
 import { MAX_IMPORT_ROW_COUNT } from '../limits';
 import { formatNumber } from '../text/format-count';
 import { createTextSchema } from '../text/text-schema';
@@ -26,7 +26,6 @@ export const importRequestSchema = z.object({
     label: "The file's name",
     maxLength: MAX_FILE_NAME_LENGTH,
   }),
-  localDate: calendarDateSchema,
   /** Pile entries are appended in this order. */
   entries: z
     // The length is checked first, so that an oversized array fails quickly.

@@ -1,16 +1,18 @@
-import type { EntryState } from '../wheel/wheel-entry';
+import { STATE_PRECEDENCE } from '../wheel/merge-entries';
+import { ENTRY_STATES, type EntryState } from '../wheel/wheel-entry';
 import { toKeyword } from './cell-text';
 import { PLAIN_FORMAT, type ImportFormat } from './import-formats';
 import { readCell, type ImportRecord } from './import-record';
 
-/** When a file gives one book several states, the first of these wins. */
-export const STATE_PRECEDENCE: EntryState[] = ['reading', 'shelf', 'pile'];
+const STATES_BY_PRECEDENCE = [...ENTRY_STATES].sort(
+  (a, b) => STATE_PRECEDENCE[b] - STATE_PRECEDENCE[a],
+);
 
 /** Matches whole status words only: "to-read-poetry" is not "to-read". */
 function parseStatus(status: string, format: ImportFormat): EntryState | null {
   const words = format.hasStatusList ? status.split(',') : [status];
   const keywords = words.map(toKeyword);
-  const state = STATE_PRECEDENCE.find((candidate) =>
+  const state = STATES_BY_PRECEDENCE.find((candidate) =>
     format.statuses[candidate].some((keyword) => keywords.includes(keyword)),
   );
   return state ?? null;

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LONG_RUNNING_CALL } from '../../data/api/api-client';
 import { getErrorMessage } from '../../data/api/api-error';
 import { useDevices } from '../../devices/devices-context';
 import { Button } from '../../ui/button';
@@ -14,7 +15,6 @@ import { OfflineNotice } from '../connection/offline-notice';
 import { useTRPCClient } from '../connection/trpc';
 import { useWheelActions } from '../wheel-store/use-wheel-actions';
 
-const LONG_RUNNING = { context: { isLongRunning: true } };
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json' };
 
 const useStyles = createStylesHook((colors) => ({
@@ -90,7 +90,7 @@ export function ExportScreen(): ReactNode {
         extension="csv"
         variant="primary"
         fetchContent={() =>
-          api.exports.exportBooks.query(undefined, LONG_RUNNING)
+          api.exports.exportBooks.query(undefined, LONG_RUNNING_CALL)
         }
       />
       <ExportOption
@@ -99,7 +99,7 @@ export function ExportScreen(): ReactNode {
         extension="json"
         variant="secondary"
         fetchContent={() =>
-          api.exports.exportMemberData.query(undefined, LONG_RUNNING)
+          api.exports.exportMemberData.query(undefined, LONG_RUNNING_CALL)
         }
       />
       <Text variant="caption" color="textMuted">

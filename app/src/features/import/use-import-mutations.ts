@@ -8,10 +8,9 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
+import { LONG_RUNNING_CALL } from '../../data/api/api-client';
 import { useTRPC, useTRPCClient } from '../connection/trpc';
 import { useWheelActions } from '../wheel-store/use-wheel-actions';
-
-const LONG_RUNNING = { context: { isLongRunning: true } };
 
 export type ImportStage = 'importing' | 'syncing';
 
@@ -38,7 +37,7 @@ export function useImportBooks(): {
       setStage('importing');
       const result = await api.imports.importBooks.mutate(
         request,
-        LONG_RUNNING,
+        LONG_RUNNING_CALL,
       );
       setStage('syncing');
       await refreshAfterImport();
@@ -58,7 +57,7 @@ export function useUndoImport(
     async mutationFn() {
       // The server keeps an edited entry only if it has received the edit.
       await syncNow();
-      return api.imports.undoImport.mutate({ importId }, LONG_RUNNING);
+      return api.imports.undoImport.mutate({ importId }, LONG_RUNNING_CALL);
     },
     onSuccess: refreshAfterImport,
   });

@@ -252,7 +252,7 @@ describe('limits', () => {
     ],
     [
       'a future date',
-      createImportRequest(['Emma'], { finishedOn: '2026-06-16' }),
+      createImportRequest(['Emma'], { finishedOn: '2999-01' }),
       "can't be in the future",
     ],
   ])('a request with %s is refused', async (_description, request, message) => {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { getMaxLocalDate } from '@book-lovers/core/dates/calendar-date';
 import type {
   ImportEntry,
   ImportRequest,
@@ -21,12 +22,15 @@ import { mergeDuplicates, type ResolvedEntry } from './merge-duplicates';
 export async function importBooks(
   { database, clock }: ServerContext,
   memberId: string,
-  { importId, fileName, localDate, entries }: ImportRequest,
+  { importId, fileName, entries }: ImportRequest,
 ): Promise<ImportResult> {
-  if (entries.some((entry) => hasFutureDate(entry, localDate))) {
+  const now = clock.now();
+  const maxLocalDate = getMaxLocalDate(now);
+  if (entries.some((entry) => hasFutureDate(entry, maxLocalDate))) {
     throw new TRPCError({
       code: 'BAD_REQUEST',
-      message: "A reading date can't be in the future.",
+      message:
+        "A reading date can't be in the future. Check this device's date.",
     });
   }
 
@@ -43,7 +47,6 @@ export async function importBooks(
       return toImportResult(storedJob);
     }
 
-    const now = clock.now();
     const resolvedEntries = await resolveEntries(transaction, entries);
     const addedBookIds = await addImportedEntries(transaction, {
       memberId,

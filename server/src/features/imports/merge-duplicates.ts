@@ -1,21 +1,8 @@
 import type { ImportEntry } from '@book-lovers/core/imports/import-protocol';
-import { STATE_PRECEDENCE } from '@book-lovers/core/imports/read-target';
+import { isPreferred } from '@book-lovers/core/wheel/merge-entries';
 
 export interface ResolvedEntry extends Omit<ImportEntry, 'book'> {
   bookId: string;
-}
-
-function isPreferred(entry: ResolvedEntry, other: ResolvedEntry): boolean {
-  if (entry.state !== other.state) {
-    return (
-      STATE_PRECEDENCE.indexOf(entry.state) <
-      STATE_PRECEDENCE.indexOf(other.state)
-    );
-  }
-  return (
-    entry.state === 'shelf' &&
-    (entry.finishedOn ?? '') > (other.finishedOn ?? '')
-  );
 }
 
 /**
@@ -27,7 +14,7 @@ export function mergeDuplicates(entries: ResolvedEntry[]): ResolvedEntry[] {
   for (const entry of entries) {
     const previous = entriesByBookId.get(entry.bookId) ?? entry;
     entriesByBookId.set(entry.bookId, {
-      ...(isPreferred(entry, previous) ? entry : previous),
+      ...(isPreferred(previous, entry) ? previous : entry),
       isPrivate: entry.isPrivate || previous.isPrivate,
     });
   }

@@ -78,7 +78,6 @@ export function useImportDraft(file: ImportFile): ImportDraft {
     buildRequest: () => ({
       importId: revision.importId,
       fileName: file.name,
-      localDate: file.today,
       entries: selectEntries(contents.rows, choices, options),
     }),
   };
