@@ -102,7 +102,7 @@ export function parseServerConfig(rawVariables: RawVariables): ServerConfig {
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     allowedOrigins: [],
     secret: variables.SECRET,
-    contactEmail: variables.CONTACT_EMAIL ?? variables.MAIL_FROM,
+    contactEmail: variables.CONTACT_EMAIL,
     signUpMode: variables.SIGN_UP,
     trustedProxies: variables.TRUSTED_PROXIES,
     maxRequestsPerMinute: variables.MAX_REQUESTS_PER_MINUTE,
