@@ -20,24 +20,16 @@ export async function runBookQuery(
   return book ? [book] : [];
 }
 
-/** Asks each catalogue in turn. Rejects if none has the ISBN and one of them failed. */
+/** Asks each catalogue in turn. One that fails is skipped, as when offline. */
 export async function findFirstByIsbn(
   catalogues: Catalogue[],
   isbn13: string,
 ): Promise<Book | null> {
-  const errors: unknown[] = [];
   for (const catalogue of catalogues) {
-    try {
-      const book = await catalogue.findBookByIsbn(isbn13);
-      if (book) {
-        return book;
-      }
-    } catch (error) {
-      errors.push(error);
+    const book = await catalogue.findBookByIsbn(isbn13).catch(() => null);
+    if (book) {
+      return book;
     }
-  }
-  if (errors.length > 0) {
-    throw errors[0];
   }
   return null;
 }

@@ -18,6 +18,7 @@ const SCANNER_SETTINGS: Record<BarcodeKind, BarcodeSettings> = {
 
 const styles = StyleSheet.create({
   fallback: { gap: SPACING.lg },
+  scanner: { gap: SPACING.md },
   viewfinder: {
     width: '100%',
     aspectRatio: 1.1,
@@ -45,6 +46,8 @@ interface BarcodeScannerProps {
   isPaused?: boolean;
   /** Typed entry, shown under an explanation when the camera is denied or fails. */
   fallback: ReactNode;
+  /** Shown under the viewfinder. */
+  children?: ReactNode;
 }
 
 export function BarcodeScanner({
@@ -52,6 +55,7 @@ export function BarcodeScanner({
   onScan,
   isPaused = false,
   fallback,
+  children,
 }: BarcodeScannerProps): ReactNode {
   const access = useCameraAccess();
   const isFocused = useIsFocused();
@@ -67,21 +71,24 @@ export function BarcodeScanner({
     );
   }
   return (
-    <View
-      accessible
-      role="img"
-      aria-label="Camera viewfinder"
-      style={styles.viewfinder}
-    >
-      {access === 'granted' && isFocused && (
-        <CameraView
-          barcodeScannerSettings={SCANNER_SETTINGS[kind]}
-          onBarcodeScanned={handleBarcode}
-          onMountError={() => setHasFailed(true)}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <View style={[styles.target, styles[kind]]} />
+    <View style={styles.scanner}>
+      <View
+        accessible
+        role="img"
+        aria-label="Camera viewfinder"
+        style={styles.viewfinder}
+      >
+        {access === 'granted' && isFocused && (
+          <CameraView
+            barcodeScannerSettings={SCANNER_SETTINGS[kind]}
+            onBarcodeScanned={handleBarcode}
+            onMountError={() => setHasFailed(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={[styles.target, styles[kind]]} />
+      </View>
+      {children}
     </View>
   );
 }

@@ -1,38 +1,30 @@
-import { Camera } from 'expo-camera';
-import { useEffect, useState } from 'react';
+import { useCameraPermissions } from 'expo-camera';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-type CameraAccess = 'pending' | 'granted' | 'denied';
-
 /** Requests the camera on mount, and checks again after a visit to the system settings. */
-export function useCameraAccess(): CameraAccess {
-  const [access, setAccess] = useState<CameraAccess>('pending');
+export function useCameraAccess(): 'pending' | 'granted' | 'denied' {
+  const [permission, , refreshPermission] = useCameraPermissions({
+    request: true,
+  });
+  const isDenied = permission?.granted === false;
 
   useEffect(() => {
-    void toAccess(Camera.requestCameraPermissionsAsync()).then(setAccess);
-  }, []);
-
-  useEffect(() => {
-    if (access !== 'denied') {
+    if (!isDenied) {
       return;
     }
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
-        void toAccess(Camera.getCameraPermissionsAsync()).then(setAccess);
+        refreshPermission().catch(() => {
+          // A browser without the Permissions API rejects; the denial stands.
+        });
       }
     });
     return () => subscription.remove();
-  }, [access]);
+  }, [isDenied, refreshPermission]);
 
-  return access;
-}
-
-/** A browser without the Permissions API rejects, which counts as a denial. */
-function toAccess(
-  permission: Promise<{ granted: boolean }>,
-): Promise<CameraAccess> {
-  return permission.then(
-    ({ granted }) => (granted ? 'granted' : 'denied'),
-    () => 'denied',
-  );
+  if (!permission) {
+    return 'pending';
+  }
+  return isDenied ? 'denied' : 'granted';
 }

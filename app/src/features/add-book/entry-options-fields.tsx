@@ -1,0 +1,58 @@
+import { ENTRY_STATES } from '@book-lovers/core/wheel/wheel-entry';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { SwitchRow } from '../../ui/switch-row';
+import { Text } from '../../ui/text';
+import { PartialDateField } from '../entry/partial-date-field';
+import { TARGET_LABELS, type EntryOptions } from './entry-options';
+
+const TARGET_OPTIONS = ENTRY_STATES.map((value) => ({
+  value,
+  label: TARGET_LABELS[value].option,
+}));
+
+const TARGET_HINTS = {
+  pile: 'You want to read it. It joins the end of your pile.',
+  reading: "You're reading it now.",
+  shelf: "You've read it, lately or long ago.",
+};
+
+interface EntryOptionsFieldsProps {
+  options: EntryOptions;
+  onChange: (options: EntryOptions) => void;
+}
+
+export function EntryOptionsFields({
+  options,
+  onChange,
+}: EntryOptionsFieldsProps): ReactNode {
+  return (
+    <>
+      <SegmentedControl
+        label="Where it goes"
+        options={TARGET_OPTIONS}
+        value={options.state}
+        onChange={(state) => onChange({ ...options, state })}
+      />
+      <Text variant="caption" color="textMuted" align="center">
+        {TARGET_HINTS[options.state]}
+      </Text>
+      {options.state === 'shelf' && (
+        <PartialDateField
+          label="Finished"
+          precisions={['month']}
+          value={options.finishedOn}
+          onChange={(finishedOn) => onChange({ ...options, finishedOn })}
+        />
+      )}
+      <SwitchRow
+        label="Private"
+        description="Only you see this book."
+        icon={Lock}
+        value={options.isPrivate}
+        onValueChange={(isPrivate) => onChange({ ...options, isPrivate })}
+      />
+    </>
+  );
+}

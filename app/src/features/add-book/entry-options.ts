@@ -1,0 +1,31 @@
+import type { PartialDate } from '@book-lovers/core/dates/calendar-date';
+import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
+
+/** What the member chooses for a book before adding it. */
+export interface EntryOptions {
+  state: EntryState;
+  finishedOn: PartialDate | null;
+  isPrivate: boolean;
+}
+
+export const TARGET_LABELS = {
+  pile: {
+    option: 'Pile',
+    action: 'Add to my pile',
+    result: 'Added to your pile',
+  },
+  reading: {
+    option: 'Reading',
+    action: 'Add to reading',
+    result: 'Added. Happy reading!',
+  },
+  shelf: {
+    option: 'Shelf',
+    action: 'Add to my shelf',
+    result: 'Added to your shelf',
+  },
+} satisfies Record<EntryState, object>;
+
+export function createEntryOptions(state: EntryState): EntryOptions {
+  return { state, finishedOn: null, isPrivate: false };
+}

@@ -1,0 +1,3 @@
+export function formatYear(year: number): string {
+  return year < 0 ? `${-year} BCE` : String(year);
+}

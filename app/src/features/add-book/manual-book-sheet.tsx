@@ -1,0 +1,93 @@
+import { manualBookSchema } from '@book-lovers/core/books/book-query';
+import { MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH } from '@book-lovers/core/limits';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { FormField } from '../../ui/form-field';
+import { Notice } from '../../ui/notice';
+import { Sheet } from '../../ui/sheet';
+import { EntryOptionsFields } from './entry-options-fields';
+import { useAddForm, type AddFlowProps } from './use-add-form';
+
+const UNKNOWN_FIELDS = { id: null, workKey: null, year: null, coverUrl: null };
+
+interface ManualBookSheetProps extends AddFlowProps {
+  initialTitle: string;
+  isbn13: string | null;
+  onClose: () => void;
+}
+
+export function ManualBookSheet({
+  initialTitle,
+  isbn13,
+  onClose,
+  ...flowProps
+}: ManualBookSheetProps): ReactNode {
+  const addForm = useAddForm(flowProps);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(manualBookSchema),
+    defaultValues: { title: initialTitle, author: '' },
+  });
+  const submitForm = handleSubmit(({ title, author }) =>
+    addForm.submitBook({ ...UNKNOWN_FIELDS, isbn13, title, authors: [author] }),
+  );
+
+  const footer = (
+    <>
+      {addForm.refusal !== null && (
+        <Notice tone="error" message={addForm.refusal} />
+      )}
+      <Button
+        label={addForm.submitLabel}
+        isBusy={addForm.isSubmitting}
+        onPress={() => void submitForm()}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      title="Enter a book by hand"
+      footer={footer}
+      onClose={formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
+    >
+      <FormField
+        control={control}
+        name="title"
+        label="Title"
+        lengthLimit={MAX_TITLE_LENGTH}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('author')}
+      />
+      <FormField
+        control={control}
+        name="author"
+        label="Author"
+        hint="As on the cover, so that its other readers find you."
+        lengthLimit={MAX_AUTHOR_LENGTH}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <EntryOptionsFields
+        options={addForm.options}
+        onChange={addForm.setOptions}
+      />
+      {isConfirmingClose && (
+        <ConfirmSheet
+          title="Leave without adding it?"
+          message="The title and author you typed will be lost."
+          confirmLabel="Discard"
+          cancelLabel="Keep writing"
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingClose(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,126 @@
+import type { Book } from '@book-lovers/core/books/book';
+import { formatCount } from '@book-lovers/core/text/format-count';
+import { useMutation } from '@tanstack/react-query';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { getBookKey } from '../../data/catalogue/catalogue';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { SPACING } from '../../ui/theme';
+import { useContentWidth } from '../../ui/use-content-width';
+import { usePopularBooks } from '../catalogue/use-popular-books';
+import { QueryFallback } from '../connection/query-fallback';
+import { useFindEntry } from '../wheel-store/use-wheel';
+import { useWheelActions } from '../wheel-store/use-wheel-actions';
+import { BookTile } from './book-tile';
+import { StepHeading } from './step-heading';
+
+const COLUMN_COUNT = 3;
+const GRID_PADDING = 14;
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    padding: SPACING.sm,
+  },
+  grid: { paddingHorizontal: GRID_PADDING },
+});
+
+interface ReadBooksStepProps {
+  onAdded: () => void;
+  onBack: () => void;
+  onSkip: () => void;
+}
+
+export function ReadBooksStep({
+  onAdded,
+  onBack,
+  onSkip,
+}: ReadBooksStepProps): ReactNode {
+  const popularBooks = usePopularBooks();
+  const findEntry = useFindEntry();
+  const { addBook } = useWheelActions();
+  const tileWidth = (useContentWidth() - 2 * GRID_PADDING) / COLUMN_COUNT;
+  const [selectedBooks, setSelectedBooks] = useState<Book[]>([]);
+  const addition = useMutation({
+    mutationFn: shelveSelectedBooks,
+    onSuccess: onAdded,
+  });
+
+  async function shelveSelectedBooks(): Promise<void> {
+    // A retry skips the books that the failed attempt added.
+    for (const book of selectedBooks.filter((book) => !findEntry(book))) {
+      const { refusal } = await addBook({ book, state: 'shelf' });
+      if (refusal !== null) {
+        throw new Error(refusal);
+      }
+    }
+  }
+
+  function toggleBook(book: Book): void {
+    setSelectedBooks((books) =>
+      books.includes(book)
+        ? books.filter((other) => other !== book)
+        : [...books, book],
+    );
+  }
+
+  const footer = (
+    <>
+      {addition.error && (
+        <Notice tone="error" message={addition.error.message} />
+      )}
+      <Button
+        label={
+          selectedBooks.length === 0
+            ? 'Add to my shelf'
+            : `Add ${formatCount(selectedBooks.length, 'book')} to my shelf`
+        }
+        isDisabled={selectedBooks.length === 0}
+        isBusy={addition.isPending}
+        onPress={addition.mutate}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <View style={styles.toolbar}>
+        <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />
+        <Button label="Skip" variant="plain" isCompact onPress={onSkip} />
+      </View>
+      {popularBooks.data ? (
+        <FlatList
+          data={popularBooks.data.filter(
+            (book) => selectedBooks.includes(book) || !findEntry(book),
+          )}
+          keyExtractor={getBookKey}
+          numColumns={COLUMN_COUNT}
+          initialNumToRender={5}
+          windowSize={5}
+          contentContainerStyle={styles.grid}
+          ListHeaderComponent={
+            <StepHeading
+              title="Tap the ones you've read"
+              message="They go on your shelf, where other members can see them."
+            />
+          }
+          renderItem={({ item: book }) => (
+            <BookTile
+              book={book}
+              width={tileWidth}
+              isSelected={selectedBooks.includes(book)}
+              onPress={() => toggleBook(book)}
+            />
+          )}
+        />
+      ) : (
+        <QueryFallback query={popularBooks} />
+      )}
+    </Screen>
+  );
+}

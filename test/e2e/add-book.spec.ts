@@ -1,0 +1,175 @@
+import { addBook, fetchWheel } from '../support/wheel-helpers';
+import { expectAccessible } from './support/accessibility';
+import { getSearchResult, searchBooks, submitBook } from './support/add-book';
+import { expect, test } from './support/fixtures';
+import { pressButton } from './support/navigation';
+import { openAsMember } from './support/session';
+import { getBook, openAddBook } from './support/wheel';
+
+test('acceptance 2: a book added by ISBN to reading appears in the centre with its cover', async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await openAsMember(page, member);
+
+  await openAddBook(page);
+  await searchBooks(page, '978-0-679-78326-8');
+  await page.getByText("Not the one you're after?").waitFor();
+  await getSearchResult(page, 'Pride and Prejudice').click();
+  await submitBook(page, 'Reading');
+
+  await expect(getBook(page, 'Pride and Prejudice', 'Reading')).toBeVisible();
+  await expect
+    .poll(async () => (await fetchWheel(member)).reading[0]?.book.coverUrl)
+    .toBe('bundled:austen-pride-and-prejudice.webp');
+});
+
+test('a search shows title, author and year as the member types', async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember(), '/add');
+  await expect(page.getByRole('heading', { name: 'Much read' })).toBeVisible();
+  await expectAccessible(page);
+
+  await searchBooks(page, 'bronte villet');
+
+  await expect(getSearchResult(page, 'Villette')).toContainText(
+    'Charlotte Brontë · 1853',
+  );
+  await expectAccessible(page);
+});
+
+test('a book goes on the shelf privately, with a finish month', async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await openAsMember(page, member, '/add?target=shelf');
+  await searchBooks(page, 'villette');
+  await getSearchResult(page, 'Villette').click();
+
+  await page.getByRole('radio', { name: 'A month' }).click();
+  await page.getByRole('switch', { name: 'Private' }).click();
+  await expectAccessible(page);
+  await pressButton(page, 'Add to my shelf');
+
+  await expect
+    .poll(async () => (await fetchWheel(member)).shelf)
+    .toMatchObject([
+      { isPrivate: true, finishedOn: expect.stringMatching(/^\d{4}-\d{2}$/) },
+    ]);
+});
+
+test('"Add another" reopens the search with the same target', async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember(), '/add');
+  await searchBooks(page, 'villette');
+  await getSearchResult(page, 'Villette').click();
+  await submitBook(page, 'Shelf');
+
+  await pressButton(page, 'Add another');
+
+  await expect(page).toHaveURL('/add?target=shelf');
+});
+
+test('a wrong check digit is named', async ({ page, server }) => {
+  await openAsMember(page, await server.createMember(), '/add');
+
+  await searchBooks(page, '9780679783269');
+
+  await expect(page.getByRole('alert')).toContainText('check digit');
+});
+
+test('a result that the member has is marked "Already on your wheel"', async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await addBook(member, {
+    title: 'Villette (Classics)',
+    authors: ['C. Bronte'],
+  });
+  await openAsMember(page, member, '/add');
+
+  await searchBooks(page, 'villette');
+
+  await expect(getSearchResult(page, 'Villette')).toContainText(
+    'Already on your wheel',
+  );
+});
+
+test("a book entered by hand is in the next member's search", async ({
+  page,
+  server,
+  openSecondBrowser,
+}) => {
+  const member = await server.createMember();
+  await openAsMember(page, member, '/add');
+  await searchBooks(page, 'The Quillfort Almanac');
+  await expect(page.getByText('Not found')).toBeVisible();
+
+  await pressButton(page, 'Enter it by hand');
+  await page.getByRole('textbox', { name: 'Author' }).fill('Ann Lee');
+  await expectAccessible(page);
+  await submitBook(page, 'Pile');
+  await expect
+    .poll(async () => (await fetchWheel(member)).pile)
+    .toHaveLength(1);
+
+  const otherPage = await openSecondBrowser(
+    await server.createMember(),
+    '/add',
+  );
+  await searchBooks(otherPage, 'quillf');
+  await expect(
+    getSearchResult(otherPage, 'The Quillfort Almanac'),
+  ).toContainText('Ann Lee');
+});
+
+test('manual entry names a missing field', async ({ page, server }) => {
+  await openAsMember(page, await server.createMember(), '/add');
+  await pressButton(page, 'Enter it by hand');
+  await page.getByRole('textbox', { name: 'Title', exact: true }).fill('Salt');
+
+  await submitBook(page, 'Pile');
+
+  await expect(page.getByRole('alert')).toHaveText(
+    "The author can't be empty.",
+  );
+});
+
+test('closing manual entry asks before typed text is lost', async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember(), '/add');
+  await pressButton(page, 'Enter it by hand');
+  const authorField = page.getByRole('textbox', { name: 'Author' });
+  await authorField.fill('Ann Lee');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep writing');
+
+  await expect(authorField).toHaveValue('Ann Lee');
+});
+
+test('offline, the bundled catalogue answers and the screen says so', async ({
+  page,
+  server,
+  setOffline,
+}) => {
+  await openAsMember(page, await server.createMember(), '/add');
+  await expect(page.getByRole('heading', { name: 'Much read' })).toBeVisible();
+  await setOffline(page, true);
+
+  await searchBooks(page, 'villette');
+
+  await expect(getSearchResult(page, 'Villette')).toBeVisible();
+  await expect(
+    page.getByText("You're offline. Only the built-in"),
+  ).toBeVisible();
+});
