@@ -22,17 +22,13 @@ async function pruneCursors(database: Database, cutoff: Date): Promise<void> {
     .execute();
 }
 
-/** Keeps those that a cursor still needs, or that still redirect queued edits. */
+/** Keeps those that a cursor still needs, and those that redirect queued edits. */
 async function pruneTombstones(database: Database): Promise<void> {
   await sql`
     delete from wheel_tombstone tombstone
-    where not exists (
+    where replacement_entry_id is null and not exists (
       select from wheel_cursor
       where member_id = tombstone.member_id and version < tombstone.version
-    ) and not exists (
-      select from wheel_entry
-      where member_id = tombstone.member_id
-        and id = tombstone.replacement_entry_id
     )
   `.execute(database);
 }
