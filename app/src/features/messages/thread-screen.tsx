@@ -1,6 +1,80 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../shell/routes';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { createStylesHook, SCREEN_MARGIN } from '../../ui/theme';
+import { AvatarLink } from '../chat/avatar-link';
+import { ChatFooter } from '../chat/chat-footer';
+import { Composer } from '../chat/composer';
+import { TimelineView } from '../chat/timeline-view';
+import { useChannel } from '../chat/use-channel';
+import { CommonBooks } from '../people/common-books';
+import { MemberMenu } from '../safety/member-menu';
+import { useThreadAccess } from './use-thread-access';
 
-export function ThreadScreen(): ReactNode {
-  return <Screen title="Thread">{null}</Screen>;
+const useStyles = createStylesHook((colors) => ({
+  divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
+  commonBooks: { paddingHorizontal: SCREEN_MARGIN },
+}));
+
+export function ThreadScreen({
+  route,
+  navigation,
+}: ScreenProps<'Thread'>): ReactNode {
+  const { memberId, draft } = route.params;
+  const styles = useStyles();
+  const stores = useChannel({ kind: 'thread', id: memberId });
+  const { outbox } = stores;
+  const { member, isMemberVisible, refusal, isLoading } = useThreadAccess(
+    memberId,
+    outbox,
+  );
+
+  useEffect(() => {
+    if (draft) {
+      void outbox.appendToDraft(draft);
+      navigation.setParams({ draft: undefined });
+    }
+  }, [draft, outbox, navigation]);
+
+  function draftSuggestion(suggestion: string): void {
+    void outbox.appendToDraft(suggestion);
+  }
+
+  return (
+    <Screen
+      key={memberId}
+      title={member?.displayName ?? (isLoading ? '' : 'Conversation')}
+      actions={
+        member && (
+          <>
+            {isMemberVisible && <AvatarLink member={member} />}
+            <MemberMenu member={member} />
+          </>
+        )
+      }
+    >
+      <View style={styles.divider} />
+      <TimelineView
+        stores={stores}
+        emptyState={
+          isMemberVisible && (
+            <View style={styles.commonBooks}>
+              <CommonBooks
+                memberId={memberId}
+                onSuggest={refusal ? undefined : draftSuggestion}
+              />
+            </View>
+          )
+        }
+      />
+      {refusal && (
+        <ChatFooter>
+          <Notice message={refusal} />
+        </ChatFooter>
+      )}
+      {!refusal && !isLoading && <Composer outbox={outbox} />}
+    </Screen>
+  );
 }

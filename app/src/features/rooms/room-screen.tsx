@@ -1,6 +1,53 @@
+import { getReadingProgress } from '@book-lovers/core/chat/spoilers';
 import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../shell/routes';
 import { Screen } from '../../ui/screen';
+import { TimelineView } from '../chat/timeline-view';
+import { EmptyRoom } from './empty-room';
+import { MembersStrip } from './members-strip';
+import { PreviewFooter } from './preview-footer';
+import { ProgressButton } from './progress-button';
+import { RoomComposer } from './room-composer';
+import { useRoom } from './use-room';
 
-export function RoomScreen(): ReactNode {
-  return <Screen title="Room">{null}</Screen>;
+export function RoomScreen({ route }: ScreenProps<'Room'>): ReactNode {
+  const { bookId } = route.params;
+  const { stores, room, entry } = useRoom(bookId);
+  const book = room?.book ?? entry?.book;
+  const canPost = entry !== undefined && entry.state !== 'pile';
+
+  function draftQuestion(question: string): void {
+    void stores.outbox.appendToDraft(question);
+  }
+
+  return (
+    <Screen
+      key={bookId}
+      title={book?.title ?? 'Room'}
+      subtitle={book?.authors.join(', ')}
+    >
+      <MembersStrip
+        room={room}
+        trailing={
+          entry?.state === 'reading' && <ProgressButton entry={entry} />
+        }
+      />
+      <TimelineView
+        stores={stores}
+        progress={entry && getReadingProgress(entry)}
+        emptyState={
+          book && (
+            <EmptyRoom
+              book={book}
+              onAsk={canPost ? draftQuestion : undefined}
+            />
+          )
+        }
+      />
+      {canPost && (
+        <RoomComposer outbox={stores.outbox} isBookPrivate={entry.isPrivate} />
+      )}
+      {entry?.state === 'pile' && <PreviewFooter entryId={entry.id} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,119 @@
+import { MAX_MESSAGE_LENGTH } from '@book-lovers/core/limits';
+import { formatNumber } from '@book-lovers/core/text/format-count';
+import { countCodePoints } from '@book-lovers/core/text/text-schema';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { canSendDraft, type Outbox } from '../../data/chat/outbox';
+import { IconButton } from '../../ui/icon-button';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import {
+  createStylesHook,
+  MIN_TOUCH_SIZE,
+  SPACING,
+  useColors,
+} from '../../ui/theme';
+import { useIsOnline } from '../connection/connection-provider';
+import { ChatFooter } from './chat-footer';
+import { MultilineInput } from './multiline-input';
+
+const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH * 0.9;
+
+const useStyles = createStylesHook((colors) => ({
+  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 132,
+    paddingHorizontal: SPACING.lg,
+    // A multiline input on iOS ignores `paddingVertical`.
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontSize: 16,
+    lineHeight: 20,
+  },
+}));
+
+function LengthCounter({ body }: { body: string }): ReactNode {
+  const length = countCodePoints(body.trim());
+  if (length < MIN_COUNTED_LENGTH) {
+    return null;
+  }
+  return (
+    <Text
+      variant="caption"
+      align="right"
+      color={length > MAX_MESSAGE_LENGTH ? 'danger' : 'textMuted'}
+    >
+      {formatNumber(length)} / {formatNumber(MAX_MESSAGE_LENGTH)}
+    </Text>
+  );
+}
+
+interface ComposerProps {
+  outbox: Outbox;
+  /** A button before the input. */
+  leading?: ReactNode;
+  /** Notices above the input. */
+  children?: ReactNode;
+}
+
+export function Composer({
+  outbox,
+  leading,
+  children,
+}: ComposerProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const { draft, hasStorageError } = useStore(outbox.state);
+  const canSend = isOnline && canSendDraft(draft);
+
+  function sendDraft(): void {
+    if (canSend) {
+      void outbox.sendDraft();
+    }
+  }
+
+  return (
+    <ChatFooter offlineDetail="Your draft is kept.">
+      {hasStorageError && (
+        <Notice
+          tone="error"
+          message="Your draft can't be saved on this device."
+        />
+      )}
+      {children}
+      <LengthCounter body={draft.body} />
+      <View style={styles.controls}>
+        {leading}
+        <MultilineInput
+          inputProps={{
+            'aria-label': 'Message',
+            placeholder: 'Write a message',
+            placeholderTextColor: colors.textMuted,
+            value: draft.body,
+            onChangeText: (body) => outbox.updateDraft({ body }),
+            style: styles.input,
+          }}
+          onSubmitKey={sendDraft}
+        />
+        <IconButton
+          label="Send"
+          icon={ArrowUp}
+          isFilled
+          isDisabled={!canSend}
+          onPress={sendDraft}
+        />
+      </View>
+    </ChatFooter>
+  );
+}

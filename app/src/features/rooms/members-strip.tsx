@@ -1,0 +1,76 @@
+import { formatCount, formatNumber } from '@book-lovers/core/text/format-count';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ApiOutputs } from '../../data/api/api-client';
+import { Text } from '../../ui/text';
+import {
+  createStylesHook,
+  MIN_TOUCH_SIZE,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../ui/theme';
+import { AvatarLink } from '../chat/avatar-link';
+
+type Room = ApiOutputs['chat']['getRoom'];
+
+const useStyles = createStylesHook((colors) => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingBottom: SPACING.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  members: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    paddingLeft: SCREEN_MARGIN,
+  },
+  caption: { paddingRight: SPACING.sm },
+  trailing: { paddingLeft: SPACING.sm, paddingRight: SPACING.md },
+}));
+
+function Members({ otherMemberCount, otherMembers }: Room): ReactNode {
+  const styles = useStyles();
+  const unlistedCount = otherMemberCount - otherMembers.length;
+  return (
+    <>
+      <Text variant="caption" color="textMuted" style={styles.caption}>
+        {otherMemberCount === 0
+          ? 'No other readers yet'
+          : formatCount(otherMemberCount, 'other reader')}
+      </Text>
+      {otherMembers.map((member) => (
+        <AvatarLink key={member.id} member={member} />
+      ))}
+      {unlistedCount > 0 && (
+        <Text variant="caption" color="textMuted" style={styles.caption}>
+          +{formatNumber(unlistedCount)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface MembersStripProps {
+  /** The strip keeps its height while this loads. */
+  room: Room | undefined;
+  trailing: ReactNode;
+}
+
+export function MembersStrip({ room, trailing }: MembersStripProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.members}
+      >
+        {room && <Members {...room} />}
+      </ScrollView>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}

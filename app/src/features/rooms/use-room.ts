@@ -1,0 +1,48 @@
+import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef } from 'react';
+import type { ApiOutputs } from '../../data/api/api-client';
+import type { ChannelStores } from '../../data/chat/chat-client';
+import { useChannel } from '../chat/use-channel';
+import { useTRPC } from '../connection/trpc';
+import { useRefetchOnFocus } from '../connection/use-refetch-on-focus';
+import { useWheel } from '../wheel-store/use-wheel';
+import { useWheelActions } from '../wheel-store/use-wheel-actions';
+
+interface RoomState {
+  stores: ChannelStores;
+  room: ApiOutputs['chat']['getRoom'] | undefined;
+  /** From the local wheel, so it is also available offline. */
+  entry: WheelEntry | undefined;
+}
+
+export function useRoom(bookId: string): RoomState {
+  const trpc = useTRPC();
+  const stores = useChannel({ kind: 'room', id: bookId });
+  const { reading, shelf, pile, pendingEntryIds } = useWheel();
+  const entry = useMemo(
+    () =>
+      [...reading, ...shelf, ...pile].find(({ book }) => book.id === bookId),
+    [reading, shelf, pile, bookId],
+  );
+
+  // Another device may have added or moved the book.
+  useRefetchOnFocus(useWheelActions().syncNow);
+
+  // A query refetches when it is enabled again, here after "Start reading" syncs.
+  const isEntrySynced = !entry || !pendingEntryIds.has(entry.id);
+  const { data: room } = useQuery(
+    trpc.chat.getRoom.queryOptions({ bookId }, { enabled: isEntrySynced }),
+  );
+
+  const access = room?.access;
+  const previousAccess = useRef(access);
+  useEffect(() => {
+    if (previousAccess.current && previousAccess.current !== access) {
+      void stores.timeline.reloadHistory();
+    }
+    previousAccess.current = access;
+  }, [access, stores]);
+
+  return { stores, room, entry };
+}
