@@ -77,3 +77,12 @@ export async function createThread(server: ScratchServer) {
   const ben = await createCorrespondent(server);
   return { ada, ben, toAda: toThreadChannel(ada), toBen: toThreadChannel(ben) };
 }
+
+/** Creates Ada and Ben in a room or a thread, for tests that cover both. */
+export async function createChannel(server: ScratchServer, kind: string) {
+  if (kind === 'thread') {
+    return createThread(server);
+  }
+  const { ada, ben, room } = await createRoom(server);
+  return { ada, ben, toAda: room, toBen: room };
+}

@@ -1,4 +1,3 @@
-import { MAX_QUERY_LENGTH } from '@book-lovers/core/books/book-query';
 import { useNavigation } from '@react-navigation/native';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Search from 'lucide-react-native/icons/search';
@@ -63,7 +62,6 @@ export function RoomsScreen(): ReactNode {
         <SearchField
           label="Search your rooms"
           value={searchText}
-          maxLength={MAX_QUERY_LENGTH}
           onChangeText={setSearchText}
         />
         {rooms.data && <OfflineNotice detail="This list may be out of date." />}

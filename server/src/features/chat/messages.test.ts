@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import {
-  createRoom,
-  createThread,
+  createChannel,
   fetchBodies,
   sendMessage,
   sendNumberedMessages,
@@ -12,16 +11,8 @@ import { startSharedServer } from '../../../../test/support/test-server';
 const server = await startSharedServer();
 
 describe.each(['room', 'thread'])('in a %s', (kind) => {
-  async function createChannel() {
-    if (kind === 'thread') {
-      return createThread(server);
-    }
-    const { ada, ben, room } = await createRoom(server);
-    return { ada, ben, toAda: room, toBen: room };
-  }
-
   test('a message is stored trimmed, with its markup as text', async () => {
-    const { ada, ben, toAda, toBen } = await createChannel();
+    const { ada, ben, toAda, toBen } = await createChannel(server, kind);
 
     const message = await sendMessage(ada, toBen, ' <b>Hi</b>\n');
 
@@ -33,7 +24,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
   });
 
   test('a message may have 2,000 emoji', async () => {
-    const { ada, ben, toAda, toBen } = await createChannel();
+    const { ada, ben, toAda, toBen } = await createChannel(server, kind);
 
     await sendMessage(ada, toBen, '📚'.repeat(2000));
 
@@ -45,13 +36,13 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
     ['Your message can have at most 2,000 characters.', 'a'.repeat(2001)],
     ["Your message has a character that can't be saved.", 'a\0b'],
   ])('an invalid body is refused with "%s"', async (expected, body) => {
-    const { ada, toBen } = await createChannel();
+    const { ada, toBen } = await createChannel(server, kind);
 
     await expect(sendMessage(ada, toBen, body)).rejects.toThrow(expected);
   });
 
   test('concurrent retries of one id post once', async () => {
-    const { ada, toBen } = await createChannel();
+    const { ada, toBen } = await createChannel(server, kind);
     const id = randomUUID();
 
     const replies = await Promise.all(
@@ -63,7 +54,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
   });
 
   test("reusing another member's message id is refused", async () => {
-    const { ada, ben, toAda, toBen } = await createChannel();
+    const { ada, ben, toAda, toBen } = await createChannel(server, kind);
     const { id } = await sendMessage(ada, toBen, 'Mine');
 
     await expect(sendMessage(ben, toAda, 'Hi', { id })).rejects.toMatchObject({
@@ -72,7 +63,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
   });
 
   test('two first messages at once get the sequences 1 and 2', async () => {
-    const { ada, ben, toAda, toBen } = await createChannel();
+    const { ada, ben, toAda, toBen } = await createChannel(server, kind);
 
     const replies = await Promise.all([
       sendMessage(ada, toBen, 'Hi Ben'),
@@ -83,7 +74,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
   });
 
   test('the older page continues where the latest page starts', async () => {
-    const { ada, toBen: channel } = await createChannel();
+    const { ada, toBen: channel } = await createChannel(server, kind);
     await sendNumberedMessages(server, ada, channel, 52);
 
     const latestPage = await ada.api.chat.listMessages.query({ channel });
@@ -100,7 +91,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
   });
 
   test('a deletion removes the message and advances the counter', async () => {
-    const { ada, ben, toAda, toBen } = await createChannel();
+    const { ada, ben, toAda, toBen } = await createChannel(server, kind);
     const { id } = await sendMessage(ada, toBen, 'Oops');
 
     await ada.api.chat.deleteMessage.mutate({ messageId: id });
@@ -113,7 +104,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
   });
 
   test('a deletion erases the stored text', async () => {
-    const { ada, toBen } = await createChannel();
+    const { ada, toBen } = await createChannel(server, kind);
     const { id } = await sendMessage(ada, toBen, 'Oops');
 
     await ada.api.chat.deleteMessage.mutate({ messageId: id });
@@ -127,7 +118,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
   });
 
   test('a retry does not restore a deleted message', async () => {
-    const { ada, toBen } = await createChannel();
+    const { ada, toBen } = await createChannel(server, kind);
     const { id } = await sendMessage(ada, toBen, 'Oops');
     await ada.api.chat.deleteMessage.mutate({ messageId: id });
 
@@ -136,7 +127,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
   });
 
   test("a member cannot delete another's message", async () => {
-    const { ada, ben, toBen } = await createChannel();
+    const { ada, ben, toBen } = await createChannel(server, kind);
     const { id } = await sendMessage(ada, toBen, 'Mine');
 
     await expect(
@@ -145,7 +136,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
   });
 
   test('of 35 concurrent messages, the rate limit admits 30', async () => {
-    const { ada, toBen } = await createChannel();
+    const { ada, toBen } = await createChannel(server, kind);
 
     await Promise.allSettled(
       Array.from({ length: 35 }, () => sendMessage(ada, toBen, 'Again')),

@@ -1,0 +1,122 @@
+import { expect, test, vi } from 'vitest';
+import {
+  loseRequest,
+  startChatDevice,
+} from '../../../../test/support/chat-device';
+import {
+  createRoom,
+  sendMessage,
+  sendNumberedMessages,
+} from '../../../../test/support/chat-helpers';
+import { startSharedServer } from '../../../../test/support/test-server';
+import { removeEntry } from '../../../../test/support/wheel-helpers';
+
+const server = await startSharedServer();
+
+/** Opens, on Ben's device, a room that has `messageCount` messages from Ada. */
+async function openRoom(messageCount: number) {
+  const fixture = await createRoom(server);
+  const messages = await sendNumberedMessages(
+    server,
+    fixture.ada,
+    fixture.room,
+    messageCount,
+  );
+  const device = startChatDevice(server.url, fixture.ben);
+  return {
+    ...fixture,
+    messages,
+    device,
+    chat: await device.openChannel(fixture.room),
+  };
+}
+
+test('messages and deletions missed while disconnected arrive on reconnection', async () => {
+  const { ada, room, messages, device, chat } = await openRoom(2);
+  device.client.socket.disconnect();
+  await ada.api.chat.deleteMessage.mutate({ messageId: messages[0].id });
+  await sendMessage(ada, room, 'Missed');
+
+  device.client.socket.connect();
+
+  await expect.poll(chat.listBodies).toEqual(['2', 'Missed']);
+});
+
+test('a client too far behind starts again from the latest page', async () => {
+  const { ada, room, device, chat } = await openRoom(0);
+  device.client.socket.disconnect();
+  await sendNumberedMessages(server, ada, room, 151);
+
+  device.client.socket.connect();
+
+  await expect
+    .poll(chat.getHistory)
+    .toMatchObject({ lastSequence: 151, olderCursor: 102 });
+});
+
+test('a late older page does not restore a message deleted meanwhile', async () => {
+  const { ada, messages, device, chat } = await openRoom(52);
+  device.network.fetch = async (url, init) => {
+    const response = await fetch(url, init);
+    await ada.api.chat.deleteMessage.mutate({ messageId: messages[0].id });
+    await expect.poll(chat.getHistory).toMatchObject({ lastSequence: 53 });
+    return response;
+  };
+
+  await chat.timeline.loadOlderPage();
+
+  expect(chat.listBodies()?.slice(0, 2)).toEqual(['2', '3']);
+});
+
+test('a failed older page is reported and can be loaded again', async () => {
+  const { device, chat } = await openRoom(52);
+  device.network.fetch = vi.fn(fetch).mockImplementationOnce(loseRequest);
+
+  await chat.timeline.loadOlderPage();
+  expect(chat.timeline.state.getState().olderPageStatus).toBe('failed');
+  await chat.timeline.loadOlderPage();
+
+  expect(chat.listBodies()).toHaveLength(52);
+});
+
+test("a block removes the other member's loaded messages", async () => {
+  const { ada, ben, room, chat } = await openRoom(0);
+  await sendMessage(ada, room, 'Live');
+  await expect.poll(chat.listBodies).toEqual(['Live']);
+
+  await ada.api.moderation.blockMember.mutate({ memberId: ben.id });
+
+  await expect.poll(chat.listBodies).toEqual([]);
+});
+
+test('a failed reload is retried', async () => {
+  const { ada, room, device, chat } = await openRoom(0);
+  device.client.socket.disconnect();
+  await sendMessage(ada, room, 'Hello');
+  device.network.fetch = vi.fn(fetch).mockImplementationOnce(loseRequest);
+
+  await chat.timeline.reloadHistory();
+
+  await expect.poll(chat.listBodies).toEqual(['Hello']);
+});
+
+test('losing access to the room clears its history', async () => {
+  const { ada, ben, benEntryId, room, chat } = await openRoom(1);
+
+  await removeEntry(ben, benEntryId);
+  await sendMessage(ada, room, 'Members only');
+
+  await expect.poll(chat.getHistory).toBeNull();
+});
+
+test('markRead reports the loaded history once', async () => {
+  const { ben, device, chat } = await openRoom(2);
+  device.client.socket.disconnect();
+  device.network.fetch = vi.fn(fetch);
+
+  await chat.timeline.markRead();
+  await chat.timeline.markRead();
+
+  expect(device.network.fetch).toHaveBeenCalledTimes(1);
+  expect(await ben.api.chat.countUnreadRooms.query()).toBe(0);
+});
