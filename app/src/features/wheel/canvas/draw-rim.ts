@@ -119,7 +119,7 @@ function drawSpine(
     );
   }
   if (spine.image) {
-    drawSpineImage(canvas, spine.image, pose);
+    drawSpineImage(painter.canvas, spine.image, pose);
   }
   const x = left + pose.spineWidth / 2;
   const radius = MARK_RADIUS * turnFraction;
