@@ -1,3 +1,4 @@
+import type { MemberClient } from '../../dev/member-client';
 import type { ScratchServer } from '../../dev/scratch-server';
 
 /** Reads the code from the latest mail to `email`. */
@@ -35,4 +36,18 @@ export async function suspendMember(
     .set({ suspended_at: context.clock.now() })
     .where('id', '=', memberId)
     .execute();
+}
+
+export async function fetchInviteCode({ api }: MemberClient) {
+  return (await api.members.getCurrentMember.query()).inviteCode;
+}
+
+/** Returns the stored `invited_by` of the member with `email`. */
+export async function readInviterId({ context }: ScratchServer, email: string) {
+  const member = await context.database
+    .selectFrom('member')
+    .select('invited_by')
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
+  return member.invited_by;
 }
