@@ -2,6 +2,8 @@ import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
 import initSqlJs, { type Database } from 'sql.js';
 import type { CatalogueWork } from './catalogue-work';
 
+const INITIALS_SEPARATOR = /\.\s*(?=\p{Lu}\.)/gu;
+
 // popularity_rank is the rowid, so a table scan returns the best-known works first.
 const SCHEMA = `
   CREATE TABLE work (
@@ -54,14 +56,14 @@ function insertWorks(database: Database, works: CatalogueWork[]): void {
   const insertToken = database.prepare(
     'INSERT INTO search_token VALUES (?, ?)',
   );
-  // Open Library lists some ISBNs under several works. The best-known work keeps them.
-  const insertEdition = database.prepare(
-    'INSERT OR IGNORE INTO edition VALUES (?, ?)',
-  );
+  const insertEdition = database.prepare('INSERT INTO edition VALUES (?, ?)');
+  const insertedIsbns = new Set<string>();
 
   for (const [index, work] of works.entries()) {
     const popularityRank = index + 1;
     const tokens = listSearchTokens(work);
+    // Open Library lists some ISBNs under several works. The best-known work keeps them.
+    const isbns = work.isbns.filter((isbn) => !insertedIsbns.has(isbn));
     insertWork.run([
       popularityRank,
       work.workKey,
@@ -69,7 +71,7 @@ function insertWorks(database: Database, works: CatalogueWork[]): void {
       JSON.stringify(work.alternativeTitles),
       JSON.stringify(work.authors),
       work.year,
-      work.isbns[0] ?? null,
+      isbns[0] ?? null,
       work.coverFile,
       toSearchTokens(work.title).join(' '),
       tokens.map((token) => ` ${token}`).join(''),
@@ -77,13 +79,23 @@ function insertWorks(database: Database, works: CatalogueWork[]): void {
     for (const token of tokens) {
       insertToken.run([token, popularityRank]);
     }
-    for (const isbn of work.isbns) {
+    for (const isbn of new Set(isbns)) {
+      insertedIsbns.add(isbn);
       insertEdition.run([isbn, popularityRank]);
     }
   }
 }
 
 function listSearchTokens(work: CatalogueWork): string[] {
-  const texts = [work.title, ...work.alternativeTitles, ...work.authors];
+  // "J. R. R. Tolkien" is also typed as "JRR Tolkien".
+  const compactNames = work.authors.map((name) =>
+    name.replace(INITIALS_SEPARATOR, ''),
+  );
+  const texts = [
+    work.title,
+    ...work.alternativeTitles,
+    ...work.authors,
+    ...compactNames,
+  ];
   return [...new Set(texts.flatMap((text) => toSearchTokens(text)))];
 }

@@ -1,15 +1,6 @@
 import { bookReferenceSchema } from '@book-lovers/core/books/book';
-import { parseIsbn } from '@book-lovers/core/books/isbn';
+import { isbnSchema } from '@book-lovers/core/books/book-query';
 import { z } from 'zod';
-
-const isbnSchema = z.string().transform((text, context) => {
-  const result = parseIsbn(text);
-  if (result.status !== 'valid') {
-    context.addIssue(`"${text}" is not a valid ISBN`);
-    return z.NEVER;
-  }
-  return result.isbn13;
-});
 
 const listSchema = z
   .string()

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { parseWorkList } from './parse-work-list';
+
+test('parses every column of a line', () => {
+  const line =
+    'salt-road | 2 | -40 | Salt Road | Vera Quill; Bo Ek | Saltvägen | 0-306-40615-2';
+
+  expect(parseWorkList(line, 'list.txt')).toEqual([
+    {
+      workKey: 'salt-road',
+      tier: 2,
+      year: -40,
+      title: 'Salt Road',
+      authors: ['Vera Quill', 'Bo Ek'],
+      alternativeTitles: ['Saltvägen'],
+      isbns: ['9780306406157'],
+    },
+  ]);
+});
+
+test('the last two columns are optional', () => {
+  expect(
+    parseWorkList('salt | 2 | 1990 | Salt | Bo Ek', 'list.txt'),
+  ).toMatchObject([{ alternativeTitles: [], isbns: [] }]);
+});
+
+test('ignores comments and blank lines in a file saved on Windows', () => {
+  const text = '\uFEFF# comment\r\n\r\nsalt | 2 | 1990 | Salt | Bo Ek\r\n';
+
+  expect(parseWorkList(text, 'list.txt')).toMatchObject([
+    { authors: ['Bo Ek'] },
+  ]);
+});
+
+test.each([
+  ['Salt Road | 2 | 1990 | Salt | Bo Ek', 'workKey'],
+  ['salt | 6 | 1990 | Salt | Bo Ek', 'tier'],
+  ['salt | 2 | soon | Salt | Bo Ek', 'year'],
+  ['salt | 2 | 1990 | | Bo Ek', 'title'],
+  ['salt | 2 | 1990 | Salt', 'authors'],
+  ['salt | 2 | 1990 | Salt | Bo Ek | | 9780306406158', 'isbns'],
+  ['salt | 2 | 1990 | Salt | Bo Ek | | | extra', 'expected at most 7 columns'],
+])('the error for "%s" names the line and "%s"', (line, expectedText) => {
+  expect(() => parseWorkList(`# comment\n${line}`, 'list.txt')).toThrow(
+    `list.txt:2: ${expectedText}`,
+  );
+});
