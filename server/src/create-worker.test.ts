@@ -17,12 +17,15 @@ async function startWorker() {
   const app = await createWorker({ ...server.context, logger });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => app.close());
+  const listCompletedJobs = () =>
+    logRecords
+      .filter(({ msg }) => msg === 'Job completed')
+      .map(({ job }) => job)
+      .sort();
   return {
     close: () => app.close(),
-    waitForJob: (name) =>
-      expect
-        .poll(() => logRecords.find(({ job }) => job === name)?.msg)
-        .toBe('Job completed'),
+    listCompletedJobs,
+    waitForJob: (name) => expect.poll(listCompletedJobs).toContain(name),
     requestDigestRun: (token) =>
       fetch(`${url}/admin/digests`, {
         method: 'POST',
@@ -65,6 +68,19 @@ describe('jobs', () => {
     await closing;
 
     expect(listNews(subscriber)).toEqual([['Ada shelved “Emma”.']]);
+  });
+
+  test('every job completes once at start', async () => {
+    const worker = await startWorker();
+
+    await worker.close();
+
+    expect(worker.listCompletedJobs()).toEqual([
+      'prune-auth',
+      'prune-reports',
+      'prune-wheel',
+      'send-digests',
+    ]);
   });
 
   test('only expired codes, sessions and counters are pruned', async () => {

@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { pruneAuthRows } from './features/auth/prune';
 import { registerDigestAdminRoute } from './features/digests/admin-route';
 import { sendDueDigests } from './features/digests/send-due-digests';
+import { pruneResolvedReports } from './features/moderation/prune';
 import { pruneSyncRecords } from './features/wheel/prune-sync-records';
 import type { ServerContext } from './platform/context';
 import { createHttpServer } from './platform/http/http-server';
@@ -26,6 +27,11 @@ const JOBS: ScheduledJob[] = [
     run: (context, signal) => sendDueDigests(context, { signal }),
   },
   { name: 'prune-auth', intervalMs: PRUNE_INTERVAL_MS, run: pruneAuthRows },
+  {
+    name: 'prune-reports',
+    intervalMs: PRUNE_INTERVAL_MS,
+    run: pruneResolvedReports,
+  },
   {
     name: 'prune-wheel',
     intervalMs: PRUNE_INTERVAL_MS,

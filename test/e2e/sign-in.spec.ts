@@ -27,7 +27,7 @@ test('acceptance 1: a new account sees the empty wheel and "+"', async ({
     page.getByText('Your wheel is empty — add a book.'),
   ).toBeVisible();
   await expect(
-    page.getByRole('button', { name: 'Add a book' }).last(),
+    page.getByRole('button', { name: 'Add a book', exact: true }),
   ).toBeVisible();
 });
 
@@ -178,9 +178,7 @@ test('an account can be deleted before it has a name', async ({
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete for good');
 
-  await expect(
-    page.getByRole('button', { name: /Sign in|Send me a code/ }),
-  ).toBeVisible();
+  await expect(page.getByText(WELCOME_HEADING)).toBeVisible();
   expect(
     await server.context.database.selectFrom('member').selectAll().execute(),
   ).toEqual([]);

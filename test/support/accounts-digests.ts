@@ -1,6 +1,7 @@
 import { afterAll, afterEach } from 'vitest';
 import { sendDueDigests } from '../../server/src/features/digests/send-due-digests';
 import { startSmtpServer } from './accounts-smtp';
+import { createReader } from './people-helpers';
 import { startSharedServer } from './test-server';
 import { addBooks } from './wheel-helpers';
 
@@ -26,11 +27,8 @@ export async function startDigestFixture() {
       return member;
     },
 
-    async createReader(displayName: string, titles: string[]) {
-      const member = await server.createMember(displayName);
-      await addBooks(member, titles);
-      return member;
-    },
+    createReader: (displayName: string, titles: string[]) =>
+      createReader(server, displayName, titles),
 
     /** The "… shelved …" lines of each mail to `member`. */
     listNews: (member: { email: string }) =>

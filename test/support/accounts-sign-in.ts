@@ -27,17 +27,6 @@ export function getIncorrectCode(code: string) {
   return code === '00000000' ? '11111111' : '00000000';
 }
 
-export async function suspendMember(
-  { context }: ScratchServer,
-  memberId: string,
-) {
-  await context.database
-    .updateTable('member')
-    .set({ suspended_at: context.clock.now() })
-    .where('id', '=', memberId)
-    .execute();
-}
-
 export async function fetchInviteCode({ api }: MemberClient) {
   return (await api.members.getCurrentMember.query()).inviteCode;
 }

@@ -6,9 +6,9 @@ import { SPACING } from '../../ui/theme';
 import { InviteCard } from './invite-card';
 
 const COVERS = [
-  { width: 62, title: 'Passing', author: 'Nella Larsen' },
+  { width: 62, title: 'Kokoro', author: 'Natsume Sōseki' },
   { width: 84, title: 'A Room with a View', author: 'E. M. Forster' },
-  { width: 62, title: 'Emma', author: 'Jane Austen' },
+  { width: 62, title: 'Orlando', author: 'Virginia Woolf' },
 ];
 
 const styles = StyleSheet.create({

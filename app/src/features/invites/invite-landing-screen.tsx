@@ -1,6 +1,10 @@
 import { parseInviteCode } from '@book-lovers/core/members/invite-code';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../shell/routes';
+import { LoadingState } from '../../ui/loading-state';
+import { Screen } from '../../ui/screen';
+import { useTRPC } from '../connection/trpc';
 import { useSessionState } from '../session/session-provider';
 import { InvalidInvite } from './invalid-invite';
 import { MemberInvite } from './member-invite';
@@ -11,7 +15,21 @@ export function InviteLandingScreen({
 }: ScreenProps<'InviteLanding'>): ReactNode {
   const { session } = useSessionState();
   const inviteCode = parseInviteCode(route.params.code);
-  if (!inviteCode) {
+  const check = useQuery(
+    useTRPC().auth.checkInvite.queryOptions(
+      inviteCode ? { inviteCode } : skipToken,
+    ),
+  );
+
+  if (check.isLoading) {
+    return (
+      <Screen title="">
+        <LoadingState />
+      </Screen>
+    );
+  }
+  // A code that could not be checked proceeds: the server validates it on use.
+  if (!inviteCode || check.data?.isValid === false) {
     return <InvalidInvite />;
   }
   return session ? (

@@ -13,6 +13,8 @@ import { useCurrentMember } from '../session/use-current-member';
 import { InviteQrCode } from './invite-qr-code';
 import { useInviteSharing } from './use-invite-sharing';
 
+const URL_SCHEME = /^https?:\/\//;
+
 const useStyles = createStylesHook((colors) => ({
   panel: {
     gap: SPACING.md,
@@ -45,7 +47,7 @@ export function InviteSection(): ReactNode {
         <View style={styles.summaryText}>
           <Text variant="name">Invite friends</Text>
           <Text variant="caption" color="textMuted">
-            {inviteLink}
+            {inviteLink.replace(URL_SCHEME, '')}
           </Text>
         </View>
         <Icon glyph={ChevronRight} size={18} color="textMuted" />

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
 import { BarcodeScanner } from '../scanner/barcode-scanner';
 import { useSessionState } from '../session/session-provider';
@@ -39,8 +40,13 @@ export function ScanInviteScreen({
 
   return (
     <Screen title={isSignedIn ? 'Scan an invite' : 'Your invite'} isScrollable>
-      {isScannerOpen && (
+      {isScannerOpen ? (
         <BarcodeScanner kind="qr" onScan={handleScan} fallback={null} />
+      ) : (
+        <Text variant="prose">
+          Type the code your friend gave you, paste their link, or scan the QR
+          code on their phone.
+        </Text>
       )}
       <InviteCodeForm
         onFocus={() => setIsScannerOpen(false)}

@@ -26,10 +26,17 @@ const COVERS = [
 ];
 
 const SPINE_COUNT_PER_SIDE = 12;
-const FADING_SPINE_COUNT = 7;
-const SPINES = [-1, 1].flatMap((side) =>
-  Array.from({ length: SPINE_COUNT_PER_SIDE }, (_, index) => ({
-    angle: side * (72 + index * 6),
+const FADING_SPINE_COUNT = 6;
+const SPINES = [
+  { direction: -1, palettes: COVER_PALETTES.slice(0, SPINE_COUNT_PER_SIDE) },
+  {
+    direction: 1,
+    palettes: COVER_PALETTES.slice(-SPINE_COUNT_PER_SIDE).reverse(),
+  },
+].flatMap(({ direction, palettes }) =>
+  palettes.map((palette, index) => ({
+    palette,
+    angle: direction * (72 + index * 6),
     opacity: Math.min(1, (SPINE_COUNT_PER_SIDE - index) / FADING_SPINE_COUNT),
   })),
 );
@@ -44,9 +51,13 @@ function buildRimPath(endAngle: number): string {
   return arc()({ ...radii, startAngle: 0, endAngle }) ?? '';
 }
 
-function Spine({ angle, opacity }: (typeof SPINES)[number]): ReactNode {
-  const { cloth, accent } = selectByHash(COVER_PALETTES, `color ${angle}`);
-  const height = selectByHash(SPINE_HEIGHTS, `height ${angle}`);
+function Spine({
+  angle,
+  opacity,
+  palette,
+}: (typeof SPINES)[number]): ReactNode {
+  const { cloth, accent } = palette;
+  const height = selectByHash(SPINE_HEIGHTS, String(angle));
   const top = -RADIUS - height;
   const column = { x: -SPINE_WIDTH / 2, width: SPINE_WIDTH };
   return (

@@ -61,21 +61,10 @@ export function CodeStep({ email }: { email: string }): ReactNode {
   }
 
   return (
-    <Screen
-      title="Sign in"
-      isScrollable
-      footer={
-        <Button
-          label="Continue"
-          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
-          isBusy={verifyCode.isPending}
-          onPress={() => submitCode(code)}
-        />
-      }
-    >
+    <Screen title="Sign in" isScrollable>
       <StepHeading
         title="Check your mail"
-        message={`We sent a code to ${email}.`}
+        message={`We sent a code to\n${email}`}
       />
       <TextField
         label="Sign-in code"
@@ -90,6 +79,12 @@ export function CodeStep({ email }: { email: string }): ReactNode {
         maxFontSizeMultiplier={1.2}
         selectTextOnFocus
         style={styles.codeInput}
+      />
+      <Button
+        label="Continue"
+        isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+        isBusy={verifyCode.isPending}
+        onPress={() => submitCode(code)}
       />
       {requestCode.isSuccess && (
         <Notice icon={MailCheck} message="A new code is on its way." />

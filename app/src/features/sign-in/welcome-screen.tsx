@@ -5,7 +5,11 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
+import { useContentWidth } from '../../ui/use-content-width';
 import { WelcomeArt } from './welcome-art';
+
+/** Below this width, the full-size headline needs a third line. */
+const NARROW_WIDTH = 360;
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.lg, paddingVertical: SPACING.lg },
@@ -15,6 +19,8 @@ const styles = StyleSheet.create({
 export function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactNode {
+  const isNarrow = useContentWidth() < NARROW_WIDTH;
+
   return (
     <Screen>
       <ScrollView
@@ -26,12 +32,16 @@ export function WelcomeScreen({
         </Text>
         <WelcomeArt />
         <View style={styles.section}>
-          <Text role="heading" variant="title" align="center">
+          <Text
+            role="heading"
+            variant={isNarrow ? 'heading' : 'title'}
+            align="center"
+          >
             Meet people through the books you love
           </Text>
           <Text color="textMuted" align="center">
-            No photos, no swiping. Keep your reading on one wheel, and find the
-            readers who share your books.
+            No photos, no swiping. Keep your reading on one wheel, and see who
+            shares your taste.
           </Text>
         </View>
         <View style={styles.section}>

@@ -4,9 +4,9 @@ import {
   readInviterId,
   requestSignInCode,
   signInByEmail,
-  suspendMember,
 } from '../../../../test/support/accounts-sign-in';
 import { startSharedServer } from '../../../../test/support/test-server';
+import { suspendMember } from '../moderation/suspensions';
 
 const openServer = await startSharedServer();
 const inviteOnlyServer = await startSharedServer({
@@ -61,7 +61,7 @@ describe('with open sign-up', () => {
     const inviter = await server.createMember();
     const inviteCode = await fetchInviteCode(inviter);
 
-    await suspendMember(server, inviter.id);
+    await suspendMember(server.context, inviter.id);
 
     expect(await checkInvite(inviteCode)).toEqual({ isValid: false });
   });

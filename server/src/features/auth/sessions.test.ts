@@ -1,11 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 import { createHttpClient } from '../../../../dev/member-client';
-import {
-  signInByEmail,
-  suspendMember,
-} from '../../../../test/support/accounts-sign-in';
+import { signInByEmail } from '../../../../test/support/accounts-sign-in';
 import { startSharedServer } from '../../../../test/support/test-server';
+import { suspendMember } from '../moderation/suspensions';
 import { createSession } from './sessions';
 
 const server = await startSharedServer();
@@ -53,7 +51,7 @@ test('a session expires after 365 days', async () => {
 test('a suspended member is told whom to contact at sign-in', async () => {
   const member = await server.createMember();
 
-  await suspendMember(server, member.id);
+  await suspendMember(server.context, member.id);
 
   await expect(signInByEmail(server, member.email)).rejects.toThrow(
     'This account is suspended. You can write to hello@books.example.',

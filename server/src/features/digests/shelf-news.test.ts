@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { sendChanges } from '../../../../dev/wheel-client';
 import { startDigestFixture } from '../../../../test/support/accounts-digests';
-import { suspendMember } from '../../../../test/support/accounts-sign-in';
+import { blockMember } from '../../../../test/support/people-helpers';
 import { addBook, removeEntry } from '../../../../test/support/wheel-helpers';
+import { suspendMember } from '../moderation/suspensions';
 
 const { server, smtp, sendDigests, createSubscriber, createReader, listNews } =
   await startDigestFixture();
-const { database } = server.context;
 
 async function receiveNews(subscriber) {
   const { failedCount } = await sendDigests({ ignoreSchedule: true });
@@ -130,13 +130,8 @@ test('a block in either direction hides the reader', async () => {
   const ada = await createReader('Ada', ['Emma']);
   const bea = await createReader('Bea', ['Emma']);
   await createReader('Cy', ['Emma']);
-  await database
-    .insertInto('block')
-    .values([
-      { blocker: subscriber.id, blocked: ada.id },
-      { blocker: bea.id, blocked: subscriber.id },
-    ])
-    .execute();
+  await blockMember(subscriber, ada);
+  await blockMember(bea, subscriber);
 
   expect(await receiveNews(subscriber)).toEqual([['Cy shelved “Emma”.']]);
 });
@@ -144,7 +139,7 @@ test('a block in either direction hides the reader', async () => {
 test('a suspended member gets no mail', async () => {
   const subscriber = await createSubscriber(['Emma']);
   await createReader('Ada', ['Emma']);
-  await suspendMember(server, subscriber.id);
+  await suspendMember(server.context, subscriber.id);
 
   expect(await receiveNews(subscriber)).toEqual([]);
 });

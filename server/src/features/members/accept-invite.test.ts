@@ -3,6 +3,7 @@ import {
   fetchInviteCode,
   readInviterId,
 } from '../../../../test/support/accounts-sign-in';
+import { blockMember } from '../../../../test/support/people-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 
 const server = await startSharedServer();
@@ -42,10 +43,7 @@ test("a member's own invite is refused", async () => {
 test("a blocker's invite looks unknown to the blocked member", async () => {
   const member = await server.createMember();
   const inviter = await server.createMember();
-  await server.context.database
-    .insertInto('block')
-    .values({ blocker: inviter.id, blocked: member.id })
-    .execute();
+  await blockMember(inviter, member);
 
   await expect(acceptInvite(member, inviter)).rejects.toThrow(
     "That invite doesn't work.",

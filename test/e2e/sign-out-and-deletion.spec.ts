@@ -1,0 +1,147 @@
+import { createRoom, fetchBodies, sendMessage } from '../support/chat-helpers';
+import { addBook } from '../support/wheel-helpers';
+import { expectAccessible } from './support/accessibility';
+import { getMessage } from './support/chat';
+import { expect, test } from './support/fixtures';
+import { openTab, pressButton } from './support/navigation';
+import { openAsMember, signIn } from './support/session';
+import { getBook, openBook } from './support/wheel';
+
+async function expectSignedOut(page) {
+  await expect(page.getByText('I have an invite')).toBeVisible();
+}
+
+/** Lists the keys of localStorage and of the app's IndexedDB store. */
+function listStoredKeys(page) {
+  return page.evaluate(async () => {
+    const toPromise = (request) =>
+      new Promise((resolve) => {
+        request.onsuccess = () => resolve(request.result);
+      });
+    const database = await toPromise(indexedDB.open('book-lovers'));
+    const store = database.transaction('items').objectStore('items');
+    return [
+      ...Object.keys(localStorage),
+      ...(await toPromise(store.getAllKeys())),
+    ];
+  });
+}
+
+/** Starts reading "Emma" offline, and returns the member. */
+async function openWithUnsentChange(page, server, setOffline) {
+  const ada = await server.createMember('Ada');
+  await addBook(ada, 'Emma', 'pile');
+  await openAsMember(page, ada);
+  await openBook(page, 'Emma');
+  await setOffline(page, true);
+  await pressButton(page, 'Start reading');
+  await expect(getBook(page, 'Emma')).toHaveAccessibleName(/pending/);
+  return ada;
+}
+
+async function confirmDeletion(page) {
+  await pressButton(page, 'Delete my account');
+  await expectAccessible(page);
+  await pressButton(page, 'Delete for good');
+  await expectSignedOut(page);
+}
+
+// A request that is in flight when the session ends gets a 401.
+test.beforeEach(({ browserMonitor }) =>
+  browserMonitor.allowConsoleError(/status of 401/),
+);
+
+test('sign-out ends the session on the server', async ({ page, server }) => {
+  const ada = await server.createMember('Ada');
+  await openAsMember(page, ada, '/profile');
+  await pressButton(page, 'Sign out');
+  await expectAccessible(page);
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+
+  await expectSignedOut(page);
+  await expect
+    .poll(() =>
+      ada.api.members.getCurrentMember.query().catch(({ message }) => message),
+    )
+    .toBe('Please sign in.');
+});
+
+test('sign-out warns of unsent changes, then wipes the device', async ({
+  page,
+  server,
+  setOffline,
+}) => {
+  await openWithUnsentChange(page, server, setOffline);
+  await openTab(page, 'Profile');
+
+  await pressButton(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText(
+    "You'll lose 1 unsent change",
+  );
+  await pressButton(page, 'Sign out anyway');
+
+  await expectSignedOut(page);
+  await expect.poll(() => listStoredKeys(page)).toEqual([]);
+});
+
+test('an expired session keeps unsent changes for the next sign-in', async ({
+  page,
+  server,
+  setOffline,
+}) => {
+  const ada = await openWithUnsentChange(page, server, setOffline);
+  await ada.api.auth.endSession.mutate();
+  await setOffline(page, false);
+  await expectSignedOut(page);
+
+  await signIn(page, server, ada.email);
+
+  await expect(getBook(page, 'Emma')).toHaveAccessibleName(/reading now$/);
+});
+
+test('after deletion, room messages show as "former member"', async ({
+  page,
+  server,
+  openSecondBrowser,
+}) => {
+  const { ada, ben, room } = await createRoom(server);
+  await sendMessage(ada, room, 'What an ending.');
+  await openAsMember(page, ada, '/profile');
+  await pressButton(page, 'Delete account');
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
+  await expectAccessible(page);
+
+  await confirmDeletion(page);
+
+  const benPage = await openSecondBrowser(ben, `/rooms/${room.id}`);
+  await expect(
+    getMessage(benPage, 'former member: What an ending.'),
+  ).toBeVisible();
+});
+
+test('"Also erase my room messages" removes them', async ({ page, server }) => {
+  const { ada, ben, room } = await createRoom(server);
+  await sendMessage(ada, room, 'What an ending.');
+  await openAsMember(page, ada, '/profile/delete');
+
+  await page
+    .getByRole('checkbox', { name: 'Also erase my room messages' })
+    .click();
+  await confirmDeletion(page);
+
+  expect(await fetchBodies(ben, room)).not.toContain('What an ending.');
+});
+
+test('deletion wipes the device', async ({ page, server }) => {
+  const ada = await server.createMember('Ada');
+  await addBook(ada, 'Emma');
+  await openAsMember(page, ada, '/profile/delete');
+
+  await confirmDeletion(page);
+
+  await expect.poll(() => listStoredKeys(page)).toEqual([]);
+});
