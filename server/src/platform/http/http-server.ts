@@ -54,6 +54,16 @@ function registerHealthRoute(
   });
 }
 
+/** Fastify closes only connections that are idle when its shutdown begins. */
+function registerKeepAliveDrain(app: FastifyInstance): void {
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (!app.server.listening) {
+      app.server.closeIdleConnections();
+    }
+    done();
+  });
+}
+
 /** The base of the API and the worker: headers, limits, logging and `/health`. */
 export async function createHttpServer(
   context: ServerContext,
@@ -87,6 +97,7 @@ export async function createHttpServer(
 
   registerRequestLog(app, context.logger);
   registerErrorHandler(app, context);
+  registerKeepAliveDrain(app);
   registerHealthRoute(app, context);
   return app;
 }

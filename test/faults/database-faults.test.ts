@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+import { sendMessage as storeMessage } from '../../server/src/features/chat/send-message';
+import { toRoomChannel } from '../support/chat-helpers';
+import { openSocket } from '../support/chat-socket';
+import { addBook } from '../support/wheel-helpers';
+import { startCluster } from './support/cluster';
+import { runWorkload } from './support/workload';
+
+async function startOutage(database) {
+  await database.setAllowsConnections(false);
+  await database.terminateConnections();
+}
+
+test('terminating every database connection during writes loses and repeats nothing', async () => {
+  const cluster = await startCluster();
+  const processes = [...cluster.servers, await cluster.startWorker()];
+
+  const workload = await runWorkload(
+    cluster,
+    cluster.database.terminateConnections,
+  );
+
+  await workload.expectEveryWriteOnceInOrder();
+  expect(processes.map((child) => child.isRunning())).toEqual([
+    true,
+    true,
+    true,
+  ]);
+});
+
+test('/health follows the database through an outage', async () => {
+  const { database, servers } = await startCluster();
+  const getStatus = async () =>
+    (await fetch(`${servers[0].url}/health`)).status;
+
+  await startOutage(database);
+  await expect.poll(getStatus).toBe(503);
+
+  await database.setAllowsConnections(true);
+  await expect.poll(getStatus).toBe(200);
+});
+
+test('a message stored while the LISTEN connection is down still reaches an open socket', async () => {
+  const { context, createMember, database, servers } = await startCluster();
+  const member = await createMember();
+  const channel = toRoomChannel((await addBook(member, 'Emma')).bookId);
+  const socket = await openSocket(member.serverUrl, member);
+  await socket.subscribe(channel);
+  await startOutage(database);
+  await expect
+    .poll(() => servers[0].logMessages)
+    .toContain('LISTEN reconnection failed');
+
+  await storeMessage(context, member.id, {
+    id: crypto.randomUUID(),
+    channel,
+    body: 'Missed',
+    spoilerLevel: 0,
+  });
+  await database.setAllowsConnections(true);
+
+  await expect.poll(socket.listBodies).toEqual(['Missed']);
+});

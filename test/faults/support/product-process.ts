@@ -1,0 +1,53 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { tmpdir } from 'node:os';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { onTestFinished } from 'vitest';
+
+const BUILD_DIRECTORY = new URL('../../../server/dist/', import.meta.url);
+
+/** Runs a production entry point until the test ends, and waits until it listens. */
+export async function startProductProcess(
+  entryName: 'main' | 'worker',
+  env: Record<string, string>,
+) {
+  const entryPath = fileURLToPath(new URL(`${entryName}.js`, BUILD_DIRECTORY));
+  // Another working directory keeps a developer's .env out of the test.
+  const child = spawn(process.execPath, [entryPath], {
+    cwd: tmpdir(),
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exitCode = once(child, 'exit').then(([code]) => code);
+
+  function sendSignal(signal: NodeJS.Signals) {
+    child.kill(signal);
+    return exitCode;
+  }
+  onTestFinished(() => sendSignal('SIGKILL'));
+
+  const logMessages: string[] = [];
+  const url = await new Promise<string>((resolve, reject) => {
+    exitCode.then((code) =>
+      reject(new Error(`${entryName} exited with code ${code}`)),
+    );
+    createInterface(child.stdout).on('line', (line) => {
+      const record = JSON.parse(line);
+      logMessages.push(record.msg);
+      if (record.msg === 'Listening') {
+        resolve(record.url);
+      }
+    });
+  });
+
+  return {
+    url,
+    logMessages,
+    sendSignal,
+    isRunning: () => child.exitCode === null && child.signalCode === null,
+    getResidentMegabytes: () =>
+      Number(execFileSync('ps', ['-o', 'rss=', '-p', String(child.pid)])) /
+      1024,
+  };
+}
