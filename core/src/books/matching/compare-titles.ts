@@ -1,9 +1,11 @@
 import { truncateKey } from '../search-tokens';
-import { isRange } from './numbers';
-import type { ParsedTitle, Phrase, Subtitle } from './parse-title';
+import { hasDifferentNumbers, isRange } from './numbers';
+import type { ParsedTitle } from './parse-title';
+import { containsWords } from './phrase';
+import { isSubtitleVariant } from './subtitles';
+import { SERIES_WORDS } from './title-vocabulary';
 
 const FIRST_VOLUME = '1';
-const MIN_CONTAINED_WORD_COUNT = 3;
 
 export function isSameTitle(left: ParsedTitle, right: ParsedTitle): boolean {
   if (left.format !== right.format) {
@@ -74,7 +76,10 @@ function getVolume(title: ParsedTitle): string | null {
 }
 
 function isSameVolume(left: ParsedTitle, right: ParsedTitle): boolean {
-  if (hasSeriesConflict(left, right)) {
+  if (
+    hasSeriesConflict(left, right) ||
+    hasDifferentNumbers(left.remarks, right.remarks)
+  ) {
     return false;
   }
   return (
@@ -129,44 +134,12 @@ function canOmitSubtitle(title: ParsedTitle): boolean {
   if (series && isRange(series.position)) {
     return false;
   }
+  // After the name of a series, a subtitle is likely to name one of its books.
+  const isSeriesName =
+    isNamedAfterSeries(title) ||
+    title.main.words.some((word) => SERIES_WORDS.has(word));
   return (
     subtitle.kind === 'explanation' ||
-    (subtitle.kind === 'description' && !isNamedAfterSeries(title))
+    (subtitle.kind === 'description' && !isSeriesName)
   );
-}
-
-function isSubtitleVariant(left: Subtitle, right: Subtitle): boolean {
-  const kinds = [left.kind, right.kind];
-  if (kinds.includes('name') || hasDifferentNumbers(left, right)) {
-    return false;
-  }
-  return (
-    kinds.includes('explanation') ||
-    isExtensionOf(left, right) ||
-    isExtensionOf(right, left)
-  );
-}
-
-function isExtensionOf(longer: Phrase, shorter: Phrase): boolean {
-  return (
-    shorter.words.length >= MIN_CONTAINED_WORD_COUNT &&
-    containsWords(longer, shorter)
-  );
-}
-
-function containsWords(phrase: Phrase, part: Phrase): boolean {
-  return part.words.every((word) => phrase.words.includes(word));
-}
-
-/** "Diaries, 1931-1934" against "Diaries, 1934-1939". */
-function hasDifferentNumbers(left: Phrase, right: Phrase): boolean {
-  const leftNumbers = joinNumbers(left);
-  const rightNumbers = joinNumbers(right);
-  return (
-    leftNumbers !== '' && rightNumbers !== '' && leftNumbers !== rightNumbers
-  );
-}
-
-function joinNumbers({ words }: Phrase): string {
-  return words.filter((word) => /^\d+$/.test(word)).join();
 }

@@ -17,6 +17,12 @@ const NUMBER_WORD_VALUES = new Map([
 ]);
 const ROMAN_NUMERAL_VALUES = new Map(enumerateWords(ROMAN_NUMERALS));
 
+const NUMERAL = '(?:\\d{1,3}(?:\\.\\d+)?|[ivx]{1,5})\\b';
+/** The pattern of a volume number or range: "4", "iv", "1.5", "1-3", "1 and 2". */
+export const NUMBERING = `${NUMERAL}(?: ?(?:[-–&+]|and|to) ?#?${NUMERAL})*`;
+/** The pattern of the optional total in "1 of 2" and "1/2". */
+export const NUMBERING_TOTAL = '(?:(?: of |/)\\d+)?';
+
 const LATIN_WORD = /[a-z]+(?:'[a-z]+)?/g;
 const COMPOUND_NUMBER = /\b([a-z]+ty)[ -]([a-z]+)\b/g;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b/g;
@@ -43,6 +49,13 @@ export function normalizeNumbering(numbering: string): string {
 /** Whether the output of `normalizeNumbering` spans several volumes. */
 export function isRange(numbering: string): boolean {
   return numbering.includes('-');
+}
+
+/** Whether both texts have digits, and not the same ones: "1931-34" and "1934-39". */
+export function hasDifferentNumbers(left: string, right: string): boolean {
+  const leftDigits = left.replace(/\D/g, '');
+  const rightDigits = right.replace(/\D/g, '');
+  return leftDigits !== '' && rightDigits !== '' && leftDigits !== rightDigits;
 }
 
 function replaceCompoundNumber(

@@ -18,6 +18,13 @@ export const TRAILING_ARTICLE = new RegExp(
 /** "The", and the conjunctions that "&" can replace. */
 export const IGNORED_WORDS = new Set('the and et und ve'.split(' '));
 
+/** Words that do not count towards the length of a subtitle. */
+export const FUNCTION_WORDS = new Set([
+  ...LEADING_ARTICLES,
+  ...IGNORED_WORDS,
+  ...'of in on to for from at with de des du del'.split(' '),
+]);
+
 export const ABBREVIATIONS = new Map([
   ['doctor', 'dr'],
   ['mister', 'mr'],
@@ -31,11 +38,18 @@ export const SERIES_WORDS = new Set(
   'series saga trilogy duology quartet chronicles cycle'.split(' '),
 );
 
-export const VOLUME_WORD = joinAlternatives(
+const VOLUME_WORD = joinAlternatives(
   'vols?|volumes?|volumen|parts?|pt|parte|partie|books?|bk|no|issue',
   'season|episode|chapter|level|tome|tomo|tom|livre|libro|livro',
   'band|bd|teil|buch|deel|cilt|kitap|tap|том|книга|часть|الجزء|جلد',
 );
+
+/** The pattern of what precedes a volume number: "vol. ", "tome " or "#". */
+export const VOLUME_LABEL = `(?:${VOLUME_WORD}(?:\\.? |\\.|(?=\\d))#?|# ?)`;
+
+/** A volume in another language's words: "segunda parte", "2. cilt", "上". */
+export const NAMED_VOLUME =
+  /^(?:\S+ )?(?:parte|partie|tome|tomo|teil|band|cilt|том|часть|الجزء|جلد|[上中下][巻册冊]?)(?: \S+)?$/;
 
 const EDITION_ADJECTIVE = joinAlternatives(
   'anniversary|annotated|illustrated|revised|updated|expanded|unabridged',
@@ -85,5 +99,14 @@ export const EXPLANATORY_SUBTITLE = new RegExp(
   joinAlternatives(
     '^(?:how|why|what|when|or)\\b',
     `^an? .*\\b(?:${GENRE_NOUN}|history|story|life|guide|introduction|manifesto)\\b`,
+  ),
+);
+
+/** A subtitle that is descriptive however short: "a myth retold", "the logic of science". */
+export const DESCRIPTIVE_SUBTITLE = new RegExp(
+  joinAlternatives(
+    '^an? ',
+    '\\b(?:science|psychology|philosophy|politics|economics|theory)\\b',
+    '\\b(?:memoirs?|(?:auto)?biography|essays|reflections|lessons)\\b',
   ),
 );

@@ -2,10 +2,16 @@ import type {
   WorkMatcher,
   WorkQuery,
 } from '@book-lovers/core/books/matching/work-matcher';
-import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
+import {
+  createWorkSignature,
+  type TitleAndAuthors,
+  type WorkSignature,
+} from '@book-lovers/core/books/matching/work-signature';
 import type { Database } from '../../platform/database/database';
 import { isBookPublic } from './book-columns';
 import { matchAny } from './match-any';
+
+export type CandidateQuery = WorkQuery & TitleAndAuthors;
 
 /**
  * Adds to `matcher` the id of every stored book that one of `queries` could
@@ -14,12 +20,13 @@ import { matchAny } from './match-any';
 export async function loadCandidates(
   database: Database,
   matcher: WorkMatcher<string>,
-  queries: WorkQuery[],
+  queries: CandidateQuery[],
 ): Promise<void> {
   const ids = queries.flatMap((query) => query.id ?? []);
   const workKeys = queries.flatMap((query) => query.workKey ?? []);
   const isbns = queries.flatMap((query) => query.isbn13 ?? []);
   const titleKeys = queries.flatMap((query) => query.signature.titleKeys);
+  const getSignature = createSignatureCache(queries);
 
   const idRows = await database
     .selectFrom('book')
@@ -49,7 +56,7 @@ export async function loadCandidates(
     .execute();
   for (const row of isbnRows) {
     matcher.addIsbn(row.isbn13, {
-      signature: createWorkSignature(row),
+      signature: getSignature(row),
       value: row.book_id,
       isVerified: row.is_verified,
     });
@@ -62,6 +69,23 @@ export async function loadCandidates(
     .orderBy('id')
     .execute();
   for (const row of titleRows) {
-    matcher.addTitle(createWorkSignature(row), row.book_id);
+    matcher.addTitle(getSignature(row), row.book_id);
   }
+}
+
+/** Parsing dominates a large batch, and most rows repeat a query or another row. */
+function createSignatureCache(
+  queries: CandidateQuery[],
+): (book: TitleAndAuthors) => WorkSignature {
+  const getKey = ({ title, authors }: TitleAndAuthors): string =>
+    [title, ...authors].join('\0');
+  const signatures = new Map(
+    queries.map((query) => [getKey(query), query.signature]),
+  );
+  return (book) => {
+    const key = getKey(book);
+    const signature = signatures.get(key) ?? createWorkSignature(book);
+    signatures.set(key, signature);
+    return signature;
+  };
 }

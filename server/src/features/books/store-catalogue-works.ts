@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { WorkMatcher } from '@book-lovers/core/books/matching/work-matcher';
-import {
-  createWorkSignature,
-  type WorkSignature,
-} from '@book-lovers/core/books/matching/work-signature';
+import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
 import type { DatabaseTransaction } from '../../platform/database/database';
 import type { BookSource } from '../../platform/database/tables/books';
 import {
@@ -15,7 +12,7 @@ import {
   upsertBooks,
   upsertIsbns,
 } from './book-rows';
-import { loadCandidates } from './load-candidates';
+import { type CandidateQuery, loadCandidates } from './load-candidates';
 import { matchAny } from './match-any';
 
 type CatalogueSource = Exclude<BookSource, 'manual'>;
@@ -28,16 +25,10 @@ export interface CatalogueRecord extends Omit<
   isbns: string[];
 }
 
-interface TitleQuery {
-  title: string;
-  signature: WorkSignature;
-  workKey: string | null;
-}
-
 interface ParsedRecord {
   record: CatalogueRecord;
-  mainTitle: TitleQuery;
-  alternativeTitles: TitleQuery[];
+  mainTitle: CandidateQuery;
+  alternativeTitles: CandidateQuery[];
 }
 
 type AssignedRecord = ParsedRecord & { bookId: string };
@@ -60,8 +51,9 @@ export async function storeCatalogueWorks(
 
 function parseRecord(record: CatalogueRecord): ParsedRecord {
   const { workKey, authors } = record;
-  const toQuery = (title: string): TitleQuery => ({
+  const toQuery = (title: string): CandidateQuery => ({
     title,
+    authors,
     workKey,
     signature: createWorkSignature({ title, authors }),
   });
@@ -75,7 +67,7 @@ function parseRecord(record: CatalogueRecord): ParsedRecord {
 function listTitles({
   mainTitle,
   alternativeTitles,
-}: ParsedRecord): TitleQuery[] {
+}: ParsedRecord): CandidateQuery[] {
   return [mainTitle, ...alternativeTitles];
 }
 
@@ -131,10 +123,10 @@ async function writeRecords(
     source,
   }));
   const titles = records.flatMap((assigned) =>
-    listTitles(assigned).map(({ title, signature }) => ({
+    listTitles(assigned).map(({ title, authors, signature }) => ({
       bookId: assigned.bookId,
       title,
-      authors: assigned.record.authors,
+      authors,
       titleKeys: signature.titleKeys,
     })),
   );

@@ -1,0 +1,63 @@
+import { splitWords } from '../search-tokens';
+import { hasDifferentNumbers } from './numbers';
+import { containsWords, type Phrase, toPhrase } from './phrase';
+import {
+  DESCRIPTIVE_SUBTITLE,
+  EXPLANATORY_SUBTITLE,
+  FUNCTION_WORDS,
+} from './title-vocabulary';
+
+export interface Subtitle extends Phrase {
+  /**
+   * An `explanation` ("How Habits Work") varies between editions. A short `name`
+   * ("The Return of the King") identifies another book. A `description` is often
+   * omitted, but two different ones may be two books.
+   */
+  kind: 'explanation' | 'description' | 'name';
+}
+
+const MIN_DESCRIPTION_WORD_COUNT = 4;
+const MIN_CONTENT_WORD_COUNT = 3;
+/** The contents of an omnibus: "clouds / wasps / birds". */
+const TITLE_LIST = /[a-z] ?\/ ?[a-z]/;
+
+export function parseSubtitle(text: string): Subtitle | null {
+  const words = splitWords(text);
+  if (words.length === 0) {
+    return null;
+  }
+  const kind = TITLE_LIST.test(text) ? 'name' : classifySubtitle(words);
+  return { ...toPhrase(text), kind };
+}
+
+/** Whether two editions of one work could carry these subtitles. */
+export function isSubtitleVariant(left: Subtitle, right: Subtitle): boolean {
+  const kinds = [left.kind, right.kind];
+  if (kinds.includes('name') || hasDifferentNumbers(left.key, right.key)) {
+    return false;
+  }
+  return (
+    kinds.includes('explanation') ||
+    isExtensionOf(left, right) ||
+    isExtensionOf(right, left)
+  );
+}
+
+function classifySubtitle(words: string[]): Subtitle['kind'] {
+  const text = words.join(' ');
+  if (EXPLANATORY_SUBTITLE.test(text)) {
+    return 'explanation';
+  }
+  const contentWords = words.filter((word) => !FUNCTION_WORDS.has(word));
+  const isLong =
+    words.length >= MIN_DESCRIPTION_WORD_COUNT &&
+    contentWords.length >= MIN_CONTENT_WORD_COUNT;
+  return isLong || DESCRIPTIVE_SUBTITLE.test(text) ? 'description' : 'name';
+}
+
+function isExtensionOf(longer: Phrase, shorter: Phrase): boolean {
+  return (
+    shorter.words.length >= MIN_CONTENT_WORD_COUNT &&
+    containsWords(longer, shorter)
+  );
+}
