@@ -60,6 +60,9 @@ test('a first message appears live in the Messages tab, unread until it is opene
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Ada, 1 unread, Hello Ben' }).click();
   await expect(getMessage(page, 'Ada: Hello Ben')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'New messages' }),
+  ).toBeVisible();
   await pressButton(page, 'Back');
 
   await expect(

@@ -38,6 +38,8 @@ export interface MessagePage {
   lastSequence: number;
   /** The `beforeSequence` of the previous page, or null if there is none. */
   olderCursor: number | null;
+  /** Where the viewer's unread messages start, or null if there are none. */
+  firstUnreadSequence: number | null;
 }
 
 export const messageBodySchema = createTextSchema({

@@ -45,4 +45,6 @@ export type ServerFrame =
   | ({ type: 'inbox' } & Inbox)
   | ({ type: 'changes'; channel: Channel } & ChannelChanges)
   // The subscription has ended: fetch the latest page, then subscribe again.
-  | { type: 'reset'; channel: Channel };
+  | { type: 'reset'; channel: Channel }
+  // A block or an account deletion has invalidated every loaded history.
+  | { type: 'invalidate' };

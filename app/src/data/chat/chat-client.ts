@@ -89,6 +89,11 @@ export class ChatClient {
       case 'reset':
         void this.getChannelStores(frame.channel).timeline.reloadHistory();
         break;
+      case 'invalidate':
+        for (const { timeline } of this.storesByChannelKey.values()) {
+          timeline.invalidateHistory();
+        }
+        break;
       case 'heartbeat':
         break;
     }

@@ -52,6 +52,17 @@ export function addOlderPage(history: History, page: MessagePage): History {
   );
 }
 
+/** Finds the first message from another member that was unread on loading. */
+export function findFirstUnreadId(
+  { messages, firstUnreadSequence }: History,
+  viewerId: string,
+): string | undefined {
+  return messages.find(
+    ({ sequence, author }) =>
+      sequence >= (firstUnreadSequence ?? Infinity) && author?.id !== viewerId,
+  )?.id;
+}
+
 /** Ignores changes that do not continue `history`: a replaced subscription's. */
 export function applyChanges(
   history: History,

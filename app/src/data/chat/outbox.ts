@@ -7,7 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../devices/devices';
 import { createPrefixedStorage } from '../../devices/prefixed-storage';
 import type { ApiClient } from '../api/api-client';
-import { getErrorMessage } from '../api/api-error';
+import { classifyApiError, getErrorMessage } from '../api/api-error';
 import type { Timeline } from './timeline';
 
 const DRAFT_KEY = 'draft';
@@ -38,6 +38,13 @@ export interface OutboxDependencies {
 /** Keys sort in the order of writing. */
 function getUnsentKey({ createdAt, id }: UnsentMessage): string {
   return `${UNSENT_KEY_PREFIX}${createdAt}/${id}`;
+}
+
+/** The text stays on screen, so it must still be true once back online. */
+function describeFailure(error: unknown): string {
+  return classifyApiError(error) === 'offline'
+    ? 'The connection was lost.'
+    : getErrorMessage(error);
 }
 
 export function canSendDraft({ body }: Draft): boolean {
@@ -131,7 +138,7 @@ export class Outbox {
         this.timeline.addSentMessage(stored);
       }
     } catch (error) {
-      this.setFailure(id, getErrorMessage(error));
+      this.setFailure(id, describeFailure(error));
     }
   }
 

@@ -89,6 +89,21 @@ test("a block removes the other member's loaded messages", async () => {
   await expect.poll(chat.listBodies).toEqual([]);
 });
 
+test('a block discards the cached history of a closed room', async () => {
+  const { ada, ben, room } = await createRoom(server);
+  await sendMessage(ada, room, 'Hello');
+  const { client } = startChatDevice(server.url, ben);
+  const { timeline } = client.getChannelStores(room);
+  await new Promise((resolve) => client.inbox.subscribe(resolve));
+  const removeViewer = timeline.addViewer();
+  await expect.poll(() => timeline.state.getState().history).not.toBeNull();
+  removeViewer();
+
+  await ben.api.moderation.blockMember.mutate({ memberId: ada.id });
+
+  await expect.poll(() => timeline.state.getState().history).toBeNull();
+});
+
 test('a failed reload is retried', async () => {
   const { ada, room, device, chat } = await openRoom(0);
   device.client.socket.disconnect();

@@ -37,6 +37,7 @@ export class Timeline {
   private isReloadNeeded = true;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private readSequence = 0;
+  private readReport: Promise<void> = Promise.resolve();
 
   constructor(
     readonly channel: Channel,
@@ -77,6 +78,15 @@ export class Timeline {
       if (reloadCount === this.reloadCount) {
         this.handleReloadFailure(error, retryCount);
       }
+    }
+  }
+
+  /** Reloads a history that is on screen, and discards one that is only cached. */
+  invalidateHistory(): void {
+    if (this.viewerCount > 0) {
+      void this.reloadHistory();
+    } else {
+      this.state.setState({ history: null });
     }
   }
 
@@ -133,18 +143,18 @@ export class Timeline {
   }
 
   /** Reports the loaded history as read, unless it has been reported already. */
-  async markRead(): Promise<void> {
+  markRead(): Promise<void> {
     const sequence = this.state.getState().history?.lastSequence;
-    if (!sequence || sequence === this.readSequence) {
-      return;
+    if (sequence && sequence !== this.readSequence) {
+      this.readSequence = sequence;
+      this.readReport = this.api.chat.markRead
+        .mutate({ channel: this.channel, sequence })
+        .catch(() => {
+          // The next call reports it again.
+          this.readSequence = 0;
+        });
     }
-    this.readSequence = sequence;
-    try {
-      await this.api.chat.markRead.mutate({ channel: this.channel, sequence });
-    } catch {
-      // The next call reports it again.
-      this.readSequence = 0;
-    }
+    return this.readReport;
   }
 
   private cancelReload(): void {

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   title: { flex: 1 },
-  preview: { flex: 1, fontSize: 14, lineHeight: 20 },
+  preview: { flex: 1, minWidth: 0, fontSize: 14, lineHeight: 20 },
 });
 
 interface ChannelRowProps {

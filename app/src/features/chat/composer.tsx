@@ -2,8 +2,8 @@ import { MAX_MESSAGE_LENGTH } from '@book-lovers/core/limits';
 import { formatNumber } from '@book-lovers/core/text/format-count';
 import { countCodePoints } from '@book-lovers/core/text/text-schema';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Platform, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { canSendDraft, type Outbox } from '../../data/chat/outbox';
 import { IconButton } from '../../ui/icon-button';
@@ -73,6 +73,7 @@ export function Composer({
 }: ComposerProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
   const isOnline = useIsOnline();
   const { draft, hasStorageError } = useStore(outbox.state);
   const canSend = isOnline && canSendDraft(draft);
@@ -80,6 +81,10 @@ export function Composer({
   function sendDraft(): void {
     if (canSend) {
       void outbox.sendDraft();
+    }
+    // A browser moves the focus to the pressed button, which closes the keyboard.
+    if (Platform.OS === 'web') {
+      inputRef.current?.focus();
     }
   }
 
@@ -97,6 +102,7 @@ export function Composer({
         {leading}
         <MultilineInput
           inputProps={{
+            ref: inputRef,
             'aria-label': 'Message',
             placeholder: 'Write a message',
             placeholderTextColor: colors.textMuted,

@@ -39,6 +39,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.outline,
   },
   foldedLabel: { flexShrink: 1 },
+  // Right-to-left text aligns to the right.
+  body: { textAlign: 'auto' },
   spoilerMark: { fontWeight: '600' },
 }));
 
@@ -100,7 +102,9 @@ export function MessageBubble({
           {spoilerMark}
         </Text>
       )}
-      <Text color={isOwn ? 'background' : 'text'}>{body}</Text>
+      <Text color={isOwn ? 'background' : 'text'} style={styles.body}>
+        {body}
+      </Text>
     </Touchable>
   );
 }

@@ -1,5 +1,8 @@
 import { getAuthorName } from '@book-lovers/core/chat/message';
-import { formatMessageTime } from '@book-lovers/core/chat/time-labels';
+import {
+  formatMessageDay,
+  formatMessageTime,
+} from '@book-lovers/core/chat/time-labels';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,8 +16,8 @@ import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { AvatarLink } from './avatar-link';
-import { DayMarker } from './day-marker';
 import { MessageBubble } from './message-bubble';
+import { TimelineDivider } from './timeline-divider';
 
 const styles = StyleSheet.create({
   row: { paddingTop: 2 },
@@ -39,6 +42,7 @@ interface MessageRowProps extends TimelineRow {
   outbox: Outbox;
   /** Rooms name each author. A thread has only one other member. */
   isAuthorShown: boolean;
+  isFirstUnread: boolean;
   isFolded: boolean;
   onUnfold: (messageId: string) => void;
   onSelect: (message: TimelineMessage) => void;
@@ -96,7 +100,14 @@ export const MessageRow = memo(function MessageRow(
 
   return (
     <View>
-      {props.isFirstOfDay && <DayMarker timestamp={message.createdAt} />}
+      {props.isFirstOfDay && (
+        <TimelineDivider
+          label={formatMessageDay(message.createdAt, new Date())}
+        />
+      )}
+      {props.isFirstUnread && (
+        <TimelineDivider label="New messages" isHighlighted />
+      )}
       <View style={isFirstInGroup ? styles.groupStart : styles.row}>
         {isAuthorShown && isFirstInGroup && (
           <Text

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 export interface MultilineInputProps {
-  inputProps: TextInputProps;
+  inputProps: TextInputProps & { ref: Ref<TextInput> };
   /** Called on the web only: on a phone, Return adds a line. */
   onSubmitKey: () => void;
 }

@@ -9,9 +9,11 @@ import {
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { ChannelStores } from '../../data/chat/chat-client';
+import { findFirstUnreadId } from '../../data/chat/history';
 import {
   isUnsent,
   toTimelineRows,
+  type TimelineMessage,
   type TimelineRow,
 } from '../../data/chat/timeline-rows';
 import { QueryFallback } from '../connection/query-fallback';
@@ -37,14 +39,15 @@ export function TimelineView({
 }: TimelineViewProps): ReactNode {
   const { timeline, outbox } = stores;
   const { memberId } = useSession();
-  const messages = useStore(timeline.state, (state) => state.history?.messages);
-  const error = useStore(timeline.state, (state) => state.error);
+  const { history, error } = useStore(timeline.state);
+  const messages = history?.messages;
+  const firstUnreadId = history && findFirstUnreadId(history, memberId);
   const unsentMessages = useStore(
     outbox.state,
     (state) => state.unsentMessages,
   );
   const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
-  const [selection, setSelection] = useState<TimelineRow['message']>();
+  const [selection, setSelection] = useState<TimelineMessage>();
   const rows = useMemo(
     () => toTimelineRows([...(messages ?? []), ...unsentMessages], memberId),
     [messages, unsentMessages, memberId],
@@ -56,7 +59,7 @@ export function TimelineView({
   const unfoldMessage = useCallback((messageId: string) => {
     setUnfoldedIds((ids) => [...ids, messageId]);
   }, []);
-  const selectMessage = useCallback((message: TimelineRow['message']) => {
+  const selectMessage = useCallback((message: TimelineMessage) => {
     Keyboard.dismiss();
     setSelection(message);
   }, []);
@@ -70,6 +73,7 @@ export function TimelineView({
         {...row}
         outbox={outbox}
         isAuthorShown={timeline.channel.kind === 'room' && !isOwn}
+        isFirstUnread={message.id === firstUnreadId}
         isFolded={isSpoiler && !unfoldedIds.includes(message.id)}
         onUnfold={unfoldMessage}
         onSelect={selectMessage}

@@ -9,7 +9,7 @@ import { SPACING } from '../../ui/theme';
 
 /** Each suits any kind of book, and can be answered before its end. */
 const OPENING_QUESTIONS = [
-  'What made you pick this one up?',
+  'What made you pick it up?',
   'Which line would you read aloud to a friend?',
   'Where were you when you started it?',
   'Who would you give this book to, and why?',

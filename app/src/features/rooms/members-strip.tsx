@@ -1,14 +1,9 @@
-import { formatCount, formatNumber } from '@book-lovers/core/text/format-count';
+import { formatNumber } from '@book-lovers/core/text/format-count';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ApiOutputs } from '../../data/api/api-client';
 import { Text } from '../../ui/text';
-import {
-  createStylesHook,
-  MIN_TOUCH_SIZE,
-  SCREEN_MARGIN,
-  SPACING,
-} from '../../ui/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { AvatarLink } from '../chat/avatar-link';
 
 type Room = ApiOutputs['chat']['getRoom'];
@@ -24,9 +19,9 @@ const useStyles = createStylesHook((colors) => ({
   members: {
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
-    paddingLeft: SCREEN_MARGIN,
+    paddingHorizontal: SPACING.md,
   },
-  caption: { paddingRight: SPACING.sm },
+  caption: { paddingHorizontal: SPACING.sm },
   trailing: { paddingLeft: SPACING.sm, paddingRight: SPACING.md },
 }));
 
@@ -35,11 +30,11 @@ function Members({ otherMemberCount, otherMembers }: Room): ReactNode {
   const unlistedCount = otherMemberCount - otherMembers.length;
   return (
     <>
-      <Text variant="caption" color="textMuted" style={styles.caption}>
-        {otherMemberCount === 0
-          ? 'No other readers yet'
-          : formatCount(otherMemberCount, 'other reader')}
-      </Text>
+      {otherMemberCount === 0 && (
+        <Text variant="caption" color="textMuted" style={styles.caption}>
+          No other readers yet
+        </Text>
+      )}
       {otherMembers.map((member) => (
         <AvatarLink key={member.id} member={member} />
       ))}

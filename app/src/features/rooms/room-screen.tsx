@@ -1,4 +1,5 @@
 import { getReadingProgress } from '@book-lovers/core/chat/spoilers';
+import { formatCount } from '@book-lovers/core/text/format-count';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../shell/routes';
 import { Screen } from '../../ui/screen';
@@ -15,17 +16,16 @@ export function RoomScreen({ route }: ScreenProps<'Room'>): ReactNode {
   const { stores, room, entry } = useRoom(bookId);
   const book = room?.book ?? entry?.book;
   const canPost = entry !== undefined && entry.state !== 'pile';
+  const subtitle = room?.otherMemberCount
+    ? formatCount(room.otherMemberCount, 'other reader')
+    : book?.authors.join(', ');
 
   function draftQuestion(question: string): void {
     void stores.outbox.appendToDraft(question);
   }
 
   return (
-    <Screen
-      key={bookId}
-      title={book?.title ?? 'Room'}
-      subtitle={book?.authors.join(', ')}
-    >
+    <Screen key={bookId} title={book?.title ?? 'Room'} subtitle={subtitle}>
       <MembersStrip
         room={room}
         trailing={

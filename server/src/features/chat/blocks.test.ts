@@ -93,7 +93,7 @@ describe.each(['Ada blocks Ben', 'Ben blocks Ada'])('after %s', (direction) => {
     expect(adaSocket.listBodies()).toEqual([]);
   });
 
-  test('a subscription that was already open is reset and gets nothing of Ben', async () => {
+  test('a subscription that was already open is invalidated and gets nothing of Ben', async () => {
     const { ada, ben, room } = await createRoom(server);
     const socket = await openSocket(server.url, ada);
     await socket.subscribe(room);
@@ -101,7 +101,8 @@ describe.each(['Ada blocks Ben', 'Ben blocks Ada'])('after %s', (direction) => {
     await createBlock(ada, ben);
     await sendMessage(ben, room, 'Live');
 
-    await socket.waitForFrame({ type: 'reset', channel: room });
+    await socket.waitForFrame({ type: 'invalidate' });
+    await socket.waitForFrame({ type: 'changes', lastSequence: 1 });
     expect(socket.listBodies()).toEqual([]);
   });
 

@@ -9,7 +9,7 @@ export const STREAM_CHANGED_CHANNEL = 'chat_stream';
 export const INBOX_CHANGED_CHANNEL = 'chat_inbox';
 
 /** Triggers publish the id of a member who must reload every open channel. */
-export const MEMBER_RESET_CHANNEL = 'chat_reset';
+export const VISIBILITY_CHANGED_CHANNEL = 'chat_visibility';
 
 export function publishInboxChange(
   database: Database,

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { isVisibleTo } from '../people/visibility';
 import { selectMessages } from './message-query';
+import { findFirstUnreadSequence } from './read-state';
 import {
   getRoomAccess,
   PREVIEW_MESSAGE_COUNT,
@@ -30,7 +31,12 @@ export async function listMessages(
     (await getRoomAccess(database, viewerId, channel.id)) === 'preview';
   const head = await findStreamHead(database, toStream(viewerId, channel));
   if (!head) {
-    return { messages: [], lastSequence: 0, olderCursor: null };
+    return {
+      messages: [],
+      lastSequence: 0,
+      olderCursor: null,
+      firstUnreadSequence: null,
+    };
   }
 
   const pageSize = isPreview ? PREVIEW_MESSAGE_COUNT : PAGE_SIZE;
@@ -59,6 +65,11 @@ export async function listMessages(
     messages,
     lastSequence: head.lastSequence,
     olderCursor: hasOlder ? oldest.sequence : null,
+    firstUnreadSequence: await findFirstUnreadSequence(
+      database,
+      viewerId,
+      channel,
+    ),
   };
 }
 

@@ -13,8 +13,8 @@ import { deleteOwnMessage } from './delete-message';
 import { getRoom } from './get-room';
 import { countUnreadRooms, listRooms } from './list-rooms';
 import { listThreads } from './list-threads';
-import { markRead } from './mark-read';
 import { listMessages } from './read-messages';
+import { markRead } from './read-state';
 import { sendMessage } from './send-message';
 import { getThreadAccess } from './thread-access';
 

@@ -48,8 +48,17 @@ export function acceptSocket(
     }
   }
 
-  function handleFrame(frame: ClientFrame): void {
-    if (frame.type === 'authenticate' && !hasReceivedToken) {
+  function countFrame(): void {
+    frameCount += 1;
+    if (frameCount > MAX_FRAMES_PER_HEARTBEAT) {
+      closeForViolation('Frame rate limit exceeded');
+    }
+  }
+
+  function handleFrame(frame: ClientFrame | undefined): void {
+    if (!frame) {
+      closeForViolation('Invalid frame');
+    } else if (frame.type === 'authenticate' && !hasReceivedToken) {
       hasReceivedToken = true;
       authenticateSocket(frame.token).catch((err: unknown) => {
         context.logger.warn({ err }, 'Socket authentication failed');
@@ -82,19 +91,12 @@ export function acceptSocket(
   const heartbeatTimer = setInterval(checkHeartbeat, HEARTBEAT_INTERVAL_MS);
 
   socket.on('message', (data: Buffer) => {
-    if (socket.readyState !== socket.OPEN) {
-      return;
-    }
-    frameCount += 1;
-    const frame = parseFrame(data);
-    if (!frame) {
-      closeForViolation('Invalid frame');
-    } else if (frameCount > MAX_FRAMES_PER_HEARTBEAT) {
-      closeForViolation('Frame rate limit exceeded');
-    } else {
-      handleFrame(frame);
+    countFrame();
+    if (socket.readyState === socket.OPEN) {
+      handleFrame(parseFrame(data));
     }
   });
+  socket.on('ping', countFrame);
   socket.on('pong', () => {
     isAwaitingPong = false;
   });

@@ -7,11 +7,11 @@ import {
 import { SESSION_ENDED_CHANNEL } from '../../auth/sessions';
 import {
   INBOX_CHANGED_CHANNEL,
-  MEMBER_RESET_CHANNEL,
+  VISIBILITY_CHANGED_CHANNEL,
   STREAM_CHANGED_CHANNEL,
 } from '../notifications';
 import { getStreamKey, toStream, type Stream } from '../stream';
-import type { Connection } from './connection';
+import { sendFrame, type Connection } from './connection';
 import { InboxFeed } from './inbox-feed';
 import { Multimap } from './multimap';
 import { StreamFeed } from './stream-feed';
@@ -36,7 +36,8 @@ export class Hub {
         [STREAM_CHANGED_CHANNEL]: (streamKey) =>
           this.streamFeeds.get(streamKey)?.delivery.requestRun(),
         [INBOX_CHANGED_CHANNEL]: (memberId) => this.refreshInboxes(memberId),
-        [MEMBER_RESET_CHANNEL]: (memberId) => this.resetMember(memberId),
+        [VISIBILITY_CHANGED_CHANNEL]: (memberId) =>
+          this.invalidateHistories(memberId),
         [SESSION_ENDED_CHANNEL]: (sessionId) =>
           this.connectionsBySessionId.get(sessionId).forEach(closeEndedSession),
       },
@@ -98,11 +99,9 @@ export class Hub {
     }
   }
 
-  private resetMember(memberId: string): void {
+  private invalidateHistories(memberId: string): void {
     for (const connection of this.connectionsByMemberId.get(memberId)) {
-      for (const streamKey of connection.streamKeys) {
-        this.streamFeeds.get(streamKey)?.resetSubscription(connection);
-      }
+      sendFrame(connection, { type: 'invalidate' });
     }
     this.refreshInboxes(memberId);
   }

@@ -53,12 +53,9 @@ export class StreamFeed {
   }
 
   /** Ends a subscription and tells its client to reload the channel. */
-  resetSubscription(connection: Connection): void {
-    const channel = this.subscriptions.get(connection)?.channel;
-    if (channel) {
-      this.removeSubscription(connection);
-      sendFrame(connection, { type: 'reset', channel });
-    }
+  private resetSubscription({ connection, channel }: Subscription): void {
+    this.removeSubscription(connection);
+    sendFrame(connection, { type: 'reset', channel });
   }
 
   private async deliverBatch(): Promise<void> {
@@ -97,7 +94,7 @@ export class StreamFeed {
       }
       const access = accessBySessionId.get(connection.sessionId);
       if (!access || !canCatchUp(batch, cursor, access.level)) {
-        this.resetSubscription(connection);
+        this.resetSubscription(subscription);
         continue;
       }
       const frameKey = `${channel.id} ${cursor} ${access.hiddenAuthorIds.join()}`;

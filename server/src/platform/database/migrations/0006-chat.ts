@@ -83,16 +83,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     -- These changes alter what a member sees without advancing any counter.
     -- The trigger's arguments name the columns that hold the members' ids.
-    create function notify_chat_reset() returns trigger
+    create function notify_chat_visibility() returns trigger
     language plpgsql as $$
     begin
-      perform pg_notify('chat_reset', to_jsonb(coalesce(new, old)) ->> name)
+      perform pg_notify('chat_visibility', to_jsonb(coalesce(new, old)) ->> name)
       from unnest(tg_argv) as name;
       return null;
     end $$;
     create trigger block_changed after insert or delete on block
-      for each row execute function notify_chat_reset('blocker', 'blocked');
+      for each row execute function notify_chat_visibility('blocker', 'blocked');
     create trigger conversation_deleted after delete on conversation
-      for each row execute function notify_chat_reset('member_a', 'member_b');
+      for each row execute function notify_chat_visibility('member_a', 'member_b');
   `.execute(database);
 }

@@ -1,6 +1,8 @@
 import type { Channel } from '@book-lovers/core/chat/channel';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
+import type { Database } from '../../platform/database/database';
+import { unreadThreadMessages } from './inbox';
 import { publishInboxChange } from './notifications';
 
 interface ReadPosition {
@@ -58,4 +60,28 @@ export function markRead(
   return position.channel.kind === 'room'
     ? markRoomRead(context, memberId, position)
     : markThreadRead(context, memberId, position);
+}
+
+/** Returns null when nothing is unread, and for a room never opened before. */
+export async function findFirstUnreadSequence(
+  database: Database,
+  memberId: string,
+  channel: Channel,
+): Promise<number | null> {
+  const query =
+    channel.kind === 'room'
+      ? sql<{ sequence: number }>`
+          select last_read_sequence + 1 as sequence
+          from room_read_marker
+          join room on room.id = book_id and last_sequence > last_read_sequence
+          where member_id = ${memberId} and book_id = ${channel.id}
+        `
+      : sql<{ sequence: number | null }>`
+          select min(unread.sequence) as sequence
+          from thread
+          cross join lateral ${unreadThreadMessages} as unread
+          where member_id = ${memberId} and other_id = ${channel.id}
+        `;
+  const { rows } = await query.execute(database);
+  return rows[0]?.sequence ?? null;
 }
