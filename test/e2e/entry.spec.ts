@@ -1,0 +1,174 @@
+import { addBook, addBooks, fetchWheel } from '../support/wheel-helpers';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { pressButton } from './support/navigation';
+import { openAsMember } from './support/session';
+import { getBook, openBook } from './support/wheel';
+
+/** Gives a new member one book, "Ash", and turns it round. */
+async function openOnlyBook(page, server, state, options = {}) {
+  const member = await server.createMember();
+  await addBook(member, 'Ash', state, options);
+  await openAsMember(page, member);
+  return { member, card: await openBook(page, 'Ash') };
+}
+
+async function typeNote(page, note) {
+  await pressButton(page, 'Edit note');
+  await page.getByLabel('Your note').fill(note);
+}
+
+for (const [state, action, expectedName] of [
+  ['pile', 'Start reading', /reading now$/],
+  ['reading', 'Mark read', /read \d+ \w+ \d{4}$/],
+  ['reading', 'Move to pile', /pile 1 of 1, up next$/],
+  ['shelf', 'Read again', /reading now$/],
+]) {
+  test(`"${action}" moves a ${state} book`, async ({ page, server }) => {
+    await openOnlyBook(page, server, state);
+
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: action })
+      .click();
+
+    await expect(getBook(page, 'Ash')).toHaveAccessibleName(expectedName);
+  });
+}
+
+test('the back of a book shows its note and who else is reading it', async ({
+  page,
+  server,
+}) => {
+  await addBook(await server.createMember('Bea'), 'Ash', 'reading');
+
+  const { card } = await openOnlyBook(page, server, 'shelf', {
+    note: 'From Mum',
+  });
+
+  await expect(card).toContainText('From Mum');
+  await expect(card).toContainText('1 member is reading this');
+  await card
+    .getByRole('button', { name: "Open Bea's wheel" })
+    .click({ trial: true });
+  await expectAccessible(page);
+});
+
+test('"Mark read" offers the room when others are in it', async ({
+  page,
+  server,
+}) => {
+  const { bookId } = await addBook(await server.createMember(), 'Ash');
+  await openOnlyBook(page, server, 'reading');
+
+  await pressButton(page, 'Mark read');
+  await expect(page.getByText('1 other reader is in its room.')).toBeVisible();
+  await pressButton(page, 'Open room');
+
+  await expect(page).toHaveURL(`/rooms/${bookId}`);
+});
+
+test('a note is saved with "Show to members"', async ({ page, server }) => {
+  const { member } = await openOnlyBook(page, server, 'shelf');
+  await typeNote(page, '<b>Loved</b> it');
+  await page.getByRole('switch', { name: 'Show to members' }).click();
+  await expectAccessible(page);
+
+  await pressButton(page, 'Save note');
+
+  await expect(page.getByText('Shown to members')).toBeVisible();
+  await expect
+    .poll(() => fetchWheel(member))
+    .toMatchObject({
+      shelf: [{ note: '<b>Loved</b> it', isNoteShared: true }],
+    });
+});
+
+test('a note over 1,000 characters is refused with the limit', async ({
+  page,
+  server,
+}) => {
+  await openOnlyBook(page, server, 'shelf');
+  await typeNote(page, 'a'.repeat(1001));
+
+  await pressButton(page, 'Save note');
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'Your note can have at most 1,000 characters.',
+  );
+});
+
+test('closing the note editor asks before discarding typed text', async ({
+  page,
+  server,
+}) => {
+  await openOnlyBook(page, server, 'shelf');
+  await typeNote(page, 'Half a thought');
+
+  await page.keyboard.press('Escape');
+  await pressButton(page, 'Keep writing');
+
+  await expect(page.getByLabel('Your note')).toHaveValue('Half a thought');
+});
+
+test('a "long ago" finish can be changed to a month of another year', async ({
+  page,
+  server,
+}) => {
+  const lastYear = new Date().getFullYear() - 1;
+  await openOnlyBook(page, server, 'shelf');
+  await pressButton(page, 'Edit dates');
+
+  await page.getByRole('radio', { name: 'A month' }).click();
+  await pressButton(page, 'Previous year');
+  await page.getByRole('radio', { name: `March ${lastYear}` }).click();
+  await expectAccessible(page);
+  await pressButton(page, 'Save dates');
+
+  await expect(page.getByText(`Finished March ${lastYear}`)).toBeVisible();
+});
+
+test('making a book private takes it out of the five', async ({
+  page,
+  server,
+}) => {
+  await openOnlyBook(page, server, 'shelf', { isInFive: true });
+
+  await pressButton(page, 'Make private');
+  await pressButton(page, 'Close');
+
+  await expect(getBook(page, 'Ash')).toHaveAccessibleName(/long ago, private$/);
+});
+
+test('reordering updates the turn at once', async ({ page, server }) => {
+  const member = await server.createMember();
+  await addBooks(member, ['Ash', 'Birch', 'Cedar'], 'pile');
+  await openAsMember(page, member);
+  const card = await openBook(page, 'Birch');
+
+  await pressButton(page, 'Later');
+  await expect(card).toContainText('No. 3, in about 6 weeks');
+
+  await pressButton(page, 'Read next');
+  await expect(card).toContainText('No. 1, up next');
+});
+
+test('Undo after Remove restores the note, the date and the five slot', async ({
+  page,
+  server,
+}) => {
+  await openOnlyBook(page, server, 'shelf', {
+    note: 'From Mum',
+    finishedOn: '2019-03',
+    isInFive: true,
+  });
+  await pressButton(page, 'Remove');
+  await expect(getBook(page, 'Ash')).toBeHidden();
+
+  await pressButton(page, 'Undo');
+
+  await expect(getBook(page, 'Ash')).toHaveAccessibleName(
+    /March 2019, in the five$/,
+  );
+  await expect(await openBook(page, 'Ash')).toContainText('From Mum');
+});
