@@ -16,7 +16,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
         }
       : {
           message:
-            'Your wheel is safe in your account. Its copy on this device will be removed.',
+            'Your wheel is safe in your account. This device forgets its copy, and any drafts or unsent messages.',
           confirmLabel: 'Sign out',
         };
   return (
