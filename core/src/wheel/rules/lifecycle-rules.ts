@@ -11,7 +11,7 @@ import { createEntryFields } from '../create-entry';
 import { canFillFiveSlot } from '../five';
 import { hasFutureDate } from '../reading-dates';
 import type { ChangeOfType } from '../wheel-change';
-import type { EntriesById, WheelEntry } from '../wheel-entry';
+import type { EntriesById } from '../wheel-entry';
 import { findEmptyFiveSlot } from './five-rules';
 import { getFreePilePositions, reclaimPilePosition } from './pile-rules';
 
