@@ -1,0 +1,45 @@
+const { resolve } = require('node:path');
+
+/** Packages that are published as ES modules or with JSX. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  'd3-',
+  'expo',
+  'lucide-',
+  'react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  const babelOptions = {
+    presets: ['babel-preset-expo'],
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: resolve(__dirname, '../..'),
+    testMatch: ['<rootDir>/test/native/*.test.tsx'],
+    testEnvironment: '<rootDir>/test/native/support/environment.cjs',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: [
+      '@shopify/react-native-skia/jestSetup.js',
+      'react-native-gesture-handler/jestSetup.js',
+      '<rootDir>/test/native/support/setup.ts',
+    ],
+    transform: {
+      '\\.(mjs|[jt]sx?)$': ['babel-jest', babelOptions],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 180_000,
+};

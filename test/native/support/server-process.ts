@@ -1,0 +1,21 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+
+export async function startServerProcess() {
+  const child = fork(`${__dirname}/server-entry.ts`, {
+    execArgv: ['--import', 'tsx'],
+  });
+  const [url] = await once(child, 'message');
+  const mails = [];
+  child.on('message', (mail) => mails.push(mail));
+
+  return {
+    url,
+    readSignInCode: (email) =>
+      mails.find(({ to }) => to === email).text.match(/\d{8}/)[0],
+    close() {
+      child.disconnect();
+      return once(child, 'exit');
+    },
+  };
+}
