@@ -12,7 +12,7 @@ import {
 } from './demo-messages';
 import { addOverduePileBook, seedDemoWheel } from './demo-wheel';
 
-const MESSAGE_INTERVAL_MS = 97 * millisecondsInMinute;
+const MESSAGE_INTERVAL_MS = 11 * millisecondsInMinute;
 
 type RunningServer = Pick<ScratchServer, 'clock' | 'context' | 'url'>;
 

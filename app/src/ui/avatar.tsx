@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { selectByHash } from './select-by-hash';
 import { FONTS, LIGHT_COLORS } from './theme';
 
@@ -15,23 +16,22 @@ const PLATE_COLORS = [
 ] as const;
 const INK_COLOR = LIGHT_COLORS.background;
 
+/** A frame with notched corners, in a 40 by 44 view box. */
+const FRAME_PATH =
+  'M8 3H32a5 5 0 0 0 5 5V36a5 5 0 0 0-5 5H8a5 5 0 0 0-5-5V8a5 5 0 0 0 5-5Z';
+
 const styles = StyleSheet.create({
-  frame: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: `${INK_COLOR}80`,
-  },
-  initials: { fontFamily: FONTS.serifBold, color: INK_COLOR },
+  plate: { alignItems: 'center', justifyContent: 'center' },
+  frame: { position: 'absolute' },
+  initials: { fontFamily: FONTS.serifItalic, color: INK_COLOR },
 });
 
-function getInitials(displayName: string): string {
+function getInitials(displayName: string): string[] {
   const initials = displayName
     .split(/\s+/)
     .map((word) => Array.from(word)[0] ?? '')
     .filter((initial, index) => index === 0 || /\p{L}/u.test(initial));
-  return initials.slice(0, 2).join('').toUpperCase();
+  return initials.slice(0, 2);
 }
 
 interface AvatarProps {
@@ -40,34 +40,32 @@ interface AvatarProps {
   size?: number;
 }
 
-/** An arched bookplate with initials. Decorative: show the name beside it or label its control. */
+/** A bookplate with initials. Decorative: show the name beside it or label its control. */
 export function Avatar({ member, size = 44 }: AvatarProps): ReactNode {
-  const archStyle = {
-    borderRadius: size * 0.08,
-    borderTopLeftRadius: size / 2,
-    borderTopRightRadius: size / 2,
-  };
+  const width = (size * 40) / 44;
+  const initials = member ? getInitials(member.displayName) : ['–'];
   const plateStyle = {
-    width: size * 0.88,
+    width,
     height: size,
-    padding: Math.max(2, size * 0.06),
+    borderRadius: size * 0.14,
     backgroundColor: member
       ? selectByHash(PLATE_COLORS, member.id)
       : LIGHT_COLORS.textMuted,
   };
+  const fontSize = size * (initials.length === 1 ? 0.48 : 0.36);
   return (
-    <View aria-hidden style={[archStyle, plateStyle]}>
-      <View style={[archStyle, styles.frame]}>
-        <Text
-          allowFontScaling={false}
-          style={[
-            styles.initials,
-            { fontSize: size * 0.31, marginTop: size * 0.06 },
-          ]}
-        >
-          {member ? getInitials(member.displayName) : '–'}
-        </Text>
-      </View>
+    <View aria-hidden style={[styles.plate, plateStyle]}>
+      <Svg width={width} height={size} viewBox="0 0 40 44" style={styles.frame}>
+        <Path
+          d={FRAME_PATH}
+          fill="none"
+          stroke={INK_COLOR}
+          strokeOpacity={0.55}
+        />
+      </Svg>
+      <Text allowFontScaling={false} style={[styles.initials, { fontSize }]}>
+        {initials.join('').toUpperCase()}
+      </Text>
     </View>
   );
 }

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.sm,
   },
-  tabHeader: { paddingLeft: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  tabHeader: { paddingLeft: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   titles: { flex: 1, paddingHorizontal: SPACING.xs },
   tabTitle: { flex: 1 },
 });
