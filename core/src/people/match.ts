@@ -16,7 +16,7 @@ export const matchQuerySchema = z.object({
 });
 export type MatchQuery = z.infer<typeof matchQuerySchema>;
 
-export interface SharedBook {
+interface SharedBook {
   book: StoredBook;
   /** Members for whom the book counts as shared, including these two. */
   readerCount: number;

@@ -1,14 +1,20 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
-import type { MatchPage, MatchQuery } from '@book-lovers/core/people/match';
+import type {
+  Match,
+  MatchCursor,
+  MatchPage,
+  MatchQuery,
+} from '@book-lovers/core/people/match';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { bookJson } from '../books/book-columns';
 import { matchAny } from '../books/match-any';
-import type { BookRarity, LibraryIndex } from './index/library-index';
+import type { LibraryIndex } from './index/library-index';
 import { rankMembers, type RankedMember } from './rank-members';
 import { isVisibleTo } from './visibility';
 
 export const MATCH_PAGE_SIZE = 30;
+const SPARE_CANDIDATE_COUNT = 3;
 const COVERS_PER_MATCH = 3;
 
 interface MatchScope {
@@ -17,9 +23,9 @@ interface MatchScope {
   viewerId: string;
 }
 
-interface VisibleMember extends RankedMember {
-  displayName: string;
-  rarities: BookRarity[];
+interface RankedMatch {
+  match: Match;
+  cursor: MatchCursor;
 }
 
 async function findVisibleNames(
@@ -47,54 +53,64 @@ async function findBooks(
   return new Map(rows.map(({ book }) => [book.id, book]));
 }
 
-/** Returns more than a page unless the ranking ends first. SQL decides who is hidden. */
-async function rankVisibleMembers(
+/** Adds names and books to `ranking`, and drops the members whom SQL hides. */
+async function loadMatches(
   scope: MatchScope,
-  query: MatchQuery,
-  limit: number,
-): Promise<VisibleMember[]> {
-  const { index, viewerId } = scope;
-  const ranking = rankMembers(index, viewerId, { ...query, limit });
+  ranking: RankedMember[],
+): Promise<RankedMatch[]> {
   const memberIds = ranking.map((ranked) => ranked.memberId);
-  const raritiesByMemberId = index.listRarestSharedBooks(
-    viewerId,
+  const raritiesByMemberId = scope.index.listRarestSharedBooks(
+    scope.viewerId,
     memberIds,
     COVERS_PER_MATCH,
   );
-  const namesById = await findVisibleNames(scope, memberIds);
+  const bookIds = [...raritiesByMemberId.values()]
+    .flat()
+    .map((rarity) => rarity.bookId);
+  const [namesById, booksById] = await Promise.all([
+    findVisibleNames(scope, memberIds),
+    findBooks(scope.database, bookIds),
+  ]);
 
-  const members = ranking.flatMap((ranked) => {
-    const displayName = namesById.get(ranked.memberId);
-    const rarities = raritiesByMemberId.get(ranked.memberId) ?? [];
-    return displayName ? [{ ...ranked, displayName, rarities }] : [];
+  function listRarestBooks(memberId: string): Match['rarestBooks'] {
+    const rarities = raritiesByMemberId.get(memberId) ?? [];
+    return rarities.flatMap(({ bookId, readerCount }) => {
+      // A book is missing if an admin merged it after the index was refreshed.
+      const book = booksById.get(bookId);
+      return book ? { book, readerCount } : [];
+    });
+  }
+
+  return ranking.flatMap(({ memberId, score, sharedCount }) => {
+    const displayName = namesById.get(memberId);
+    if (!displayName) {
+      return [];
+    }
+    const member = { id: memberId, displayName };
+    return {
+      match: { member, sharedCount, rarestBooks: listRarestBooks(memberId) },
+      cursor: { score, memberId },
+    };
   });
-  const isComplete = members.length > MATCH_PAGE_SIZE || ranking.length < limit;
-  return isComplete ? members : rankVisibleMembers(scope, query, limit * 2);
 }
 
 export async function listMatches(
   scope: MatchScope,
   query: MatchQuery,
+  limit = MATCH_PAGE_SIZE + SPARE_CANDIDATE_COUNT,
 ): Promise<MatchPage> {
-  const members = await rankVisibleMembers(scope, query, MATCH_PAGE_SIZE + 1);
-  const page = members.slice(0, MATCH_PAGE_SIZE);
-  const booksById = await findBooks(
-    scope.database,
-    page.flatMap(({ rarities }) => rarities.map((rarity) => rarity.bookId)),
-  );
+  const ranking = rankMembers(scope.index, scope.viewerId, { ...query, limit });
+  const matches = await loadMatches(scope, ranking);
+  const hasNextPage = matches.length > MATCH_PAGE_SIZE;
+  if (!hasNextPage && ranking.length === limit) {
+    // Too many candidates were hidden to fill the page and see past it.
+    return listMatches(scope, query, limit * 2);
+  }
 
-  const items = page.map((member) => ({
-    member: { id: member.memberId, displayName: member.displayName },
-    sharedCount: member.sharedCount,
-    // A book is missing if an admin merged it after the index was refreshed.
-    rarestBooks: member.rarities.flatMap(({ bookId, readerCount }) => {
-      const book = booksById.get(bookId);
-      return book ? [{ book, readerCount }] : [];
-    }),
-  }));
-  const last = members.length > MATCH_PAGE_SIZE ? page.at(-1) : undefined;
+  const page = matches.slice(0, MATCH_PAGE_SIZE);
+  const lastMatch = hasNextPage ? page.at(-1) : undefined;
   return {
-    items,
-    nextCursor: last ? { score: last.score, memberId: last.memberId } : null,
+    items: page.map(({ match }) => match),
+    nextCursor: lastMatch?.cursor ?? null,
   };
 }

@@ -1,17 +1,8 @@
-import { IntegerList } from './integer-list';
-import { RecordTable, type IndexedRecord } from './record-table';
-import { hasValue } from './sorted-array';
+import { IdTable } from './id-table';
+import { PackedLists } from './packed-lists';
+import { hasValue, subtractValues } from './sorted-array';
 
-interface IndexedMember extends IndexedRecord {
-  /** Ascending. */
-  bookIndexes: Int32Array;
-}
-
-interface IndexedBook extends IndexedRecord {
-  readerIndexes: IntegerList;
-}
-
-export interface BookRarity {
+interface BookRarity {
   bookId: string;
   readerCount: number;
 }
@@ -22,121 +13,135 @@ type OverlapVisitor = (
   bookCount: number,
 ) => void;
 
-const NO_BOOKS = new Int32Array(0);
-
 /** An in-memory copy of `shareable_entry`: each member's books and each book's readers. */
 export class LibraryIndex {
-  private readonly members = new RecordTable<IndexedMember>((id, index) => ({
-    id,
-    index,
-    bookIndexes: NO_BOOKS,
-  }));
-  private readonly books = new RecordTable<IndexedBook>((id, index) => ({
-    id,
-    index,
-    readerIndexes: new IntegerList(),
-  }));
+  private readonly members = new IdTable();
+  private readonly books = new IdTable();
+  /** Each list is ascending. */
+  private readonly booksByMember = new PackedLists();
+  /** Built on the first read, when the length of each list is known. */
+  private readersByBook: PackedLists | undefined;
 
   setLibrary(memberId: string, bookIds: string[]): void {
-    const member = this.members.getOrCreate(memberId);
-    const oldIndexes = member.bookIndexes;
-    const newIndexes = new Int32Array(
-      bookIds.map((bookId) => this.books.getOrCreate(bookId).index),
+    const memberIndex = this.members.getIndex(memberId);
+    const newBooks = new Int32Array(
+      bookIds.map((bookId) => this.books.getIndex(bookId)),
     ).sort();
 
-    for (const index of oldIndexes) {
-      if (!hasValue(newIndexes, index)) {
-        this.books.getByIndex(index).readerIndexes.removeValue(member.index);
+    if (this.readersByBook) {
+      const oldBooks = this.booksByMember.getValues(memberIndex);
+      for (const bookIndex of subtractValues(oldBooks, newBooks)) {
+        this.readersByBook.removeValue(bookIndex, memberIndex);
+      }
+      for (const bookIndex of subtractValues(newBooks, oldBooks)) {
+        this.readersByBook.addValue(bookIndex, memberIndex);
       }
     }
-    for (const index of newIndexes) {
-      if (!hasValue(oldIndexes, index)) {
-        this.books.getByIndex(index).readerIndexes.addValue(member.index);
-      }
-    }
-    member.bookIndexes = newIndexes;
+    this.booksByMember.setValues(memberIndex, newBooks);
   }
 
   /** Empties the library of every member who is not in `memberIds`. */
   retainMembers(memberIds: ReadonlySet<string>): void {
-    for (const { id } of this.members.records) {
-      if (!memberIds.has(id)) {
-        this.setLibrary(id, []);
+    for (const memberId of this.members.ids) {
+      if (!memberIds.has(memberId)) {
+        this.setLibrary(memberId, []);
       }
     }
   }
 
   countBooks(memberId: string): number {
-    return this.getBookIndexes(memberId).length;
+    return this.getLibrary(memberId).length;
   }
 
   /** Calls `visit` once for each other member who shares a book with the viewer. */
   forEachOverlap(viewerId: string, visit: OverlapVisitor): void {
-    const viewer = this.members.findById(viewerId);
-    const sharedCounts = new Uint32Array(this.members.records.length);
-    for (const book of this.listBooks(viewerId)) {
-      incrementCounts(sharedCounts, book.readerIndexes.getValues());
+    const viewerIndex = this.members.getIndex(viewerId);
+    const sharedCounts = new Uint32Array(this.members.ids.length);
+    for (const bookIndex of this.getLibrary(viewerId)) {
+      incrementCounts(sharedCounts, this.getReaderLists().getValues(bookIndex));
     }
-    for (const member of this.members.records) {
-      const sharedCount = sharedCounts[member.index];
-      if (sharedCount && member !== viewer) {
-        visit(member.id, sharedCount, member.bookIndexes.length);
+    for (let index = 0; index < sharedCounts.length; index += 1) {
+      const sharedCount = sharedCounts[index];
+      if (sharedCount && index !== viewerIndex) {
+        const bookCount = this.booksByMember.getLength(index);
+        visit(this.members.getId(index), sharedCount, bookCount);
       }
     }
   }
 
-  /** For each of `memberIds`, lists the books shared with the viewer that have the fewest readers. */
+  /** For each of `memberIds`, lists the shared books that have the fewest readers. */
   listRarestSharedBooks(
     viewerId: string,
     memberIds: string[],
     limit: number,
   ): Map<string, BookRarity[]> {
-    const booksByRarity = this.listBooks(viewerId).sort(compareRarity);
+    const booksByRarity = Array.from(
+      this.getLibrary(viewerId),
+      (bookIndex) => ({
+        bookIndex,
+        bookId: this.books.getId(bookIndex),
+        readerCount: this.getReaderLists().getLength(bookIndex),
+      }),
+    ).sort(compareRarity);
+
     return new Map(
       memberIds.map((memberId) => [
         memberId,
-        takeBooksInLibrary(booksByRarity, this.getBookIndexes(memberId), limit),
+        takeBooksInLibrary(booksByRarity, this.getLibrary(memberId), limit),
       ]),
     );
   }
 
-  private getBookIndexes(memberId: string): Int32Array {
-    return this.members.findById(memberId)?.bookIndexes ?? NO_BOOKS;
+  private getLibrary(memberId: string): Int32Array {
+    return this.booksByMember.getValues(this.members.getIndex(memberId));
   }
 
-  private listBooks(memberId: string): IndexedBook[] {
-    return Array.from(this.getBookIndexes(memberId), (index) =>
-      this.books.getByIndex(index),
-    );
+  private getReaderLists(): PackedLists {
+    return (this.readersByBook ??= this.buildReaderLists());
+  }
+
+  private buildReaderLists(): PackedLists {
+    const readerCounts = new Uint32Array(this.books.ids.length);
+    for (const memberIndex of this.members.ids.keys()) {
+      incrementCounts(readerCounts, this.booksByMember.getValues(memberIndex));
+    }
+    const readersByBook = new PackedLists(Array.from(readerCounts));
+    for (const memberIndex of this.members.ids.keys()) {
+      for (const bookIndex of this.booksByMember.getValues(memberIndex)) {
+        readersByBook.addValue(bookIndex, memberIndex);
+      }
+    }
+    return readersByBook;
   }
 }
 
 function incrementCounts(counts: Uint32Array, indexes: Int32Array): void {
-  for (const index of indexes) {
+  for (let offset = 0; offset < indexes.length; offset += 1) {
+    const index = indexes[offset] ?? 0;
     counts[index] = (counts[index] ?? 0) + 1;
   }
 }
 
-function compareRarity(first: IndexedBook, second: IndexedBook): number {
+function compareRarity(first: BookRarity, second: BookRarity): number {
   return (
-    first.readerIndexes.length - second.readerIndexes.length ||
-    (first.id < second.id ? -1 : 1)
+    first.readerCount - second.readerCount ||
+    (first.bookId < second.bookId ? -1 : 1)
   );
 }
 
 function takeBooksInLibrary(
-  books: IndexedBook[],
-  libraryIndexes: Int32Array,
+  books: (BookRarity & { bookIndex: number })[],
+  library: Int32Array,
   limit: number,
 ): BookRarity[] {
-  const rarities: BookRarity[] = [];
-  for (const { id, index, readerIndexes } of books) {
-    if (rarities.length === limit) {
+  const foundBooks: BookRarity[] = [];
+  for (const book of books) {
+    if (foundBooks.length === limit) {
       break;
     }
-    if (hasValue(libraryIndexes, index)) {
-      rarities.push({ bookId: id, readerCount: readerIndexes.length });
+    if (hasValue(library, book.bookIndex)) {
+      foundBooks.push(book);
     }
   }
-  return rarities;
+  return foundBooks;
 }

@@ -12,3 +12,11 @@ export function hasValue(sortedValues: Int32Array, value: number): boolean {
   }
   return sortedValues[low] === value;
 }
+
+/** Returns the `values` that are not in `sortedValues`. */
+export function subtractValues(
+  values: Int32Array,
+  sortedValues: Int32Array,
+): Int32Array {
+  return values.filter((value) => !hasValue(sortedValues, value));
+}

@@ -1,0 +1,98 @@
+const GROWTH_FACTOR = 1.25;
+
+function addHeadroom(length: number): number {
+  return Math.ceil(length * GROWTH_FACTOR);
+}
+
+/**
+ * Numbered lists of integers that share one buffer. A list that was never
+ * written is empty. One buffer, because 300,000 typed arrays cost hundreds of
+ * megabytes in overhead.
+ */
+export class PackedLists {
+  private buffer = new Int32Array(0);
+  private usedLength = 0;
+  private readonly offsets: number[] = [];
+  private readonly lengths: number[];
+  private readonly capacities: number[];
+
+  /** Reserves room, so that no list moves until it exceeds its expected length. */
+  constructor(expectedLengths: number[] = []) {
+    this.lengths = expectedLengths.map(() => 0);
+    this.capacities = expectedLengths.map(addHeadroom);
+    this.compactBuffer();
+  }
+
+  getLength(listIndex: number): number {
+    return this.lengths[listIndex] ?? 0;
+  }
+
+  /** Returns a view, which the next write to any list invalidates. */
+  getValues(listIndex: number): Int32Array {
+    const offset = this.getOffset(listIndex);
+    return this.buffer.subarray(offset, offset + this.getLength(listIndex));
+  }
+
+  setValues(listIndex: number, values: Int32Array): void {
+    if (values.length > this.getCapacity(listIndex)) {
+      this.moveList(listIndex, values.length);
+    }
+    this.buffer.set(values, this.getOffset(listIndex));
+    this.lengths[listIndex] = values.length;
+  }
+
+  addValue(listIndex: number, value: number): void {
+    const length = this.getLength(listIndex);
+    if (length === this.getCapacity(listIndex)) {
+      this.moveList(listIndex, addHeadroom(length + 1));
+    }
+    this.buffer[this.getOffset(listIndex) + length] = value;
+    this.lengths[listIndex] = length + 1;
+  }
+
+  /** `value` must be in the list. */
+  removeValue(listIndex: number, value: number): void {
+    const values = this.getValues(listIndex);
+    const valueIndex = values.indexOf(value);
+    values.copyWithin(valueIndex, valueIndex + 1);
+    this.lengths[listIndex] = values.length - 1;
+  }
+
+  private getOffset(listIndex: number): number {
+    return this.offsets[listIndex] ?? 0;
+  }
+
+  private getCapacity(listIndex: number): number {
+    return this.capacities[listIndex] ?? 0;
+  }
+
+  /** Moves a list to the end of the buffer, which leaves a gap where it was. */
+  private moveList(listIndex: number, capacity: number): void {
+    this.capacities[listIndex] = capacity;
+    if (this.usedLength + capacity > this.buffer.length) {
+      this.compactBuffer();
+    } else {
+      this.appendList(this.buffer, listIndex);
+    }
+  }
+
+  /** Copies every list to a new buffer, without gaps and with room to grow. */
+  private compactBuffer(): void {
+    const totalCapacity = this.capacities.reduce(
+      (sum, capacity) => sum + capacity,
+      0,
+    );
+    const buffer = new Int32Array(addHeadroom(totalCapacity));
+    this.usedLength = 0;
+    for (const listIndex of this.capacities.keys()) {
+      this.appendList(buffer, listIndex);
+    }
+    this.buffer = buffer;
+  }
+
+  private appendList(targetBuffer: Int32Array, listIndex: number): void {
+    targetBuffer.set(this.getValues(listIndex), this.usedLength);
+    this.offsets[listIndex] = this.usedLength;
+    this.usedLength += this.getCapacity(listIndex);
+  }
+}
