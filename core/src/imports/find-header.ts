@@ -62,7 +62,10 @@ export function findHeader(lines: string[]): Header | null {
       if (Object.values(header.columnIndexes).flat().length > 1) {
         return header;
       }
-      titleOnlyHeader ??= header;
+      // A failed download is often a web page with a `<title>` line.
+      if (!line.includes('<')) {
+        titleOnlyHeader ??= header;
+      }
     }
   }
   return titleOnlyHeader;

@@ -3,7 +3,7 @@ import type { ImportContents, RowDefect } from './read-rows';
 
 export const DEFECT_ADVICE: Record<RowDefect, string> = {
   damagedText:
-    'Some letters were lost when the file was saved. Save it as "CSV UTF-8" and import it again.',
+    'Some letters were lost when the file was saved. Import the original export, or save your sheet as "CSV UTF-8".',
   extraCells:
     'There are more cells than columns, so the details may be mixed up. Put quotation marks around any title or name with a comma in it.',
 };

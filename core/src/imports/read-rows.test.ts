@@ -28,6 +28,8 @@ test('invalid UTF-8 is a defect in a title or an author, but not in an unused co
 
 test.each([
   ['????? (Series, #1)', 'damagedText'],
+  ['Les MisÃ©rables', 'damagedText'],
+  ['GRANDE SERTÃO', null],
   ['Whose Body??', null],
 ])('the title %s has the defect %s', (Title, expectedDefect) => {
   expect(readGoodreadsRow({ Title }).defect).toBe(expectedDefect);

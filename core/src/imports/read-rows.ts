@@ -14,8 +14,11 @@ import {
 import type { ImportTable } from './read-table';
 import { readTarget } from './read-target';
 
-/** Invalid UTF-8 decodes to U+FFFD; a legacy code page saves a word as "???". */
-const DAMAGED_TEXT = /\uFFFD|(^| )\?{2,}( |$)/;
+/**
+ * Invalid UTF-8 decodes to U+FFFD. A spreadsheet that uses a legacy code page
+ * saves a word as "???", "é" as "Ã©" and a dash as "â€”".
+ */
+const DAMAGED_TEXT = /\uFFFD|(^| )\?{2,}( |$)|Ã[¡-¿]|â€/;
 const FOOTER_TEXT = /^((grand )?totals?|sum|[`=_-]{3,}):?$/i;
 const PILE_POSITION = /(?:^|, ?)to-read \(#(\d+)\)/i;
 

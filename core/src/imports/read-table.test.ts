@@ -81,6 +81,7 @@ describe('refusals', () => {
       ['Author,Shelf', 'Jane Austen,read'],
       'no "Title" column',
     ],
+    ['a web page', ['<title>', 'Sign in', '</title>'], 'no "Title" column'],
     ['wrapped rows', [`${HEADER};`, `"${FIRST_ROW}";`], 'wrapped in one cell'],
     [
       'a wrapped header',

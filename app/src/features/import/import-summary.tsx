@@ -72,11 +72,16 @@ export function ImportSummary({
         <Text role="heading" variant="title" align="center">
           {heading}
         </Text>
-        <Text color="textMuted" align="center">
-          {skippedCount > 0
-            ? `${formatNumber(skippedCount)} skipped: already on your wheel, or twice in the file.`
-            : 'None skipped.'}
-        </Text>
+        <View>
+          <Text variant="prose" align="center">
+            {formatNumber(skippedCount)} skipped
+          </Text>
+          {skippedCount > 0 && (
+            <Text variant="caption" color="textMuted" align="center">
+              Already on your wheel, or twice in the file
+            </Text>
+          )}
+        </View>
       </View>
       {omissions.length > 0 && <Notice message={omissions.join(' ')} />}
       {isUndoOpen && (

@@ -4,6 +4,7 @@ import {
   parseDate,
   type DateOrder,
 } from '@book-lovers/core/imports/parse-date';
+import { formatCount } from '@book-lovers/core/text/format-count';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../ui/notice';
@@ -11,8 +12,8 @@ import { SegmentedControl } from '../../../ui/segmented-control';
 import { SwitchRow } from '../../../ui/switch-row';
 import { Text } from '../../../ui/text';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/theme';
-import { SelectAll } from './select-all';
 import type { ChoiceProps } from './choice-controls';
+import { SelectAll } from './select-all';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 
@@ -40,6 +41,9 @@ export function PreviewOptions({ draft, onEdit }: ChoiceProps): ReactNode {
   const { contents, options, updateOptions } = draft;
   const { rows, ambiguousDateText } = contents;
   const omissions = listOmissions(contents);
+  const undecidedCount = draft.choices.filter(
+    (choice) => choice.target === null,
+  ).length;
   return (
     <View style={styles.options}>
       {ambiguousDateText !== null && (
@@ -59,18 +63,23 @@ export function PreviewOptions({ draft, onEdit }: ChoiceProps): ReactNode {
           />
         </>
       )}
+      {undecidedCount > 0 && (
+        <Notice
+          message={`To include ${formatCount(undecidedCount, 'book')} marked "Choose" below, pick pile, reading or shelf.`}
+        />
+      )}
       {omissions.length > 0 && <Notice message={omissions.join(' ')} />}
       <View>
         <SwitchRow
           label="Keep all private"
-          description="Otherwise members can see the books without a lock."
+          description="Members can see books that aren't private."
           value={options.isAllPrivate}
           onValueChange={(isAllPrivate) => updateOptions({ isAllPrivate })}
         />
         {rows.some((row) => row.goodreadsPosition !== null) && (
           <SwitchRow
             label="My Goodreads order"
-            description="Orders the pile like your to-read list. The file lists newest first."
+            description="Orders the pile like your to-read list, instead of newest first."
             value={options.pileOrder === 'goodreads'}
             onValueChange={(isOn) =>
               updateOptions({ pileOrder: isOn ? 'goodreads' : 'file' })

@@ -48,8 +48,8 @@ export function ImportStart({ onFileRead }: ImportStartProps): ReactNode {
           Bring your books
         </Text>
         <Text variant="prose" color="textMuted">
-          Export your reading history from another service, then choose which
-          books come along.
+          Export them from your old reading app, then choose which ones come
+          along.
         </Text>
       </View>
       <ExportGuides />
