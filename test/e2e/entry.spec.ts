@@ -172,3 +172,17 @@ test('Undo after Remove restores the note, the date and the five slot', async ({
   );
   await expect(await openBook(page, 'Ash')).toContainText('From Mum');
 });
+
+test('with reduced motion, the card opens and closes without turning', async ({
+  page,
+  server,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const { card } = await openOnlyBook(page, server, 'shelf');
+  await expect(card).toContainText('Finished long ago');
+  await expect(card.locator('[style*="rotateY"]')).toHaveCount(0);
+
+  await pressButton(page, 'Close');
+
+  await expect(card).toBeHidden();
+});

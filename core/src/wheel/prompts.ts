@@ -8,14 +8,8 @@ export const MAX_PROMPTS_PER_OPEN = 3;
 /** A return to the app after this long in the background counts as an open. */
 export const REOPEN_THRESHOLD_MS = 30 * millisecondsInMinute;
 
-/** An entry whose review interval started at or before the cutoff is due. */
-export function getPromptCutoff(now: Date): Date {
-  return new Date(now.getTime() - PROMPT_INTERVAL_MS);
-}
-
 export function isPromptDue(entry: WheelEntry, now: Date): boolean {
-  return (
-    entry.state === 'pile' &&
-    new Date(entry.lastPromptedAt ?? entry.addedAt) <= getPromptCutoff(now)
-  );
+  const intervalStartMs = Date.parse(entry.lastPromptedAt ?? entry.addedAt);
+  const elapsedMs = now.getTime() - intervalStartMs;
+  return entry.state === 'pile' && elapsedMs >= PROMPT_INTERVAL_MS;
 }

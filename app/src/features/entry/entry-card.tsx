@@ -18,12 +18,17 @@ import { useEntryCommands, type EntrySheetName } from './use-entry-commands';
 
 const SHEETS = { note: NoteSheet, dates: DatesSheet, swap: SwapSheet };
 
-interface EntryDetailsProps {
-  entry: WheelEntry;
+interface CardProps {
+  /** The tapped cover, in window coordinates. */
+  originRect?: LayoutRectangle;
   onClose: () => void;
 }
 
-function EntryDetails({ entry, onClose }: EntryDetailsProps): ReactNode {
+function LoadedEntryCard({
+  entry,
+  originRect,
+  onClose,
+}: CardProps & { entry: WheelEntry }): ReactNode {
   const { pile } = useWheel();
   const [sheetName, setSheetName] = useState<EntrySheetName | null>(null);
   const runner = useActionRunner();
@@ -36,7 +41,12 @@ function EntryDetails({ entry, onClose }: EntryDetailsProps): ReactNode {
   const OpenSheet = sheetName && SHEETS[sheetName];
 
   return (
-    <>
+    <FlipCard
+      book={entry.book}
+      originRect={originRect}
+      isCovered={sheetName !== null}
+      onClose={onClose}
+    >
       <EntryStatus entry={entry} />
       {entry.note !== null && (
         <EntryNote
@@ -53,33 +63,18 @@ function EntryDetails({ entry, onClose }: EntryDetailsProps): ReactNode {
       {OpenSheet && (
         <OpenSheet entry={entry} onClose={() => setSheetName(null)} />
       )}
-    </>
+    </FlipCard>
   );
-}
-
-interface EntryCardProps {
-  entryId: string;
-  /** The tapped cover, in window coordinates. */
-  originRect?: LayoutRectangle;
-  onClose: () => void;
 }
 
 /** The back of one of the member's own books. Open while mounted. */
 export function EntryCard({
   entryId,
-  originRect,
-  onClose,
-}: EntryCardProps): ReactNode {
+  ...cardProps
+}: CardProps & { entryId: string }): ReactNode {
   const currentEntry = useWheelEntry(entryId);
   // If another device removes the entry, a note being typed must stay on screen.
   const [initialEntry] = useState(currentEntry);
   const entry = currentEntry ?? initialEntry;
-  if (!entry) {
-    return null;
-  }
-  return (
-    <FlipCard book={entry.book} originRect={originRect} onClose={onClose}>
-      <EntryDetails entry={entry} onClose={onClose} />
-    </FlipCard>
-  );
+  return entry && <LoadedEntryCard entry={entry} {...cardProps} />;
 }

@@ -30,6 +30,8 @@ interface FlipCardProps {
   book: Book;
   /** The tapped cover, in window coordinates. */
   originRect?: LayoutRectangle;
+  /** True while a sheet is open over the card. */
+  isCovered?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -38,6 +40,7 @@ interface FlipCardProps {
 export function FlipCard({
   book,
   originRect,
+  isCovered,
   onClose,
   children,
 }: FlipCardProps): ReactNode {
@@ -59,6 +62,7 @@ export function FlipCard({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={book.title}
+      aria-hidden={isCovered}
       onRequestClose={closeCard}
     >
       <View style={[styles.container, safeAreaStyle]}>

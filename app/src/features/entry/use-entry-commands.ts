@@ -56,6 +56,9 @@ export function useEntryCommands(
   }
 
   async function offerRoom(): Promise<void> {
+    if (bookId === null) {
+      return;
+    }
     const readers = readersQuery.data ?? (await readersQuery.refetch()).data;
     if (readers && readers.roomMemberCount > 0) {
       const others = formatCount(

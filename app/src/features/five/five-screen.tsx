@@ -18,11 +18,12 @@ const COLUMN_COUNT = 3;
 const COLUMN_GAP = SPACING.md;
 
 const styles = StyleSheet.create({
+  heading: { marginTop: 'auto' },
+  hint: { marginBottom: 'auto' },
   slots: {
-    flexGrow: 1,
+    marginVertical: SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     justifyContent: 'center',
     columnGap: COLUMN_GAP,
     rowGap: SPACING.lg,
@@ -65,7 +66,7 @@ export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
   );
   return (
     <Screen title="My five" isScrollable footer={buttons}>
-      <Text variant="heading" align="center">
+      <Text variant="heading" align="center" style={styles.heading}>
         Five books that say{'\n'}something about you
       </Text>
       <View style={styles.slots}>
@@ -80,7 +81,12 @@ export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
           />
         ))}
       </View>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="center"
+        style={styles.hint}
+      >
         Members see these framed in gold on your wheel.
       </Text>
       {openSheet && (

@@ -3,12 +3,13 @@ import {
   MAX_PROMPTS_PER_OPEN,
 } from '@book-lovers/core/wheel/prompts';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/theme';
+import { useDebouncedValue } from '../../ui/use-debounced-value';
 import { useShowUndoToast } from '../entry/use-undo-toast';
 import { useActionRunner } from '../wheel-store/use-action-runner';
 import { useWheel } from '../wheel-store/use-wheel';
@@ -17,6 +18,9 @@ import {
   type ActionResult,
 } from '../wheel-store/use-wheel-actions';
 import { PromptedBook } from './prompted-book';
+
+/** The second tap of a double tap must not answer the next prompt. */
+const DOUBLE_TAP_MS = 350;
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
@@ -32,6 +36,8 @@ export function ReviewRound({ openedAt }: { openedAt: Date }): ReactNode {
   const [answeredIds, setAnsweredIds] = useState<string[]>([]);
   const [removedEntry, setRemovedEntry] = useState<WheelEntry | null>(null);
   const [isDismissed, setIsDismissed] = useState(false);
+  const isPromptNew =
+    useDebouncedValue(answeredIds, DOUBLE_TAP_MS) !== answeredIds;
 
   const dueEntries = useMemo(() => {
     const isOver = isDismissed || answeredIds.length >= MAX_PROMPTS_PER_OPEN;
@@ -61,31 +67,37 @@ export function ReviewRound({ openedAt }: { openedAt: Date }): ReactNode {
     promptNumber < promptCount ? setRemovedEntry(entry) : showUndoToast(entry);
   const endRound = (): void => setIsDismissed(true);
 
+  const answers: ComponentProps<typeof Button>[] = [
+    {
+      label: 'Keep',
+      onPress: () => answerPrompt(actions.keepOnPile(entry.id)),
+    },
+    {
+      label: 'Read now',
+      variant: 'secondary',
+      onPress: () => answerPrompt(actions.startReading(entry.id)),
+    },
+    {
+      label: 'Already read',
+      variant: 'secondary',
+      onPress: () => answerPrompt(actions.markRead(entry.id, null)),
+    },
+    {
+      label: 'Off the pile',
+      variant: 'danger',
+      onPress: () => answerPrompt(actions.removeEntry(entry), offerUndo),
+    },
+  ];
   const buttons = (
     <View style={styles.buttons}>
-      <Button
-        label="Keep"
-        style={styles.button}
-        onPress={() => answerPrompt(actions.keepOnPile(entry.id))}
-      />
-      <Button
-        label="Read now"
-        variant="secondary"
-        style={styles.button}
-        onPress={() => answerPrompt(actions.startReading(entry.id))}
-      />
-      <Button
-        label="Already read"
-        variant="secondary"
-        style={styles.button}
-        onPress={() => answerPrompt(actions.markRead(entry.id, null))}
-      />
-      <Button
-        label="Off the pile"
-        variant="danger"
-        style={styles.button}
-        onPress={() => answerPrompt(actions.removeEntry(entry), offerUndo)}
-      />
+      {answers.map((answer) => (
+        <Button
+          key={answer.label}
+          {...answer}
+          isDisabled={isPromptNew}
+          style={styles.button}
+        />
+      ))}
       {dueCount > promptCount && (
         <Button
           label="Keep all the rest"

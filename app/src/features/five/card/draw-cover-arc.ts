@@ -5,12 +5,12 @@ import type { CardCanvas } from './card-text';
 import { drawCover, type CardCover } from './draw-cover';
 import { createFill, createStroke } from './paints';
 
-const RING_RADIUS = 1150;
+const RING_RADIUS = 1800;
 const RING_THICKNESS = 150;
-const CENTER_COVER_WIDTH = 226;
+const CENTER_COVER_WIDTH = 220;
 /** The width lost for each position away from the centre. */
-const COVER_WIDTH_STEP = 52;
-const COVER_GAP = 42;
+const COVER_WIDTH_STEP = 53;
+const COVER_GAP = 47;
 const FRAME_INSET = 8;
 
 function drawRing({ canvas }: CardCanvas): void {
