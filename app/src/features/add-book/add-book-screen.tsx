@@ -48,7 +48,7 @@ export function AddBookScreen({
         <IdentifyBook
           {...finderProps}
           isbn13={unknownIsbn}
-          onCancel={() => setUnknownIsbn(null)}
+          onClose={() => setUnknownIsbn(null)}
         />
       )}
     </Screen>

@@ -15,6 +15,8 @@ interface AddBookSheetProps extends AddFlowProps {
   onClose: () => void;
   /** Offers "Not this book", for a book that was found by its ISBN. */
   onReject?: () => void;
+  /** Replaces `onClose` as the action of "OK", for a book that the member has. */
+  onConfirmOwned?: (book: Book) => void;
   /** Further rows after the entry's options. */
   children?: ReactNode;
 }
@@ -23,6 +25,7 @@ export function AddBookSheet({
   book,
   onClose,
   onReject,
+  onConfirmOwned,
   children,
   ...flowProps
 }: AddBookSheetProps): ReactNode {
@@ -35,7 +38,10 @@ export function AddBookSheet({
     <>
       {form.refusal !== null && <Notice tone="error" message={form.refusal} />}
       {isOwned ? (
-        <Button label="OK" onPress={onClose} />
+        <Button
+          label="OK"
+          onPress={onConfirmOwned ? () => onConfirmOwned(book) : onClose}
+        />
       ) : (
         <Button
           label={form.submitLabel}

@@ -4,7 +4,6 @@ import {
   isMistypedIsbn,
   parseBookQuery,
 } from '@book-lovers/core/books/book-query';
-import { useMutation } from '@tanstack/react-query';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -13,8 +12,6 @@ import { Notice } from '../../ui/notice';
 import { SearchField } from '../../ui/search-field';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
 import { OfflineNotice } from '../connection/offline-notice';
-import { useTRPC } from '../connection/trpc';
-import { useFindEntry } from '../wheel-store/use-wheel';
 import { AddBookSheet } from './add-book-sheet';
 import { BookList } from './book-list';
 import { ManualBookSheet } from './manual-book-sheet';
@@ -40,6 +37,7 @@ interface BookFinderProps extends AddFlowProps {
   unknownIsbn?: string | null;
   /** Called when the member offers to name the book of a typed, unknown ISBN. */
   onIdentifyIsbn: (isbn13: string) => void;
+  onConfirmOwned?: (book: Book) => void;
 }
 
 /** Search and manual entry, up to the sheet that adds the chosen book. */
@@ -48,26 +46,21 @@ export function BookFinder({
   shortcuts,
   unknownIsbn = null,
   onIdentifyIsbn,
+  onConfirmOwned,
   ...flowProps
 }: BookFinderProps): ReactNode {
   const [text, setText] = useState('');
   const [selectedBook, setSelectedBook] = useState<Book | null>(null);
   const [isEnteringManually, setIsEnteringManually] = useState(false);
   const search = useBookSearch(text);
-  const findEntry = useFindEntry();
-  const { mutate: learnIsbn } = useMutation(
-    useTRPC().books.learnIsbn.mutationOptions(),
-  );
   const query = parseBookQuery(text);
+  const typedIsbn = query.kind === 'isbn' ? query.value : null;
+  const unmatchedIsbn = search.books.length === 0 ? typedIsbn : null;
   const isMistyped = isMistypedIsbn(text);
 
   function selectBook(book: Book): void {
     Keyboard.dismiss();
     setSelectedBook({ ...book, isbn13: unknownIsbn ?? book.isbn13 });
-    // An owned book is not added again, so no wheel change carries the ISBN.
-    if (unknownIsbn !== null && findEntry(book)) {
-      learnIsbn({ ...book, isbn13: unknownIsbn });
-    }
   }
 
   function renderList(): ReactNode {
@@ -78,14 +71,17 @@ export function BookFinder({
           search={search}
           onEnterManually={openManualEntry}
           onIdentifyIsbn={
-            query.kind === 'isbn'
-              ? () => onIdentifyIsbn(query.value)
-              : undefined
+            unmatchedIsbn ? () => onIdentifyIsbn(unmatchedIsbn) : undefined
           }
         />
       );
       return (
-        <BookList books={search.books} footer={footer} onSelect={selectBook} />
+        <BookList
+          scrollResetKey={query.value}
+          books={search.books}
+          footer={footer}
+          onSelect={selectBook}
+        />
       );
     }
     const menu = (
@@ -131,6 +127,7 @@ export function BookFinder({
         <AddBookSheet
           {...flowProps}
           book={selectedBook}
+          onConfirmOwned={onConfirmOwned}
           onClose={() => setSelectedBook(null)}
         />
       )}
@@ -138,11 +135,7 @@ export function BookFinder({
         <ManualBookSheet
           {...flowProps}
           initialTitle={query.kind === 'text' ? query.value : ''}
-          isbn13={
-            query.kind === 'isbn' && search.books.length === 0
-              ? query.value
-              : unknownIsbn
-          }
+          isbn13={unmatchedIsbn ?? unknownIsbn}
           onClose={() => setIsEnteringManually(false)}
         />
       )}

@@ -2,7 +2,7 @@ import type { Book } from '@book-lovers/core/books/book';
 import { REFUSALS } from '@book-lovers/core/wheel/change-result';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { getBookKey } from '../../data/catalogue/catalogue';
 import { BookRow } from '../../ui/book-row';
@@ -18,6 +18,8 @@ const styles = StyleSheet.create({
 
 interface BookListProps {
   books: Book[];
+  /** Changing it scrolls the list back to the top. */
+  scrollResetKey?: string;
   header?: ReactElement;
   footer?: ReactElement;
   onSelect: (book: Book) => void;
@@ -25,13 +27,20 @@ interface BookListProps {
 
 export function BookList({
   books,
+  scrollResetKey,
   header,
   footer,
   onSelect,
 }: BookListProps): ReactNode {
   const findEntry = useFindEntry();
+  const listRef = useRef<FlatList<Book>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlatList
+      ref={listRef}
       data={books}
       keyExtractor={getBookKey}
       keyboardShouldPersistTaps="handled"

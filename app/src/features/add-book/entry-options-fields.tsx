@@ -12,12 +12,6 @@ const TARGET_OPTIONS = ENTRY_STATES.map((value) => ({
   label: TARGET_LABELS[value].option,
 }));
 
-const TARGET_HINTS = {
-  pile: 'You want to read it. It joins the end of your pile.',
-  reading: "You're reading it now.",
-  shelf: "You've read it, lately or long ago.",
-};
-
 interface EntryOptionsFieldsProps {
   options: EntryOptions;
   onChange: (options: EntryOptions) => void;
@@ -36,7 +30,7 @@ export function EntryOptionsFields({
         onChange={(state) => onChange({ ...options, state })}
       />
       <Text variant="caption" color="textMuted" align="center">
-        {TARGET_HINTS[options.state]}
+        {TARGET_LABELS[options.state].hint}
       </Text>
       {options.state === 'shelf' && (
         <PartialDateField

@@ -1,7 +1,10 @@
+import type { Book } from '@book-lovers/core/books/book';
+import { useMutation } from '@tanstack/react-query';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { useTRPC } from '../connection/trpc';
 import { BookFinder } from './book-finder';
 import type { AddFlowProps } from './use-add-form';
 
@@ -10,25 +13,37 @@ interface IdentifyBookProps extends AddFlowProps {
   /** The ISBN has a book, but the member says that it is the wrong one. */
   isRejected?: boolean;
   onIdentifyIsbn: (isbn13: string) => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
 /** Asks the member which book an ISBN belongs to. */
 export function IdentifyBook({
   isbn13,
   isRejected,
-  onCancel,
+  onClose,
   ...finderProps
 }: IdentifyBookProps): ReactNode {
-  const reason = isRejected
-    ? 'Sorry about that.'
-    : `We don't know ISBN ${isbn13} yet.`;
+  const { mutate: learnIsbn } = useMutation(
+    useTRPC().books.learnIsbn.mutationOptions(),
+  );
+  // A rejected ISBN would resolve to the wrong book again.
+  const unknownIsbn = isRejected ? null : isbn13;
+
+  // An owned book is not added again, so no wheel change carries its ISBN.
+  function confirmOwnedBook(book: Book): void {
+    if (unknownIsbn !== null) {
+      learnIsbn({ ...book, isbn13: unknownIsbn });
+    }
+    onClose();
+  }
+
+  const reason = isRejected ? 'Sorry about that.' : 'That ISBN is new to us.';
   return (
     <BookFinder
       key={isbn13}
       {...finderProps}
-      // A rejected ISBN would resolve to the wrong book again.
-      unknownIsbn={isRejected ? null : isbn13}
+      unknownIsbn={unknownIsbn}
+      onConfirmOwned={confirmOwnedBook}
       notice={
         <Notice
           icon={ScanBarcode}
@@ -38,7 +53,7 @@ export function IdentifyBook({
               label="Cancel"
               variant="plain"
               isCompact
-              onPress={onCancel}
+              onPress={onClose}
             />
           }
         />

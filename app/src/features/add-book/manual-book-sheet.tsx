@@ -68,7 +68,7 @@ export function ManualBookSheet({
         control={control}
         name="author"
         label="Author"
-        hint="As on the cover, so that its other readers find you."
+        hint="As it is printed on the cover."
         lengthLimit={MAX_AUTHOR_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}

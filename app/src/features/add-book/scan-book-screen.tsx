@@ -55,7 +55,7 @@ export function ScanBookScreen({
           isbn13={lookup.variables}
           isRejected={isRejected}
           onIdentifyIsbn={lookUpIsbn}
-          onCancel={lookup.reset}
+          onClose={lookup.reset}
         />
       </Screen>
     );

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 interface SearchFooterProps {
   search: BookSearch;
   onEnterManually: () => void;
-  /** Given when the query is an ISBN. Starts a search for its book by title. */
+  /** Given when the query is an unknown ISBN. Starts a search for its book by title. */
   onIdentifyIsbn?: () => void;
 }
 
@@ -35,7 +35,7 @@ export function SearchFooter({
   const isEmpty = search.books.length === 0;
   const actions = (
     <>
-      {isEmpty && onIdentifyIsbn && (
+      {onIdentifyIsbn && (
         <Button label="Find it by title" onPress={onIdentifyIsbn} />
       )}
       {search.canSearchExternally && (
@@ -78,7 +78,7 @@ export function SearchFooter({
           message={
             onIdentifyIsbn
               ? "We don't know this ISBN yet. Which book is it?"
-              : 'Check the spelling, or be the first to add it.'
+              : 'Try other words, or add it yourself.'
           }
         >
           {actions}

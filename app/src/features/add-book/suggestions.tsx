@@ -27,7 +27,7 @@ export function Suggestions({ header, onSelect }: SuggestionsProps): ReactNode {
       header={
         <>
           {header}
-          {books.length > 0 && <SectionHeading title="Much read" />}
+          {books.length > 0 && <SectionHeading title="Popular books" />}
         </>
       }
     />

@@ -22,7 +22,7 @@ const useStyles = createStylesHook((colors) => ({
   selected: { borderColor: colors.shelf },
   badge: {
     position: 'absolute',
-    top: -4,
+    bottom: -4,
     right: -4,
     padding: 4,
     borderWidth: 2,

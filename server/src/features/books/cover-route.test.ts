@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
+import { startStubServer } from '../../../../test/support/books-helpers';
 import {
   createOpenLibraryConfig,
-  startStubServer,
   type StubResponse,
-} from '../../../../test/support/books-helpers';
+} from '../../../../test/support/stub-server';
 import { startIsolatedServer } from '../../../../test/support/test-server';
 import { isAllowedRedirect } from './covers/download-cover';
 

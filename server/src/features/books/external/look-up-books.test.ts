@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { startStubServer } from '../../../../../test/support/books-helpers';
 import {
   createOpenLibraryConfig,
-  startStubServer,
   type StubResponse,
-} from '../../../../../test/support/books-helpers';
+} from '../../../../../test/support/stub-server';
 import { startIsolatedServer } from '../../../../../test/support/test-server';
 import { addBook } from '../../../../../test/support/wheel-helpers';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createOpenLibraryConfig } from '../../../../../test/support/books-helpers';
+import { createOpenLibraryConfig } from '../../../../../test/support/stub-server';
 import { startIsolatedServer } from '../../../../../test/support/test-server';
 import { createOpenLibrary } from './open-library';
 import { reserveRequestSlot } from './rate-limit';
