@@ -116,12 +116,6 @@ function ReportActions({
   const member = report.reportedMember;
   return (
     <View style={styles.actions}>
-      <Button
-        label={report.isResolved ? 'Reopen' : 'Resolve'}
-        variant="secondary"
-        isCompact
-        onPress={onToggleResolved}
-      />
       {report.canRemoveMessage && (
         <Button
           label="Remove message"
@@ -148,6 +142,12 @@ function ReportActions({
           onPress={() => onAction(createRestoreAction(member))}
         />
       )}
+      <Button
+        label={report.isResolved ? 'Reopen' : 'Resolve'}
+        variant="secondary"
+        isCompact
+        onPress={onToggleResolved}
+      />
     </View>
   );
 }
