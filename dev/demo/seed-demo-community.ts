@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Channel } from '@book-lovers/core/chat/channel';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { runAdminCommand } from '../../server/src/features/members/admin-commands';
 import type { Database } from '../../server/src/platform/database/database';
 import { createMemberClient, type MemberClient } from '../member-client';
 import type { ScratchServer } from '../scratch-server';
@@ -96,6 +97,7 @@ export async function seedDemoCommunity(
     community.getMember('ada'),
     community.getBook('Great Expectations'),
   );
+  await runAdminCommand(server.context, ['grant', DEMO_MEMBERS[0].email]);
   await seedMessages(server, community);
   return community;
 }
