@@ -6,7 +6,7 @@ import type { Recipient } from './recipients';
 import type { ReaderNews, ShelfNews } from './shelf-news';
 import { buildUnsubscribeUrl } from './unsubscribe-routes';
 
-export interface Digest extends ShelfNews {
+interface Digest extends ShelfNews {
   unreadMessageCount: number;
 }
 

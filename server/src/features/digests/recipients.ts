@@ -21,7 +21,7 @@ export interface Recipient extends DeliveryCursor {
   lastSentAt: Date | null;
 }
 
-export interface DueCriteria {
+interface DueCriteria {
   now: Date;
   ignoreSchedule: boolean;
 }

@@ -14,14 +14,14 @@ import { collectShelfNews } from './shelf-news';
 /** Each delivery holds a pooled database connection until SMTP answers. */
 const DELIVERY_CONCURRENCY = 4;
 
-export interface DigestRunOptions {
+interface DigestRunOptions {
   /** Also sends to members whose day or week has not elapsed. */
   ignoreSchedule?: boolean;
   /** Ends the run after the deliveries in progress. */
   signal?: AbortSignal;
 }
 
-export interface DigestRunResult {
+interface DigestRunResult {
   sentCount: number;
   failedCount: number;
 }
