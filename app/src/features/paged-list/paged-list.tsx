@@ -69,6 +69,7 @@ export function PagedList<Item>({
     return (
       <ScrollView
         refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.empty}
       >
         {emptyState}
@@ -96,6 +97,7 @@ export function PagedList<Item>({
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
       refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListFooterComponent={query.hasNextPage ? footer : null}
