@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
@@ -61,11 +60,4 @@ export function addCalendarDays(
   dayCount: number,
 ): CalendarDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
-}
-
-export function countDaysBetween(
-  startDate: CalendarDate,
-  endDate: CalendarDate,
-): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }

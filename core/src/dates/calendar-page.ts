@@ -23,7 +23,7 @@ interface CalendarCell {
 }
 
 /** The days of a month, the months of a year, or a range of years. */
-export interface CalendarPage {
+interface CalendarPage {
   title: string;
   cells: CalendarCell[];
   /** Empty cells before the first day, in a week that starts on Monday. */

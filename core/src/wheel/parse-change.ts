@@ -7,7 +7,7 @@ import {
   type WheelChange,
 } from './wheel-change';
 
-export type ParsedChange =
+type ParsedChange =
   { change: WheelChange; refusal: null } | { change: null; refusal: string };
 
 export function addChangeMetadata(

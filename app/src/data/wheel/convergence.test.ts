@@ -208,8 +208,8 @@ test(
     });
 
     await fc.assert(property, {
-      seed: Number(process.env.SEED ?? 20_270_108),
-      numRuns: Number(process.env.RUNS ?? 20),
+      seed: 20_270_108,
+      numRuns: 20,
       endOnFailure: true,
     });
   },

@@ -15,7 +15,7 @@ import { WheelStorage } from './wheel-storage';
 const STORAGE_REFUSAL =
   "That couldn't be saved on this device. Is its storage full?";
 
-export interface WheelStoreOptions {
+interface WheelStoreOptions {
   api: ApiClient;
   /** The storage of the signed-in member. */
   storage: KeyValueStorage;

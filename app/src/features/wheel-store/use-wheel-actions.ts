@@ -18,7 +18,7 @@ type ChangeOptions<Type extends ChangeInput['type']> = Omit<
   'type' | 'entryId'
 >;
 
-export interface WheelActions {
+interface WheelActions {
   addBook: (
     options: ChangeOptions<'addBook'>,
   ) => Promise<{ entryId: string; refusal: string | null }>;

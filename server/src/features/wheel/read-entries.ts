@@ -1,6 +1,17 @@
-import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { StoredBook } from '@book-lovers/core/books/book';
+import type {
+  PublicEntry,
+  WheelEntry,
+} from '@book-lovers/core/wheel/wheel-entry';
+import {
+  sql,
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import type { Database } from '../../platform/database/database';
+import type { Schema } from '../../platform/database/schema';
 import { bookJson } from '../books/book-columns';
 
 /** Formats like `Date.prototype.toISOString`, without a Date for each row. */
@@ -10,41 +21,58 @@ function formatTimestamp<Value>(column: string): RawBuilder<Value> {
   )`;
 }
 
-/** Returns a member's own entries, private fields included, in no order. */
-export function listWheelEntries(
+/** The fields that are the same for the owner and for other members. */
+interface CommonFields extends Omit<PublicEntry, 'note'> {
+  book: StoredBook;
+}
+
+/** Selects private entries too: a caller that serves other members filters them. */
+export function selectEntries(
   database: Database,
   memberId: string,
-  filter: Expression<SqlBool> = sql`true`,
-): Promise<WheelEntry[]> {
+): SelectQueryBuilder<Schema, 'wheel_entry' | 'book', CommonFields> {
+  const finishedOn = sql<string | null>`
+    format_partial_date(finished_on, finished_precision)
+  `;
   return database
     .selectFrom('wheel_entry')
     .innerJoin('book', 'book.id', 'wheel_entry.book_id')
-    .leftJoin('five_slot', (join) =>
+    .leftJoin('five_slot as five', (join) =>
       join
-        .onRef('five_slot.member_id', '=', 'wheel_entry.member_id')
-        .onRef('five_slot.entry_id', '=', 'wheel_entry.id'),
+        .onRef('five.member_id', '=', 'wheel_entry.member_id')
+        .onRef('five.entry_id', '=', 'wheel_entry.id'),
     )
     .select([
       'wheel_entry.id',
       bookJson.as('book'),
       'state',
       'pile_position as pilePosition',
-      'five_slot.slot as fiveSlot',
+      finishedOn.as('finishedOn'),
+      'five.slot as fiveSlot',
+    ])
+    .where('wheel_entry.member_id', '=', memberId);
+}
+
+/** Returns a member's own entries, private fields included, in no order. */
+export function listWheelEntries(
+  database: Database,
+  memberId: string,
+  filter: Expression<SqlBool> = sql`true`,
+): Promise<WheelEntry[]> {
+  const startedOn = sql<string | null>`
+    format_partial_date(started_at, started_precision)
+  `;
+  return selectEntries(database, memberId)
+    .select([
       'note',
       'is_note_shared as isNoteShared',
       'is_private as isPrivate',
       'progress',
-      sql<string | null>`format_partial_date(started_at, started_precision)`.as(
-        'startedOn',
-      ),
-      sql<
-        string | null
-      >`format_partial_date(finished_on, finished_precision)`.as('finishedOn'),
+      startedOn.as('startedOn'),
       formatTimestamp<string>('added_at').as('addedAt'),
       formatTimestamp<string>('moved_at').as('movedAt'),
       formatTimestamp<string | null>('last_prompted_at').as('lastPromptedAt'),
     ])
-    .where('wheel_entry.member_id', '=', memberId)
     .where(filter)
     .execute();
 }

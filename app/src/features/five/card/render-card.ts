@@ -4,7 +4,7 @@ import { CARD_SIZE, drawCard } from './draw-card';
 import { createLinePainter } from './line-painter';
 import { loadCoverImage } from './load-cover-image';
 
-export interface RenderedCard {
+interface RenderedCard {
   pngBytes: Uint8Array;
   dataUri: string;
 }
