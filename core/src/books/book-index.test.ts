@@ -54,3 +54,14 @@ test('the first added of two matching books is returned', () => {
     'Tides: The Long Pull of the Moon',
   );
 });
+
+test('the last of a thousand books with one title is found', () => {
+  const books = Array.from({ length: 1000 }, (_, index) => ({
+    title: 'Poems',
+    authors: [`Poet ${index}`],
+  }));
+
+  expect(
+    createIndex(...books).find({ title: 'Poems', authors: ['Poet 999'] }),
+  ).toBe('Poems');
+});

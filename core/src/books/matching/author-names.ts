@@ -9,6 +9,7 @@ export interface AuthorName {
   surnameKey: string;
 }
 
+const MIN_LONG_SURNAME_LENGTH = 7;
 const LIST_SEPARATOR = /[,;/&]| and /;
 const BRACKETED_TEXT = /\([^()]*\)/g;
 const CONTRIBUTOR_ROLE = /\((?:transl|narrat|illustr|introd|foreword|preface)/;
@@ -58,20 +59,30 @@ function parseName(name: string): AuthorName {
     words,
     compactName: words.join(''),
     firstName,
-    firstNameKey: toPhoneticKey(firstName),
-    surnameKey: toPhoneticKey(otherWords.pop() ?? firstName),
+    firstNameKey: removeInnerVowels(normalizeSpelling(firstName)),
+    surnameKey: toSurnameKey(otherWords.pop() ?? firstName),
   };
 }
 
-/** Drops what transliterations disagree on: Dostoevsky, Dostoyevsky, Dostojewski. */
-function toPhoneticKey(word: string): string {
-  const consonants = word
-    .slice(1)
-    .replace(/[aeijouy]/g, '')
+/** Unifies the letters that transliterations disagree on: Tsu and Tzu, Bely and Beli. */
+function normalizeSpelling(word: string): string {
+  return word
+    .replace(/[jy]/g, 'i')
     .replaceAll('x', 'ks')
     .replaceAll('w', 'v')
     .replaceAll('z', 's');
-  return word.charAt(0) + consonants;
+}
+
+function removeInnerVowels(word: string): string {
+  return word.charAt(0) + word.slice(1).replace(/[aeiou]/g, '');
+}
+
+/** Vowels tell Hall from Hill, but not Dostoevsky from Dostoyevsky. */
+function toSurnameKey(surname: string): string {
+  const spelling = normalizeSpelling(surname);
+  return spelling.length >= MIN_LONG_SURNAME_LENGTH
+    ? removeInnerVowels(spelling)
+    : spelling;
 }
 
 function isSamePerson(left: AuthorName, right: AuthorName): boolean {

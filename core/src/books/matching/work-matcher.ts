@@ -4,6 +4,12 @@ import {
   type WorkSignature,
 } from './work-signature';
 
+/**
+ * Keeps a batch linear when thousands of books share a title key. A book past
+ * the limit is still found by its other keys, and by its exact title and authors.
+ */
+const MAX_ENTRIES_PER_TITLE_KEY = 200;
+
 export interface WorkQuery {
   signature: WorkSignature;
   id?: string | null;
@@ -34,7 +40,7 @@ export class WorkMatcher<Value> {
   private readonly valuesByWorkKey = new Map<string, Value>();
   private readonly entriesByIsbn = new Map<string, IsbnEntry<Value>>();
   private readonly entriesByTitleKey = new Map<string, TitleEntry<Value>[]>();
-  private titleCount = 0;
+  private readonly entriesByExactKey = new Map<string, TitleEntry<Value>>();
 
   addId(id: string, value: Value): void {
     setIfAbsent(this.valuesById, id, value);
@@ -49,10 +55,20 @@ export class WorkMatcher<Value> {
   }
 
   addTitle(signature: WorkSignature, value: Value): void {
-    const entry = { signature, value, insertionIndex: this.titleCount++ };
+    if (this.entriesByExactKey.has(signature.exactKey)) {
+      return;
+    }
+    const entry = {
+      signature,
+      value,
+      insertionIndex: this.entriesByExactKey.size,
+    };
+    this.entriesByExactKey.set(signature.exactKey, entry);
     for (const titleKey of signature.titleKeys) {
-      setIfAbsent(this.entriesByTitleKey, titleKey, []);
-      this.entriesByTitleKey.get(titleKey)?.push(entry);
+      const entries = this.entriesByTitleKey.get(titleKey) ?? [];
+      if (entries.length < MAX_ENTRIES_PER_TITLE_KEY) {
+        this.entriesByTitleKey.set(titleKey, [...entries, entry]);
+      }
     }
   }
 
@@ -90,7 +106,8 @@ export class WorkMatcher<Value> {
           ?.find((entry) => isSameWork(signature, entry.signature)) ?? [],
     );
     matches.sort((left, right) => left.insertionIndex - right.insertionIndex);
-    return matches[0]?.value;
+    return (matches[0] ?? this.entriesByExactKey.get(signature.exactKey))
+      ?.value;
   }
 }
 

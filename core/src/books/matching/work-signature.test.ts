@@ -90,6 +90,7 @@ describe('authors of one title', () => {
   test.each([
     ['Ann Lee', 'Bo Park'],
     ['John Lee', 'Jane Lee'],
+    ['Ann Hall', 'Ann Hill'],
     ['Ann Lee, Cy Orr (Translator)', 'Bo Park, Cy Orr (Translator)'],
   ])('"%s" does not match "%s"', (left, right) => {
     expect(isSameAuthor(left, right)).toBe(false);

@@ -22,6 +22,12 @@ export interface WorkSignature {
   authors: AuthorName[];
   /** Two signatures of the same work share at least one of these keys. */
   titleKeys: string[];
+  /** The unparsed title and authors; see `toExactKey`. */
+  exactKey: string;
+}
+
+export function toExactKey({ title, authors }: TitleAndAuthors): string {
+  return JSON.stringify([title, authors]);
 }
 
 export function createWorkSignature(book: TitleAndAuthors): WorkSignature {
@@ -30,6 +36,7 @@ export function createWorkSignature(book: TitleAndAuthors): WorkSignature {
     title,
     authors: parseAuthorNames(book.authors),
     titleKeys: getTitleKeys(title),
+    exactKey: toExactKey(book),
   };
 }
 

@@ -5,6 +5,7 @@ import type {
 import {
   createWorkSignature,
   type TitleAndAuthors,
+  toExactKey,
   type WorkSignature,
 } from '@book-lovers/core/books/matching/work-signature';
 import type { Database } from '../../platform/database/database';
@@ -77,13 +78,11 @@ export async function loadCandidates(
 function createSignatureCache(
   queries: CandidateQuery[],
 ): (book: TitleAndAuthors) => WorkSignature {
-  const getKey = ({ title, authors }: TitleAndAuthors): string =>
-    [title, ...authors].join('\0');
   const signatures = new Map(
-    queries.map((query) => [getKey(query), query.signature]),
+    queries.map(({ signature }) => [signature.exactKey, signature]),
   );
   return (book) => {
-    const key = getKey(book);
+    const key = toExactKey(book);
     const signature = signatures.get(key) ?? createWorkSignature(book);
     signatures.set(key, signature);
     return signature;
