@@ -31,7 +31,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
             label="Display name"
             lengthLimit={MAX_DISPLAY_NAME_LENGTH}
             autoCapitalize="words"
-            autoComplete="nickname"
+            textContentType="nickname"
             autoCorrect={false}
             enterKeyHint="done"
           />

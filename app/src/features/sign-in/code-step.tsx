@@ -5,7 +5,7 @@ import {
 } from '@book-lovers/core/members/sign-in';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../data/api/api-error';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -16,6 +16,9 @@ import { InviteStatus } from './invite-status';
 import { StepHeading } from './step-heading';
 import { useRequestCode } from './use-request-code';
 import { useVerifyCode } from './use-verify-code';
+
+// On Android, React Native maps 'one-time-code' to SMS codes.
+const AUTOFILL_HINT = Platform.OS === 'android' ? 'email-otp' : 'one-time-code';
 
 const styles = StyleSheet.create({
   codeInput: {
@@ -74,7 +77,7 @@ export function CodeStep({ email }: { email: string }): ReactNode {
         onChangeText={changeCode}
         onSubmitEditing={() => submitCode(code)}
         autoFocus
-        autoComplete="one-time-code"
+        autoComplete={AUTOFILL_HINT}
         inputMode="numeric"
         maxFontSizeMultiplier={1.2}
         selectTextOnFocus

@@ -1,6 +1,6 @@
 import { max } from 'date-fns/max';
 import { subMinutes } from 'date-fns/subMinutes';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type UnknownRow } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { isVisibleTo } from '../people/visibility';
 import type { DeliveryCursor, Recipient } from './recipients';
@@ -32,8 +32,8 @@ function selectUndeliveredEvents({
   memberId,
   cursorAt,
   deliveredEventIds,
-}: Recipient): RawBuilder<unknown> {
-  return sql`
+}: Recipient): RawBuilder<UnknownRow> {
+  return sql`(
     select event.id, event.member_id, event.book_id, event.created_at
     from wheel_entry as own
     join shelf_event as event on event.book_id = own.book_id
@@ -46,8 +46,30 @@ function selectUndeliveredEvents({
       and event.id <> all (${deliveredEventIds}::bigint[])
       and theirs.state = 'shelf'
       and ${isVisibleTo(memberId, sql.ref('event.member_id'))}
-  `;
+  )`;
 }
+
+const readersQuery = sql<UnknownRow>`(
+  select member_id, count(*) as book_count, max(id) as latest_event_id
+  from undelivered group by member_id
+)`;
+
+const topReadersJson = sql<ReaderNews[]>`to_json(array(
+  select json_build_object(
+    'memberId', member_id,
+    'displayName', (select display_name from member where id = member_id),
+    'bookCount', book_count,
+    'titles', array(
+      select title from undelivered join book on book.id = book_id
+      where undelivered.member_id = reader.member_id
+      order by undelivered.created_at desc, title
+      limit ${MAX_TITLES_PER_READER}
+    )
+  )
+  from reader
+  order by book_count desc, latest_event_id desc
+  limit ${MAX_READER_COUNT}
+))`;
 
 /** Reads the news and the cursor that follows it from one snapshot. */
 export async function collectShelfNews(
@@ -59,40 +81,21 @@ export async function collectShelfNews(
     recipient.cursorAt,
     subMinutes(now, CURSOR_LAG_MINUTES),
   ]);
+  const eventIdsAfterCursor = sql<string[]>`array(
+    select id from undelivered where created_at > ${cursorAt}
+    union all
+    select id from shelf_event
+    where id = any (${recipient.deliveredEventIds}::bigint[])
+      and created_at > ${cursorAt}
+  )`;
+
   const { deliveredEventIds, ...news } = await database
-    .with('undelivered', () => sql`(${selectUndeliveredEvents(recipient)})`)
-    .with(
-      'reader',
-      () => sql`(
-        select member_id, count(*) as book_count, max(id) as latest_event_id
-        from undelivered group by member_id
-      )`,
-    )
+    .with('undelivered', () => selectUndeliveredEvents(recipient))
+    .with('reader', () => readersQuery)
     .selectNoFrom([
       sql<number>`(select count(*) from reader)`.as('readerCount'),
-      sql<ReaderNews[]>`to_json(array(
-        select json_build_object(
-          'memberId', member_id,
-          'displayName', (select display_name from member where id = member_id),
-          'bookCount', book_count,
-          'titles', array(
-            select title from undelivered join book on book.id = book_id
-            where undelivered.member_id = reader.member_id
-            order by undelivered.created_at desc, title
-            limit ${MAX_TITLES_PER_READER}
-          )
-        )
-        from reader
-        order by book_count desc, latest_event_id desc
-        limit ${MAX_READER_COUNT}
-      ))`.as('readers'),
-      sql<string[]>`array(
-        select id from undelivered where created_at > ${cursorAt}
-        union all
-        select id from shelf_event
-        where id = any (${recipient.deliveredEventIds}::bigint[])
-          and created_at > ${cursorAt}
-      )`.as('deliveredEventIds'),
+      topReadersJson.as('readers'),
+      eventIdsAfterCursor.as('deliveredEventIds'),
     ])
     .executeTakeFirstOrThrow();
   return { news, nextCursor: { cursorAt, deliveredEventIds } };
