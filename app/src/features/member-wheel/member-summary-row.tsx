@@ -1,7 +1,7 @@
 import { formatSharedCount } from '@book-lovers/core/people/match-labels';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../ui/avatar';
 import { Icon } from '../../ui/icon';
 import { Sheet } from '../../ui/sheet';
@@ -13,6 +13,7 @@ import type { MemberWheelData } from './member-contents';
 
 /** Leaves room for the wheel. The sheet repeats this text at any size. */
 const MAX_FONT_SCALE = 1.3;
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 const useStyles = createStylesHook((colors) => ({
   row: {
@@ -40,6 +41,7 @@ export function MemberSummaryRow({
 }: MemberSummaryRowProps): ReactNode {
   const { member, sharedBookIds } = data;
   const styles = useStyles();
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function suggestBook(draft: string): void {
@@ -54,12 +56,12 @@ export function MemberSummaryRow({
         onPress={() => setIsSheetOpen(true)}
         style={styles.row}
       >
-        <Avatar member={member} />
+        <Avatar member={member} size={40} />
         <View style={styles.texts}>
           {member.bio ? (
             <Text
               variant="quote"
-              numberOfLines={2}
+              numberOfLines={isShortWindow ? 1 : 2}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.bio}
             >

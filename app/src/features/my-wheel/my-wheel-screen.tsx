@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
@@ -22,6 +23,7 @@ const ADD_BUTTON_SIZE = 54;
 
 const styles = StyleSheet.create({
   notices: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });
 
 function useOwnerActions(): OwnerActions {
@@ -79,13 +81,22 @@ export function MyWheelScreen(): ReactNode {
         ownerActions={ownerActions}
         onSelectEntry={setSelection}
         accessory={
-          <IconButton
-            label="Add a book"
-            icon={Plus}
-            size={ADD_BUTTON_SIZE}
-            isFilled
-            onPress={() => navigation.navigate('AddBook')}
-          />
+          <View style={styles.accessory}>
+            {isEmpty && (
+              <Button
+                label="Import your books"
+                variant="secondary"
+                onPress={() => navigation.navigate('Import')}
+              />
+            )}
+            <IconButton
+              label="Add a book"
+              icon={Plus}
+              size={ADD_BUTTON_SIZE}
+              isFilled
+              onPress={() => navigation.navigate('AddBook')}
+            />
+          </View>
         }
       />
       {selection && (

@@ -1,9 +1,9 @@
 import List from 'lucide-react-native/icons/list';
-import LoaderPinwheel from 'lucide-react-native/icons/loader-pinwheel';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../../ui/icon-button';
 import { useAccessibilityPreferences } from '../../ui/use-accessibility-preferences';
+import { WheelGlyph } from '../../ui/wheel-glyph';
 
 /** `search` is the list with its search field focused. */
 export type ViewMode = 'wheel' | 'list' | 'search';
@@ -39,7 +39,7 @@ export function ViewModeButtons({
       )}
       <IconButton
         label={isWheel ? 'Show as list' : 'Show as wheel'}
-        icon={isWheel ? List : LoaderPinwheel}
+        icon={isWheel ? List : WheelGlyph}
         onPress={() => onChange(isWheel ? 'list' : 'wheel')}
       />
     </>

@@ -16,8 +16,6 @@ const LINE_PROPS = {
 
 const styles = StyleSheet.create({
   caption: {
-    minHeight: 52,
-    justifyContent: 'center',
     paddingHorizontal: SCREEN_MARGIN,
   },
 });
@@ -25,12 +23,15 @@ const styles = StyleSheet.create({
 interface WheelCaptionProps {
   rim: RimState;
   emptyMessage: string;
+  /** Shows the title alone. */
+  isCompact: boolean;
 }
 
 /** Names the book at the top of the wheel. */
 export function WheelCaption({
   rim,
   emptyMessage,
+  isCompact,
 }: WheelCaptionProps): ReactNode {
   const { contents, focusIndex } = rim;
   const book = getRimEntry(contents, focusIndex)?.book;
@@ -49,12 +50,14 @@ export function WheelCaption({
   ];
   return (
     <View role="group" aria-label="Top book" style={styles.caption}>
-      <Text variant="heading" {...LINE_PROPS}>
+      <Text variant={isCompact ? 'name' : 'heading'} {...LINE_PROPS}>
         {shortenTitle(book.title)}
       </Text>
-      <Text variant="caption" color="textMuted" {...LINE_PROPS}>
-        {details.join(' · ')}
-      </Text>
+      {!isCompact && (
+        <Text variant="caption" color="textMuted" {...LINE_PROPS}>
+          {details.join(' · ')}
+        </Text>
+      )}
     </View>
   );
 }

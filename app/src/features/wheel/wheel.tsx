@@ -1,57 +1,23 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { SPACING } from '../../ui/theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useContentWidth } from '../../ui/use-content-width';
-import { JumpButtons } from './controls/jump-buttons';
-import { TurnControls } from './controls/turn-controls';
-import { clampNumber } from './geometry/interpolation';
-import { selectRimLayout } from './geometry/rim-geometry';
+import { WheelControls } from './controls/wheel-controls';
 import { getStageScale, STAGE } from './geometry/stage-geometry';
-import { useFocusIndex } from './motion/use-focus-index';
-import { useWheelMotion } from './motion/use-wheel-motion';
 import { WheelStage } from './stage/wheel-stage';
+import { useLayoutSize } from './use-layout-size';
+import { useRimState } from './use-rim-state';
 import { WheelCaption } from './wheel-caption';
-import {
-  countRimEntries,
-  findRimIndex,
-  getRimRange,
-  type WheelContents,
-} from './wheel-contents';
-import type { OwnerActions, RimState, SelectEntry } from './wheel-types';
+import type { WheelContents } from './wheel-contents';
+import type { OwnerActions, SelectEntry } from './wheel-types';
+
+/** Below this height, the caption and the controls yield a row each to the stage. */
+const MIN_REGULAR_HEIGHT = 520;
 
 const styles = StyleSheet.create({
   wheel: { flex: 1, overflow: 'hidden' },
   display: { flex: 1, justifyContent: 'space-evenly' },
   stageArea: { flexShrink: 1, alignItems: 'center' },
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
 });
-
-function useRimState(contents: WheelContents): RimState {
-  const range = useMemo(() => getRimRange(contents), [contents]);
-  const initialIndex = clampNumber(0, range.min, range.max);
-  const motion = useWheelMotion(range, initialIndex);
-  const focusIndex = useFocusIndex(motion.position, initialIndex);
-  return {
-    contents,
-    range,
-    motion,
-    layout: selectRimLayout(countRimEntries(contents)),
-    focusIndex: clampNumber(focusIndex, range.min, range.max),
-  };
-}
 
 interface WheelProps {
   contents: WheelContents;
@@ -61,7 +27,7 @@ interface WheelProps {
   revealedEntry?: { entryId: string } | null;
   /** Omitted for a read-only wheel. */
   ownerActions?: OwnerActions;
-  /** A control at the trailing end of the toolbar. */
+  /** Controls at the trailing end of the toolbar. */
   accessory?: ReactNode;
   onSelectEntry: SelectEntry;
 }
@@ -69,57 +35,40 @@ interface WheelProps {
 export function Wheel({
   contents,
   emptyMessage,
-  revealedEntry,
+  revealedEntry = null,
   ownerActions,
   accessory,
   onSelectEntry,
 }: WheelProps): ReactNode {
-  const rim = useRimState(contents);
-  const [scale, setScale] = useState<number | null>(null);
+  const rim = useRimState(contents, revealedEntry);
+  const [size, handleLayout] = useLayoutSize();
+  const [stageArea, handleStageAreaLayout] = useLayoutSize();
   const maxStageHeight = (useContentWidth() * STAGE.height) / STAGE.width;
-  const hasRimEntries = countRimEntries(contents) > 0;
-
-  const revealEntry = useEffectEvent((entryId: string) => {
-    rim.motion.turnToIndex(findRimIndex(contents, entryId) ?? 0);
-  });
-  useEffect(() => {
-    if (revealedEntry) {
-      revealEntry(revealedEntry.entryId);
-    }
-  }, [revealedEntry]);
-
-  function updateScale({ nativeEvent }: LayoutChangeEvent): void {
-    // In the browser, a screen behind another one measures zero.
-    if (nativeEvent.layout.height > 0) {
-      setScale(getStageScale(nativeEvent.layout));
-    }
-  }
+  const isCompact = size !== null && size.height < MIN_REGULAR_HEIGHT;
 
   return (
-    <View style={styles.wheel}>
+    <View onLayout={handleLayout} style={styles.wheel}>
       <View style={styles.display}>
-        <WheelCaption rim={rim} emptyMessage={emptyMessage} />
+        <WheelCaption
+          rim={rim}
+          emptyMessage={emptyMessage}
+          isCompact={isCompact}
+        />
         <View
-          onLayout={updateScale}
+          onLayout={handleStageAreaLayout}
           style={[styles.stageArea, { height: maxStageHeight }]}
         >
-          {scale !== null && (
+          {stageArea && (
             <WheelStage
               rim={rim}
-              scale={scale}
+              scale={getStageScale(stageArea)}
               ownerActions={ownerActions}
               onSelectEntry={onSelectEntry}
             />
           )}
         </View>
       </View>
-      {hasRimEntries && <TurnControls rim={rim} />}
-      <View style={styles.toolbar}>
-        {hasRimEntries && (
-          <JumpButtons contents={contents} onJump={rim.motion.turnToIndex} />
-        )}
-        {accessory}
-      </View>
+      <WheelControls rim={rim} isCompact={isCompact} accessory={accessory} />
     </View>
   );
 }

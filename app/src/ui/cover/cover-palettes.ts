@@ -18,7 +18,7 @@ export const COVER_PALETTES: readonly [CoverPalette, ...CoverPalette[]] = [
   { cloth: '#515E2E', shade: '#6F7C40', accent: '#E3C88A', ink: '#FAF4DF' },
   { cloth: '#5F2F4F', shade: '#814668', accent: '#EC9A78', ink: '#FAECE4' },
   { cloth: '#1D6672', shade: '#154D58', accent: '#9BD0C4', ink: '#F7F3E3' },
-  { cloth: '#33363D', shade: '#4E535C', accent: '#DD6B4D', ink: '#F3ECDD' },
+  { cloth: '#464D59', shade: '#636C7A', accent: '#EE8262', ink: '#F3ECDD' },
   { cloth: '#2F5591', shade: '#213E70', accent: '#A9C8E4', ink: '#FAF4E6' },
   { cloth: '#5A3B2A', shade: '#7A543A', accent: '#9DBFAE', ink: '#F8EDD8' },
   { cloth: '#E9D9B8', shade: '#D3BC90', accent: '#B5442E', ink: '#33261C' },

@@ -29,6 +29,9 @@ import type { Spine } from './use-spines';
 const FALLBACK_COLORS = COVER_PALETTES.map((palette) => palette.cloth);
 const GOLD_FRAME_WIDTH = 1.3;
 const MARK_RADIUS = 3.2;
+/** Keeps the two rows of studs from overlapping at the bottom. */
+const MAX_STUD_ANGLE = 172;
+const PICTURE_BOUNDS = { x: -300, y: -300, width: 600, height: 600 };
 const STUD_Y = -(FACE_RADIUS + RIM_RADIUS) / 2;
 
 /** What a frame needs besides the position. Its size is independent of the library's. */
@@ -155,7 +158,7 @@ function drawBook(
   painter.canvas.rotate(pose.angle, 0, 0);
   if (!spine?.image || isCoverMissing) {
     const fallbackColor =
-      FALLBACK_COLORS[Math.abs(rimIndex * 7) % FALLBACK_COLORS.length];
+      FALLBACK_COLORS[Math.abs(rimIndex) % FALLBACK_COLORS.length];
     const color = spine?.clothColor ?? fallbackColor ?? scene.colors.shelf;
     drawBlock(painter, color, -width / 2, width, pose.height);
   }
@@ -185,9 +188,9 @@ export function recordRimPicture(scene: RimScene, position: number): SkPicture {
   'worklet';
   const { layout, range } = scene;
   const recorder = Skia.PictureRecorder();
-  const bounds = { x: -300, y: -300, width: 600, height: 600 };
+
   const painter = {
-    canvas: recorder.beginRecording(bounds),
+    canvas: recorder.beginRecording(PICTURE_BOUNDS),
     paint: Skia.Paint(),
   };
 
@@ -195,7 +198,7 @@ export function recordRimPicture(scene: RimScene, position: number): SkPicture {
   const lastIndex = Math.ceil(position) + MAX_SPINE_OFFSET;
   for (let rimIndex = firstIndex; rimIndex <= lastIndex; rimIndex += 1) {
     const angle = getAngleAtOffset(layout, rimIndex - position);
-    if (Math.abs(angle) < 172) {
+    if (Math.abs(angle) < MAX_STUD_ANGLE) {
       drawStud(painter, scene.colors.surface, angle);
     }
     if (layout.hasSpines && rimIndex >= range.min && rimIndex <= range.max) {

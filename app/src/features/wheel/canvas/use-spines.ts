@@ -1,9 +1,7 @@
 import type { Book } from '@book-lovers/core/books/book';
-import { useFont, type SkFont, type SkImage } from '@shopify/react-native-skia';
+import type { SkFont, SkImage } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { getCoverDesign } from '../../../ui/cover/cover-design';
-import { FONT_ASSETS } from '../../../ui/font-assets';
-import { FONTS } from '../../../ui/theme';
 import { MAX_SPINE_OFFSET } from '../geometry/rim-geometry';
 import {
   getEntryMarks,
@@ -13,12 +11,11 @@ import {
 } from '../wheel-contents';
 import { getSpineHeightRatio } from './spine-design';
 import { renderSpineImage } from './spine-image';
+import { useSpineFont } from './use-spine-font';
 
 /** The margin covers the books that a fling passes between two renders. */
 const WINDOW_RADIUS = MAX_SPINE_OFFSET + 10;
 const MAX_CACHED_SPINE_COUNT = 160;
-/** Large, so that hinted glyph advances stay accurate when scaled down. */
-const REFERENCE_FONT_SIZE = 100;
 
 interface SpineArtwork {
   image: SkImage | null;
@@ -52,7 +49,7 @@ export function useSpines(
   contents: WheelContents,
   focusIndex: number,
 ): Record<number, Spine> {
-  const font = useFont(FONT_ASSETS[FONTS.serifBold], REFERENCE_FONT_SIZE);
+  const font = useSpineFont();
   const getArtwork = useMemo(() => createArtworkCache(font), [font]);
   return useMemo(
     () =>

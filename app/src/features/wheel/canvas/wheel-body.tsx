@@ -20,12 +20,14 @@ import {
   PANEL_RADIUS,
   RIM_RADIUS,
 } from '../geometry/stage-geometry';
+import {
+  CLEAR_SHADOW_COLOR,
+  GOLD_HIGHLIGHT_COLOR,
+  HIGHLIGHT_COLOR,
+  SHADOW_COLOR,
+} from '../lighting';
 
 const BOOKEND_HALF_ANGLE = 19;
-const SHADOW = 'rgba(28, 18, 6, 0.26)';
-const NO_SHADOW = 'rgba(28, 18, 6, 0)';
-const SHEEN = 'rgba(255, 255, 255, 0.22)';
-const GOLD_HIGHLIGHT = '#EBCF85';
 /** A sweep gradient starts at three o'clock, and the rim at six. */
 const SWEEP_FROM_BOTTOM = [{ rotate: Math.PI / 2 }];
 
@@ -81,7 +83,7 @@ export function Sectors({ colors, nowAngle }: BodyProps): ReactNode {
         <RadialGradient
           c={{ x: 0, y: 4 }}
           r={RIM_RADIUS + 18}
-          colors={[SHADOW, NO_SHADOW]}
+          colors={[SHADOW_COLOR, CLEAR_SHADOW_COLOR]}
           positions={[0.82, 1]}
         />
       </Circle>
@@ -100,7 +102,7 @@ export function Sectors({ colors, nowAngle }: BodyProps): ReactNode {
         r={RIM_RADIUS - 0.6}
         style="stroke"
         strokeWidth={0.8}
-        color={SHEEN}
+        color={HIGHLIGHT_COLOR}
       />
     </>
   );
@@ -134,10 +136,10 @@ export function Face({ colors, nowAngle }: BodyProps): ReactNode {
           c={ORIGIN}
           colors={[
             gold,
-            GOLD_HIGHLIGHT,
+            GOLD_HIGHLIGHT_COLOR,
             gold,
             gold,
-            GOLD_HIGHLIGHT,
+            GOLD_HIGHLIGHT_COLOR,
             gold,
             gold,
           ]}

@@ -15,6 +15,7 @@ import {
   getScrubberFraction,
   getScrubberPosition,
 } from '../geometry/motion-geometry';
+import { SHADOW_COLOR } from '../lighting';
 import type { RimState } from '../wheel-types';
 
 const THUMB_SIZE = 22;
@@ -52,7 +53,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.text,
     backgroundColor: colors.surface,
-    boxShadow: '0 1px 3px rgba(28, 18, 6, 0.3)',
+    boxShadow: `0 1px 3px ${SHADOW_COLOR}`,
     pointerEvents: 'none',
   },
   bubbleFrame: {

@@ -15,8 +15,16 @@ export const MAX_SPINE_OFFSET = 18;
 export const MAX_FULL_DATE_OFFSET = 2;
 
 const MAX_SPARSE_ENTRY_COUNT = 9;
+/** How far the outermost cover extends towards the first spine. */
+const COVER_EDGE_OFFSET = 0.7;
 const PREMOUNTED_COVER_COUNT = 2;
 const DATE_TAG_RADIUS = RIM_RADIUS + 4;
+/** The centre of a full date, which stays clear of the covers and the stage's edge. */
+const DATE_PATH = {
+  offsets: [0, 0.5, 1, 1.5, 2],
+  xs: [0, 76, 140, 168, 171],
+  ys: [-283, -262, -218, -181, -150],
+};
 
 /** Keyframes by a book's offset from the top. The left side mirrors them. */
 export interface RimLayout {
@@ -104,7 +112,7 @@ export function findSpineOffset(
   const distance = Math.abs(offset);
   const isOnRim = radius >= RIM_RADIUS && radius <= PANEL_RADIUS;
   const isAmongSpines =
-    distance > layout.maxFaceOutOffset + 0.7 &&
+    distance > layout.maxFaceOutOffset + COVER_EDGE_OFFSET &&
     distance < MAX_SPINE_OFFSET + 0.5;
   return isOnRim && isAmongSpines ? offset : null;
 }
@@ -144,20 +152,15 @@ export function getDatePose(
   const distance = Math.abs(offset);
   const opacity = interpolateLinear(
     distance,
-    [0.15, 0.5, 0.85, 2.1, 2.5, 2.9],
-    [1, 0, 1, 1, 0, layout.hasSpines ? 0 : 1],
+    [0.15, 0.5, 0.85, 2, 2.25, 2.6, 2.9],
+    [1, 0, 1, 1, 0, 0, layout.hasSpines ? 0 : 1],
   );
   if (distance > MAX_FULL_DATE_OFFSET + 0.5) {
     const angle = getAngleAtOffset(layout, offset);
     const { x, y } = getPolarPoint(angle, DATE_TAG_RADIUS);
     return { x, y, opacity };
   }
-  const distances = [0, 0.5, 1, 1.5, 2];
-  const x = interpolateLinear(distance, distances, [0, 76, 140, 168, 171]);
-  const y = interpolateLinear(
-    distance,
-    distances,
-    [-283, -262, -218, -181, -150],
-  );
+  const x = interpolateLinear(distance, DATE_PATH.offsets, DATE_PATH.xs);
+  const y = interpolateLinear(distance, DATE_PATH.offsets, DATE_PATH.ys);
   return { x: offset < 0 ? -x : x, y, opacity };
 }

@@ -77,6 +77,9 @@ export function useStageGesture({
           findSpineOffset(layout, toStagePoint(touch, scale)) === null
         ) {
           stateManager.fail();
+        } else {
+          // A finger on the spines stops a fling.
+          releaseWheel(0);
         }
       })
       .onEnd((event) => {

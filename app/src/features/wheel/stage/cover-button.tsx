@@ -1,9 +1,10 @@
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Cover, COVER_ASPECT_RATIO } from '../../../ui/cover/cover';
 import { createStylesHook, useColors } from '../../../ui/theme';
 import { PendingBadge, SharedBadge } from '../entry-badges';
 import { formatEntryLabel } from '../entry-labels';
+import { SHADOW_COLOR } from '../lighting';
 import {
   getEntryMarks,
   type DisplayedEntry,
@@ -13,7 +14,7 @@ import type { SelectEntry } from '../wheel-types';
 import { StageButton } from './stage-button';
 
 const useStyles = createStylesHook((colors) => ({
-  book: { borderRadius: 2, boxShadow: '0 2px 6px rgba(28, 18, 6, 0.34)' },
+  book: { borderRadius: 2, boxShadow: `0 2px 6px ${SHADOW_COLOR}` },
   frame: {
     position: 'absolute',
     borderRadius: 3,
@@ -39,7 +40,7 @@ interface CoverButtonProps {
 }
 
 /** A cover on the stage, with its frame and badges. */
-export function CoverButton({
+export const CoverButton = memo(function CoverButton({
   contents,
   entry,
   pileIndex,
@@ -89,4 +90,4 @@ export function CoverButton({
       </View>
     </StageButton>
   );
-}
+});

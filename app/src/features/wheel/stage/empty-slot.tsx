@@ -1,8 +1,6 @@
-import BookPlus from 'lucide-react-native/icons/book-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { COVER_ASPECT_RATIO } from '../../../ui/cover/cover';
-import { Icon, type IconGlyph } from '../../../ui/icon';
 import { createStylesHook, useColors, type ColorName } from '../../../ui/theme';
 import { StageButton } from './stage-button';
 
@@ -19,18 +17,18 @@ const useStyles = createStylesHook((colors) => ({
 interface EmptySlotProps {
   label: string;
   color: ColorName;
-  icon?: IconGlyph;
   width: number;
   onPress: () => void;
+  children: ReactNode;
 }
 
 /** The dashed outline of a missing book, as a button that fills it. */
 export function EmptySlot({
   label,
   color,
-  icon = BookPlus,
   width,
   onPress,
+  children,
 }: EmptySlotProps): ReactNode {
   const styles = useStyles();
   const outlineStyle = {
@@ -41,9 +39,7 @@ export function EmptySlot({
   };
   return (
     <StageButton aria-label={label} onPress={onPress}>
-      <View style={[styles.outline, outlineStyle]}>
-        <Icon glyph={icon} size={width * 0.42} color={color} />
-      </View>
+      <View style={[styles.outline, outlineStyle]}>{children}</View>
     </StageButton>
   );
 }

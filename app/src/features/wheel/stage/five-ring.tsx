@@ -2,6 +2,7 @@ import { FIVE_SLOT_COUNT } from '@book-lovers/core/limits';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from '../../../ui/icon';
 import { createStylesHook, RADIUS } from '../../../ui/theme';
 import { FIVE_RING_RADIUS, getPolarPoint } from '../geometry/stage-geometry';
 import type { WheelContents } from '../wheel-contents';
@@ -72,10 +73,11 @@ export function FiveRing({
             <EmptySlot
               label={`Fill slot ${index + 1} of your five`}
               color="gold"
-              icon={Star}
               width={width}
               onPress={onEditFive}
-            />
+            >
+              <Icon glyph={Star} size={14 * scale} color="gold" />
+            </EmptySlot>
           )}
         </StageAnchor>
       ))}

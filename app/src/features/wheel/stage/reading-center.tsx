@@ -17,7 +17,7 @@ import { StageAnchor, StageLayer } from './stage-layout';
 import { StageText } from './stage-text';
 
 /** The cover width for one, two and three tiles. */
-const COVER_WIDTHS = [64, 54, 42] as const;
+const COVER_WIDTHS = [64, 54, 40] as const;
 const MAX_TILE_COUNT = COVER_WIDTHS.length;
 const TILES_CENTER = { x: 0, y: -6 };
 const CAPTION_CENTER = { x: 0, y: 61 };
@@ -71,7 +71,7 @@ function ReadingTiles({
   const width = (COVER_WIDTHS[reading.length - 1] ?? COVER_WIDTHS[2]) * scale;
 
   return (
-    <View style={[styles.tiles, { gap: 4 * scale }]}>
+    <View style={[styles.tiles, { gap: 6 * scale }]}>
       {visibleEntries.map((entry) => (
         <View key={entry.id} style={[styles.tile, { width }]}>
           <CoverButton
@@ -128,11 +128,15 @@ function EmptyCenter({
   if (!nextEntry) {
     return (
       <EmptySlot
-        label="Put the book you are reading here"
+        label="Choose what you are reading now"
         color="outline"
-        width={COVER_WIDTHS[1] * scale}
+        width={COVER_WIDTHS[0] * scale}
         onPress={() => ownerActions.onAddBook('reading')}
-      />
+      >
+        <StageText variant="quote" color="textMuted" size={12 * scale}>
+          {'reading\nnow'}
+        </StageText>
+      </EmptySlot>
     );
   }
   const title = shortenTitle(nextEntry.book.title);

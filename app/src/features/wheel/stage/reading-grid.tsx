@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import { Button } from '../../../ui/button';
 import { createStylesHook, RADIUS } from '../../../ui/theme';
 import {
   FACE_RADIUS,
@@ -11,24 +10,22 @@ import {
 import type { WheelContents } from '../wheel-contents';
 import type { SelectEntry } from '../wheel-types';
 import { CoverButton } from './cover-button';
+import { StageButton } from './stage-button';
+import { StageAnchor, StageLayer } from './stage-layout';
 import { StageText } from './stage-text';
 
 const FACE_SIZE = { width: 2 * FACE_RADIUS, height: 2 * FACE_RADIUS };
 /** Two rows and the top of a third, which shows that the grid scrolls. */
-const GRID_SIZE = { width: 190, height: 164 };
+const GRID_SIZE = { width: 200, height: 176 };
+const HEADING_CENTER = { x: 0, y: -100 };
+const CLOSE_BUTTON_CENTER = { x: 0, y: 107 };
 const COLUMN_COUNT = 3;
-const COVER_WIDTH = 45;
-const GAP = 7;
+const COVER_WIDTH = 46;
+const ROW_GAP = 7;
 
 const useStyles = createStylesHook((colors) => ({
-  face: {
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
-  },
-  grid: { flexGrow: 0 },
-  row: { justifyContent: 'center' },
+  face: { borderRadius: RADIUS.pill, backgroundColor: colors.surface },
+  row: { justifyContent: 'space-evenly' },
 }));
 
 interface ReadingGridProps {
@@ -46,24 +43,24 @@ export function ReadingGrid({
   onClose,
 }: ReadingGridProps): ReactNode {
   const styles = useStyles();
-  const gap = GAP * scale;
+  const faceFrame = getCenteredFrame(
+    ORIGIN,
+    scaleSize(FACE_SIZE, scale),
+    scale,
+  );
   return (
-    <View
-      role="group"
-      aria-label="Reading"
-      style={[
-        styles.face,
-        getCenteredFrame(ORIGIN, scaleSize(FACE_SIZE, scale), scale),
-      ]}
-    >
-      <StageText variant="name" size={15 * scale}>
-        Reading now
-      </StageText>
+    <StageLayer label="Reading">
+      <View style={[styles.face, faceFrame]} />
+      <StageAnchor center={HEADING_CENTER} scale={scale}>
+        <StageText variant="name" size={15 * scale}>
+          Reading now
+        </StageText>
+      </StageAnchor>
       <FlatList
         data={contents.reading}
         numColumns={COLUMN_COUNT}
-        style={[styles.grid, scaleSize(GRID_SIZE, scale)]}
-        columnWrapperStyle={[styles.row, { gap, paddingTop: gap }]}
+        style={getCenteredFrame(ORIGIN, scaleSize(GRID_SIZE, scale), scale)}
+        columnWrapperStyle={[styles.row, { paddingTop: ROW_GAP * scale }]}
         renderItem={({ item }) => (
           <CoverButton
             contents={contents}
@@ -73,7 +70,13 @@ export function ReadingGrid({
           />
         )}
       />
-      <Button label="Show less" variant="plain" isCompact onPress={onClose} />
-    </View>
+      <StageAnchor center={CLOSE_BUTTON_CENTER} scale={scale}>
+        <StageButton onPress={onClose}>
+          <StageText variant="label" color="pile" size={14 * scale}>
+            Show less
+          </StageText>
+        </StageButton>
+      </StageAnchor>
+    </StageLayer>
   );
 }

@@ -19,6 +19,7 @@ import { CoverButton } from './cover-button';
 import { EmptySlot } from './empty-slot';
 import { RimDate } from './rim-date';
 import { StageLayer } from './stage-layout';
+import { StageText } from './stage-text';
 
 /** A transform with a zero scale is not invertible, which breaks hit testing. */
 const MIN_SCALE = 0.001;
@@ -103,8 +104,16 @@ export function RimCovers({
     getMountRadius(layout),
   );
   const endSlots = [
-    { state: 'shelf', rimIndex: -1 - contents.shelf.length },
-    { state: 'pile', rimIndex: contents.pile.length },
+    {
+      state: 'shelf',
+      caption: "a book\nyou've read",
+      rimIndex: -1 - contents.shelf.length,
+    },
+    {
+      state: 'pile',
+      caption: 'a book\nto read',
+      rimIndex: contents.pile.length,
+    },
   ] as const;
 
   return (
@@ -129,14 +138,18 @@ export function RimCovers({
       ))}
       {onAddBook &&
         !layout.hasSpines &&
-        endSlots.map(({ state, rimIndex }) => (
+        endSlots.map(({ state, caption, rimIndex }) => (
           <RimItem key={state} rim={rim} rimIndex={rimIndex} scale={scale}>
             <EmptySlot
-              label={`Put a book on your ${state}`}
+              label={`Choose ${caption.replace('\n', ' ')}`}
               color={state}
               width={coverWidth}
               onPress={() => onAddBook(state)}
-            />
+            >
+              <StageText variant="quote" color={state} size={15 * scale}>
+                {caption}
+              </StageText>
+            </EmptySlot>
           </RimItem>
         ))}
       {mountedItems

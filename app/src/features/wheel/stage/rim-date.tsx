@@ -9,6 +9,9 @@ import type { RimState } from '../wheel-types';
 import { StageText } from './stage-text';
 
 const FRAME_SIZE = { width: 160, height: 44 };
+/** Below this scale a date stops shrinking with the stage, and needs more room. */
+const MIN_TEXT_SCALE = 0.87;
+const OUTWARD_SHIFT_RATIO = 0.14;
 const DATE_PREFIX = /^(in about|read) /;
 
 const useStyles = createStylesHook((colors) => ({
@@ -45,7 +48,10 @@ function DateText({ rim, rimIndex, scale }: RimDateProps): ReactNode {
       </View>
     );
   }
-  const date = formatRimDate(rim.contents, rimIndex);
+  const isAbbreviated =
+    distance === MAX_FULL_DATE_OFFSET && scale < MIN_TEXT_SCALE;
+  const formatDate = isAbbreviated ? formatShortRimDate : formatRimDate;
+  const date = formatDate(rim.contents, rimIndex);
   return (
     <StageText
       variant="quote"
@@ -63,11 +69,16 @@ export function RimDate(props: RimDateProps): ReactNode {
   const { layout } = rim;
   const { position } = rim.motion;
   const styles = useStyles();
+  const horizontalScale =
+    scale + Math.max(0, MIN_TEXT_SCALE - scale) * OUTWARD_SHIFT_RATIO;
   const poseStyle = useAnimatedStyle(() => {
     const { x, y, opacity } = getDatePose(layout, rimIndex - position.get());
     return {
       opacity,
-      transform: [{ translateX: x * scale }, { translateY: y * scale }],
+      transform: [
+        { translateX: x * horizontalScale },
+        { translateY: y * scale },
+      ],
     };
   });
   return (

@@ -1,13 +1,12 @@
+import { createContext, useContext, type ReactNode } from 'react';
 import {
-  createContext,
-  useContext,
-  type ComponentProps,
-  type ReactNode,
-} from 'react';
-import { StyleSheet } from 'react-native';
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type ViewStyle,
+} from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
 
 export const IsDraggingContext = createContext<SharedValue<boolean> | null>(
   null,
@@ -20,10 +19,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // The kit's fade would show the canvas through a pressed cover.
+  pressed: { transform: [{ scale: 0.95 }] },
 });
 
-interface StageButtonProps extends ComponentProps<typeof Touchable> {
+interface StageButtonProps extends PressableProps {
   onPress: () => void;
+  style?: ViewStyle;
 }
 
 /** A button that ignores the press at the end of a drag of the wheel. */
@@ -33,16 +35,19 @@ export function StageButton({
   ...props
 }: StageButtonProps): ReactNode {
   const isDragging = useContext(IsDraggingContext);
+
   function handlePress(): void {
     if (!isDragging?.get()) {
       onPress();
     }
   }
+
   return (
-    <Touchable
+    <Pressable
+      role="button"
       {...props}
       onPress={handlePress}
-      style={[styles.button, style]}
+      style={({ pressed }) => [styles.button, style, pressed && styles.pressed]}
     />
   );
 }

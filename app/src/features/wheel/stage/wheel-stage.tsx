@@ -6,10 +6,9 @@ import { WheelCanvas } from '../canvas/wheel-canvas';
 import { scaleSize, STAGE } from '../geometry/stage-geometry';
 import { useDesktopInput } from '../motion/use-desktop-input';
 import { useStageGesture } from '../motion/use-stage-gesture';
-import { countEntries } from '../wheel-contents';
 import type { OwnerActions, RimState, SelectEntry } from '../wheel-types';
 import { FiveRing } from './five-ring';
-import { BookendLabel, SectorLabels } from './panel-labels';
+import { PanelLabels } from './panel-labels';
 import { ReadingCenter } from './reading-center';
 import { ReadingGrid } from './reading-grid';
 import { RimCovers } from './rim-covers';
@@ -52,11 +51,7 @@ export function WheelStage({
         <GestureDetector gesture={gesture}>
           <Animated.View style={[size, fadeStyle]}>
             <WheelCanvas rim={rim} scale={scale} />
-            {layout.hasSpines ? (
-              <BookendLabel bookCount={countEntries(contents)} scale={scale} />
-            ) : (
-              <SectorLabels scale={scale} />
-            )}
+            <PanelLabels rim={rim} scale={scale} />
             <RimCovers
               rim={rim}
               scale={scale}
