@@ -1,11 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { getWheel } from '../../../dev/wheel-gestures';
 import { pressButton } from './navigation';
 
 type WheelSection = 'Reading' | 'Five' | 'Shelf and pile';
 
-export function getWheel(page: Page) {
-  return page.getByRole('group', { name: 'Wheel', exact: true });
-}
+export { getWheel };
 
 /** The title, author and rank of the book at the top of the wheel. */
 export function getTopBookCaption(page: Page) {

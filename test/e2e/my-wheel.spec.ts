@@ -1,0 +1,176 @@
+import { toLocalDate } from '@book-lovers/core/dates/calendar-date';
+import { addBook, addBooks } from '../support/wheel-helpers';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { pressButton } from './support/navigation';
+import { openAsMember } from './support/session';
+import {
+  expectTopBook,
+  getBook,
+  getWheel,
+  openBook,
+  showList,
+} from './support/wheel';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function getDateDaysAgo(dayCount: number) {
+  const noon = new Date().setHours(12, 0, 0, 0);
+  return toLocalDate(new Date(noon - dayCount * DAY_MS));
+}
+
+test('acceptance 8: after reads of 14, 21 and 28 days, with one book in reading, pile position 2 shows "in about 6 weeks"', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  for (const dayCount of [14, 21, 28]) {
+    await addBook(ada, `Read in ${dayCount}`, 'shelf', {
+      startedOn: getDateDaysAgo(10 + dayCount),
+      finishedOn: getDateDaysAgo(10),
+    });
+  }
+  await addBook(ada, 'Beloved', 'reading');
+  await addBooks(ada, ['Circe', 'Emma'], 'pile');
+
+  await openAsMember(page, ada);
+
+  await expect(getBook(page, 'Emma')).toHaveAccessibleName(
+    'Emma by Test Author, pile 2 of 2, in about 6 weeks',
+  );
+  await expect(getWheel(page).getByText('in about 6 weeks')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('an empty centre offers to start the front of the pile', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  await addBooks(ada, ['Circe', 'Emma'], 'pile');
+  await openAsMember(page, ada);
+
+  await pressButton(page, 'Start your next book, Circe');
+
+  await expect(getBook(page, 'Circe', 'Reading')).toBeVisible();
+  await expectTopBook(page, 'Emma');
+});
+
+test('the "+N" tile shows every book being read', async ({ page, server }) => {
+  const ada = await server.createMember('Ada');
+  await addBooks(
+    ada,
+    ['Beloved', 'Circe', 'Dune', 'Emma', 'Gilead'],
+    'reading',
+  );
+  await openAsMember(page, ada);
+  const covers = getWheel(page).getByRole('button', { name: /reading now/ });
+  await expect(covers).toHaveCount(2);
+
+  await pressButton(page, 'Show 3 more books');
+
+  await expect(covers).toHaveCount(5);
+  await expectAccessible(page);
+});
+
+test('the wheel turns to a book that moves to the end of the pile', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  const titles = Array.from({ length: 30 }, (_, index) => `Unread ${index}`);
+  await addBooks(ada, titles, 'pile');
+  await addBook(ada, 'Beloved', 'reading');
+  await openAsMember(page, ada);
+
+  await openBook(page, 'Beloved');
+  await pressButton(page, 'Move to pile');
+
+  await expectTopBook(page, 'pile 31 of 31');
+  await expectTopBook(page, 'Beloved');
+});
+
+test('removing the last pile book brings the newest finish to the top', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  await addBook(ada, 'Circe', 'shelf');
+  await addBook(ada, 'Emma', 'pile');
+  await openAsMember(page, ada);
+
+  await openBook(page, 'Emma');
+  await pressButton(page, 'Remove');
+
+  await expect
+    .poll(async () => {
+      const box = await getBook(page, 'Circe').boundingBox();
+      return Math.round(box.x + box.width / 2);
+    })
+    .toBe(195);
+});
+
+test('the gold ring leads to the Five editor', async ({ page, server }) => {
+  await openAsMember(page, await server.createMember('Ada'));
+  await expect(getWheel(page)).toBeVisible();
+  await expectAccessible(page);
+
+  await pressButton(page, 'Edit my five');
+
+  await expect(page).toHaveURL('/five');
+});
+
+test.describe('the list view', () => {
+  test.beforeEach(async ({ page, server }) => {
+    const ada = await server.createMember('Ada');
+    await addBook(ada, 'Beloved', 'reading');
+    await addBook(ada, 'Circe', 'shelf', {
+      isInFive: true,
+      note: 'Bought in Athens',
+    });
+    await addBook(ada, 'Emma', 'pile');
+    await openAsMember(page, ada);
+  });
+
+  test('has a heading for each part of the wheel', async ({ page }) => {
+    await showList(page);
+
+    await expect(page.getByRole('heading')).toHaveText([
+      'My wheel',
+      'Reading',
+      'Five',
+      'Pile',
+      'Shelf',
+    ]);
+    await expectAccessible(page);
+  });
+
+  test("reaches a book's actions through its back", async ({ page }) => {
+    await showList(page);
+
+    await openBook(page, 'Emma');
+    await pressButton(page, 'Start reading');
+
+    await expect(getBook(page, 'Emma')).toHaveAccessibleName(
+      'Emma by Test Author, reading now',
+    );
+  });
+
+  test('finds a book by a word of its note', async ({ page }) => {
+    await pressButton(page, 'Search this wheel');
+    await expect(page.getByRole('searchbox')).toBeFocused();
+
+    await page.keyboard.type('athen');
+
+    await expect(page.getByRole('heading')).toHaveText(['My wheel', 'Shelf']);
+    await expect(getBook(page, 'Circe')).toContainText('Bought in Athens');
+  });
+
+  test('says when no book matches a search', async ({ page }) => {
+    await showList(page);
+
+    await page.getByRole('searchbox').fill('zebra');
+
+    await expect(page.getByText('No book matches')).toBeVisible();
+  });
+});
