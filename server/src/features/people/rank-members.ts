@@ -16,34 +16,43 @@ function isRankedBefore(first: MatchCursor, second: MatchCursor): boolean {
     : first.score > second.score;
 }
 
+function insertCandidate(
+  ranking: RankedMember[],
+  candidate: RankedMember,
+): void {
+  const previousIndex = ranking.findLastIndex((ranked) =>
+    isRankedBefore(ranked, candidate),
+  );
+  ranking.splice(previousIndex + 1, 0, candidate);
+}
+
 /** Returns the best `limit` members after `cursor`, hidden ones included. */
 export function rankMembers(
   index: LibraryIndex,
   viewerId: string,
   { order, cursor, limit }: MatchQuery & { limit: number },
 ): RankedMember[] {
+  const { memberIds, bookCounts, sharedCounts } = index.countOverlaps(viewerId);
   const ownBookCount = index.countBooks(viewerId);
   const isByTaste = order === 'closestTaste';
   const ranking: RankedMember[] = [];
   let minScore = 0;
 
-  index.forEachOverlap(viewerId, (memberId, sharedCount, bookCount) => {
+  for (let memberIndex = 0; memberIndex < memberIds.length; memberIndex += 1) {
+    const sharedCount = sharedCounts[memberIndex] ?? 0;
     const score = isByTaste
-      ? scoreTaste(sharedCount, ownBookCount, bookCount)
+      ? scoreTaste(sharedCount, ownBookCount, bookCounts[memberIndex] ?? 0)
       : sharedCount;
-    if (score < minScore) {
-      return;
+    if (score < minScore || sharedCount === 0) {
+      continue;
     }
+    const memberId = memberIds[memberIndex] ?? '';
     const candidate = { memberId, score, sharedCount };
-    if (cursor && !isRankedBefore(cursor, candidate)) {
-      return;
+    if (!cursor || isRankedBefore(cursor, candidate)) {
+      insertCandidate(ranking, candidate);
+      ranking.splice(limit);
+      minScore = ranking[limit - 1]?.score ?? 0;
     }
-    const previousIndex = ranking.findLastIndex((ranked) =>
-      isRankedBefore(ranked, candidate),
-    );
-    ranking.splice(previousIndex + 1, 0, candidate);
-    ranking.splice(limit);
-    minScore = ranking[limit - 1]?.score ?? 0;
-  });
+  }
   return ranking;
 }

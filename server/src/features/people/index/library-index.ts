@@ -7,11 +7,13 @@ interface BookRarity {
   readerCount: number;
 }
 
-type OverlapVisitor = (
-  memberId: string,
-  sharedCount: number,
-  bookCount: number,
-) => void;
+/** Parallel arrays with an element for every member. */
+interface Overlaps {
+  memberIds: readonly string[];
+  bookCounts: readonly number[];
+  /** Zero for the viewer. */
+  sharedCounts: Uint32Array;
+}
 
 /** An in-memory copy of `shareable_entry`: each member's books and each book's readers. */
 export class LibraryIndex {
@@ -53,20 +55,18 @@ export class LibraryIndex {
     return this.getLibrary(memberId).length;
   }
 
-  /** Calls `visit` once for each other member who shares a book with the viewer. */
-  forEachOverlap(viewerId: string, visit: OverlapVisitor): void {
+  countOverlaps(viewerId: string): Overlaps {
     const viewerIndex = this.members.getIndex(viewerId);
     const sharedCounts = new Uint32Array(this.members.ids.length);
     for (const bookIndex of this.getLibrary(viewerId)) {
       incrementCounts(sharedCounts, this.getReaderLists().getValues(bookIndex));
     }
-    for (let index = 0; index < sharedCounts.length; index += 1) {
-      const sharedCount = sharedCounts[index];
-      if (sharedCount && index !== viewerIndex) {
-        const bookCount = this.booksByMember.getLength(index);
-        visit(this.members.getId(index), sharedCount, bookCount);
-      }
-    }
+    sharedCounts[viewerIndex] = 0;
+    return {
+      memberIds: this.members.ids,
+      bookCounts: this.booksByMember.getLengths(),
+      sharedCounts,
+    };
   }
 
   /** For each of `memberIds`, lists the shared books that have the fewest readers. */

@@ -27,6 +27,10 @@ export class PackedLists {
     return this.lengths[listIndex] ?? 0;
   }
 
+  getLengths(): readonly number[] {
+    return this.lengths;
+  }
+
   /** Returns a view, which the next write to any list invalidates. */
   getValues(listIndex: number): Int32Array {
     const offset = this.getOffset(listIndex);
