@@ -18,7 +18,7 @@ const HERMES_PATH = require.resolve(
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 const TIMEOUT_MS = 50_000;
 
-export interface HermesOutput {
+interface HermesOutput {
   rows: ImportRow[];
   /** For each row, the index of the first row that is the same work. */
   firstRowIndexes: number[];

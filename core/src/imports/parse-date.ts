@@ -7,7 +7,7 @@ import {
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** The value of a date cell under each order; null where it is not a date. */
-export type DateCandidates = Record<DateOrder, PartialDate | null>;
+type DateCandidates = Record<DateOrder, PartialDate | null>;
 
 const MONTH_NAMES = [
   'january',
