@@ -45,13 +45,18 @@ test('messages and deletions missed while disconnected arrive on reconnection', 
 test('a client too far behind starts again from the latest page', async () => {
   const { ada, room, device, chat } = await openRoom(0);
   device.client.socket.disconnect();
-  await sendNumberedMessages(server, ada, room, 151);
+  await sendNumberedMessages(server, ada, room, 51);
+  await server.context.database
+    .updateTable('room')
+    .set({ last_sequence: 501 })
+    .where('id', '=', room.id)
+    .execute();
 
   device.client.socket.connect();
 
   await expect
     .poll(chat.getHistory)
-    .toMatchObject({ lastSequence: 151, olderCursor: 102 });
+    .toMatchObject({ lastSequence: 501, olderCursor: 2 });
 });
 
 test('a late older page does not restore a message deleted meanwhile', async () => {

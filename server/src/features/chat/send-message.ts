@@ -10,6 +10,7 @@ import {
   enforceMessageRateLimit,
   enforceNewConversationLimit,
 } from './send-limits';
+import { queueSend } from './send-queue';
 import {
   advanceSequence,
   findStreamHead,
@@ -141,7 +142,24 @@ async function insertDirectMessage(
     .execute();
 }
 
-const INSERT_MESSAGE = { room: insertRoomMessage, thread: insertDirectMessage };
+async function storeMessage(
+  scope: SendScope,
+  message: NewMessage,
+): Promise<void> {
+  const { transaction, clock, senderId, stream } = scope;
+  await lockParticipants(scope);
+  if (await isRetry(scope, message.id)) {
+    return;
+  }
+  await enforceMessageRateLimit(transaction, senderId, clock.now());
+  // Sent on commit. Publishing first shortens the lock on the counter.
+  await publishStreamChange(transaction, stream);
+  if (stream.kind === 'room') {
+    await insertRoomMessage(scope, message);
+  } else {
+    await insertDirectMessage(scope, message);
+  }
+}
 
 /** Returns the stored message, or null for the retry of one deleted since. */
 export async function sendMessage(
@@ -150,16 +168,13 @@ export async function sendMessage(
   message: NewMessage,
 ): Promise<Message | null> {
   const stream = toStream(senderId, message.channel);
-  await database.transaction().execute(async (transaction) => {
-    const scope = { transaction, clock, senderId, stream };
-    await lockParticipants(scope);
-    if (!(await isRetry(scope, message.id))) {
-      await enforceMessageRateLimit(transaction, senderId, clock.now());
-      // Sent on commit. Queuing it first shortens the lock on the counter.
-      await publishStreamChange(transaction, stream);
-      await INSERT_MESSAGE[stream.kind](scope, message);
-    }
-  });
+  await queueSend(stream, () =>
+    database
+      .transaction()
+      .execute((transaction) =>
+        storeMessage({ transaction, clock, senderId, stream }, message),
+      ),
+  );
   const row = await selectMessages(database)
     .where('id', '=', message.id)
     .where('author_id', '=', senderId)

@@ -7,7 +7,7 @@ import { findStreamHead, type Stream } from '../stream';
 
 /** How far behind a cursor may be. A client further behind reloads instead. */
 const MAX_CURSOR_LAG: Record<AccessLevel, number> = {
-  full: 150,
+  full: 500,
   preview: PREVIEW_MESSAGE_COUNT,
 };
 

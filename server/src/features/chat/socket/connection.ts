@@ -2,8 +2,8 @@ import type { ServerFrame } from '@book-lovers/core/chat/socket-protocol';
 import type { WebSocket } from '@fastify/websocket';
 import type { Session } from '../../auth/sessions';
 
-/** Larger than the largest batch, so that one catch-up never exceeds it. */
-const MAX_BUFFERED_BYTES = 2 * 1024 * 1024;
+/** Holds one full catch-up of messages at the length limit. */
+const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
 
 /** An authenticated socket. */
 export interface Connection extends Pick<Session, 'sessionId' | 'memberId'> {
