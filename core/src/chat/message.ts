@@ -7,9 +7,6 @@ import { idSchema } from '../wheel/wheel-change';
 import { MAX_PROGRESS } from '../wheel/wheel-entry';
 import { channelSchema } from './channel';
 
-/** Unread counts stop one above this value, and are displayed as "99+". */
-export const MAX_DISPLAYED_UNREAD_COUNT = 99;
-
 /** A value of a room's or conversation's counter. Zero precedes every message. */
 export const sequenceSchema = z.int32().nonnegative();
 

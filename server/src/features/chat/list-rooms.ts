@@ -1,9 +1,5 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
-import {
-  MAX_DISPLAYED_UNREAD_COUNT,
-  type Message,
-  type MessagePreview,
-} from '@book-lovers/core/chat/message';
+import type { Message, MessagePreview } from '@book-lovers/core/chat/message';
 import {
   getReadingProgress,
   isSpoilerFor,
@@ -12,9 +8,11 @@ import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { bookJson, matchesBookSearch } from '../books/book-columns';
-import { isVisibleTo } from '../people/visibility';
 import { limitToPage, toListPage, type ListPage } from './list-page';
 import { messageJson, toMessagePreview } from './message-query';
+
+/** Counting stops here, where a badge shows "99+". */
+const MAX_UNREAD_COUNT = 100;
 
 export interface RoomSummary {
   book: StoredBook;
@@ -59,7 +57,8 @@ function selectLatestMessages(
     from room_message
     where book_id = own_room.book_id
       and deleted_sequence is null
-      and ${isVisibleTo(memberId, sql.ref('room_message.member_id'))}
+      -- IN is hashed once for all rooms; isVisibleTo would run again for each.
+      and (member_id in (select * from hidden_members(${memberId}))) is not true
     order by sequence desc
     limit ${limit}
   )`;
@@ -97,7 +96,7 @@ export async function listRooms(
       ) as message,
       (
         select count(*)
-        from ${selectLatestMessages(memberId, MAX_DISPLAYED_UNREAD_COUNT + 1)} as latest
+        from ${selectLatestMessages(memberId, MAX_UNREAD_COUNT)} as latest
         where has_unread and is_unread
       ) as "unreadCount"
     from (
@@ -127,9 +126,12 @@ export async function countUnreadRooms(
 ): Promise<number> {
   const { rows } = await sql<{ roomCount: number }>`
     select count(*) as "roomCount"
-    from ${selectOwnRooms(memberId)} as own_room
-    cross join lateral ${selectLatestMessages(memberId, 1)} as latest
-    where latest.is_unread
+    from (
+      select from ${selectOwnRooms(memberId)} as own_room
+      cross join lateral ${selectLatestMessages(memberId, 1)} as latest
+      where latest.is_unread
+      limit ${MAX_UNREAD_COUNT}
+    ) as unread_room
   `.execute(database);
   return rows[0]?.roomCount ?? 0;
 }
