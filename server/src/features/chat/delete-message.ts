@@ -4,7 +4,12 @@ import type {
   DatabaseTransaction,
 } from '../../platform/database/database';
 import { publishStreamChange } from './notifications';
-import { advanceSequence, STREAM_TABLES, toThreadStream } from './stream';
+import {
+  nextSequence,
+  STREAM_TABLES,
+  toThreadStream,
+  withNextSequence,
+} from './stream';
 
 /**
  * Erases any member's message; the caller checks the permission. The row stays
@@ -31,10 +36,9 @@ export async function removeMessage(
   }
 
   const { kind, streamId, memberA, memberB } = message;
-  const sequence = await advanceSequence(transaction, kind, streamId);
-  await transaction
+  await withNextSequence(transaction, kind, streamId)
     .updateTable(STREAM_TABLES[kind].messages)
-    .set({ body: '', deleted_sequence: sequence })
+    .set({ body: '', deleted_sequence: nextSequence })
     .where('id', '=', messageId)
     .execute();
   await publishStreamChange(

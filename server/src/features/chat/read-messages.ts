@@ -73,7 +73,7 @@ export async function listMessages(
   };
 }
 
-export interface VisibleMessage extends Message {
+interface VisibleMessage extends Message {
   channel: Channel;
 }
 

@@ -12,10 +12,11 @@ import {
 } from './send-limits';
 import { queueSend } from './send-queue';
 import {
-  advanceSequence,
   findStreamHead,
+  nextSequence,
   toStream,
   toThreadStream,
+  withNextSequence,
   type Stream,
 } from './stream';
 import { getThreadAccess } from './thread-access';
@@ -71,7 +72,7 @@ async function isRetry(
 }
 
 async function insertRoomMessage(
-  { transaction, clock, senderId }: SendScope,
+  { transaction, clock, senderId, stream }: SendScope,
   { id, channel, body, spoilerLevel }: NewMessage,
 ): Promise<void> {
   if ((await getRoomAccess(transaction, senderId, channel.id)) !== 'full') {
@@ -80,18 +81,20 @@ async function insertRoomMessage(
       message: 'Start reading this book to join the conversation.',
     });
   }
-  await transaction
-    .insertInto('room')
-    .values({ id: channel.id })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  await transaction
+  if (!(await findStreamHead(transaction, stream))) {
+    await transaction
+      .insertInto('room')
+      .values({ id: channel.id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  await withNextSequence(transaction, 'room', channel.id)
     .insertInto('room_message')
     .values({
       id,
       book_id: channel.id,
       member_id: senderId,
-      sequence: await advanceSequence(transaction, 'room', channel.id),
+      sequence: nextSequence,
       body,
       spoiler_level: spoilerLevel,
       created_at: clock.now(),
@@ -129,13 +132,13 @@ async function insertDirectMessage(
   const conversation =
     (await findStreamHead(transaction, stream)) ??
     (await createConversation(scope, channel.id));
-  await transaction
+  await withNextSequence(transaction, 'thread', conversation.id)
     .insertInto('direct_message')
     .values({
       id,
       conversation_id: conversation.id,
       sender_id: senderId,
-      sequence: await advanceSequence(transaction, 'thread', conversation.id),
+      sequence: nextSequence,
       body,
       created_at: clock.now(),
     })

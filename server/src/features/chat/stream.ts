@@ -1,9 +1,10 @@
 import type { Channel } from '@book-lovers/core/chat/channel';
-import { sql } from 'kysely';
+import { sql, type QueryCreator } from 'kysely';
 import type {
   Database,
   DatabaseTransaction,
 } from '../../platform/database/database';
+import type { Schema } from '../../platform/database/schema';
 
 export interface ThreadStream {
   kind: 'thread';
@@ -76,20 +77,23 @@ export function findStreamHead(
     .executeTakeFirst();
 }
 
+/** The counter's new value, in a statement that `withNextSequence` starts. */
+export const nextSequence = sql<number>`(select last_sequence from head)`;
+
 /**
- * Increments the counter and returns its new value. The row stays locked until
- * commit, so sequences become visible in ascending order.
+ * Starts a statement that also increments the counter. The counter's row stays
+ * locked until commit, so sequences become visible in ascending order.
  */
-export async function advanceSequence(
+export function withNextSequence(
   transaction: DatabaseTransaction,
   kind: Stream['kind'],
   streamId: string,
-): Promise<number> {
-  const head = await transaction
-    .updateTable(STREAM_TABLES[kind].head)
-    .set({ last_sequence: sql`last_sequence + 1` })
-    .where('id', '=', streamId)
-    .returning('last_sequence')
-    .executeTakeFirstOrThrow();
-  return head.last_sequence;
+): QueryCreator<Schema & { head: { last_sequence: number } }> {
+  return transaction.with('head', (creator) =>
+    creator
+      .updateTable(STREAM_TABLES[kind].head)
+      .set({ last_sequence: sql`last_sequence + 1` })
+      .where('id', '=', streamId)
+      .returning('last_sequence'),
+  );
 }

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
+/** Counted from the end of a run, so that a slow run leaves time for requests. */
 const TICK_MS = 50;
 const RETRY_DELAY_MS = 500;
 
@@ -36,7 +37,8 @@ export class ThrottledTask {
     while (this.isRequested) {
       this.isRequested = false;
       try {
-        await Promise.all([this.runTask(), sleep(TICK_MS)]);
+        await this.runTask();
+        await sleep(TICK_MS);
       } catch (err) {
         this.logger.warn({ err }, 'Chat delivery failed');
         await sleep(RETRY_DELAY_MS);
