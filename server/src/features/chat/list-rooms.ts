@@ -31,9 +31,8 @@ interface RoomRow {
 /** The rooms in which a member may post. Alias it as `own_room`. */
 function selectOwnRooms(memberId: string): RawBuilder<unknown> {
   return sql`(
-    select book_id, state, progress, added_at, moved_at, last_read_sequence
+    select book_id, state, progress, added_at, moved_at
     from wheel_entry
-    left join room_read_marker using (member_id, book_id)
     where member_id = ${memberId} and state <> 'pile'
   )`;
 }
@@ -46,12 +45,17 @@ function selectLatestMessages(
   memberId: string,
   limit: number,
 ): RawBuilder<unknown> {
+  // As a join, the planner compares each of a member's rooms with each marker.
+  const lastReadSequence = sql`(
+    select last_read_sequence from room_read_marker as marker
+    where marker.member_id = ${memberId} and marker.book_id = own_room.book_id
+  )`;
   return sql`(
     select
       id,
       created_at,
       member_id is distinct from ${memberId} and coalesce(
-        sequence > own_room.last_read_sequence,
+        sequence > ${lastReadSequence},
         created_at >= own_room.added_at
       ) as is_unread
     from room_message
@@ -60,7 +64,9 @@ function selectLatestMessages(
       -- IN is hashed once for all rooms; isVisibleTo would run again for each.
       and (member_id in (select * from hidden_members(${memberId}))) is not true
     order by sequence desc
-    limit ${limit}
+    -- Given a known limit near the average room's size, the planner sorts every
+    -- message of the room. A subquery hides the value, so it walks the index.
+    limit (select ${limit}::integer)
   )`;
 }
 
