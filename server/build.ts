@@ -1,10 +1,4 @@
 import { build } from 'esbuild';
-import packageJson from './package.json';
-
-// Workspace packages are TypeScript source, so they are bundled.
-const external = Object.keys(packageJson.dependencies).filter(
-  (name) => !name.startsWith('@book-lovers/'),
-);
 
 await build({
   entryPoints: ['src/main.ts', 'src/worker.ts', 'src/admin.ts'],
@@ -14,5 +8,10 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
-  external: [...external, 'papaparse'],
+  packages: 'external',
+  // The workspace packages are TypeScript source, so they are bundled by path.
+  alias: {
+    '@book-lovers/catalogue': '../catalogue/src',
+    '@book-lovers/core': '../core/src',
+  },
 });
