@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
 import { Button } from '../ui/button';
@@ -15,6 +16,11 @@ export class ErrorBoundary extends Component<
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    // After an error in the first render, no navigator is left to hide it.
+    hideSplashScreen();
   }
 
   override render(): ReactNode {

@@ -1,13 +1,24 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import type { StackParams } from './routes';
 
-const prefixes = [createURL('/')];
+/** Each sign-in and sign-out mounts a navigator, which must not reopen the link. */
+function consumeLaunchUrl(): string | null {
+  const url = getLinkingURL();
+  clearInitialURL();
+  return url;
+}
+
+/** Ignored on the web, where React Navigation reads the address bar. */
+const PHONE_OPTIONS = {
+  prefixes: [createURL('/')],
+  getInitialURL: consumeLaunchUrl,
+};
 
 // `initialRouteName` gives a deep-linked screen somewhere to go back to.
 
 export const VISITOR_LINKING: LinkingOptions<StackParams> = {
-  prefixes,
+  ...PHONE_OPTIONS,
   config: {
     initialRouteName: 'Welcome',
     screens: {
@@ -20,12 +31,12 @@ export const VISITOR_LINKING: LinkingOptions<StackParams> = {
 };
 
 export const UNNAMED_MEMBER_LINKING: LinkingOptions<StackParams> = {
-  prefixes,
+  ...PHONE_OPTIONS,
   config: { screens: { ChooseName: 'join' } },
 };
 
 export const MEMBER_LINKING: LinkingOptions<StackParams> = {
-  prefixes,
+  ...PHONE_OPTIONS,
   config: {
     initialRouteName: 'Tabs',
     screens: {

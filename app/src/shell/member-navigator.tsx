@@ -43,14 +43,24 @@ export function MemberNavigator({
           <ChatProvider>
             <Stack.Navigator screenOptions={STACK_OPTIONS}>
               <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+              <Stack.Screen
+                name="Onboarding"
+                component={OnboardingScreen}
+                // A swipe would leave every step at once.
+                options={{ gestureEnabled: false }}
+              />
               <Stack.Screen name="AddBook" component={AddBookScreen} />
               <Stack.Screen name="ScanBook" component={ScanBookScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="Export" component={ExportScreen} />
               <Stack.Screen name="Five" component={FiveScreen} />
               <Stack.Screen name="ShareFive" component={ShareFiveScreen} />
-              <Stack.Screen name="MemberWheel" component={MemberWheelScreen} />
+              <Stack.Screen
+                name="MemberWheel"
+                component={MemberWheelScreen}
+                // From iOS 26, a swipe anywhere goes back, even on the wheel.
+                options={{ fullScreenGestureEnabled: false }}
+              />
               <Stack.Screen name="Room" component={RoomScreen} />
               <Stack.Screen name="Thread" component={ThreadScreen} />
               <Stack.Screen name="EditProfile" component={EditProfileScreen} />

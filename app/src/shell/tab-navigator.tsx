@@ -55,6 +55,8 @@ export function TabNavigator(): ReactNode {
         tabBarActiveTintColor: colors.shelf,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
+        // The default on iOS. Scaled labels would not fit the bar on Android.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 11, lineHeight: 15, maxWidth: '120%' },
         tabBarBadgeStyle: {
           backgroundColor: colors.shelf,

@@ -10,7 +10,9 @@ export function LoadingState(): ReactNode {
   const colors = useColors();
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessible
+      // On iOS and Android, `ActivityIndicator` ignores `aria-label`.
+      accessibilityLabel="Loading"
       color={colors.shelf}
       style={styles.indicator}
     />

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './form-scroll-view';
 import { DetailHeader, TabHeader, type HeaderProps } from './screen-header';
 import { createStylesHook, SCREEN_MARGIN, SPACING } from './theme';
 
@@ -26,6 +27,8 @@ const useStyles = createStylesHook((colors) => ({
 interface ScreenProps extends Partial<HeaderProps> {
   /** Scrolls, with margins and gaps. Otherwise the children fill the screen. */
   isScrollable?: boolean;
+  /** False keeps the layout fixed when a keyboard opens, also in a sheet. */
+  shouldAvoidKeyboard?: boolean;
   /** Pinned above the home indicator and the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -35,6 +38,7 @@ interface ScreenProps extends Partial<HeaderProps> {
 export function Screen({
   title,
   isScrollable,
+  shouldAvoidKeyboard = true,
   footer,
   children,
   ...headerProps
@@ -47,6 +51,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
+      enabled={shouldAvoidKeyboard}
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
@@ -59,12 +64,9 @@ export function Screen({
       >
         {title !== undefined && <Header title={title} {...headerProps} />}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}
-          >
+          <FormScrollView contentContainerStyle={styles.scrollContent}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}

@@ -6,6 +6,7 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import {
   createStylesHook,
+  MAX_TEXT_SCALE,
   MIN_TOUCH_SIZE,
   RADIUS,
   SPACING,
@@ -46,6 +47,7 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

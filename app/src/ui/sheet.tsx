@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -9,7 +9,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
 import { Text } from './text';
 import {
   createStylesHook,
@@ -62,10 +64,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * A bottom sheet, open while it is mounted. iOS presents one modal for each
- * parent, so render a second sheet inside the first or instead of it.
- */
+/** A bottom sheet, open while it is mounted. */
 export function Sheet({
   title,
   onClose,
@@ -85,13 +84,7 @@ export function Sheet({
     paddingBottom: insets.bottom + SPACING.md,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -103,10 +96,7 @@ export function Sheet({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, safeAreaStyle, slideStyle]}
-        >
+        <Animated.View style={[styles.panel, safeAreaStyle, slideStyle]}>
           <View style={styles.header}>
             <Text
               role="heading"
@@ -123,16 +113,15 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

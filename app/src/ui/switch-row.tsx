@@ -35,7 +35,8 @@ export function SwitchRow({
       trailing={
         <View>
           <Switch
-            aria-label={label}
+            // On iOS and Android, `Switch` ignores `aria-label`.
+            accessibilityLabel={label}
             value={value}
             disabled={isDisabled}
             onValueChange={onValueChange}

@@ -3,7 +3,13 @@ import { countCodePoints } from '@book-lovers/core/text/text-schema';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './text';
-import { createStylesHook, RADIUS, SPACING, useColors } from './theme';
+import {
+  createStylesHook,
+  MAX_TEXT_SCALE,
+  RADIUS,
+  SPACING,
+  useColors,
+} from './theme';
 import { useAnnouncement } from './use-announcement';
 
 const COUNTER_THRESHOLD_RATIO = 0.7;
@@ -72,6 +78,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         {...inputProps}
         style={[
           styles.input,

@@ -4,7 +4,7 @@ import {
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { FONTS, useColors, type ColorName } from './theme';
+import { FONTS, MAX_TEXT_SCALE, useColors, type ColorName } from './theme';
 
 const variantStyles = StyleSheet.create({
   title: {
@@ -46,7 +46,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
+      maxFontSizeMultiplier={variant === 'title' ? 1.4 : MAX_TEXT_SCALE}
       {...props}
       style={[
         variantStyles[variant],

@@ -4,6 +4,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { useTRPC } from '../connection/trpc';
 import { BookFinder } from './book-finder';
 import type { AddFlowProps } from './use-add-form';
@@ -28,6 +29,7 @@ export function IdentifyBook({
   );
   // A rejected ISBN would resolve to the wrong book again.
   const unknownIsbn = isRejected ? null : isbn13;
+  useAndroidBack(onClose);
 
   // An owned book is not added again, so no wheel change carries its ISBN.
   function confirmOwnedBook(book: Book): void {

@@ -1,6 +1,6 @@
 import { toIsbn13 } from '@book-lovers/core/books/isbn';
-import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
+import { playHapticTick } from '../../devices/haptics';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
@@ -37,7 +37,7 @@ export function IsbnInput({
       });
       return;
     }
-    void selectionAsync();
+    playHapticTick();
     onSubmit(isbn13);
   }
 

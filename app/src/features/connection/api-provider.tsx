@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { createApiClient } from '../../data/api/api-client';
+import { addForegroundListener } from '../../devices/foreground-listener';
 import { useConnection } from './connection-provider';
 import { TRPCProvider } from './trpc';
 
@@ -45,14 +45,12 @@ export function ApiProvider({
         void queryClient.invalidateQueries({}, { cancelRefetch: false });
       }
     });
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        void queryClient.invalidateQueries();
-      }
+    const removeForegroundListener = addForegroundListener(() => {
+      void queryClient.invalidateQueries();
     });
     return () => {
       unsubscribe();
-      subscription.remove();
+      removeForegroundListener();
     };
   }, [connection, queryClient]);
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Cover, COVER_ASPECT_RATIO } from '../../ui/cover/cover';
 import { Screen } from '../../ui/screen';
+import { StepHeading } from '../../ui/step-heading';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { useContentWidth } from '../../ui/use-content-width';
 import { useWheel } from '../wheel-store/use-wheel';
-import { StepHeading } from './step-heading';
 
 const COVER_WIDTH_RATIO = 0.19;
 const TILT_DEGREES = 9;
@@ -48,6 +48,7 @@ export function FiveStep({ onPickFive, onSkip }: FiveStepProps): ReactNode {
       <View style={styles.content}>
         <FramedCovers />
         <StepHeading
+          align="center"
           title="Now, your five"
           message="Pick five books that say something about you. They are framed in gold on your wheel, and you can swap them at any time."
         />

@@ -1,3 +1,4 @@
+import type { Book } from '@book-lovers/core/books/book';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '../../shell/routes';
 import { FiveStep } from './five-step';
@@ -10,6 +11,8 @@ export function OnboardingScreen({
   const [step, setStep] = useState<'welcome' | 'read-books' | 'five'>(
     'welcome',
   );
+  // Held here, so that it survives a step back.
+  const [selectedBooks, setSelectedBooks] = useState<Book[]>([]);
   const openWheel = (): void => navigation.popTo('Tabs', { screen: 'MyWheel' });
 
   switch (step) {
@@ -25,6 +28,8 @@ export function OnboardingScreen({
     case 'read-books':
       return (
         <ReadBooksStep
+          selectedBooks={selectedBooks}
+          onChangeSelection={setSelectedBooks}
           onAdded={() => setStep('five')}
           onBack={() => setStep('welcome')}
           onSkip={openWheel}

@@ -2,21 +2,22 @@ import type { Book } from '@book-lovers/core/books/book';
 import { formatCount } from '@book-lovers/core/text/format-count';
 import { useMutation } from '@tanstack/react-query';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { getBookKey } from '../../data/catalogue/catalogue';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { StepHeading } from '../../ui/step-heading';
 import { SPACING } from '../../ui/theme';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { useContentWidth } from '../../ui/use-content-width';
 import { usePopularBooks } from '../catalogue/use-popular-books';
 import { QueryFallback } from '../connection/query-fallback';
 import { useFindEntry } from '../wheel-store/use-wheel';
 import { useWheelActions } from '../wheel-store/use-wheel-actions';
 import { BookTile } from './book-tile';
-import { StepHeading } from './step-heading';
 
 const COLUMN_COUNT = 3;
 const GRID_PADDING = 14;
@@ -31,12 +32,16 @@ const styles = StyleSheet.create({
 });
 
 interface ReadBooksStepProps {
+  selectedBooks: Book[];
+  onChangeSelection: (books: Book[]) => void;
   onAdded: () => void;
   onBack: () => void;
   onSkip: () => void;
 }
 
 export function ReadBooksStep({
+  selectedBooks,
+  onChangeSelection,
   onAdded,
   onBack,
   onSkip,
@@ -45,11 +50,11 @@ export function ReadBooksStep({
   const findEntry = useFindEntry();
   const { addBook } = useWheelActions();
   const tileWidth = (useContentWidth() - 2 * GRID_PADDING) / COLUMN_COUNT;
-  const [selectedBooks, setSelectedBooks] = useState<Book[]>([]);
   const addition = useMutation({
     mutationFn: shelveSelectedBooks,
     onSuccess: onAdded,
   });
+  useAndroidBack(onBack);
 
   async function shelveSelectedBooks(): Promise<void> {
     // A retry skips the books that the failed attempt added.
@@ -61,11 +66,19 @@ export function ReadBooksStep({
     }
   }
 
+  function isSelected(book: Book): boolean {
+    return selectedBooks.some(
+      (other) => getBookKey(other) === getBookKey(book),
+    );
+  }
+
   function toggleBook(book: Book): void {
-    setSelectedBooks((books) =>
-      books.includes(book)
-        ? books.filter((other) => other !== book)
-        : [...books, book],
+    onChangeSelection(
+      isSelected(book)
+        ? selectedBooks.filter(
+            (other) => getBookKey(other) !== getBookKey(book),
+          )
+        : [...selectedBooks, book],
     );
   }
 
@@ -96,7 +109,7 @@ export function ReadBooksStep({
       {popularBooks.data ? (
         <FlatList
           data={popularBooks.data.filter(
-            (book) => selectedBooks.includes(book) || !findEntry(book),
+            (book) => isSelected(book) || !findEntry(book),
           )}
           keyExtractor={getBookKey}
           numColumns={COLUMN_COUNT}
@@ -105,6 +118,7 @@ export function ReadBooksStep({
           contentContainerStyle={styles.grid}
           ListHeaderComponent={
             <StepHeading
+              align="center"
               title="Tap the ones you've read"
               message="They go on your shelf, where other members can see them."
             />
@@ -113,7 +127,7 @@ export function ReadBooksStep({
             <BookTile
               book={book}
               width={tileWidth}
-              isSelected={selectedBooks.includes(book)}
+              isSelected={isSelected(book)}
               onPress={() => toggleBook(book)}
             />
           )}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { StepHeading } from '../../ui/step-heading';
 import { SPACING } from '../../ui/theme';
 import { EmptyRings } from './empty-rings';
-import { StepHeading } from './step-heading';
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
@@ -50,6 +50,7 @@ export function WelcomeStep({
     <Screen isScrollable footer={footer}>
       <View style={styles.content}>
         <StepHeading
+          align="center"
           title="Start your wheel"
           message="A few books are enough to meet the people who read what you read."
         />

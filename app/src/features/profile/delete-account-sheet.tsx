@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { LONG_RUNNING_CALL } from '../../data/api/api-client';
 import { getErrorMessage } from '../../data/api/api-error';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { useTRPC } from '../connection/trpc';
@@ -16,7 +17,7 @@ export function DeleteAccountSheet({
 }: DeleteAccountSheetProps): ReactNode {
   const deleteAccount = useMutation(
     useTRPC().members.deleteAccount.mutationOptions({
-      trpc: { context: { isLongRunning: true } },
+      trpc: LONG_RUNNING_CALL,
       onSuccess: useEndSession(),
     }),
   );

@@ -1,6 +1,6 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { addForegroundListener } from '../../devices/foreground-listener';
 
 /** Requests the camera on mount, and checks again after a visit to the system settings. */
 export function useCameraAccess(): 'pending' | 'granted' | 'denied' {
@@ -13,14 +13,11 @@ export function useCameraAccess(): 'pending' | 'granted' | 'denied' {
     if (!isDenied) {
       return;
     }
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        refreshPermission().catch(() => {
-          // A browser without the Permissions API rejects; the denial stands.
-        });
-      }
+    return addForegroundListener(() => {
+      refreshPermission().catch(() => {
+        // A browser without the Permissions API rejects; the denial stands.
+      });
     });
-    return () => subscription.remove();
   }, [isDenied, refreshPermission]);
 
   if (!permission) {

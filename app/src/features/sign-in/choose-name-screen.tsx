@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { SectionHeading } from '../../ui/section-heading';
+import { StepHeading } from '../../ui/step-heading';
 import { DeleteAccountSheet } from '../profile/delete-account-sheet';
 import { HouseRules } from '../profile/house-rules';
 import { ProfileFields } from '../profile/profile-fields';
 import { useProfileForm } from '../profile/use-profile-form';
 import { useSignOut } from '../session/use-sign-out';
-import { StepHeading } from './step-heading';
 
 const EMPTY_PROFILE = { displayName: '', bio: '' };
 

@@ -10,10 +10,10 @@ import { getErrorMessage } from '../../data/api/api-error';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { StepHeading } from '../../ui/step-heading';
 import { TextField } from '../../ui/text-field';
 import { useVisitorItem } from '../session/use-visitor-item';
 import { InviteStatus } from './invite-status';
-import { StepHeading } from './step-heading';
 import { useRequestCode } from './use-request-code';
 import { useVerifyCode } from './use-verify-code';
 

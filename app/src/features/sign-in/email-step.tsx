@@ -7,8 +7,8 @@ import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { StepHeading } from '../../ui/step-heading';
 import { InviteStatus } from './invite-status';
-import { StepHeading } from './step-heading';
 import { useRequestCode } from './use-request-code';
 
 export function EmailStep(): ReactNode {

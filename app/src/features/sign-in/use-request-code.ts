@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { LONG_RUNNING_CALL } from '../../data/api/api-client';
 import { useTRPCClient } from '../connection/trpc';
 import { useVisitorItem } from '../session/use-visitor-item';
 
@@ -10,8 +11,7 @@ export function useRequestCode(): UseMutationResult<void, Error, string> {
   return useMutation({
     async mutationFn(email) {
       // The server answers only after its SMTP server has.
-      const context = { isLongRunning: true };
-      await api.auth.requestCode.mutate({ email }, { context });
+      await api.auth.requestCode.mutate({ email }, LONG_RUNNING_CALL);
       await setCodeRequest({ email, requestedAtMs: Date.now() });
     },
   });
