@@ -22,6 +22,7 @@ test.describe('with the service worker installed', () => {
     await searchBooks(page, 'emma austen');
     await getSearchResult(page, 'Emma').click();
     await submitBook(page, 'Pile');
+    await expect(page).toHaveURL('/');
     await expect(getBook(page, 'Emma')).toHaveAccessibleName(/pending$/);
     return member;
   }
