@@ -38,6 +38,14 @@ test('an ISBN does not match another title by another author', () => {
   ).toBeUndefined();
 });
 
+test("a box set's ISBN does not match two books of its series", () => {
+  const first = { ...HARBOUR, title: 'Salt (Tides, #1)', isbn13: ISBN };
+
+  expect(
+    createIndex(first).find({ ...first, title: 'Smoke (Tides, #2)' }),
+  ).toBeUndefined();
+});
+
 test('a title match takes precedence over an unverified ISBN', () => {
   const index = createIndex({ ...HARBOUR, isbn13: ISBN }, MEADOW);
 

@@ -9,17 +9,25 @@ export interface AuthorName {
   surnameKey: string;
 }
 
+/** Comparing two books is quadratic in both counts, which a client controls. */
+const MAX_COMPARED_NAME_COUNT = 8;
+const MAX_COMPARED_WORD_COUNT = 8;
 const MIN_LONG_SURNAME_LENGTH = 7;
 const LIST_SEPARATOR = /[,;/&]| and /;
 const BRACKETED_TEXT = /\([^()]*\)/g;
 const CONTRIBUTOR_ROLE = /\((?:transl|narrat|illustr|introd|foreword|preface)/;
+const ANONYMOUS_NAME = /^(?:anon\.?|unknown|author unknown|unknown author)$/;
 const IGNORED_WORDS = new Set('the sir dr jr sr ii iii phd md'.split(' '));
 
 /** Parses the writers among `authors`. One string may hold a list of names. */
 export function parseAuthorNames(authors: readonly string[]): AuthorName[] {
-  const names = authors.map(foldText).flatMap(splitNameList);
+  const names = authors
+    .map((author) => foldText(author).replace(ANONYMOUS_NAME, 'anonymous'))
+    .flatMap(splitNameList);
   const writerNames = names.filter((name) => !CONTRIBUTOR_ROLE.test(name));
-  return (writerNames.length > 0 ? writerNames : names).map(parseName);
+  return (writerNames.length > 0 ? writerNames : names)
+    .slice(0, MAX_COMPARED_NAME_COUNT)
+    .map(parseName);
 }
 
 export function hasCommonAuthor(
@@ -47,9 +55,9 @@ function splitNameList(text: string): string[] {
 }
 
 function toNameWords(name: string): string[] {
-  return splitWords(name.replace(BRACKETED_TEXT, ' ')).filter(
-    (word) => !IGNORED_WORDS.has(word),
-  );
+  return splitWords(name.replace(BRACKETED_TEXT, ' '))
+    .filter((word) => !IGNORED_WORDS.has(word))
+    .slice(0, MAX_COMPARED_WORD_COUNT);
 }
 
 function parseName(name: string): AuthorName {
@@ -68,6 +76,7 @@ function parseName(name: string): AuthorName {
 function normalizeSpelling(word: string): string {
   return word
     .replace(/[jy]/g, 'i')
+    .replaceAll('c', 'k')
     .replaceAll('x', 'ks')
     .replaceAll('w', 'v')
     .replaceAll('z', 's');

@@ -1,7 +1,7 @@
 import { truncateKey } from '../search-tokens';
 import { hasDifferentNumbers, isRange } from './numbers';
 import type { ParsedTitle } from './parse-title';
-import { containsWords } from './phrase';
+import { containsWords, toSeriesName } from './phrase';
 import { isSubtitleVariant } from './subtitles';
 import { SERIES_WORDS } from './title-vocabulary';
 
@@ -14,7 +14,11 @@ export function isSameTitle(left: ParsedTitle, right: ParsedTitle): boolean {
   if (isPrefixedWithSeries(left, right) || isPrefixedWithSeries(right, left)) {
     return true;
   }
-  if (!isSameVolume(left, right)) {
+  if (
+    !isSameVolume(left, right) ||
+    hasVolumeUnitConflict(left, right) ||
+    areBothSetAndDifferent(left.remarks, right.remarks)
+  ) {
     return false;
   }
   return (
@@ -28,7 +32,13 @@ export function isOtherVolume(left: ParsedTitle, right: ParsedTitle): boolean {
   const areComparable =
     left.main.key === right.main.key ||
     (getVolume(left) !== null && getVolume(right) !== null);
-  return areComparable && !isSameVolume(left, right);
+  if (areComparable) {
+    return !isSameVolume(left, right);
+  }
+  return (
+    left.series?.key === right.series?.key &&
+    left.series?.position !== right.series?.position
+  );
 }
 
 /** Returns index keys. Two titles that satisfy `isSameTitle` share at least one. */
@@ -38,7 +48,11 @@ export function getTitleKeys(title: ParsedTitle): string[] {
   const suffix = volume === FIRST_VOLUME || isRange(volume) ? '' : `#${volume}`;
   const keys = [title.main.key + suffix];
   if (title.subtitle) {
-    keys.push(getFullKey(title), getFullKey(title) + suffix);
+    keys.push(
+      getFullKey(title),
+      getFullKey(title) + suffix,
+      toSeriesName(title.main).key + title.subtitle.key,
+    );
   }
   if (title.series) {
     keys.push(title.series.key + title.main.key);
@@ -56,8 +70,8 @@ function isPrefixedWithSeries(
   plain: ParsedTitle,
 ): boolean {
   return (
-    prefixed.main.key === plain.series?.key &&
     prefixed.subtitle?.key === plain.main.key &&
+    toSeriesName(prefixed.main).key === plain.series?.key &&
     plain.volume === null &&
     (prefixed.volume === null || prefixed.volume === plain.series.position)
   );
@@ -86,6 +100,25 @@ function isSameVolume(left: ParsedTitle, right: ParsedTitle): boolean {
     getVolume(left) === getVolume(right) ||
     (canOmitVolume(left) && canOmitVolume(right))
   );
+}
+
+/**
+ * Equal numbers can count different units: "Saga, Volume 1" is not "Saga: Book
+ * One", and "Dune, Part One" is only a part of "Dune (Dune, #1)".
+ */
+function hasVolumeUnitConflict(left: ParsedTitle, right: ParsedTitle): boolean {
+  const isOnlyOneNumbered = left.volume !== right.volume;
+  const canCompareSubtitles = left.subtitle !== null && right.subtitle !== null;
+  return (
+    areBothSetAndDifferent(left.volumeUnit, right.volumeUnit) ||
+    (getVolume(left) === FIRST_VOLUME &&
+      isOnlyOneNumbered &&
+      !canCompareSubtitles)
+  );
+}
+
+function areBothSetAndDifferent(left: string, right: string): boolean {
+  return left !== '' && right !== '' && left !== right;
 }
 
 /** "Dune (Dune, #1)" and "1Q84 (1Q84, #1-3)" are usually written without a number. */
@@ -123,10 +156,10 @@ function hasCompatibleSubtitles(
   if (left.subtitle && right.subtitle) {
     return isSubtitleVariant(left.subtitle, right.subtitle);
   }
-  return canOmitSubtitle(left) && canOmitSubtitle(right);
+  return canOmitSubtitle(left, right) && canOmitSubtitle(right, left);
 }
 
-function canOmitSubtitle(title: ParsedTitle): boolean {
+function canOmitSubtitle(title: ParsedTitle, other: ParsedTitle): boolean {
   const { subtitle, series, volume } = title;
   if (!subtitle || volume !== null) {
     return true;
@@ -137,6 +170,7 @@ function canOmitSubtitle(title: ParsedTitle): boolean {
   // After the name of a series, a subtitle is likely to name one of its books.
   const isSeriesName =
     isNamedAfterSeries(title) ||
+    isNamedAfterSeries(other) ||
     title.main.words.some((word) => SERIES_WORDS.has(word));
   return (
     subtitle.kind === 'explanation' ||

@@ -25,6 +25,9 @@ export const NUMBERING_TOTAL = '(?:(?: of |/)\\d+)?';
 
 const LATIN_WORD = /[a-z]+(?:'[a-z]+)?/g;
 const COMPOUND_NUMBER = /\b([a-z]+ty)[ -]([a-z]+)\b/g;
+/** "4 thousand", "a hundred". Applies once the multiplier is in digits. */
+const LARGE_NUMBER = /\b(?:(\d+)[ -]|a )?(hundred|thousand)\b/g;
+const THOUSANDS_SEPARATOR = /(\d),(?=\d{3}\b)/g;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b/g;
 const NUMERALS = /\d+(?:\.\d+)?|\b[ivx]+\b/g;
 
@@ -33,6 +36,8 @@ export function replaceNumberWords(foldedText: string): string {
   return foldedText
     .replace(COMPOUND_NUMBER, replaceCompoundNumber)
     .replace(LATIN_WORD, (word) => String(NUMBER_WORD_VALUES.get(word) ?? word))
+    .replace(LARGE_NUMBER, replaceLargeNumber)
+    .replace(THOUSANDS_SEPARATOR, '$1')
     .replace(ORDINAL_SUFFIX, '$1');
 }
 
@@ -56,6 +61,14 @@ export function hasDifferentNumbers(left: string, right: string): boolean {
   const leftDigits = left.replace(/\D/g, '');
   const rightDigits = right.replace(/\D/g, '');
   return leftDigits !== '' && rightDigits !== '' && leftDigits !== rightDigits;
+}
+
+function replaceLargeNumber(
+  _text: string,
+  multiplier: string | undefined,
+  unit: string,
+): string {
+  return (multiplier ?? '1') + (unit === 'hundred' ? '00' : '000');
 }
 
 function replaceCompoundNumber(

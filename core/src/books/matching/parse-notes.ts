@@ -1,6 +1,6 @@
 import { normalizeNumbering, NUMBERING, NUMBERING_TOTAL } from './numbers';
-import { type Phrase, toPhrase } from './phrase';
-import { NAMED_VOLUME, SERIES_WORDS, VOLUME_LABEL } from './title-vocabulary';
+import { type Phrase, toPhrase, toSeriesName } from './phrase';
+import { EDITION_NOTE, NAMED_VOLUME, VOLUME_LABEL } from './title-vocabulary';
 
 export interface Series extends Phrase {
   /** A number, or a range such as "1-3". */
@@ -11,7 +11,7 @@ export interface Series extends Phrase {
 export interface TitleNotes {
   volumes: string[];
   series: Series | null;
-  /** The other notes, such as an imprint or a span of years, but not an edition. */
+  /** The keys of the unrecognized notes, such as a span of years or a part's name. */
   remarks: string;
 }
 
@@ -21,24 +21,27 @@ const VOLUME_NOTE = new RegExp(
 );
 /** The part in "a song of ice and fire, #3: part 1 of 2". */
 const PART_IN_NOTE = new RegExp(`\\bpart (${NUMBERING})`);
+/** The number in "2. cilt", but not in "volume 4a". */
+const NUMBER_IN_NOTE = /\b\d+\b/;
 /** "discworld, #8; city watch #1", "the expanse book 2" or "bladesmith, 1". */
 const SERIES_NOTE = new RegExp(
   `^(.+?),? ?(?:# ?(${NUMBERING})| ${VOLUME_LABEL}?(${NUMBERING})$)`,
 );
-const EDITION_NOTE = /\b(?:ed|edition|anniversary)\b/;
 
 export function parseNotes(notes: string[]): TitleNotes {
   const result: TitleNotes = { volumes: [], series: null, remarks: '' };
   for (const note of notes) {
-    const volume = parseVolume(note);
+    const numbering = VOLUME_NOTE.exec(note)?.[1];
     const part = PART_IN_NOTE.exec(note)?.[1];
     const series = parseSeries(note);
-    if (volume !== null) {
-      result.volumes.push(volume);
+    if (numbering !== undefined) {
+      result.volumes.push(normalizeNumbering(numbering));
     } else if (series) {
       result.series ??= series;
+    } else if (NAMED_VOLUME.test(note)) {
+      result.volumes.push(NUMBER_IN_NOTE.exec(note)?.[0] ?? note);
     } else if (!EDITION_NOTE.test(note)) {
-      result.remarks += note;
+      result.remarks += toPhrase(note).key;
     }
     if (part !== undefined) {
       result.volumes.push(normalizeNumbering(part));
@@ -47,21 +50,12 @@ export function parseNotes(notes: string[]): TitleNotes {
   return result;
 }
 
-function parseVolume(note: string): string | null {
-  const numbering = VOLUME_NOTE.exec(note)?.[1];
-  if (numbering !== undefined) {
-    return normalizeNumbering(numbering);
-  }
-  return NAMED_VOLUME.test(note) ? normalizeNumbering(note) || note : null;
-}
-
 function parseSeries(note: string): Series | null {
   const match = SERIES_NOTE.exec(note);
   if (!match) {
     return null;
   }
   const [, name = '', markedPosition, barePosition = ''] = match;
-  const words = toPhrase(name).words.filter((word) => !SERIES_WORDS.has(word));
   const position = normalizeNumbering(markedPosition ?? barePosition);
-  return { words, key: words.join(''), position };
+  return { ...toSeriesName(toPhrase(name)), position };
 }

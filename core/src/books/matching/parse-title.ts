@@ -14,6 +14,7 @@ import {
   GENRE_LABEL,
   TRAILING_ARTICLE,
   VOLUME_LABEL,
+  VOLUME_UNITS,
 } from './title-vocabulary';
 
 export interface ParsedTitle extends Omit<TitleNotes, 'volumes'> {
@@ -21,6 +22,8 @@ export interface ParsedTitle extends Omit<TitleNotes, 'volumes'> {
   subtitle: Subtitle | null;
   /** A number or a range. "Volume 2 (Part 1)" gives "2/1". */
   volume: string | null;
+  /** A key of `VOLUME_UNITS`; empty for any other label or none. */
+  volumeUnit: string;
   /** The matching keys of `DERIVATIVE_FORMATS`, joined; empty for the work itself. */
   format: string;
 }
@@ -29,10 +32,15 @@ interface TitleBody {
   main: string;
   subtitle: string;
   volumes: string[];
+  volumeUnit: string;
 }
 
 const BRACKETED_NOTE = /[([【][^()[\]【】]*[)\]】]/g;
-const SUBTITLE_SEPARATOR = / ?(?:[:;—]|--| [-–] |,(?= or\b)| (?=or,)) ?/g;
+/** Other semicolons separate the titles in an omnibus. */
+const SUBTITLE_SEPARATOR =
+  / ?(?:[:—]|--| [-–] |[,;](?= or\b)|;(?= an? )| (?=or,)) ?/g;
+/** A series note written as a subtitle: ": book 1 of the expanse". */
+const SERIES_SUBTITLE = /[:,] book (\d+) (?:of|in) ([a-z][^:([]*)/;
 /** "akira, vol. 4". */
 const LABELLED_VOLUME = `${VOLUME_LABEL}(${NUMBERING})${NUMBERING_TOTAL}`;
 /** A number that ends a clause, as in "akira 4" but not "19 84" or "world war ii". */
@@ -41,7 +49,7 @@ const VOLUME = new RegExp(`[ ,.](?:${LABELLED_VOLUME}|${BARE_VOLUME})`);
 
 /** Splits a title into the parts that decide which work it names. */
 export function parseTitle(title: string): ParsedTitle {
-  const text = normalizeTitle(title);
+  const text = normalizeTitle(title).replace(SERIES_SUBTITLE, ' ($2, #$1)');
   const notes = parseNotes(
     (text.match(BRACKETED_NOTE) ?? []).map((note) => note.slice(1, -1).trim()),
   );
@@ -56,9 +64,10 @@ export function parseTitle(title: string): ParsedTitle {
     main: toPhrase(body.main),
     subtitle: parseSubtitle(body.subtitle),
     volume: volumes.size > 0 ? [...volumes].join('/') : null,
+    volumeUnit: body.volumeUnit,
     series: notes.series,
     remarks: notes.remarks,
-    format: detectFormat(text),
+    format: joinMatchingKeys(DERIVATIVE_FORMATS, text),
   };
 }
 
@@ -68,8 +77,11 @@ function normalizeTitle(title: string): string {
     .replace(/\s+/g, ' ')
     // Keeps C, C++ and C# apart once punctuation is dropped.
     .replaceAll('++', 'plusplus')
-    .replace(/\b([a-z])#/g, '$1sharp');
-  return replaceNumberWords(text);
+    .replace(/\b([a-z])#/g, '$1sharp')
+    // British and American editions differ in "colour" and "color".
+    .replace(/([a-z]{3})our/g, '$1or');
+  // "catch-22" must split like "catch 22".
+  return replaceNumberWords(text).replace(/([a-z]{3})-(?=\d)/g, '$1 ');
 }
 
 function splitBody(body: string): TitleBody {
@@ -86,6 +98,7 @@ function splitBody(body: string): TitleBody {
         normalizeNumbering(labelledNumbering ?? bareNumbering),
         ...splitBody(remainder).volumes,
       ],
+      volumeUnit: joinMatchingKeys(VOLUME_UNITS, volumeText),
     };
   }
   const plainBody = removeEditionText(body);
@@ -93,16 +106,19 @@ function splitBody(body: string): TitleBody {
     return splitBody(plainBody);
   }
   const [main = '', ...subtitles] = body.split(':');
-  return { main, subtitle: subtitles.join(':'), volumes: [] };
+  return { main, subtitle: subtitles.join(':'), volumes: [], volumeUnit: '' };
 }
 
 function removeEditionText(text: string): string {
   return text.replace(EDITION_CLAUSE, '').replace(GENRE_LABEL, '');
 }
 
-function detectFormat(text: string): string {
-  return Object.entries(DERIVATIVE_FORMATS)
+function joinMatchingKeys(
+  patterns: Record<string, RegExp>,
+  text: string,
+): string {
+  return Object.entries(patterns)
     .filter(([, pattern]) => pattern.test(text))
-    .map(([format]) => format)
+    .map(([key]) => key)
     .join();
 }

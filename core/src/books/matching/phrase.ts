@@ -3,6 +3,7 @@ import {
   ABBREVIATIONS,
   IGNORED_WORDS,
   LEADING_ARTICLES,
+  SERIES_WORDS,
 } from './title-vocabulary';
 
 export interface Phrase {
@@ -19,6 +20,12 @@ export function toPhrase(text: string): Phrase {
     .map((word) => ABBREVIATIONS.get(word) ?? word);
   // A title such as "?" or "The" has no significant word.
   return { words, key: words.join('') || text.trim() };
+}
+
+/** Drops the words in which spellings of a series differ, such as "trilogy". */
+export function toSeriesName(phrase: Phrase): Phrase {
+  const words = phrase.words.filter((word) => !SERIES_WORDS.has(word));
+  return { words, key: words.join('') };
 }
 
 export function containsWords(phrase: Phrase, part: Phrase): boolean {

@@ -47,9 +47,36 @@ const VOLUME_WORD = joinAlternatives(
 /** The pattern of what precedes a volume number: "vol. ", "tome " or "#". */
 export const VOLUME_LABEL = `(?:${VOLUME_WORD}(?:\\.? |\\.|(?=\\d))#?|# ?)`;
 
-/** A volume in another language's words: "segunda parte", "2. cilt", "上". */
-export const NAMED_VOLUME =
-  /^(?:\S+ )?(?:parte|partie|tome|tomo|teil|band|cilt|том|часть|الجزء|جلد|[上中下][巻册冊]?)(?: \S+)?$/;
+/** Comics number their issues, volumes and larger "books" separately. */
+export const VOLUME_UNITS: Record<string, RegExp> = {
+  issue: /^\W(?:#|issue)/,
+  volume: /^\Wvol/,
+  book: /^\Wbook/,
+};
+
+const NAMED_VOLUME_WORD = joinAlternatives(
+  'vol\\.|volume|part|parte|partie|tome|tomo|teil|band|cilt',
+  'том|книга|часть|الجزء|جلد',
+);
+const CJK_NUMERAL =
+  '[\\d一二三四五六七八九十壹贰叁肆伍陆柒捌玖上中下前後상중하]';
+
+/** A volume that `NUMBERING` cannot read: "segunda parte", "volume 4a", "第二部". */
+export const NAMED_VOLUME = new RegExp(
+  joinAlternatives(
+    `(?:^| )${NAMED_VOLUME_WORD}(?: \\S+)?$`,
+    `^[第제]?${CJK_NUMERAL}+[巻卷册冊部編권부]?$`,
+  ),
+);
+
+/** A note that describes the edition, such as its imprint or its binding. */
+export const EDITION_NOTE = new RegExp(
+  `\\b${joinAlternatives(
+    'ed|editions?|anniversary|annotated|illustrated|unabridged|translation',
+    'classics?|library|series|books|press|penguin|vintage|oxford',
+    'paperbacks?|hardcover|kindle|audiobook',
+  )}\\b`,
+);
 
 const EDITION_ADJECTIVE = joinAlternatives(
   'anniversary|annotated|illustrated|revised|updated|expanded|unabridged',
@@ -74,11 +101,15 @@ export const EDITION_CLAUSE = new RegExp(
 /** Products that reuse the title of a work without being that work. */
 export const DERIVATIVE_FORMATS: Record<string, RegExp> = {
   comic:
-    /\b(?:graphic (?:novel|history|adapt|edition)|(?:manga|webtoon|comics?)\b)/,
+    /\b(?:graphic (?:novel|history|adapt|edition)|novela grafica|bande dessinee|bd\)|(?:manga|webtoon|comics?)\b)/,
   adaptation:
     /\b(?:adapt(?:ation|ed)|dramati[sz]|screenplay|script\b|(?:radio|stage|set of) (?:play|drama)|young (?:reader|adult|people)|pop-up)/,
+  simplified:
+    /\b(?:picture book|retold (?:for|by)|(?:penguin|macmillan|graded) readers?|bookworms)\b/,
+  film: /\b(?:making|art|portrait) of the (?:movie|film)\b/,
+  studyNotes: /\b(?:spark|cliff'?s|york) ?notes\b/,
   companion:
-    /\b(?:workbook|cookbook|companion|study (?:guide|aids)|summary|colou?ring|(?:guided|official) journal|calendar)\b/,
+    /\b(?:workbook|cookbook|companion|study (?:guide|aids)|summary|coloring|(?:guided|official) journal|calendar)\b/,
   collection:
     /\b(?:box(?:ed)? ?set|omnibus|bundle|\d-in-1|books? (?:set|collection)|complete (?:series|collection|trilogy|novels))\b/,
   extra: /\b(?:bonus|sampler|preview|excerpts?|selections|epilogue)\b/,

@@ -25,6 +25,12 @@ describe('titles by one author', () => {
     ['a leading article', 'A Cold Harbour', 'Cold Harbour'],
     ['a trailing article', 'El puerto', 'Puerto, El'],
     ['a number in words', 'Nineteen Sixty-Two', '1962'],
+    ['a large number in words', 'Twenty Thousand Tides', '20,000 Tides'],
+    ['British spelling', 'The Harbour', 'The Harbor'],
+    ['a hyphen before a number', 'Pier-22', 'Pier 22'],
+    ['a series in the subtitle', 'Salt: Book Two of the Tides', 'Salt'],
+    ['a series word in the prefix', 'The Tide Chronicles: Salt', 'Salt (Tide, #2)'],
+    ['two imprints', 'Salt (Seagull Classics)', 'Salt (Harbour Library)'],
     ['an abbreviation', 'Dr. Salt', 'Doctor Salt'],
     ['a series note', 'Salt (Tides, #2)', 'Salt'],
     ['the series position', 'Salt (Tides, #2)', 'Salt (Tides #4)'],
@@ -61,6 +67,16 @@ describe('titles by one author', () => {
     ['the name of a sequel', 'Salt: The Return of the Fleet', 'Salt'],
     ['a subtitle after a series name', 'The Tide Saga: Salt, Smoke and Glass', 'The Tide Saga'],
     ['a volume in another language', 'Sal (Primera parte)', 'Sal (Segunda parte)'],
+    ['a volume in Chinese numerals', '潮（第二部）', '潮'],
+    ['the letter of a volume', 'Tides (Volume 4A)', 'Tides (Volume 4B)'],
+    ['the unit of a volume', 'Tides, Volume 2', 'Tides: Book Two'],
+    ['a first part of a first book', 'Tides, Part One', 'Tides (Tides, #1)'],
+    ['two unrecognized notes', 'Tides (Ebb)', 'Tides (Flood)'],
+    ['a subtitle after the other title’s series', 'Tides: The Ballad of Gulls and Eels', 'Tides (Tides, #1)'],
+    ['titles after a semicolon', 'Salt; Smoke over Water; The Long Wreck', 'Salt'],
+    ['a simplified edition', 'Salt (Retold for Children)', 'Salt'],
+    ['study notes', 'Salt (SparkNotes Literature Guide)', 'Salt'],
+    ['a book about the film', 'Salt: The Making of the Movie Trilogy', 'Salt'],
     ['a part of a volume', 'Tides, Volume 2, Part 1', 'Tides, Volume 2'],
     ['the years in a note', 'Diaries (1931-1934)', 'Diaries (1934-1939)'],
     ['unrelated subtitles', 'Tides: The Far Isle of Glass', 'Tides: A Wreck in Winter'],
@@ -82,6 +98,8 @@ describe('authors of one title', () => {
     ['Lee', 'Ann Marie Lee'],
     ['Ann De Lee', 'Ann DeLee'],
     ['Alexei Rayevsky', 'Aleksey Rajewski'],
+    ['Viktor Lee', 'Victor Lee'],
+    ['Unknown', 'Anonymous'],
     ['Bo Park, Ann Lee', 'Ann Lee'],
   ])('"%s" matches "%s"', (left, right) => {
     expect(isSameAuthor(left, right)).toBe(true);
@@ -94,6 +112,12 @@ describe('authors of one title', () => {
     ['Ann Lee, Cy Orr (Translator)', 'Bo Park, Cy Orr (Translator)'],
   ])('"%s" does not match "%s"', (left, right) => {
     expect(isSameAuthor(left, right)).toBe(false);
+  });
+
+  test('only the first eight names of a list are compared', () => {
+    const names = Array.from({ length: 40 }, (_, index) => `a${index}`);
+
+    expect(createSignature('Tides', [names.join('/')]).authors).toHaveLength(8);
   });
 
   test('a missing author does not match a named one', () => {
