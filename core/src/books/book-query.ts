@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '../text/text-schema';
+import { truncateText } from '../text/truncate-text';
 import { bookReferenceSchema } from './book';
 import { parseIsbn, toIsbn13 } from './isbn';
 
@@ -48,8 +49,7 @@ export function parseBookQuery(text: string): BookQuery {
   if (isbn13 !== null) {
     return { kind: 'isbn', value: isbn13 };
   }
-  const value = Array.from(text.trim()).slice(0, MAX_QUERY_LENGTH).join('');
-  return { kind: 'text', value };
+  return { kind: 'text', value: truncateText(text.trim(), MAX_QUERY_LENGTH) };
 }
 
 /** Whether `text` is a whole ISBN with a wrong check digit, and not a partly typed one. */

@@ -1,9 +1,11 @@
+import { foldText } from './search-tokens';
+
 export type ParsedIsbn =
   | { status: 'valid'; isbn13: string }
   | { status: 'wrong-check-digit' }
   | { status: 'not-isbn' };
 
-const LABEL = /^ISBN(?:-?1[03](?=[:\s]))?:?/;
+const LABEL = /^ISBN(?:[ -]?1[03](?=[:\s]))?\s*:?/;
 const SEPARATORS = /[\s\u2010-\u2015-]/g;
 const ISBN_10 = /^\d{9}[\dX]$/;
 const ISBN_13 = /^97[89]\d{10}$/;
@@ -13,8 +15,8 @@ const ISBN_13 = /^97[89]\d{10}$/;
  * label. Registration ranges are not checked, since new ones appear monthly.
  */
 export function parseIsbn(text: string): ParsedIsbn {
-  const digits = text
-    .normalize('NFKC')
+  // Folding removes the direction marks that shops put around an ISBN.
+  const digits = foldText(text)
     .trim()
     .toUpperCase()
     .replace(LABEL, '')

@@ -1,3 +1,5 @@
+import { truncateText } from '../text/truncate-text';
+
 /** Well under the size limits of a PostgreSQL index entry and lexeme. */
 const MAX_KEY_LENGTH = 100;
 
@@ -64,9 +66,6 @@ export function toSearchTokens(text: string): string[] {
   return [...new Set(words.map(truncateKey))];
 }
 
-/** Bounds the length of an index key without splitting a surrogate pair. */
 export function truncateKey(key: string): string {
-  return key.length > MAX_KEY_LENGTH
-    ? Array.from(key).slice(0, MAX_KEY_LENGTH).join('')
-    : key;
+  return truncateText(key, MAX_KEY_LENGTH);
 }

@@ -12,13 +12,6 @@ export function toKeyword(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(NOT_ALPHANUMERIC, '');
 }
 
-/** Cuts `text` to at most `maxLength` code points. */
-export function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength
-    ? text
-    : Array.from(text).slice(0, maxLength).join('').trim();
-}
-
 export function splitList(text: string, separator: string | RegExp): string[] {
   return text
     .split(separator)

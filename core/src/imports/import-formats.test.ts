@@ -229,6 +229,43 @@ describe('a plain sheet', () => {
     });
   });
 
+  test('an author may be split into two columns', () => {
+    const { rows } = readCsv([
+      'Title,Last Name,First Name',
+      'Emma,Austen,Jane',
+    ]);
+    expect(rows[0].book.authors).toEqual(['Jane Austen']);
+  });
+
+  test.each([
+    ['Read?', 'Yes', 'shelf'],
+    ['Read?', 'No', null],
+    ['Finished', 'TRUE', 'shelf'],
+    ['Finished', '0', null],
+    ['Finished', '50%', null],
+  ])('a "%s" cell of "%s" gives the target %s', (columnName, cell, target) => {
+    const contents = readCsv([`Title,${columnName}`, `Emma,${cell}`]);
+    expect(listTargets(contents)).toEqual([target]);
+  });
+
+  test('a "Private" column marks private books', () => {
+    const { rows } = readCsv(['Title,Private', 'Emma,yes', 'Kindred,']);
+    expect(rows.map((row) => row.isPrivate)).toEqual([true, false]);
+  });
+
+  test('a "Privacy" column does not make it a Hardcover export', () => {
+    const file = ['Title,Author,Status,Privacy', 'Emma,Jane Austen,tbr,public'];
+    expect(readCsv(file).formatId).toBe('plain');
+  });
+
+  test('a placeholder is an empty cell, except as a title', () => {
+    const { rows } = readCsv(['Title,Author,Date Read', '?,N/A,-']);
+    expect(rows[0]).toMatchObject({
+      book: { title: '?', authors: [] },
+      hasDroppedDate: false,
+    });
+  });
+
   test('a status or a finish date gives the target', () => {
     const contents = readCsv([
       'Book Title,Author(s),Status,Date Read',

@@ -5,6 +5,8 @@ import type { AuthorStyle } from './parse-authors';
 export type ImportField =
   | 'title'
   | 'authors'
+  | 'authorGivenName'
+  | 'authorSurname'
   | 'isbn'
   | 'year'
   | 'bookId'
@@ -16,7 +18,9 @@ export type ImportField =
   | 'addedDate'
   | 'pilePosition'
   | 'privacy'
-  | 'deleted';
+  | 'isPrivate'
+  | 'isRead'
+  | 'isDeleted';
 
 /** Column names and status words are compared by `toKeyword`. */
 export interface ImportFormat {
@@ -125,7 +129,7 @@ const LIBRARYTHING: ImportFormat = {
 const HARDCOVER: ImportFormat = {
   id: 'hardcover',
   displayName: 'Hardcover',
-  signature: ['Author', 'Status', 'Privacy'],
+  signature: ['Status', 'Privacy', 'ISBN 10', 'ISBN 13'],
   columns: {
     title: ['Title'],
     authors: ['Author'],
@@ -176,7 +180,7 @@ const OPENREADS: ImportFormat = {
     year: ['publication_year'],
     status: ['status'],
     dateRanges: ['readings'],
-    deleted: ['deleted'],
+    isDeleted: ['deleted'],
   },
   statuses: {
     pile: toKeywords('planned'),
@@ -204,7 +208,22 @@ export const PLAIN_FORMAT: ImportFormat = {
   signature: [],
   columns: {
     title: ['Title', 'Book Title', 'Book Name', 'Book'],
-    authors: ['Author', 'Authors', 'Author Name', 'Book Author', 'Writer'],
+    authors: [
+      'Author',
+      'Authors',
+      'Author Name',
+      'Book Author',
+      'Writer',
+      'Author (first, last)',
+    ],
+    authorGivenName: ['Author First Name', 'Author First', 'First Name'],
+    authorSurname: [
+      'Author Last Name',
+      'Author Last',
+      'Author Surname',
+      'Last Name',
+      'Surname',
+    ],
     isbn: ['ISBN13', 'ISBN', 'ISBN10', 'ISBN/UID'],
     status: ['Status', 'Read Status', 'Reading Status', 'Shelf', 'Shelves'],
     startDate: ['Date Started', 'Start Date', 'Started'],
@@ -217,19 +236,23 @@ export const PLAIN_FORMAT: ImportFormat = {
     ],
     addedDate: ['Date Added'],
     privacy: ['Privacy'],
-    deleted: ['Deleted'],
+    isPrivate: ['Private'],
+    isRead: ['Read', 'Finished'],
+    isDeleted: ['Deleted'],
   },
   statuses: {
     pile: toKeywords(
       'pile',
       'to read',
       'want to read',
+      'to be read',
       'tbr',
+      'not started',
       'unread',
       'planned',
     ),
     reading: toKeywords('reading', 'currently reading', 'in progress'),
-    shelf: toKeywords('shelf', 'read', 'finished'),
+    shelf: toKeywords('shelf', 'read', 'finished', 'completed', 'done'),
   },
   authorStyle: 'free-text',
 };

@@ -13,6 +13,8 @@ test.each([
   ],
   ['comma-list', 'Ann Voice (Narrator), Dan Simmons', ['Dan Simmons']],
   ['comma-list', 'Ellen Datlow (Editor)', ['Ellen Datlow']],
+  ['free-text', 'Ann Other, M.D.', ['Ann Other M.D.']],
+  ['free-text', 'Ann Other / Bo Park', ['Ann Other', 'Bo Park']],
   ['free-text', 'Austen, Jane', ['Jane Austen']],
   ['free-text', 'Le Guin, Ursula K.', ['Ursula K. Le Guin']],
   [

@@ -1,10 +1,11 @@
 import { MAX_AUTHOR_COUNT, MAX_AUTHOR_LENGTH } from '../limits';
-import { splitList, truncateText } from './cell-text';
+import { truncateText } from '../text/truncate-text';
+import { splitList } from './cell-text';
 
-const NAME_SUFFIX = /^(Jr|Sr|II|III|IV|Ph\.?D|MD)\.?$/;
+const NAME_SUFFIX = /^(Jr|Sr|II|III|IV|Ph\.?D|M\.?D)\.?$/;
 const TRAILING_ROLE = / \(([^()]+)\)$/;
 const TRAILING_INITIAL = / [A-Z]\.?$/;
-const NAME_SEPARATOR = /;| & | and /;
+const NAME_SEPARATOR = /[;/]| & | and /;
 
 /** Splits at commas, except before a suffix: "King, Jr." is one part. */
 function splitAtCommas(text: string): string[] {

@@ -30,18 +30,23 @@ const SERIAL_EPOCH = '1899-12-30';
 const CENTURY_PIVOT = 69;
 
 const SERIAL_NUMBER = /^\d{5}(\.\d+)?$/;
+const FLAG_OR_PERCENTAGE = /^\d{1,3} ?%?$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 /** A spreadsheet displays 2024/03 as "Mar-24". */
 const SHORT_MONTH_AND_YEAR = /^([a-z]{3})-(\d\d)$/i;
 const TIME_SUFFIX = /[T ]\d{1,2}:\d\d.*$/;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 /** Skips separators, brackets and ordinal suffixes such as "nd". */
-const DATE_TOKEN = /\d+|[a-z]{3,}/gi;
+const DATE_TOKEN = /\d+|\p{L}{3,}/gu;
 
 /** Returns 1 to 12 for a month's name or its abbreviation, otherwise 0. */
 function parseMonthName(token: string): number {
   const prefix = token.toLowerCase();
   return MONTH_NAMES.findIndex((name) => name.startsWith(prefix)) + 1;
+}
+
+function hasMonthName(tokens: string[]): boolean {
+  return tokens.some((token) => parseMonthName(token) > 0);
 }
 
 function expandYear(year: string): string {
@@ -79,10 +84,18 @@ function parseTokens(tokens: string[]): DateCandidates {
   }
   const dayFirst = buildDate(third, second, first);
   const monthFirst = buildDate(third, first, second);
-  const hasMonthName = tokens.some((token) => parseMonthName(token) > 0);
-  return hasMonthName
+  return hasMonthName(tokens)
     ? toUnambiguous(dayFirst ?? monthFirst)
     : { dayFirst, monthFirst };
+}
+
+/** Whether `text` is meant as a date, valid or not: "2021" or "May", but not "no" or "0". */
+export function isDateLike(text: string): boolean {
+  const tokens = text.match(DATE_TOKEN) ?? [];
+  // A spreadsheet displays a date that overflows its column as "#####".
+  return /[\d#]/.test(text)
+    ? !FLAG_OR_PERCENTAGE.test(text)
+    : hasMonthName(tokens);
 }
 
 /** Parses a day or a month as services, spreadsheets and people write it. */

@@ -20,6 +20,8 @@ test.each([
   '9780910000000',
   '9780141439588',
   '141439581',
+  '0000000000',
+  '9789999999991',
 ])('a row with the ISBN "%s" keeps its title and author', (ISBN13) => {
   expect(readGoodreadsRow({ ISBN13 }).book).toMatchObject({
     title: 'Emma',

@@ -1,7 +1,7 @@
 import { bookReferenceSchema, type BookReference } from '../books/book';
 import { toIsbn13 } from '../books/isbn';
 import { MAX_TITLE_LENGTH } from '../limits';
-import { truncateText } from './cell-text';
+import { truncateText } from '../text/truncate-text';
 import { readCell, readCells, type ImportRecord } from './import-record';
 import { parseAuthors } from './parse-authors';
 
@@ -13,6 +13,8 @@ const ISBN_WITHOUT_LEADING_ZEROS = /^\d{7,9}$/;
 const EXACT_EXPONENT = /^(\d{13})E\+?12$/i;
 /** "9.78014E+12" written out again. One in ten has a valid check digit. */
 const ROUNDED_ISBN = /^\d{6}0{7}$/;
+/** "0000000000" and "9999999999" have valid check digits, as do their ISBN-13s. */
+const PLACEHOLDER_ISBN = /^978(\d)\1{8}/;
 
 /** Removes a spreadsheet's ".0" and thousands separators from an integer. */
 function removeNumberFormatting(text: string): string {
@@ -27,7 +29,8 @@ function parseIsbnCell(cell: string): string | null {
       digits.padStart(ISBN10_LENGTH, '0'),
     )
     .replace(ISBN_WRAPPER, '');
-  return ROUNDED_ISBN.test(text) ? null : toIsbn13(text);
+  const isbn13 = ROUNDED_ISBN.test(text) ? null : toIsbn13(text);
+  return isbn13 === null || PLACEHOLDER_ISBN.test(isbn13) ? null : isbn13;
 }
 
 function parseYearCell(cell: string): number | null {
@@ -42,13 +45,19 @@ function parseBookIdCell(cell: string): string | null {
   return bookReferenceSchema.shape.id.safeParse(cell || null).data ?? null;
 }
 
+function readAuthors(record: ImportRecord): string[] {
+  const text =
+    readCell(record, 'authors') ||
+    `${readCell(record, 'authorGivenName')} ${readCell(record, 'authorSurname')}`;
+  return parseAuthors(text.trim(), record.header.format.authorStyle);
+}
+
 /** Builds a reference that satisfies `bookReferenceSchema` from a titled record. */
 export function readBook(record: ImportRecord): BookReference {
-  const { authorStyle } = record.header.format;
   return {
     id: parseBookIdCell(readCell(record, 'bookId')),
     title: truncateText(readCell(record, 'title'), MAX_TITLE_LENGTH),
-    authors: parseAuthors(readCell(record, 'authors'), authorStyle),
+    authors: readAuthors(record),
     isbn13: readCells(record, 'isbn').map(parseIsbnCell).find(Boolean) ?? null,
     year: parseYearCell(readCell(record, 'year')),
   };

@@ -54,6 +54,8 @@ test.each([
   '2026/06/16',
   '2026/07',
   '2021',
+  'March',
+  '2. März 2024',
   '#####',
 ])('the date %s is dropped and reported, and its book is kept', (cell) => {
   expect(readGoodreadsRow({ 'Date Read': cell })).toMatchObject({
@@ -61,6 +63,11 @@ test.each([
     finishedOn: null,
     hasDroppedDate: true,
   });
+});
+
+test('a yes/no "Finished" column is not reported as dropped dates', () => {
+  const { rows } = readCsv(['Title,Finished', 'Emma,yes']);
+  expect(rows[0].hasDroppedDate).toBe(false);
 });
 
 test('a start date after the finish date is dropped and reported', () => {
@@ -71,6 +78,17 @@ test('a start date after the finish date is dropped and reported', () => {
   expect(rows[0]).toMatchObject({
     startedOn: null,
     finishedOn: '2024-03-02',
+    hasDroppedDate: true,
+  });
+});
+
+test('an incomplete last finish is reported when an earlier read replaces it', () => {
+  const { rows } = readCsv([
+    'Title,Authors,Read Status,Last Date Read,Dates Read',
+    'Emma,Jane Austen,read,2024,"2024, 2020/01/01-2020/01/09"',
+  ]);
+  expect(rows[0]).toMatchObject({
+    finishedOn: '2020-01-09',
     hasDroppedDate: true,
   });
 });

@@ -3,7 +3,7 @@ import { isFinishBeforeStart, type ReadingDates } from '../wheel/reading-dates';
 import type { EntryState } from '../wheel/wheel-entry';
 import { splitList } from './cell-text';
 import { readCell, type ImportRecord } from './import-record';
-import { parseDate, type DateOrder } from './parse-date';
+import { isDateLike, parseDate, type DateOrder } from './parse-date';
 
 /** StoryGraph: `start-finish`, joined by commas. */
 const DASH_RANGE = /^([\d/.]{4,10}) ?[-–] ?([\d/.]{4,10})?$/;
@@ -49,7 +49,7 @@ function resolveDate(text: string, options: DateOptions): DateCell {
   const preferredDate = options.dateOrder && candidates[options.dateOrder];
   const date = preferredDate ?? dayFirst ?? monthFirst;
   if (date === null || date > options.today) {
-    return { text, date: null, isAmbiguous, isInvalid: text !== '' };
+    return { text, date: null, isAmbiguous, isInvalid: isDateLike(text) };
   }
   return { text, date, isAmbiguous, isInvalid: false };
 }
@@ -116,10 +116,14 @@ export function readDates(
     lastFinished !== undefined &&
     isStartAfterFinish(lastFinished);
   const usedCells = [finish, start];
+  // If this cell is invalid, `finish` belongs to an earlier read.
+  const finishColumn = ranges[ranges.length - 1]?.finish;
   return {
     startedOn: isReversed ? null : (start?.date ?? null),
     finishedOn: finish?.date ?? null,
-    hasDroppedDate: isReversed || usedCells.some((cell) => cell?.isInvalid),
+    hasDroppedDate:
+      isReversed ||
+      [...usedCells, finishColumn].some((cell) => cell?.isInvalid),
     ambiguousDateText:
       usedCells.find((cell) => cell?.isAmbiguous)?.text ?? null,
   };

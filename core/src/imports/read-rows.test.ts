@@ -29,7 +29,12 @@ test('invalid UTF-8 is a defect in a title or an author, but not in an unused co
 test.each([
   ['????? (Series, #1)', 'damagedText'],
   ['Les MisÃ©rables', 'damagedText'],
+  ['Ã‰mile', 'damagedText'],
+  ['Ð¼Ð¸Ñ€', 'damagedText'],
+  ['Les Mis√©rables', 'damagedText'],
+  ['Wied?min', 'damagedText'],
   ['GRANDE SERTÃO', null],
+  ['ATÉ AMANHÃ…', null],
   ['Whose Body??', null],
 ])('the title %s has the defect %s', (Title, expectedDefect) => {
   expect(readGoodreadsRow({ Title }).defect).toBe(expectedDefect);

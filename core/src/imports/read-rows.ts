@@ -1,8 +1,14 @@
 import type { BookReference } from '../books/book';
 import type { EntryState } from '../wheel/wheel-entry';
 import { toKeyword } from './cell-text';
+import { isDamagedText } from './damaged-text';
 import { FILE_ERROR_MESSAGES, ImportFileError } from './import-file-error';
-import { hasColumn, readCell, type ImportRecord } from './import-record';
+import {
+  hasColumn,
+  readCell,
+  readFlag,
+  type ImportRecord,
+} from './import-record';
 import { inferDateOrder } from './parse-date';
 import { readBook } from './read-book';
 import {
@@ -14,11 +20,6 @@ import {
 import type { ImportTable } from './read-table';
 import { readTarget } from './read-target';
 
-/**
- * Invalid UTF-8 decodes to U+FFFD. A spreadsheet that uses a legacy code page
- * saves a word as "???", "é" as "Ã©" and a dash as "â€”".
- */
-const DAMAGED_TEXT = /\uFFFD|(^| )\?{2,}( |$)|Ã[¡-¿]|â€/;
 const FOOTER_TEXT = /^((grand )?totals?|sum|[`=_-]{3,}):?$/i;
 const PILE_POSITION = /(?:^|, ?)to-read \(#(\d+)\)/i;
 
@@ -50,12 +51,18 @@ function findDefect(
   { header, cells }: ImportRecord,
   book: BookReference,
 ): RowDefect | null {
-  if ([book.title, ...book.authors].some((text) => DAMAGED_TEXT.test(text))) {
+  if ([book.title, ...book.authors].some(isDamagedText)) {
     return 'damagedText';
   }
   // An unquoted delimiter inside a cell shifts all later cells of its row.
   const extraCells = cells.slice(header.columnNames.length);
   return extraCells.some((cell) => cell.trim() !== '') ? 'extraCells' : null;
+}
+
+function isPrivate(record: ImportRecord): boolean {
+  return hasColumn(record, 'privacy')
+    ? toKeyword(readCell(record, 'privacy')) !== 'public'
+    : readFlag(record, 'isPrivate');
 }
 
 function readRow(record: ImportRecord, options: DateOptions): ImportRow {
@@ -67,16 +74,10 @@ function readRow(record: ImportRecord, options: DateOptions): ImportRow {
     status: readCell(record, 'status'),
     target,
     ...readDates(record, target, options),
-    isPrivate:
-      hasColumn(record, 'privacy') &&
-      toKeyword(readCell(record, 'privacy')) !== 'public',
+    isPrivate: isPrivate(record),
     goodreadsPosition: position ? Number(position) : null,
     defect: findDefect(record, book),
   };
-}
-
-function isDeleted(record: ImportRecord): boolean {
-  return /^(true|yes|1)$/i.test(readCell(record, 'deleted'));
 }
 
 /** A line below the table, such as a totals row, that starts in the title column. */
@@ -99,7 +100,7 @@ export function readRows(
   const records: ImportRecord[] = [];
   let untitledRowCount = 0;
   for (const record of table.records) {
-    if (isDeleted(record) || isFooter(record)) {
+    if (readFlag(record, 'isDeleted') || isFooter(record)) {
       continue;
     }
     if (readCell(record, 'title')) {

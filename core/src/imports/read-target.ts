@@ -2,7 +2,8 @@ import { STATE_PRECEDENCE } from '../wheel/merge-entries';
 import { ENTRY_STATES, type EntryState } from '../wheel/wheel-entry';
 import { toKeyword } from './cell-text';
 import { PLAIN_FORMAT, type ImportFormat } from './import-formats';
-import { readCell, type ImportRecord } from './import-record';
+import { readCell, readFlag, type ImportRecord } from './import-record';
+import { isDateLike } from './parse-date';
 
 const STATES_BY_PRECEDENCE = [...ENTRY_STATES].sort(
   (a, b) => STATE_PRECEDENCE[b] - STATE_PRECEDENCE[a],
@@ -29,6 +30,7 @@ export function readTarget(record: ImportRecord): EntryState | null {
   // A finish date does not override a status such as "did-not-finish".
   const hasNoStatus =
     format.hasStatusList || (format === PLAIN_FORMAT && status === '');
-  const hasFinishDate = /\d/.test(readCell(record, 'finishDate'));
-  return hasNoStatus && hasFinishDate ? 'shelf' : null;
+  const isFinished =
+    readFlag(record, 'isRead') || isDateLike(readCell(record, 'finishDate'));
+  return hasNoStatus && isFinished ? 'shelf' : null;
 }
