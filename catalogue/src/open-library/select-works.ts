@@ -57,7 +57,7 @@ async function countRowsByWorkId(
   return rowCounts;
 }
 
-/** Holds at most `2 * workCount` works, and parses only records that can make the cut. */
+/** Holds at most `2 * workCount` works, and skips records below the lowest retained popularity. */
 async function readTopWorks(
   readDump: DumpReader,
   popularities: Counter<number>,
