@@ -38,14 +38,12 @@ export async function seedDemoWheel(
   getBook: (title: string) => BookReference,
 ): Promise<void> {
   function createAdditions(titles: string, state: EntryState): Addition[] {
-    return titles
-      .split(';')
-      .map((title) => ({
-        type: 'addBook',
-        entryId: randomUUID(),
-        book: getBook(title.trim()),
-        state,
-      }));
+    return titles.split(';').map((title) => ({
+      type: 'addBook',
+      entryId: randomUUID(),
+      book: getBook(title.trim()),
+      state,
+    }));
   }
   function createNoteChanges({ entryId, book }: Addition): ChangeInput[] {
     const note = member.sharedNotes[book.title];
