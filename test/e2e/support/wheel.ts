@@ -7,7 +7,7 @@ type WheelSection = 'Reading' | 'Five' | 'Shelf and pile';
 export { getWheel };
 
 /** The title, author and rank of the book at the top of the wheel. */
-export function getTopBookCaption(page: Page) {
+function getTopBookCaption(page: Page) {
   return page.getByRole('group', { name: 'Top book' });
 }
 

@@ -36,7 +36,7 @@ const AUTHOR_BOX: TextBox = {
 const TRAILING_NOTE = /\s[([][^()[\]]*[)\]]$/;
 const MAX_LENGTH_WITH_SUBTITLE = 24;
 
-export interface CoverDesign {
+interface CoverDesign {
   palette: CoverPalette;
   motif: CoverMotif;
 }

@@ -16,7 +16,7 @@ const EASING_SLOPE = 3;
 const MIN_FLING_BOOKS_PER_SECOND = 1.5;
 export const SNAP_DURATION_MS = 320;
 
-export interface Fling {
+interface Fling {
   targetIndex: number;
   durationMs: number;
 }
