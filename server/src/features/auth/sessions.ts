@@ -1,6 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
-import { jwtVerify, SignJWT } from 'jose';
+import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
 import type { ServerContext } from '../../platform/context';
 
 const SESSION_LIFETIME_MS = 365 * millisecondsInDay;
@@ -15,8 +15,22 @@ export interface Session {
   isAdmin: boolean;
 }
 
-function getSigningKey({ config }: ServerContext): Uint8Array {
-  return new TextEncoder().encode(config.secret);
+const signingKeysBySecret = new Map<string, CryptoKey>();
+
+/** Given the secret's bytes, jose would import the key again for each request. */
+async function getSigningKey({ config }: ServerContext): Promise<CryptoKey> {
+  let key = signingKeysBySecret.get(config.secret);
+  if (!key) {
+    key = await crypto.subtle.importKey(
+      'raw',
+      new TextEncoder().encode(config.secret),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify'],
+    );
+    signingKeysBySecret.set(config.secret, key);
+  }
+  return key;
 }
 
 /** Inserts a session row and returns the JWT that names it. */
@@ -36,7 +50,7 @@ export async function createSession(
     .setSubject(memberId)
     .setJti(session.id)
     .setExpirationTime(expiresAt)
-    .sign(getSigningKey(context));
+    .sign(await getSigningKey(context));
 }
 
 async function readSessionId(
@@ -44,7 +58,7 @@ async function readSessionId(
   token: string,
 ): Promise<string | undefined> {
   try {
-    const { payload } = await jwtVerify(token, getSigningKey(context), {
+    const { payload } = await jwtVerify(token, await getSigningKey(context), {
       algorithms: ['HS256'],
       currentDate: context.clock.now(),
     });

@@ -4,8 +4,8 @@ import type { PublicEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
-import { bookJson } from '../books/book-columns';
 import { getDaysPerBook } from '../wheel/pace';
+import { selectEntries } from '../wheel/read-entries';
 import { callSharedBooks } from './common-books';
 import { getVisibleMember, type PublicMember } from './visibility';
 
@@ -25,27 +25,10 @@ function listPublicEntries(
   database: Database,
   memberId: string,
 ): Promise<StoredPublicEntry[]> {
-  const finishedOn = sql<string | null>`
-    format_partial_date(finished_on, finished_precision)
-  `;
-  return database
-    .selectFrom('wheel_entry')
-    .innerJoin('book', 'book.id', 'wheel_entry.book_id')
-    .leftJoin('five_slot', (join) =>
-      join
-        .onRef('five_slot.member_id', '=', 'wheel_entry.member_id')
-        .onRef('five_slot.entry_id', '=', 'wheel_entry.id'),
-    )
-    .select([
-      'wheel_entry.id',
-      bookJson.as('book'),
-      'state',
-      'pile_position as pilePosition',
-      finishedOn.as('finishedOn'),
-      'five_slot.slot as fiveSlot',
+  return selectEntries(database, memberId)
+    .select(
       sql<string | null>`case when is_note_shared then note end`.as('note'),
-    ])
-    .where('wheel_entry.member_id', '=', memberId)
+    )
     .where('is_private', '=', false)
     .orderBy('moved_at', 'desc')
     .orderBy('wheel_entry.id', 'desc')

@@ -5,6 +5,12 @@ import type { Schema } from './schema';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 8000;
+const PLANNER_OPTIONS = [
+  // JIT compilation takes longer than any of these queries takes to run.
+  '-c jit=off',
+  // The default of 4 assumes a hard disk, and scans every book for one large wheel.
+  '-c random_page_cost=1.1',
+];
 
 /** A pool or a transaction. */
 export type Database = Kysely<Schema>;
@@ -32,8 +38,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     ...createConnectionOptions(databaseUrl),
     max: MAX_CONNECTION_COUNT,
     types: createTypeParsers(),
-    // JIT compilation takes longer than any of these queries takes to run.
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS.join(' '),
   });
 
   // Without both listeners, a lost connection is an uncaught exception.

@@ -50,8 +50,8 @@ export async function registerTrpcRoutes(
     return reply
       .code(response.status)
       .header('cache-control', 'no-store')
-      .type('application/json')
-      .send(await response.text());
+      .type('application/json; charset=utf-8')
+      .send(Buffer.from(await response.arrayBuffer()));
   }
 
   await app.register((scope, _options, done) => {
