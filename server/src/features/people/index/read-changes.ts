@@ -63,9 +63,16 @@ export function readChanges(
     .executeTakeFirstOrThrow();
 }
 
+/** Sorted, so that a full load reads the entries' index from start to end. */
 export async function readMemberIds(database: Database): Promise<string[]> {
-  const members = await database.selectFrom('member').select('id').execute();
-  return members.map((member) => member.id);
+  const { ids } = await database
+    .selectNoFrom(
+      sql<string[]>`to_json(array(select id from member order by id))`.as(
+        'ids',
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  return ids;
 }
 
 export function readLibraries(
