@@ -35,6 +35,8 @@ async function renumberMessages(
           + row_number() over (order by created_at, sequence, id) as new_sequence
       from room_message
       where book_id in (${sourceBookId}, ${targetBookId})
+        -- Most duplicates have no messages, and the target may have very many.
+        and exists (select from room_message where book_id = ${sourceBookId})
     ),
     moved_messages as (
       update room_message
