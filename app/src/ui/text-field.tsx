@@ -1,7 +1,7 @@
-import { formatNumber } from '@book-lovers/core/text/format-count';
 import { countCodePoints } from '@book-lovers/core/text/text-schema';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { LengthCounter } from './length-counter';
 import { Text } from './text';
 import {
   createStylesHook,
@@ -67,12 +67,7 @@ export function TextField({
           {label}
         </Text>
         {length >= lengthLimit * COUNTER_THRESHOLD_RATIO && (
-          <Text
-            variant="caption"
-            color={length > lengthLimit ? 'danger' : 'textMuted'}
-          >
-            {formatNumber(length)} / {formatNumber(lengthLimit)}
-          </Text>
+          <LengthCounter length={length} maxLength={lengthLimit} />
         )}
       </View>
       <TextInput

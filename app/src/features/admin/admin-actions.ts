@@ -1,5 +1,6 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
+import { LONG_RUNNING_CALL } from '../../data/api/api-client';
 import type { ConfirmableAction } from '../safety/confirm-action-sheet';
 
 export function createRemoveMessageAction(reportId: number): ConfirmableAction {
@@ -50,7 +51,7 @@ export function createMergeAction(
     sendRequest: (api) =>
       api.moderation.mergeBooks.mutate(
         { sourceBookId: source.id, targetBookId: target.id },
-        { context: { isLongRunning: true } },
+        LONG_RUNNING_CALL,
       ),
   };
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { FormScrollView } from '../../ui/form-scroll-view';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
 import { DetachIsbnForm } from './detach-isbn-form';
@@ -21,10 +22,7 @@ const styles = StyleSheet.create({
 export function BooksSection(): ReactNode {
   const [tool, setTool] = useState<'merge' | 'detach'>('merge');
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <FormScrollView contentContainerStyle={styles.content}>
       <SegmentedControl
         label="Problem"
         options={TOOL_OPTIONS}
@@ -32,6 +30,6 @@ export function BooksSection(): ReactNode {
         onChange={setTool}
       />
       {tool === 'merge' ? <MergeBooksForm /> : <DetachIsbnForm />}
-    </ScrollView>
+    </FormScrollView>
   );
 }

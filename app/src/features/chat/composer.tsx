@@ -1,5 +1,4 @@
 import { MAX_MESSAGE_LENGTH } from '@book-lovers/core/limits';
-import { formatNumber } from '@book-lovers/core/text/format-count';
 import { countCodePoints } from '@book-lovers/core/text/text-schema';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef, type ReactNode } from 'react';
@@ -7,10 +6,11 @@ import { Platform, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { canSendDraft, type Outbox } from '../../data/chat/outbox';
 import { IconButton } from '../../ui/icon-button';
+import { LengthCounter } from '../../ui/length-counter';
 import { Notice } from '../../ui/notice';
-import { Text } from '../../ui/text';
 import {
   createStylesHook,
+  MAX_TEXT_SCALE,
   MIN_TOUCH_SIZE,
   SPACING,
   useColors,
@@ -42,22 +42,6 @@ const useStyles = createStylesHook((colors) => ({
   },
 }));
 
-function LengthCounter({ body }: { body: string }): ReactNode {
-  const length = countCodePoints(body.trim());
-  if (length < MIN_COUNTED_LENGTH) {
-    return null;
-  }
-  return (
-    <Text
-      variant="caption"
-      align="right"
-      color={length > MAX_MESSAGE_LENGTH ? 'danger' : 'textMuted'}
-    >
-      {formatNumber(length)} / {formatNumber(MAX_MESSAGE_LENGTH)}
-    </Text>
-  );
-}
-
 interface ComposerProps {
   outbox: Outbox;
   /** A button before the input. */
@@ -77,6 +61,7 @@ export function Composer({
   const isOnline = useIsOnline();
   const { draft, hasStorageError } = useStore(outbox.state);
   const canSend = isOnline && canSendDraft(draft);
+  const length = countCodePoints(draft.body.trim());
 
   function sendDraft(): void {
     if (canSend) {
@@ -97,7 +82,9 @@ export function Composer({
         />
       )}
       {children}
-      <LengthCounter body={draft.body} />
+      {length >= MIN_COUNTED_LENGTH && (
+        <LengthCounter length={length} maxLength={MAX_MESSAGE_LENGTH} />
+      )}
       <View style={styles.controls}>
         {leading}
         <MultilineInput
@@ -106,6 +93,7 @@ export function Composer({
             'aria-label': 'Message',
             placeholder: 'Write a message',
             placeholderTextColor: colors.textMuted,
+            maxFontSizeMultiplier: MAX_TEXT_SCALE,
             value: draft.body,
             onChangeText: (body) => outbox.updateDraft({ body }),
             style: styles.input,

@@ -15,6 +15,7 @@ import {
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { AvatarLink } from './avatar-link';
 import { MessageBubble } from './message-bubble';
 import { TimelineDivider } from './timeline-divider';
@@ -54,7 +55,13 @@ function DeliveryStatus({
   isLastInGroup,
   outbox,
 }: MessageRowProps): ReactNode {
-  if (isUnsent(message) && message.failure) {
+  const failureText =
+    isUnsent(message) && message.failure
+      ? `Not sent. ${message.failure}`
+      : null;
+  useAnnouncement(failureText);
+
+  if (isUnsent(message) && failureText) {
     return (
       <View style={styles.failure}>
         <Text
@@ -64,7 +71,7 @@ function DeliveryStatus({
           align="right"
           style={styles.failureText}
         >
-          Not sent. {message.failure}
+          {failureText}
         </Text>
         <Button
           label="Retry"

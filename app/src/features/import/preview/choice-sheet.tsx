@@ -3,6 +3,7 @@ import {
   type RowChoice,
 } from '@book-lovers/core/imports/row-choices';
 import { formatCount } from '@book-lovers/core/text/format-count';
+import { STATE_LABELS } from '@book-lovers/core/wheel/labels';
 import { ENTRY_STATES } from '@book-lovers/core/wheel/wheel-entry';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
@@ -12,12 +13,11 @@ import { Sheet } from '../../../ui/sheet';
 import { SwitchRow } from '../../../ui/switch-row';
 import { Text } from '../../../ui/text';
 import type { ChoiceSubject } from './choice-controls';
-import { TARGET_LABELS } from './preview-labels';
 import type { ImportDraft } from './use-import-draft';
 
 const TARGET_OPTIONS = ENTRY_STATES.map((state) => ({
   value: state,
-  label: TARGET_LABELS[state],
+  label: STATE_LABELS[state],
 }));
 
 interface ChoiceSheetProps {

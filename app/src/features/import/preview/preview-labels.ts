@@ -3,12 +3,6 @@ import { DEFECT_ADVICE } from '@book-lovers/core/imports/import-notices';
 import type { RowDefect } from '@book-lovers/core/imports/read-rows';
 import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
 
-export const TARGET_LABELS: Record<EntryState, string> = {
-  pile: 'Pile',
-  reading: 'Reading',
-  shelf: 'Shelf',
-};
-
 /** These describe the file, so they stay true when a group's target changes. */
 const TARGET_GROUP_TITLES: Record<EntryState, string> = {
   pile: 'Want to read',
