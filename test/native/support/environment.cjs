@@ -16,6 +16,8 @@ function acceptSandboxArrays(canvasKit) {
 module.exports = class Environment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // Node 20 omits it from sandboxes, and Skia's classes read it as they load.
+    this.global.Symbol.dispose ??= Symbol.dispose;
     this.global.CanvasKit = acceptSandboxArrays(await loadCanvasKit());
     this.global.nodeFetch = globalThis.fetch;
     this.global.NodeWebSocket = require('ws');

@@ -11,6 +11,8 @@ export function createFakeDevices() {
       setSecret: async (key, value) => secrets.set(key, value),
       deleteSecret: async (key) => secrets.delete(key),
     },
+    files: { pickFile: jest.fn() },
+    sharing: { shareFile: jest.fn() },
     openCatalogueDatabase: async () => ({ selectRows: async () => [] }),
     createUuid: randomUUID,
   };

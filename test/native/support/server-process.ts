@@ -5,12 +5,12 @@ export async function startServerProcess() {
   const child = fork(`${__dirname}/server-entry.ts`, {
     execArgv: ['--import', 'tsx'],
   });
-  const [url] = await once(child, 'message');
+  const [fixtures] = await once(child, 'message');
   const mails = [];
   child.on('message', (mail) => mails.push(mail));
 
   return {
-    url,
+    ...fixtures,
     readSignInCode: (email) =>
       mails.find(({ to }) => to === email).text.match(/\d{8}/)[0],
     close() {

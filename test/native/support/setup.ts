@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs';
+import nativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
+import { Skia } from '@shopify/react-native-skia';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { Image } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -21,6 +25,29 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove: jest.fn() }),
 }));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+}));
+
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  useCameraPermissions: () => [{ granted: true }],
+}));
+
+// A cover is measured before it flips.
+nativeMethods.measureInWindow.mockImplementation((callback) =>
+  callback(0, 0, 88, 132),
+);
+
+// Jest replaces assets with stubs. With drawn covers, Skia loads only fonts.
+const fontBytes = readFileSync(
+  require.resolve('@expo-google-fonts/literata/400Regular/Literata_400Regular.ttf'),
+);
+Image.resolveAssetSource = () => ({ uri: 'font.ttf' });
+Skia.Data.fromURI = async () => Skia.Data.fromBytes(Uint8Array.from(fontBytes));
 
 // The query cache's five-minute timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({

@@ -1,0 +1,38 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
+import { DeviceEventEmitter } from 'react-native';
+
+/** Of several matches, the last is the topmost: sheets render after their screen. */
+export async function pressControl(role, name) {
+  await userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Jest runs no layout engine, and the wheel waits for its size. */
+export async function layOutWheel() {
+  await screen.findByRole('button', { name: 'Show as list' });
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 500 } };
+  for (const view of screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === 'View' && props.onLayout,
+  )) {
+    fireEvent(view, 'layout', { nativeEvent });
+  }
+}
+
+export async function scanBarcode(data) {
+  const camera = await waitFor(() => screen.UNSAFE_getByType(CameraView));
+  fireEvent(camera, 'barcodeScanned', { data });
+}
+
+export function pressAndroidBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
