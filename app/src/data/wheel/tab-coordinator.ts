@@ -1,3 +1,5 @@
+import { createTaskQueue } from '../task-queue';
+
 /** Coordinates the browser tabs that share one member's stored wheel. */
 export interface TabCoordinator {
   /** Runs tasks one at a time, in call order, across all tabs. */
@@ -9,13 +11,8 @@ export interface TabCoordinator {
 
 /** For a platform where this process is the storage's only user. */
 export function createSingleTabCoordinator(): TabCoordinator {
-  let lastTask: Promise<unknown> = Promise.resolve();
   return {
-    runExclusive(task) {
-      const result = lastTask.then(task, task);
-      lastTask = result;
-      return result;
-    },
+    runExclusive: createTaskQueue(),
     notifyOtherTabs() {},
     subscribe: () => () => {},
   };

@@ -1,4 +1,5 @@
 import { openDatabaseSync } from 'expo-sqlite';
+import { createTaskQueue } from '../../data/task-queue';
 import type { KeyValueStorage } from '../devices';
 
 interface ItemRow {
@@ -17,14 +18,7 @@ export function createSqliteStorage(): KeyValueStorage {
 
   // Every statement on a connection joins its open transaction, so
   // operations run one at a time.
-  let previousOperation: Promise<unknown> = Promise.resolve();
-  function runInOrder<Result>(
-    operation: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = previousOperation.then(operation, operation);
-    previousOperation = result;
-    return result;
-  }
+  const runInOrder = createTaskQueue();
 
   // One JSON parameter replaces a native call for each of 5,000 items.
   async function writeJsonItems(itemsJson: string): Promise<void> {

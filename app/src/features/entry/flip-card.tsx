@@ -1,7 +1,6 @@
 import type { Book } from '@book-lovers/core/books/book';
 import type { ReactNode } from 'react';
 import {
-  Modal,
   Pressable,
   StyleSheet,
   View,
@@ -10,6 +9,7 @@ import {
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Cover } from '../../ui/cover/cover';
+import { Overlay } from '../../ui/overlay';
 import { createStylesHook, SPACING } from '../../ui/theme';
 import { BackCover } from './back-cover';
 import { useFlipAnimation } from './use-flip-animation';
@@ -57,12 +57,9 @@ export function FlipCard({
   const coverPosition = { left: coverRect.x, top: coverRect.y };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={book.title}
-      aria-hidden={isCovered}
+    <Overlay
+      label={book.title}
+      isCovered={isCovered}
       onRequestClose={closeCard}
     >
       <View style={[styles.container, safeAreaStyle]}>
@@ -75,7 +72,6 @@ export function FlipCard({
           />
         </Animated.View>
         <Animated.View
-          onAccessibilityEscape={closeCard}
           onLayout={flip.handleCardLayout}
           style={[styles.card, flip.backStyle]}
         >
@@ -87,6 +83,6 @@ export function FlipCard({
           <Cover book={book} width={coverRect.width} />
         </Animated.View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

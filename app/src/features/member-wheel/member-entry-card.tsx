@@ -1,4 +1,5 @@
 import type { Book } from '@book-lovers/core/books/book';
+import { REFUSALS } from '@book-lovers/core/wheel/change-result';
 import { formatFinishDate } from '@book-lovers/core/wheel/labels';
 import type {
   EntryState,
@@ -48,7 +49,7 @@ function TakeButton({ book, onTaken }: TakeButtonProps): ReactNode {
   }
 
   if (!isAdding && findEntry(book)) {
-    return <Notice icon={Check} message="Already on your wheel" />;
+    return <Notice icon={Check} message={REFUSALS.alreadyOnWheel} />;
   }
   return (
     <>

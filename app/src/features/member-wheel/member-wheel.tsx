@@ -78,6 +78,7 @@ export function MemberWheel({
   return (
     <Screen
       title={member.displayName}
+      shouldAvoidKeyboard={false}
       actions={
         <>
           <ViewModeButtons mode={mode} onChange={setMode} />

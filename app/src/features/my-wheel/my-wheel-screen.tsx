@@ -63,6 +63,7 @@ export function MyWheelScreen(): ReactNode {
   return (
     <Screen
       title={TITLE}
+      shouldAvoidKeyboard={false}
       actions={<ViewModeButtons mode={mode} onChange={setMode} />}
     >
       <View style={styles.notices}>

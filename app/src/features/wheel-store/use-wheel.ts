@@ -16,7 +16,6 @@ import {
   listPendingChanges,
   type QueuedChange,
 } from '../../data/wheel/queued-change';
-import { useIsOnline } from '../connection/connection-provider';
 import { useWheelContext, type MovedEntry } from './wheel-provider';
 
 export interface Wheel extends ArrangedWheel<WheelEntry> {
@@ -24,7 +23,6 @@ export interface Wheel extends ArrangedWheel<WheelEntry> {
   status: 'loading' | 'ready' | 'error';
   /** The failure of the latest sync, or null. */
   error: unknown;
-  isOffline: boolean;
   daysPerBook: number;
   pendingEntryIds: ReadonlySet<string>;
 }
@@ -50,7 +48,6 @@ export function useWheel(): Wheel {
   const daysPerBook = useWheelState((state) => state.checkpoint?.daysPerBook);
   const hasCache = useWheelState((state) => state.checkpoint !== null);
   const error = useStore(scheduler.state, (state) => state.error);
-  const isOffline = !useIsOnline();
   const pendingEntryIds = useMemo(
     () => new Set(listPendingChanges(queue).flatMap(listChangedEntryIds)),
     [queue],
@@ -62,11 +59,10 @@ export function useWheel(): Wheel {
       ...getArrangedWheel(entries),
       status: hasCache || entries.size > 0 ? 'ready' : statusWithoutData,
       error,
-      isOffline,
       daysPerBook: daysPerBook ?? DEFAULT_DAYS_PER_BOOK,
       pendingEntryIds,
     };
-  }, [entries, hasCache, error, isOffline, daysPerBook, pendingEntryIds]);
+  }, [entries, hasCache, error, daysPerBook, pendingEntryIds]);
 }
 
 /** Follows an entry that the server has replaced with an existing one. */

@@ -1,8 +1,8 @@
 import { createContext, useEffect, useMemo, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { WheelStore } from '../../data/wheel/wheel-store';
 import { useDevices } from '../../devices/devices-context';
+import { addForegroundListener } from '../../devices/foreground-listener';
 import { useRequiredContext } from '../../ui/use-required-context';
 import { useConnection } from '../connection/connection-provider';
 import { useTRPCClient } from '../connection/trpc';
@@ -51,13 +51,11 @@ export function WheelProvider({
         void store.scheduler.requestSync();
       }
     });
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        void store.scheduler.requestSync();
-      }
+    const removeForegroundListener = addForegroundListener(() => {
+      void store.scheduler.requestSync();
     });
     return () => {
-      subscription.remove();
+      removeForegroundListener();
       unsubscribe();
       store.stop();
     };

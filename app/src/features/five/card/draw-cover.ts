@@ -17,6 +17,7 @@ import {
   layOutTitle,
   TEXT_CENTER_X,
 } from '../../../ui/cover/cover-design';
+import { parseSvgPath } from '../../../ui/parse-svg-path';
 import { FONTS } from '../../../ui/theme';
 import { drawText, type CardCanvas } from './card-text';
 import { createFill } from './paints';
@@ -27,10 +28,7 @@ export interface CardCover {
 }
 
 function drawSvgPath(canvas: SkCanvas, svgPath: string, paint: SkPaint): void {
-  const path = Skia.Path.MakeFromSVGString(svgPath);
-  if (!path) {
-    throw new Error(`Invalid SVG path: ${svgPath}`);
-  }
+  const path = parseSvgPath(svgPath);
   canvas.drawPath(path, paint);
   path.dispose();
 }

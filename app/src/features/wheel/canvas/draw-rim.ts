@@ -86,7 +86,7 @@ function drawSpineImage(
   canvas.restore();
 }
 
-/** A disc with a border of paper, which separates it from the spine and the ring. */
+/** A disc with a border, which separates it from the spine and the ring. */
 function drawDot(
   { canvas, paint }: Painter,
   center: Point,
@@ -135,7 +135,7 @@ function drawSpine(
   }
 }
 
-/** Plain cloth replaces a spine or a cover that React has not supplied yet. */
+/** A solid rectangle replaces a spine or a cover that React has not supplied yet. */
 function drawBook(
   painter: Painter,
   scene: RimScene,

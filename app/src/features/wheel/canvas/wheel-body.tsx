@@ -4,13 +4,13 @@ import {
   LinearGradient,
   Path,
   RadialGradient,
-  Skia,
   SweepGradient,
   type SkPath,
 } from '@shopify/react-native-skia';
 import { arc } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { parseSvgPath } from '../../../ui/parse-svg-path';
 import type { Colors } from '../../../ui/theme';
 import { clampNumber } from '../geometry/interpolation';
 import {
@@ -31,14 +31,6 @@ const BOOKEND_HALF_ANGLE = 19;
 /** A sweep gradient starts at three o'clock, and the rim at six. */
 const SWEEP_FROM_BOTTOM = [{ rotate: Math.PI / 2 }];
 
-function parsePath(pathData: string | null): SkPath {
-  const path = Skia.Path.MakeFromSVGString(pathData ?? '');
-  if (!path) {
-    throw new Error(`Invalid SVG path data: ${pathData}`);
-  }
-  return path;
-}
-
 /** An annular sector that extends `halfAngle` to each side of the bottom. */
 function createSector(
   innerRadius: number,
@@ -46,13 +38,13 @@ function createSector(
   halfAngle = 180,
 ): SkPath {
   const halfRadians = (halfAngle * Math.PI) / 180;
-  return parsePath(
+  return parseSvgPath(
     arc().cornerRadius(5)({
       innerRadius,
       outerRadius,
       startAngle: Math.PI - halfRadians,
       endAngle: Math.PI + halfRadians,
-    }),
+    }) ?? '',
   );
 }
 
@@ -63,7 +55,9 @@ const BOOKEND_PATH = createSector(
   PANEL_RADIUS + 3,
   BOOKEND_HALF_ANGLE,
 );
-const RIBBON_PATH = parsePath(`M-4.5 ${-RIM_RADIUS - 1}h9v27l-4.5 -5l-4.5 5z`);
+const RIBBON_PATH = parseSvgPath(
+  `M-4.5 ${-RIM_RADIUS - 1}h9v27l-4.5 -5l-4.5 5z`,
+);
 
 interface BodyProps {
   /** A prop, because React context does not reach into a Skia canvas. */

@@ -113,7 +113,8 @@ export function Scrubber({ rim }: { rim: RimState }): ReactNode {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` sets no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label="Position on the wheel"
         aria-valuemin={range.min}

@@ -1,27 +1,13 @@
-import {
-  AndroidHaptics,
-  performAndroidHapticsAsync,
-  selectionAsync,
-} from 'expo-haptics';
 import { useCallback, useState } from 'react';
-import { Platform } from 'react-native';
 import {
   useAnimatedReaction,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { playHapticTick } from '../../../devices/haptics';
 
 const THROTTLE_INTERVAL_MS = 60;
-
-/** Android's view feedback needs no vibration permission. Browsers have no tick. */
-function playHapticTick(): void {
-  if (Platform.OS === 'ios') {
-    void selectionAsync();
-  } else if (Platform.OS === 'android') {
-    void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick);
-  }
-}
 
 /**
  * The rim index at the top of the wheel, as React state. Updates are throttled,
