@@ -32,6 +32,7 @@ jest.mock('expo-linking', () => ({
   clearInitialURL: jest.fn(),
 }));
 
+jest.mock('expo-haptics');
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   useCameraPermissions: () => [{ granted: true }],

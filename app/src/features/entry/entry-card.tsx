@@ -41,29 +41,31 @@ function LoadedEntryCard({
   const OpenSheet = sheetName && SHEETS[sheetName];
 
   return (
-    <FlipCard
-      book={entry.book}
-      originRect={originRect}
-      isCovered={sheetName !== null}
-      onClose={onClose}
-    >
-      <EntryStatus entry={entry} />
-      {entry.note !== null && (
-        <EntryNote
-          note={entry.note}
-          caption={isNoteVisible ? 'Shown to members' : 'Only you see this'}
-        />
-      )}
-      <BookReaders bookId={entry.book.id} onNavigate={onClose} />
-      <Button {...mainAction} />
-      {runner.refusal !== null && (
-        <Notice tone="error" message={runner.refusal} />
-      )}
-      <ActionGrid actions={otherActions} />
+    <>
+      <FlipCard
+        book={entry.book}
+        originRect={originRect}
+        isCovered={sheetName !== null}
+        onClose={onClose}
+      >
+        <EntryStatus entry={entry} />
+        {entry.note !== null && (
+          <EntryNote
+            note={entry.note}
+            caption={isNoteVisible ? 'Shown to members' : 'Only you see this'}
+          />
+        )}
+        <BookReaders bookId={entry.book.id} onNavigate={onClose} />
+        <Button {...mainAction} />
+        {runner.refusal !== null && (
+          <Notice tone="error" message={runner.refusal} />
+        )}
+        <ActionGrid actions={otherActions} />
+      </FlipCard>
       {OpenSheet && (
         <OpenSheet entry={entry} onClose={() => setSheetName(null)} />
       )}
-    </FlipCard>
+    </>
   );
 }
 
