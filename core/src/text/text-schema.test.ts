@@ -15,6 +15,12 @@ test('surrounding whitespace does not count towards the minimum', () => {
   expect(getFirstMessage(' a ')).toBe('Name needs at least 2 characters.');
 });
 
+test('text of only zero-width characters is empty', () => {
+  expect(getFirstMessage('\u200B\u200B')).toBe(
+    'Name needs at least 2 characters.',
+  );
+});
+
 test('text over the maximum is rejected with the limit', () => {
   expect(getFirstMessage('abcd')).toBe('Name can have at most 3 characters.');
 });

@@ -4,6 +4,8 @@ import { formatNumber } from './format-count';
 /** PostgreSQL rejects NUL, and a lone surrogate has no UTF-8 encoding. */
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+
 export interface TextConstraints {
   /** The subject of the validation messages, such as "Your note". */
   label: string;
@@ -16,7 +18,11 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-export function isStorableText(text: string): boolean {
+function isBlank(text: string): boolean {
+  return !VISIBLE_CHARACTER.test(text);
+}
+
+function isStorableText(text: string): boolean {
   return !UNSTORABLE_CHARACTER.test(text);
 }
 
@@ -34,7 +40,7 @@ export function createTextSchema({
 
   return z
     .string()
-    .trim()
+    .overwrite((text) => (isBlank(text) ? '' : text.trim()))
     .refine((text) => countCodePoints(text) >= minLength, tooShortMessage)
     .refine((text) => countCodePoints(text) <= maxLength, tooLongMessage)
     .refine(isStorableText, `${label} has a character that can't be saved.`);
