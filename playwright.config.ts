@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/chromium';
 
@@ -8,6 +9,8 @@ export default defineConfig({
     './test/support/global-setup.ts',
   ],
   fullyParallel: true,
+  // More would exceed PostgreSQL's default of 100 connections.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -14,12 +14,12 @@ test('the books being read count as ahead of the pile', () => {
 });
 
 test.each([
-  [1, 'in about 1 week', '~1 wk'],
-  [11, 'in about 2 weeks', '~2 wk'],
-  [56, 'in about 8 weeks', '~8 wk'],
-  [63, 'in about 2 months', '~2 mo'],
-  [730, 'in about 24 months', '~24 mo'],
-  [760, 'in about 2 years', '~2 yr'],
+  [1, 'in about 1 week', 'in 1 wk'],
+  [11, 'in about 2 weeks', 'in 2 wk'],
+  [56, 'in about 8 weeks', 'in 8 wk'],
+  [63, 'in about 2 months', 'in 2 mo'],
+  [730, 'in about 24 months', 'in 24 mo'],
+  [760, 'in about 2 years', 'in 2 yr'],
 ])('a wait of %i days reads "%s"', (daysPerBook, label, shortLabel) => {
   const turn = { pileIndex: 1, readingCount: 0, daysPerBook };
 

@@ -44,8 +44,8 @@ export function formatTurn(turn: TurnInput): string {
   return wait ? `in about ${formatCount(wait.count, wait.unit)}` : UP_NEXT;
 }
 
-/** Formats as "up next" or "~6 wk". */
+/** Formats as "up next" or "in 6 wk". */
 export function formatShortTurn(turn: TurnInput): string {
   const wait = estimateWait(turn);
-  return wait ? `~${wait.count} ${UNIT_ABBREVIATIONS[wait.unit]}` : UP_NEXT;
+  return wait ? `in ${wait.count} ${UNIT_ABBREVIATIONS[wait.unit]}` : UP_NEXT;
 }

@@ -20,7 +20,7 @@ function toTurnInput(contents: WheelContents, pileIndex: number): TurnInput {
   return { pileIndex, readingCount: reading.length, daysPerBook };
 }
 
-/** Formats as "~6 wk" or "Mar 2026". */
+/** Formats as "in 6 wk" or "Mar 2026". */
 export function formatShortRimDate(
   contents: WheelContents,
   rimIndex: number,
