@@ -45,6 +45,10 @@
       #root {
         display: flex;
       }
+      /* A modal focuses its backdrop, which would outline the whole window. */
+      [aria-hidden='true']:focus-visible {
+        outline: none;
+      }
       #splash {
         margin: auto;
         padding: 20px;

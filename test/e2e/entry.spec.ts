@@ -186,3 +186,24 @@ test('with reduced motion, the card opens and closes without turning', async ({
 
   await expect(card).toBeHidden();
 });
+
+test('the second tap of a double tap on a cover runs no action', async ({
+  page,
+  server,
+}) => {
+  await page.clock.install();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const { card } = await openOnlyBook(page, server, 'reading');
+  const markRead = card.getByRole('button', { name: 'Mark read' });
+  await pressButton(page, 'Close');
+  await expect(card).toBeHidden();
+  await page.clock.pauseAt(Date.now() + 5000);
+
+  await getBook(page, 'Ash').click();
+  await page.clock.runFor(200);
+  await markRead.click({ force: true });
+  await page.clock.resume();
+  await pressButton(page, 'Close');
+
+  await expect(getBook(page, 'Ash')).toHaveAccessibleName(/reading now$/);
+});

@@ -25,3 +25,17 @@ test('Back on a screen opened by its address leads to the wheel', async ({
     page.getByRole('tab', { name: 'My wheel', selected: true }),
   ).toBeVisible();
 });
+
+test("the browser's Back closes a sheet with its screen", async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember());
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

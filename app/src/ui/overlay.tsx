@@ -1,6 +1,8 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { DoubleTapGuard } from './double-tap-guard';
 
 const styles = StyleSheet.create({ content: { flex: 1 } });
 
@@ -56,5 +58,24 @@ function ModalOverlay({ label, isCovered, ...props }: OverlayProps): ReactNode {
   );
 }
 
+const PlatformOverlay = Platform.OS === 'ios' ? WindowOverlay : ModalOverlay;
+
 /** A transparent modal layer over the whole window, open while it is mounted. */
-export const Overlay = Platform.OS === 'ios' ? WindowOverlay : ModalOverlay;
+export function Overlay({ children, ...props }: OverlayProps): ReactNode {
+  const { isCovered, onRequestClose } = props;
+  const navigation = useContext(NavigationContext);
+
+  // A link or the browser's Back can change the screen beneath the overlay.
+  useEffect(() => {
+    if (!isCovered) {
+      return navigation?.addListener('blur', () => onRequestClose());
+    }
+  }, [navigation, isCovered, onRequestClose]);
+
+  return (
+    <PlatformOverlay {...props}>
+      {children}
+      <DoubleTapGuard />
+    </PlatformOverlay>
+  );
+}

@@ -6,6 +6,7 @@ import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
+import { DOUBLE_TAP_MS } from '../../ui/double-tap-guard';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/theme';
@@ -18,9 +19,6 @@ import {
   type ActionResult,
 } from '../wheel-store/use-wheel-actions';
 import { PromptedBook } from './prompted-book';
-
-/** The second tap of a double tap must not answer the next prompt. */
-const DOUBLE_TAP_MS = 350;
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
@@ -36,6 +34,7 @@ export function ReviewRound({ openedAt }: { openedAt: Date }): ReactNode {
   const [answeredIds, setAnsweredIds] = useState<string[]>([]);
   const [removedEntry, setRemovedEntry] = useState<WheelEntry | null>(null);
   const [isDismissed, setIsDismissed] = useState(false);
+  // The second tap of a double tap must not answer the next prompt.
   const isPromptNew =
     useDebouncedValue(answeredIds, DOUBLE_TAP_MS) !== answeredIds;
 
