@@ -10,7 +10,7 @@ import { addBook, removeEntry } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { getMessage, getMessageInput, submitMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/navigation';
+import { openTab, pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -237,4 +237,23 @@ test('a message can be reported', async ({ page, server }) => {
   await expect
     .poll(async () => JSON.stringify(await reports.execute()))
     .toContain('Buy my novel');
+});
+
+test('a notice of a new message closes when the member changes screen', async ({
+  page,
+  server,
+}) => {
+  const { ada, ben, toBen } = await createAdaAndBen(server);
+  await sendMessage(ada, toBen, 'Earlier');
+  await page.clock.install();
+  await openAsMember(page, ben, '/profile');
+  await expect(page.getByRole('tab', { name: '1 unread' })).toBeVisible();
+  // The paused clock keeps the notice from timing out.
+  await page.clock.pauseAt(Date.now() + 5000);
+  await sendMessage(ada, toBen, 'Are you there?');
+  await expect(page.getByRole('button', { name: 'Reply' })).toBeVisible();
+
+  await openTab(page, 'Messages');
+
+  await expect(page.getByRole('button', { name: 'Reply' })).toBeHidden();
 });

@@ -1,5 +1,6 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
 import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
@@ -17,6 +18,8 @@ const TOP_OFFSET = 58;
 interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** By default, a toast closes when the member leaves the screen. */
+  shouldSurviveNavigation?: boolean;
 }
 
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
@@ -30,13 +33,11 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     borderRadius: RADIUS.field,
     backgroundColor: colors.text,
-    pointerEvents: 'box-none',
   },
   message: {
     flex: 1,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    pointerEvents: 'none',
   },
   action: {
     minHeight: MIN_TOUCH_SIZE,
@@ -54,6 +55,7 @@ export function ToastProvider({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isScreenReaderEnabled } = useAccessibilityPreferences();
+  const container = useRequiredContext(NavigationContainerRefContext);
   const [toast, setToast] = useState<Toast | null>(null);
   useAnnouncement(toast?.message);
 
@@ -66,6 +68,18 @@ export function ToastProvider({
     const timer = setTimeout(() => setToast(null), durationMs * factor);
     return () => clearTimeout(timer);
   }, [toast, isScreenReaderEnabled]);
+
+  useEffect(() => {
+    if (!toast || toast.shouldSurviveNavigation) {
+      return;
+    }
+    const routeKey = container.getCurrentRoute()?.key;
+    return container.addListener('state', () => {
+      if (container.getCurrentRoute()?.key !== routeKey) {
+        setToast(null);
+      }
+    });
+  }, [toast, container]);
 
   function runAction(): void {
     setToast(null);
@@ -80,11 +94,16 @@ export function ToastProvider({
           role="status"
           style={[styles.toast, { top: insets.top + TOP_OFFSET }]}
         >
-          <View style={styles.message}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => setToast(null)}
+            style={styles.message}
+          >
             <Text color="background" numberOfLines={3}>
               {toast.message}
             </Text>
-          </View>
+          </Pressable>
           {toast.action && (
             <Touchable onPress={runAction} style={styles.action}>
               <Text

@@ -8,17 +8,16 @@ import type { ChatClient } from '../../data/chat/chat-client';
 import type { StackParams } from '../../shell/routes';
 import { useShowToast } from '../../ui/toast';
 
-function isThreadRoute(
+function isThreadVisible(
   route: Route<string> | undefined,
   memberId: string,
 ): boolean {
-  return (
-    route?.name === 'Thread' &&
-    (route.params as StackParams['Thread']).memberId === memberId
-  );
+  return route?.name === 'Thread'
+    ? (route.params as StackParams['Thread']).memberId === memberId
+    : route?.name === 'Messages';
 }
 
-/** Shows a toast for each new direct message, unless its thread is on screen. */
+/** Shows a toast for each new direct message, unless its thread or row is on screen. */
 export function useDirectMessageNotices(client: ChatClient): void {
   const navigation = useNavigation();
   const container = useContext(NavigationContainerRefContext);
@@ -27,7 +26,10 @@ export function useDirectMessageNotices(client: ChatClient): void {
   useEffect(
     () =>
       client.addDirectMessageListener(({ author, excerpt }) => {
-        if (!author || isThreadRoute(container?.getCurrentRoute(), author.id)) {
+        if (
+          !author ||
+          isThreadVisible(container?.getCurrentRoute(), author.id)
+        ) {
           return;
         }
         showToast({

@@ -1,4 +1,5 @@
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
+import { shortenTitle } from '../../ui/cover/cover-design';
 import { useShowToast } from '../../ui/toast';
 import { useWheelActions } from '../wheel-store/use-wheel-actions';
 
@@ -16,7 +17,8 @@ export function useShowUndoToast(): (removedEntry: WheelEntry) => void {
 
   return (entry) =>
     showToast({
-      message: `Removed ${entry.book.title}`,
+      message: `Removed ${shortenTitle(entry.book.title)}`,
       action: { label: 'Undo', onPress: () => void undoRemoval(entry) },
+      shouldSurviveNavigation: true,
     });
 }
