@@ -39,3 +39,27 @@ test("the browser's Back closes a sheet with its screen", async ({
 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('after a reload, Back leads to the tab that the screen belongs to', async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember(), '/profile/edit');
+
+  await pressButton(page, 'Back');
+
+  await expect(
+    page.getByRole('tab', { name: 'Profile', selected: true }),
+  ).toBeVisible();
+});
+
+test('an address with a malformed id opens its tab', async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember(), '/rooms/xyz');
+
+  await expect(
+    page.getByRole('tab', { name: 'Rooms', selected: true }),
+  ).toBeVisible();
+});

@@ -207,3 +207,19 @@ test("blocking from a message removes its author's messages", async ({
   await expect(page.getByText('No other readers yet')).toBeVisible();
   await expect(page.getByText('Buy my novel')).toHaveCount(0);
 });
+
+test('the room of a book that is not on the wheel offers Add book', async ({
+  page,
+  server,
+  browserMonitor,
+}) => {
+  browserMonitor.allowConsoleError(/status of 404/);
+  const { bookId } = await addBook(await server.createMember(), 'Salt Road');
+  await openAsMember(page, await server.createMember(), `/rooms/${bookId}`);
+  await expect(page.getByText('Add the book to join in')).toBeVisible();
+  await expectAccessible(page);
+
+  await pressButton(page, 'Add a book');
+
+  await expect(page).toHaveURL('/add?target=reading');
+});

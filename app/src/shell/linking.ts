@@ -1,4 +1,7 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import type { StackParams } from './routes';
 
@@ -13,6 +16,26 @@ function consumeLaunchUrl(): string | null {
 const PHONE_OPTIONS = {
   prefixes: [createURL('/')],
   getInitialURL: consumeLaunchUrl,
+};
+
+const UUID_PATTERN = '[0-9a-f-]{36}';
+
+/**
+ * Puts the screen of `/rooms` beneath that of `/rooms/:bookId`, so that Back
+ * leads there after a reload. An unknown address falls back to that parent.
+ */
+const getStateWithParent: typeof getStateFromPath = (path, options) => {
+  const parentPath = path.split('/').find(Boolean) ?? '';
+  const parentState = getStateFromPath(parentPath, options);
+  const state = getStateFromPath(path, options);
+  const route = state?.routes.at(-1);
+  if (!parentState || !route) {
+    return state ?? parentState;
+  }
+  const parentRoutes = parentState.routes.filter(
+    ({ name }) => name !== route.name,
+  );
+  return { routes: [...parentRoutes, route] };
 };
 
 // `initialRouteName` gives a deep-linked screen somewhere to go back to.
@@ -37,6 +60,7 @@ export const UNNAMED_MEMBER_LINKING: LinkingOptions<StackParams> = {
 
 export const MEMBER_LINKING: LinkingOptions<StackParams> = {
   ...PHONE_OPTIONS,
+  getStateFromPath: getStateWithParent,
   config: {
     initialRouteName: 'Tabs',
     screens: {
@@ -56,9 +80,9 @@ export const MEMBER_LINKING: LinkingOptions<StackParams> = {
       Export: 'export',
       Five: 'five',
       ShareFive: 'five/share',
-      MemberWheel: 'people/:memberId',
-      Room: 'rooms/:bookId',
-      Thread: 'messages/:memberId',
+      MemberWheel: `people/:memberId(${UUID_PATTERN})`,
+      Room: `rooms/:bookId(${UUID_PATTERN})`,
+      Thread: `messages/:memberId(${UUID_PATTERN})`,
       EditProfile: 'profile/edit',
       InviteFriends: 'profile/invite',
       InviteLanding: 'invite/:code',

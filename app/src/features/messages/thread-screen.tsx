@@ -1,6 +1,8 @@
+import UserX from 'lucide-react-native/icons/user-x';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../shell/routes';
+import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { createStylesHook, SCREEN_MARGIN } from '../../ui/theme';
@@ -42,6 +44,17 @@ export function ThreadScreen({
     void outbox.appendToDraft(suggestion);
   }
 
+  if (refusal && !member) {
+    return (
+      <Screen title="Conversation">
+        <EmptyState
+          icon={UserX}
+          title={refusal}
+          message="They may have left Book Lovers Social."
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       key={memberId}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../shell/routes';
 import { Screen } from '../../ui/screen';
 import { TimelineView } from '../chat/timeline-view';
+import { ClosedRoom } from './closed-room';
 import { EmptyRoom } from './empty-room';
 import { MembersStrip } from './members-strip';
 import { PreviewFooter } from './preview-footer';
@@ -13,7 +14,11 @@ import { useRoom } from './use-room';
 
 export function RoomScreen({ route }: ScreenProps<'Room'>): ReactNode {
   const { bookId } = route.params;
-  const { stores, room, entry } = useRoom(bookId);
+  const { stores, room, entry, refusal } = useRoom(bookId);
+  if (refusal !== null && !entry) {
+    return <ClosedRoom refusal={refusal} />;
+  }
+
   const book = room?.book ?? entry?.book;
   const canPost = entry !== undefined && entry.state !== 'pile';
   const subtitle = room?.otherMemberCount

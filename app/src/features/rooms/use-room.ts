@@ -2,6 +2,7 @@ import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import type { ApiOutputs } from '../../data/api/api-client';
+import { classifyApiError, getErrorMessage } from '../../data/api/api-error';
 import type { ChannelStores } from '../../data/chat/chat-client';
 import { useChannel } from '../chat/use-channel';
 import { useTRPC } from '../connection/trpc';
@@ -14,6 +15,8 @@ interface RoomState {
   room: ApiOutputs['chat']['getRoom'] | undefined;
   /** From the local wheel, so it is also available offline. */
   entry: WheelEntry | undefined;
+  /** Why the server denies access to the room, or null. */
+  refusal: string | null;
 }
 
 export function useRoom(bookId: string): RoomState {
@@ -31,7 +34,7 @@ export function useRoom(bookId: string): RoomState {
 
   // A query refetches when it is enabled again, here after "Start reading" syncs.
   const isEntrySynced = !entry || !pendingEntryIds.has(entry.id);
-  const { data: room } = useQuery(
+  const { data: room, error } = useQuery(
     trpc.chat.getRoom.queryOptions({ bookId }, { enabled: isEntrySynced }),
   );
 
@@ -44,5 +47,7 @@ export function useRoom(bookId: string): RoomState {
     previousAccess.current = access;
   }, [access, stores]);
 
-  return { stores, room, entry };
+  const refusal =
+    classifyApiError(error) === 'rejected' ? getErrorMessage(error) : null;
+  return { stores, room, entry, refusal };
 }
