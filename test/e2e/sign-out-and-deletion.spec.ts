@@ -1,7 +1,7 @@
 import { createRoom, fetchBodies, sendMessage } from '../support/chat-helpers';
 import { addBook } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
-import { getMessage } from './support/chat';
+import { getMessage, getMessageInput } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton } from './support/navigation';
 import { openAsMember, signIn } from './support/session';
@@ -86,6 +86,25 @@ test('sign-out warns of unsent changes, then wipes the device', async ({
 
   await expectSignedOut(page);
   await expect.poll(() => listStoredKeys(page)).toEqual([]);
+});
+
+test('sign-out warns of a draft from before a restart', async ({
+  page,
+  server,
+}) => {
+  const { ada, room } = await createRoom(server);
+  await openAsMember(page, ada, `/rooms/${room.id}`);
+  await getMessageInput(page).fill('Half a thought');
+  await expect
+    .poll(() => listStoredKeys(page))
+    .toContainEqual(expect.stringMatching(/draft$/));
+  await page.goto('/profile');
+
+  await pressButton(page, 'Sign out');
+
+  await expect(page.getByRole('dialog')).toContainText(
+    "You'll lose 1 message that you wrote but haven't sent.",
+  );
 });
 
 test('an expired session keeps unsent changes for the next sign-in', async ({

@@ -8,6 +8,7 @@ import {
 import { createRoom, fetchBodies } from '../../../../test/support/chat-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { removeEntry } from '../../../../test/support/wheel-helpers';
+import { countUnsentMessages } from './outbox';
 
 const server = await startSharedServer();
 
@@ -146,4 +147,25 @@ test('a storage failure is reported and does not stop sending', async () => {
   await expect
     .poll(() => chat.outbox.state.getState().hasStorageError)
     .toBe(true);
+});
+
+test('a failed message and a draft both count as unsent', async () => {
+  const storage = createMemoryStorage();
+  const { device, chat } = await openRoom(storage);
+  device.network.fetch = loseRequest;
+
+  await chat.sendText('Hello');
+  chat.outbox.updateDraft({ body: 'And another thing' });
+
+  expect(await countUnsentMessages(storage)).toBe(2);
+});
+
+test('a sent message and a blank draft do not count as unsent', async () => {
+  const storage = createMemoryStorage();
+  const { chat } = await openRoom(storage);
+
+  await chat.sendText('Hello');
+  chat.outbox.updateDraft({ body: ' ' });
+
+  expect(await countUnsentMessages(storage)).toBe(0);
 });

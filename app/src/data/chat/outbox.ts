@@ -10,6 +10,7 @@ import type { ApiClient } from '../api/api-client';
 import { classifyApiError, getErrorMessage } from '../api/api-error';
 import type { Timeline } from './timeline';
 
+const CHAT_KEY_PREFIX = 'chat/';
 const DRAFT_KEY = 'draft';
 const UNSENT_KEY_PREFIX = 'unsent/';
 const EMPTY_DRAFT: Draft = { body: '', spoilerLevel: 0 };
@@ -51,6 +52,16 @@ export function canSendDraft({ body }: Draft): boolean {
   return messageBodySchema.safeParse(body).success;
 }
 
+/** Counts the unsent messages and non-empty drafts stored for all channels. */
+export async function countUnsentMessages(
+  storage: KeyValueStorage,
+): Promise<number> {
+  const items = await storage.listItems(CHAT_KEY_PREFIX);
+  return items.filter(
+    ([, json]) => (JSON.parse(json) as Draft).body.trim() !== '',
+  ).length;
+}
+
 /** The text of one channel that the server does not have. It survives a restart. */
 export class Outbox {
   readonly state = createStore<OutboxState>(() => ({
@@ -68,7 +79,7 @@ export class Outbox {
     private readonly timeline: Timeline,
     private readonly dependencies: OutboxDependencies,
   ) {
-    const prefix = `chat/${getChannelKey(timeline.channel)}/`;
+    const prefix = `${CHAT_KEY_PREFIX}${getChannelKey(timeline.channel)}/`;
     this.storage = createPrefixedStorage(dependencies.storage, prefix);
     this.restoration = this.trackStorageError(this.restoreState());
     this.sendQueue = this.restoration;

@@ -1,22 +1,41 @@
 import { formatCount } from '@book-lovers/core/text/format-count';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { useUnsentMessageCount } from '../chat/use-unsent-message-count';
 import { useSignOut } from '../session/use-sign-out';
 import { usePendingChangeCount } from '../wheel-store/use-wheel';
 
+function listLosses(changeCount: number, messageCount: number): string[] {
+  const losses: string[] = [];
+  if (changeCount > 0) {
+    losses.push(`${formatCount(changeCount, 'unsent change')} to your wheel`);
+  }
+  if (messageCount > 0) {
+    losses.push(
+      `${formatCount(messageCount, 'message')} that you wrote but haven't sent`,
+    );
+  }
+  return losses;
+}
+
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const signOut = useSignOut();
-  const pendingChangeCount = usePendingChangeCount();
+  const changeCount = usePendingChangeCount();
+  const { data: messageCount = 0, isPending } = useUnsentMessageCount();
+  if (isPending) {
+    return null;
+  }
 
+  const losses = listLosses(changeCount, messageCount);
   const content =
-    pendingChangeCount > 0
+    losses.length > 0
       ? {
-          message: `You'll lose ${formatCount(pendingChangeCount, 'unsent change')} to your wheel. To keep everything, stay signed in until you're back online.`,
+          message: `You'll lose ${losses.join(' and ')}. Stay signed in to keep everything.`,
           confirmLabel: 'Sign out anyway',
         }
       : {
           message:
-            'Your wheel is safe in your account. This device forgets its copy, and any drafts or unsent messages.',
+            'Your wheel is safe in your account. This device forgets its copy.',
           confirmLabel: 'Sign out',
         };
   return (
