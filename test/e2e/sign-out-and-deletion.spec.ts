@@ -164,3 +164,24 @@ test('deletion wipes the device', async ({ page, server }) => {
 
   await expect.poll(() => listStoredKeys(page)).toEqual([]);
 });
+
+test('Welcome confirms a deletion', async ({ page, server }) => {
+  await openAsMember(page, await server.createMember(), '/profile/delete');
+
+  await confirmDeletion(page);
+
+  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+});
+
+test('Welcome explains a session that the server ended', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  await openAsMember(page, ada, '/health');
+  await ada.api.auth.endSession.mutate();
+
+  await page.goto('/');
+
+  await expect(page.getByText("You've been signed out.")).toBeVisible();
+});

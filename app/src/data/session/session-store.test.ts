@@ -93,7 +93,7 @@ test('a 401 for an old token keeps the session of another tab', async () => {
 
 test('a response that arrives after sign-out stores nothing', async () => {
   const { devices, store, memberStorage } = await openSignedInStore();
-  await store.endSession('first', ADA.id);
+  await store.endSession('first', ADA.id, 'signedOut');
 
   await store.updateMember(ADA);
   await memberStorage.writeItems([['wheel', 'late']]);
@@ -104,7 +104,7 @@ test('a response that arrives after sign-out stores nothing', async () => {
 
 test('storage works again after the member signs back in', async () => {
   const { store, memberStorage } = await openSignedInStore();
-  await store.endSession('first', ADA.id);
+  await store.endSession('first', ADA.id, 'signedOut');
 
   await store.startSession({ token: 'second', member: ADA });
   await memberStorage.writeItems([['wheel', 'new']]);

@@ -20,10 +20,14 @@ const storedSessionSchema = z.object({
 
 type StoredSession = z.infer<typeof storedSessionSchema>;
 
+export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
+
 export interface SessionState {
   session: StoredSession | null;
   /** True from choosing a first name until the app restarts. */
   isNewMember: boolean;
+  /** Why the previous session ended. Null after a sign-in or a restart. */
+  endReason: SessionEndReason | null;
 }
 
 export interface SessionStore {
@@ -34,7 +38,11 @@ export interface SessionStore {
   /** Handles a 401. Unsent changes stay until the same member signs in again. */
   expireSession: (token: string) => Promise<void>;
   /** Signs out, and deletes everything that the device stores for the member. */
-  endSession: (token: string, memberId: string) => Promise<void>;
+  endSession: (
+    token: string,
+    memberId: string,
+    endReason: SessionEndReason,
+  ) => Promise<void>;
   createMemberStorage: (memberId: string) => KeyValueStorage;
 }
 
@@ -58,6 +66,7 @@ export async function openSessionStore({
   const state = createStore<SessionState>(() => ({
     session: restoredSession,
     isNewMember: false,
+    endReason: null,
   }));
   const signedOutMemberIds = new Set<string>();
 
@@ -69,7 +78,7 @@ export async function openSessionStore({
   async function startSession(session: StoredSession): Promise<void> {
     await secrets.setSecret(SESSION_KEY, JSON.stringify(session));
     signedOutMemberIds.delete(session.member.id);
-    state.setState({ session, isNewMember: false });
+    state.setState({ session, isNewMember: false, endReason: null });
   }
 
   async function updateMember(member: CurrentMember): Promise<void> {
@@ -89,8 +98,13 @@ export async function openSessionStore({
   }
 
   async function expireSession(token: string): Promise<void> {
-    if (state.getState().session?.token === token) {
-      state.setState({ session: null, isNewMember: false });
+    const { session, endReason } = state.getState();
+    if (session?.token === token) {
+      state.setState({
+        session: null,
+        isNewMember: false,
+        endReason: endReason ?? 'expired',
+      });
     }
     if (await isTokenStored(token)) {
       await secrets.deleteSecret(SESSION_KEY);
@@ -110,7 +124,12 @@ export async function openSessionStore({
     };
   }
 
-  async function endSession(token: string, memberId: string): Promise<void> {
+  async function endSession(
+    token: string,
+    memberId: string,
+    endReason: SessionEndReason,
+  ): Promise<void> {
+    state.setState({ endReason });
     signedOutMemberIds.add(memberId);
     await Promise.all([
       expireSession(token),

@@ -18,7 +18,7 @@ export function DeleteAccountSheet({
   const deleteAccount = useMutation(
     useTRPC().members.deleteAccount.mutationOptions({
       trpc: LONG_RUNNING_CALL,
-      onSuccess: useEndSession(),
+      onSuccess: useEndSession('deleted'),
     }),
   );
   return (

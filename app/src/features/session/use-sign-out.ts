@@ -7,7 +7,7 @@ export function useSignOut(): () => void {
   const endServerSession = useMutation(
     useTRPC().auth.endSession.mutationOptions(),
   );
-  const endSession = useEndSession();
+  const endSession = useEndSession('signedOut');
   return () => {
     endServerSession.mutate();
     void endSession();

@@ -1,15 +1,26 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { SessionEndReason } from '../../data/session/session-store';
 import type { ScreenProps } from '../../shell/routes';
 import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
 import { useContentWidth } from '../../ui/use-content-width';
+import { useSessionStore } from '../session/session-provider';
 import { WelcomeArt } from './welcome-art';
 
 /** Below this width, the full-size headline needs a third line. */
 const NARROW_WIDTH = 360;
+
+const SESSION_END_NOTICES: Record<SessionEndReason, string | null> = {
+  signedOut: null,
+  expired:
+    "You've been signed out. Sign in again to pick up where you left off.",
+  deleted: 'Your account is deleted. Thank you for reading with us.',
+};
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.lg, paddingVertical: SPACING.lg },
@@ -20,6 +31,8 @@ export function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactNode {
   const isNarrow = useContentWidth() < NARROW_WIDTH;
+  const { endReason } = useStore(useSessionStore().state);
+  const notice = endReason && SESSION_END_NOTICES[endReason];
 
   return (
     <Screen>
@@ -39,10 +52,14 @@ export function WelcomeScreen({
           >
             Meet people through the books you love
           </Text>
-          <Text color="textMuted" align="center">
-            No photos, no swiping. Keep your reading on one wheel, and see who
-            shares your taste.
-          </Text>
+          {notice ? (
+            <Notice message={notice} />
+          ) : (
+            <Text color="textMuted" align="center">
+              No photos, no swiping. Keep your reading on one wheel, and see who
+              shares your taste.
+            </Text>
+          )}
         </View>
         <View style={styles.section}>
           <Button
