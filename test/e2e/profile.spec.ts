@@ -88,7 +88,7 @@ test("an admin's Profile links to every other screen", async ({
 
   for (const [label, expectedPath] of [
     ['Invite friends', '/profile/invite'],
-    ['Your five', '/five'],
+    ['My five', '/five'],
     ['Import', '/import'],
     ['Export', '/export'],
     ['Blocked members', '/profile/blocked'],

@@ -16,6 +16,9 @@ const PLATE_COLORS = [
 ] as const;
 const INK_COLOR = LIGHT_COLORS.background;
 
+/** Keeps Arabic initials from joining into a word. */
+const ZERO_WIDTH_NON_JOINER = '\u200C';
+
 /** A frame with notched corners, in a 40 by 44 view box. */
 const FRAME_PATH =
   'M8 3H32a5 5 0 0 0 5 5V36a5 5 0 0 0-5 5H8a5 5 0 0 0-5-5V8a5 5 0 0 0 5-5Z';
@@ -64,7 +67,7 @@ export function Avatar({ member, size = 44 }: AvatarProps): ReactNode {
         />
       </Svg>
       <Text allowFontScaling={false} style={[styles.initials, { fontSize }]}>
-        {initials.join('').toUpperCase()}
+        {initials.join(ZERO_WIDTH_NON_JOINER).toUpperCase()}
       </Text>
     </View>
   );

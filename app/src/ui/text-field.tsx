@@ -34,7 +34,7 @@ const useStyles = createStylesHook((colors) => ({
     fontSize: 16,
   },
   multiline: { minHeight: 112, maxHeight: 220, textAlignVertical: 'top' },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));
 
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {

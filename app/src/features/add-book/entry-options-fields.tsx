@@ -42,7 +42,7 @@ export function EntryOptionsFields({
       )}
       <SwitchRow
         label="Private"
-        description="Only you see this book."
+        description="Only you will see private books."
         icon={Lock}
         value={options.isPrivate}
         onValueChange={(isPrivate) => onChange({ ...options, isPrivate })}

@@ -64,7 +64,7 @@ export function MessageMenu(props: MessageMenuProps): ReactNode {
   function copyBody(): void {
     onClose();
     sharing.copyText(message.body).then(
-      () => showToast({ message: 'Copied.' }),
+      () => showToast({ message: 'Copied' }),
       () => showToast({ message: "That couldn't be copied." }),
     );
   }

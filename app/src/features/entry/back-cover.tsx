@@ -7,6 +7,9 @@ import { Text } from '../../ui/text';
 import { createStylesHook, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
+/** A longer title is set smaller, which leaves room for the actions. */
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 const useStyles = createStylesHook((colors) => ({
   cloth: {
     flexShrink: 1,
@@ -56,7 +59,9 @@ export function BackCover({
         <View style={styles.titles}>
           <Text
             role="heading"
-            variant="heading"
+            variant={
+              book.title.length > MAX_LARGE_TITLE_LENGTH ? 'name' : 'heading'
+            }
             numberOfLines={3}
             style={{ color: ink }}
           >

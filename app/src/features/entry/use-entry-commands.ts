@@ -76,7 +76,13 @@ export function useEntryCommands(
   function toggleFive(): void {
     if (entry.fiveSlot !== null) {
       runAction(actions.removeFromFive(entry.id));
-    } else if (canFillFiveSlot(entry) && !five.includes(null)) {
+    } else if (!canFillFiveSlot(entry)) {
+      showRefusal(
+        entry.state === 'pile'
+          ? 'Start or finish this book, and it can join your five.'
+          : 'Make this book visible, and it can join your five.',
+      );
+    } else if (!five.includes(null)) {
       onOpenSheet('swap');
     } else {
       runAction(actions.addToFive(entry.id));

@@ -19,10 +19,8 @@ import { FlipCard } from '../entry/flip-card';
 import { useFindEntry } from '../wheel-store/use-wheel';
 import { useWheelActions } from '../wheel-store/use-wheel-actions';
 
-function describeState(state: EntryState, ownerName: string): string {
-  return state === 'reading'
-    ? `${ownerName} is reading this`
-    : `On ${ownerName}'s ${state}`;
+function describeState(state: EntryState): string {
+  return state === 'reading' ? 'They are reading this' : `On their ${state}`;
 }
 
 interface TakeButtonProps {
@@ -81,14 +79,14 @@ export function MemberEntryCard({
   const { book, state, note } = entry;
   const details = [
     state === 'shelf' && `Finished ${formatFinishDate(entry.finishedOn)}`,
-    entry.fiveSlot !== null && `One of ${ownerName}'s five`,
+    entry.fiveSlot !== null && 'One of their five',
   ].filter(Boolean);
 
   return (
     <FlipCard book={book} originRect={originRect} onClose={onClose}>
       <View>
         <Text variant="overline" color={state === 'reading' ? 'danger' : state}>
-          {describeState(state, ownerName)}
+          {describeState(state)}
         </Text>
         {details.length > 0 && (
           <Text variant="prose">{details.join('\n')}</Text>

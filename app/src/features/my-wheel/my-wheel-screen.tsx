@@ -67,7 +67,7 @@ export function MyWheelScreen(): ReactNode {
       actions={<ViewModeButtons mode={mode} onChange={setMode} />}
     >
       <View style={styles.notices}>
-        <OfflineNotice detail="Changes will sync later." />
+        <OfflineNotice detail="Changes sync later." />
         <RefusedChanges />
       </View>
       <WheelView

@@ -9,6 +9,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { classifyApiError } from '../../data/api/api-error';
 import { BookRow } from '../../ui/book-row';
 import { Cover } from '../../ui/cover/cover';
+import { shortenTitle } from '../../ui/cover/cover-design';
 import { Icon } from '../../ui/icon';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
@@ -81,7 +82,9 @@ function PileBookRow({
       book={book}
       aria-label={`Suggest reading ${book.title} together`}
       trailing={<Icon glyph={MessageCircle} color="pile" />}
-      onPress={() => onSuggest(`Shall we read ${book.title} together?`)}
+      onPress={() =>
+        onSuggest(`Shall we read ${shortenTitle(book.title)} together?`)
+      }
     >
       <Text variant="caption" color="pile">
         Suggest reading it together
@@ -111,7 +114,7 @@ export function CommonBooks({
     <View>
       <SectionHeading
         title={formatSharedCount(shared.totalCount)}
-        color="shelf"
+        color="pile"
       />
       {shared.totalCount > 0 ? (
         <SharedCovers {...shared} />

@@ -46,7 +46,7 @@ export const MatchRow = memo(function MatchRow({
           <Text variant="name" numberOfLines={2}>
             {member.displayName}
           </Text>
-          <Text variant="caption" color="shelf">
+          <Text variant="caption" color="pile">
             {formatSharedCount(sharedCount)}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Star from 'lucide-react-native/icons/star';
-import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MenuRow } from '../../ui/list-row';
@@ -14,14 +14,14 @@ export function BooksSection(): ReactNode {
       <SectionHeading title="Your books" />
       <MenuRow
         icon={Star}
-        label="Your five"
+        label="My five"
         description="The books that say something about you"
         onPress={() => navigation.navigate('Five')}
       />
       <MenuRow
-        icon={Upload}
+        icon={FileUp}
         label="Import"
-        description="From Goodreads or StoryGraph"
+        description="From Goodreads, StoryGraph and others"
         onPress={() => navigation.navigate('Import')}
       />
       <MenuRow

@@ -16,8 +16,8 @@ import { DigestSection } from './digest-section';
 import { SafetySection } from './safety-section';
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', gap: SPACING.lg },
-  identityText: { flex: 1, justifyContent: 'center' },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  name: { flex: 1 },
 });
 
 export function ProfileScreen(): ReactNode {
@@ -38,16 +38,16 @@ export function ProfileScreen(): ReactNode {
     >
       <OfflineNotice />
       <View style={styles.identity}>
-        <Avatar member={member} size={76} />
-        <View style={styles.identityText}>
-          <Text variant="heading">{member.displayName}</Text>
-          {member.bio !== '' && (
-            <Text variant="quote" color="textMuted">
-              {member.bio}
-            </Text>
-          )}
-        </View>
+        <Avatar member={member} size={64} />
+        <Text variant="heading" style={styles.name}>
+          {member.displayName}
+        </Text>
       </View>
+      {member.bio !== '' && (
+        <Text variant="quote" color="textMuted">
+          {member.bio}
+        </Text>
+      )}
       <InviteSection />
       <BooksSection />
       <DigestSection />

@@ -13,6 +13,7 @@ import { useDebouncedValue } from '../../ui/use-debounced-value';
 import { ChannelRow } from '../chat/channel-row';
 import { OfflineNotice } from '../connection/offline-notice';
 import { PagedList } from '../paged-list/paged-list';
+import { useWheel } from '../wheel-store/use-wheel';
 import { useRooms } from './use-rooms';
 
 const SEARCH_DELAY_MS = 200;
@@ -55,15 +56,19 @@ export function RoomsScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const rooms = useRooms(searchQuery);
+  const { reading, shelf } = useWheel();
+  const isSearchShown = reading.length + shelf.length > 0 || searchText !== '';
 
   return (
     <Screen title="Rooms">
       <View style={styles.controls}>
-        <SearchField
-          label="Search your rooms"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        {isSearchShown && (
+          <SearchField
+            label="Search your rooms"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )}
         {rooms.data && <OfflineNotice detail="This list may be out of date." />}
       </View>
       <PagedList

@@ -15,7 +15,7 @@ import { BOOK_RING_SIZE, BookRing } from './book-ring';
 /** The art is laid out at this size, then scaled to the space available. */
 const CANVAS = { width: 390, height: 400 };
 const CENTER_Y = 264;
-const MIN_HEIGHT = 230;
+const MIN_HEIGHT = 180;
 const INTRO_ROTATION_DEGREES = 40;
 const INTRO_TIMING = { duration: 1600, easing: Easing.out(Easing.exp) };
 
