@@ -49,13 +49,13 @@ export function RefusedChangeItem({
   const { change } = queued;
   const { sharing } = useDevices();
   const { setNote, dismissRefusal } = useWheelActions();
-  const { refusal, showRefusal, runAction } = useActionRunner();
+  const { refusal, setRefusal, runAction } = useActionRunner();
   const entry = useWheelEntry('entryId' in change ? change.entryId : null);
   const note = getTypedNote(change);
   const copyNote = useMutation({
     mutationFn: (text: string) => sharing.copyText(text),
     onError: () =>
-      showRefusal("That couldn't be copied. Select the text instead."),
+      setRefusal("That couldn't be copied. Select the text instead."),
   });
 
   function dismissChange(): void {

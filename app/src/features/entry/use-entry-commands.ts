@@ -4,6 +4,7 @@ import { canFillFiveSlot } from '@book-lovers/core/wheel/five';
 import type { PileDirection } from '@book-lovers/core/wheel/wheel-change';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useShowToast } from '../../ui/toast';
 import type { ActionRunner } from '../wheel-store/use-action-runner';
 import { useWheel } from '../wheel-store/use-wheel';
@@ -35,7 +36,7 @@ export interface EntryCommands {
 /** What each action on the back of a book does. A change of state closes the card. */
 export function useEntryCommands(
   entry: WheelEntry,
-  { runAction, showRefusal }: ActionRunner,
+  { runAction, setRefusal }: ActionRunner,
   { onClose, onOpenSheet }: EntryCardCallbacks,
 ): EntryCommands {
   const navigation = useNavigation();
@@ -46,9 +47,12 @@ export function useEntryCommands(
   const bookId = entry.book.id;
   const readersQuery = useBookReaders(bookId);
 
+  // `bookId` arrives with the sync, which makes the refusal of `openRoom` stale.
+  useEffect(() => setRefusal(null), [bookId, setRefusal]);
+
   function openRoom(): void {
     if (bookId === null) {
-      showRefusal('Its room opens once this book is no longer pending.');
+      setRefusal('Its room opens once this book is no longer pending.');
       return;
     }
     onClose();
@@ -77,7 +81,7 @@ export function useEntryCommands(
     if (entry.fiveSlot !== null) {
       runAction(actions.removeFromFive(entry.id));
     } else if (!canFillFiveSlot(entry)) {
-      showRefusal(
+      setRefusal(
         entry.state === 'pile'
           ? 'Start or finish this book, and it can join your five.'
           : 'Make this book visible, and it can join your five.',

@@ -4,7 +4,7 @@ import type { ActionResult } from './use-wheel-actions';
 export interface ActionRunner {
   /** Why the latest action was refused, or null. */
   refusal: string | null;
-  showRefusal: (refusal: string) => void;
+  setRefusal: (refusal: string | null) => void;
   runAction: (result: ActionResult, onSuccess?: () => void) => void;
 }
 
@@ -21,5 +21,5 @@ export function useActionRunner(): ActionRunner {
     });
   }
 
-  return { refusal, showRefusal: setRefusal, runAction };
+  return { refusal, setRefusal, runAction };
 }

@@ -20,6 +20,8 @@ import { StageText } from './stage-text';
 const COVER_WIDTHS = [64, 54, 40] as const;
 const MAX_TILE_COUNT = COVER_WIDTHS.length;
 const TILES_CENTER = { x: 0, y: -6 };
+/** Below this scale, the caption's minimum font size overlaps the five. */
+const MIN_CAPTION_SCALE = 0.65;
 const CAPTION_CENTER = { x: 0, y: 61 };
 
 const useStyles = createStylesHook((colors) => ({
@@ -167,16 +169,18 @@ export function ReadingCenter(props: ReadingCenterProps): ReactNode {
         </StageAnchor>
       ) : (
         <>
-          <StageAnchor center={CAPTION_CENTER} scale={scale}>
-            <StageText
-              aria-hidden
-              variant="quote"
-              color="textMuted"
-              size={12 * scale}
-            >
-              reading
-            </StageText>
-          </StageAnchor>
+          {scale >= MIN_CAPTION_SCALE && (
+            <StageAnchor center={CAPTION_CENTER} scale={scale}>
+              <StageText
+                aria-hidden
+                variant="quote"
+                color="textMuted"
+                size={12 * scale}
+              >
+                reading
+              </StageText>
+            </StageAnchor>
+          )}
           <StageAnchor center={TILES_CENTER} scale={scale}>
             <ReadingTiles {...props} />
           </StageAnchor>
