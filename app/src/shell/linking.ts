@@ -25,8 +25,8 @@ const UUID_PATTERN = '[0-9a-f-]{36}';
  * leads there after a reload. An unknown address falls back to that parent.
  */
 const getStateWithParent: typeof getStateFromPath = (path, options) => {
-  const parentPath = path.split('/').find(Boolean) ?? '';
-  const parentState = getStateFromPath(parentPath, options);
+  const firstSegment = path.split('/').find(Boolean) ?? '';
+  const parentState = getStateFromPath(`/${firstSegment}`, options);
   const state = getStateFromPath(path, options);
   const route = state?.routes.at(-1);
   if (!parentState || !route) {

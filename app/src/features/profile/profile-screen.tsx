@@ -17,7 +17,7 @@ import { SafetySection } from './safety-section';
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });
 
 export function ProfileScreen(): ReactNode {
@@ -38,7 +38,7 @@ export function ProfileScreen(): ReactNode {
     >
       <OfflineNotice />
       <View style={styles.identity}>
-        <Avatar member={member} size={64} />
+        <Avatar member={member} size={60} />
         <Text variant="heading" style={styles.name}>
           {member.displayName}
         </Text>
