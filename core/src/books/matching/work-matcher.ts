@@ -77,14 +77,21 @@ export class WorkMatcher<Value> {
   }
 
   find(query: WorkQuery): Value | undefined {
-    const { id, workKey, signature } = query;
+    return (
+      this.findByTrustedIdentifier(query) ??
+      this.findByTitle(query.signature) ??
+      this.findIsbnEntry(query)?.value
+    );
+  }
+
+  /** Matches by id, work key or verified ISBN, which no title can override. */
+  findByTrustedIdentifier(query: WorkQuery): Value | undefined {
+    const { id, workKey } = query;
     const isbnEntry = this.findIsbnEntry(query);
     return (
       (id ? this.valuesById.get(id) : undefined) ??
       (workKey ? this.valuesByWorkKey.get(workKey) : undefined) ??
-      (isbnEntry?.isVerified ? isbnEntry.value : undefined) ??
-      this.findByTitle(signature) ??
-      isbnEntry?.value
+      (isbnEntry?.isVerified ? isbnEntry.value : undefined)
     );
   }
 

@@ -26,7 +26,6 @@ export async function loadCandidates(
   const ids = queries.flatMap((query) => query.id ?? []);
   const workKeys = queries.flatMap((query) => query.workKey ?? []);
   const isbns = queries.flatMap((query) => query.isbn13 ?? []);
-  const titleKeys = queries.flatMap((query) => query.signature.titleKeys);
   const getSignature = createSignatureCache(queries);
 
   const idRows = await database
@@ -63,6 +62,9 @@ export async function loadCandidates(
     });
   }
 
+  const titleKeys = queries
+    .filter((query) => matcher.findByTrustedIdentifier(query) === undefined)
+    .flatMap((query) => query.signature.titleKeys);
   const titleRows = await database
     .selectFrom('book_title')
     .select(['book_id', 'title', 'authors'])
