@@ -41,10 +41,14 @@ async function sampleSharedBooks(
   viewerId: string,
   memberId: string,
 ): Promise<BookSample> {
-  const rows = await database
+  const sharedBookIds = database
     .selectFrom(callSharedBooks(viewerId, memberId))
-    .innerJoin('book', 'book.id', 'shared.book_id')
+    .select('book_id');
+  const rows = await database
+    .selectFrom('book')
     .select(SAMPLE_COLUMNS)
+    // As a join, the planner reads every book in popularity order to avoid a sort.
+    .where('id', '=', sql<string>`any(array${sharedBookIds})`)
     .orderBy('book.popularity_rank', 'desc')
     .orderBy('book.title')
     .limit(MAX_LISTED_BOOK_COUNT)
