@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
 /** Counted from the end of a run, so that a slow run leaves time for requests. */
-const TICK_MS = 50;
+const TICK_MS = 100;
 const RETRY_DELAY_MS = 500;
 
 /**
