@@ -67,6 +67,7 @@ test('acceptance 7: "Take to my pile" puts the book last on the pile, with an es
   await openBook(page, 'Gilead');
   await pressButton(page, 'Take to my pile');
   await pressButton(page, 'Back');
+  await openTab(page, 'My wheel');
 
   await expectTopBook(page, 'Gilead');
   await expect(getBook(page, 'Gilead')).toHaveAccessibleName(

@@ -1,5 +1,11 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
@@ -55,7 +61,7 @@ export function ToastProvider({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isScreenReaderEnabled } = useAccessibilityPreferences();
-  const container = useRequiredContext(NavigationContainerRefContext);
+  const container = useContext(NavigationContainerRefContext);
   const [toast, setToast] = useState<Toast | null>(null);
   useAnnouncement(toast?.message);
 
@@ -70,7 +76,7 @@ export function ToastProvider({
   }, [toast, isScreenReaderEnabled]);
 
   useEffect(() => {
-    if (!toast || toast.shouldSurviveNavigation) {
+    if (!container || !toast || toast.shouldSurviveNavigation) {
       return;
     }
     const routeKey = container.getCurrentRoute()?.key;
