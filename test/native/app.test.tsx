@@ -152,7 +152,7 @@ test("a shared book on another member's wheel turns round", async () => {
 
   await pressControl('button', /^The Salt Road.*shared$/);
 
-  expect(await screen.findByText("On Ben's shelf")).toBeOnTheScreen();
+  expect(await screen.findByText('On their shelf')).toBeOnTheScreen();
 });
 
 test('a picked CSV file is previewed and imported', async () => {
