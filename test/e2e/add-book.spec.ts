@@ -160,6 +160,22 @@ test('closing manual entry asks before typed text is lost', async ({
   await expect(authorField).toHaveValue('Ann Lee');
 });
 
+test("the browser's Back asks before typed text is lost", async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember());
+  await pressButton(page, 'Add a book');
+  await pressButton(page, 'Enter it by hand');
+  const authorField = page.getByRole('textbox', { name: 'Author' });
+  await authorField.fill('Ann Lee');
+
+  await page.goBack();
+  await pressButton(page, 'Keep writing');
+
+  await expect(authorField).toHaveValue('Ann Lee');
+});
+
 test('offline, the bundled catalogue answers and the screen says so', async ({
   page,
   server,

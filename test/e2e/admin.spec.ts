@@ -3,6 +3,7 @@ import { sendMessage, toRoomChannel } from '../support/chat-helpers';
 import { createAdmin, createReader } from '../support/people-helpers';
 import { addBook, fetchWheel } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
+import { getMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
@@ -25,7 +26,7 @@ test('a reported message reaches an admin, who removes it and resolves the repor
   await sendMessage(ben, toRoomChannel(bookId), 'Buy my pills');
   await openAsMember(page, ada, `/rooms/${bookId}`);
 
-  await page.getByText('Buy my pills').click();
+  await getMessage(page, 'Ben: Buy my pills').click();
   await pressButton(page, 'Report');
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await pressButton(page, 'Send report');
@@ -37,7 +38,7 @@ test('a reported message reaches an admin, who removes it and resolves the repor
   await expectAccessible(adminPage);
   await pressButton(adminPage, 'Remove message');
   await pressButton(adminPage, 'Remove');
-  await expect(page.getByText('Buy my pills')).toBeHidden();
+  await expect(getMessage(page, 'Ben: Buy my pills')).toBeHidden();
 
   await pressButton(adminPage, 'Resolve');
   await expect(adminPage.getByText('No open reports')).toBeVisible();

@@ -55,7 +55,7 @@ const useStyles = createStylesHook((colors) => ({
   },
 }));
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   /** Called by the close button, the backdrop, Android's Back and Escape. */
   onClose: () => void;

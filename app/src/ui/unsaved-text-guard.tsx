@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet } from './confirm-sheet';
+import { DiscardTextSheet } from './discard-text-sheet';
 
 /** While `isActive`, asks before the member leaves the screen. */
 export function UnsavedTextGuard({
@@ -22,11 +22,7 @@ export function UnsavedTextGuard({
     return null;
   }
   return (
-    <ConfirmSheet
-      title="Leave without saving?"
-      message="What you typed here will be lost."
-      confirmLabel="Discard"
-      cancelLabel="Keep writing"
+    <DiscardTextSheet
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

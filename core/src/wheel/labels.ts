@@ -10,6 +10,12 @@ export const STATE_LABELS: Record<EntryState, string> = {
   shelf: 'On your shelf',
 };
 
+export const SHORT_STATE_LABELS: Record<EntryState, string> = {
+  pile: 'Pile',
+  reading: 'Reading',
+  shelf: 'Shelf',
+};
+
 /** Formats as "12 March 2026", "March 2026" or "long ago". */
 export function formatFinishDate(finishedOn: PartialDate | null): string {
   return finishedOn === null ? LONG_AGO : formatPartialDate(finishedOn);

@@ -1,3 +1,4 @@
+import { SHORT_STATE_LABELS } from '@book-lovers/core/wheel/labels';
 import { ENTRY_STATES } from '@book-lovers/core/wheel/wheel-entry';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { TARGET_LABELS, type EntryOptions } from './entry-options';
 
 const TARGET_OPTIONS = ENTRY_STATES.map((value) => ({
   value,
-  label: TARGET_LABELS[value].option,
+  label: SHORT_STATE_LABELS[value],
 }));
 
 interface EntryOptionsFieldsProps {

@@ -10,19 +10,16 @@ export interface EntryOptions {
 
 export const TARGET_LABELS = {
   pile: {
-    option: 'Pile',
     hint: 'You want to read it. It joins the end of your pile.',
     action: 'Add to my pile',
     result: 'Added to your pile',
   },
   reading: {
-    option: 'Reading',
     hint: "You're reading it now.",
     action: 'Add to reading',
     result: 'Added. Happy reading!',
   },
   shelf: {
-    option: 'Shelf',
     hint: "You've read it, lately or long ago.",
     action: 'Add to my shelf',
     result: 'Added to your shelf',

@@ -1,13 +1,12 @@
 import { manualBookSchema } from '@book-lovers/core/books/book-query';
 import { MAX_AUTHOR_LENGTH, MAX_TITLE_LENGTH } from '@book-lovers/core/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../ui/button';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { FormField } from '../../ui/form-field';
+import { FormSheet } from '../../ui/form-sheet';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { EntryOptionsFields } from './entry-options-fields';
 import { useAddForm, type AddFlowProps } from './use-add-form';
 
@@ -26,7 +25,6 @@ export function ManualBookSheet({
   ...flowProps
 }: ManualBookSheetProps): ReactNode {
   const addForm = useAddForm(flowProps);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(manualBookSchema),
     defaultValues: { title: initialTitle, author: '' },
@@ -49,10 +47,11 @@ export function ManualBookSheet({
   );
 
   return (
-    <Sheet
+    <FormSheet
       title="Enter a book by hand"
       footer={footer}
-      onClose={formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
     >
       <FormField
         control={control}
@@ -78,16 +77,6 @@ export function ManualBookSheet({
         options={addForm.options}
         onChange={addForm.setOptions}
       />
-      {isConfirmingClose && (
-        <ConfirmSheet
-          title="Leave without adding it?"
-          message="The title and author you typed will be lost."
-          confirmLabel="Discard"
-          cancelLabel="Keep writing"
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingClose(false)}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

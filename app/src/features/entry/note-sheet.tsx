@@ -5,10 +5,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../ui/button';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { FormField } from '../../ui/form-field';
+import { FormSheet } from '../../ui/form-sheet';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { SwitchRow } from '../../ui/switch-row';
 import { useActionRunner } from '../wheel-store/use-action-runner';
 import { useWheelActions } from '../wheel-store/use-wheel-actions';
@@ -23,7 +22,6 @@ export function NoteSheet({ entry, onClose }: NoteSheetProps): ReactNode {
   const { setNote } = useWheelActions();
   const { refusal, runAction } = useActionRunner();
   const [initialNote] = useState(entry.note);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: {
@@ -39,22 +37,11 @@ export function NoteSheet({ entry, onClose }: NoteSheetProps): ReactNode {
     runAction(setNote(entry, form), onClose),
   );
 
-  if (isConfirmingDiscard) {
-    return (
-      <ConfirmSheet
-        title="Discard your changes?"
-        message="What you typed here will be lost."
-        confirmLabel="Discard"
-        cancelLabel="Keep writing"
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
   return (
-    <Sheet
+    <FormSheet
       title="Edit note"
-      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
       footer={
         <>
           {refusal !== null && <Notice tone="error" message={refusal} />}
@@ -89,6 +76,6 @@ export function NoteSheet({ entry, onClose }: NoteSheetProps): ReactNode {
         value={sharingField.value}
         onValueChange={sharingField.onChange}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,14 +5,13 @@ import {
 } from '@book-lovers/core/moderation/report';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../data/api/api-error';
 import { Button } from '../../ui/button';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { FormField } from '../../ui/form-field';
+import { FormSheet } from '../../ui/form-sheet';
 import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
 import { useTRPC } from '../connection/trpc';
@@ -33,8 +32,7 @@ interface ReportSheetProps {
 export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
   const trpc = useTRPC();
   const showToast = useShowToast();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, getValues, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { details: '' },
   });
@@ -50,18 +48,11 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
     mutation.mutate({ ...form, target }),
   );
 
-  function requestClose(): void {
-    if (getValues('details').trim() === '') {
-      onClose();
-    } else {
-      setIsConfirmingDiscard(true);
-    }
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={`Report this ${target.kind}`}
-      onClose={requestClose}
+      hasUnsavedText={formState.dirtyFields.details === true}
+      onClose={onClose}
       footer={
         <>
           {mutation.error && (
@@ -84,16 +75,6 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
         multiline
         lengthLimit={MAX_REPORT_DETAILS_LENGTH}
       />
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard this report?"
-          message="It hasn't been sent."
-          confirmLabel="Discard"
-          cancelLabel="Keep writing"
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import {
   type RowChoice,
 } from '@book-lovers/core/imports/row-choices';
 import { formatCount } from '@book-lovers/core/text/format-count';
-import { STATE_LABELS } from '@book-lovers/core/wheel/labels';
+import { SHORT_STATE_LABELS } from '@book-lovers/core/wheel/labels';
 import { ENTRY_STATES } from '@book-lovers/core/wheel/wheel-entry';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
@@ -17,7 +17,7 @@ import type { ImportDraft } from './use-import-draft';
 
 const TARGET_OPTIONS = ENTRY_STATES.map((state) => ({
   value: state,
-  label: STATE_LABELS[state],
+  label: SHORT_STATE_LABELS[state],
 }));
 
 interface ChoiceSheetProps {

@@ -1,5 +1,5 @@
 import type { ChoiceSummary } from '@book-lovers/core/imports/row-choices';
-import { STATE_LABELS } from '@book-lovers/core/wheel/labels';
+import { SHORT_STATE_LABELS } from '@book-lovers/core/wheel/labels';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { Text } from '../../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 
-const LABELS = { ...STATE_LABELS, mixed: 'Mixed', none: 'Choose' };
+const LABELS = { ...SHORT_STATE_LABELS, mixed: 'Mixed', none: 'Choose' };
 const COLORS = {
   pile: 'pile',
   reading: 'text',
