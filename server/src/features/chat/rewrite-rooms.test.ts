@@ -57,6 +57,18 @@ describe('mergeRooms', () => {
     expect(await fetchBodies(target.ben, target.room)).toEqual(['Kept']);
   });
 
+  test('keeps the sequences of the target when the source has no messages', async () => {
+    const { target, runMerge } = await createRoomPair();
+    await sendMessage(target.ada, target.room, 'First');
+
+    await runMerge();
+
+    const page = await target.ben.api.chat.listMessages.query({
+      channel: target.room,
+    });
+    expect(page.messages).toMatchObject([{ body: 'First', sequence: 1 }]);
+  });
+
   test('keeps what the members of both rooms had read', async () => {
     const { source, target, runMerge } = await createRoomPair();
     await sendMessage(source.ada, source.room, 'First');
