@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { startDigestFixture } from '../../test/support/accounts-digests';
-import { requestSignInCode } from '../../test/support/accounts-sign-in';
+import { startDigestFixture } from '../../test/support/digest-fixture';
+import { requestSignInCode } from '../../test/support/sign-in-helpers';
 import { createWorker } from './create-worker';
 import { runAdminCommand } from './features/members/admin-commands';
 import { createLogger } from './platform/logger';

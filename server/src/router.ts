@@ -1,5 +1,5 @@
 import { authRouter } from './features/auth/router';
-import type { ExternalCatalogue } from './features/books/external/external-catalogues';
+import type { ExternalCatalogue } from './features/books/external/external-catalogue';
 import { createBooksRouter } from './features/books/router';
 import { chatRouter } from './features/chat/router';
 import { digestsRouter } from './features/digests/router';

@@ -1,6 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { sendDueDigests } from '../../server/src/features/digests/send-due-digests';
-import { startSmtpServer } from '../support/accounts-smtp';
+import { startSmtpServer } from '../support/smtp-server';
 import { createReader } from '../support/people-helpers';
 import { addBook, fetchWheel } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import decodeQrCode from 'jsqr';
 import { PNG } from 'pngjs';
-import { fetchInviteCode, readInviterId } from '../support/accounts-sign-in';
+import { fetchInviteCode, readInviterId } from '../support/sign-in-helpers';
 import { expectAccessible } from './support/accessibility';
 import { createCameraTest } from './support/fake-camera';
 import { expect, test } from './support/fixtures';

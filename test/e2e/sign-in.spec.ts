@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { getIncorrectCode, readSignInCode } from '../support/accounts-sign-in';
+import { getIncorrectCode, readSignInCode } from '../support/sign-in-helpers';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton } from './support/navigation';

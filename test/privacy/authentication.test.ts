@@ -3,7 +3,7 @@ import { subYears } from 'date-fns/subYears';
 import { afterAll, expect, test } from 'vitest';
 import { createWorker } from '../../server/src/create-worker';
 import { createSession } from '../../server/src/features/auth/sessions';
-import { signInByEmail } from '../support/accounts-sign-in';
+import { signInByEmail } from '../support/sign-in-helpers';
 import { openRawSocket } from '../support/chat-socket';
 import { createAdmin } from '../support/people-helpers';
 import { startSharedServer } from '../support/test-server';

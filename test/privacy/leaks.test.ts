@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createMemberClient } from '../../dev/member-client';
 import { sendDueDigests } from '../../server/src/features/digests/send-due-digests';
 import { createLogger } from '../../server/src/platform/logger';
-import { requestSignInCode } from '../support/accounts-sign-in';
+import { requestSignInCode } from '../support/sign-in-helpers';
 import {
   createCorrespondent,
   sendMessage,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../wheel/wheel-change';
+import { idSchema } from '../id-schema';
 
 /**
  * A room or a thread, from one member's point of view. `id` is the book's id

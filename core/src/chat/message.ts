@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { idSchema } from '../id-schema';
 import { MAX_MESSAGE_LENGTH } from '../limits';
 import { FORMER_MEMBER_NAME } from '../members/display-name';
 import type { MemberSummary } from '../people/member-summary';
 import { createTextSchema } from '../text/text-schema';
-import { idSchema } from '../wheel/wheel-change';
 import { MAX_PROGRESS } from '../wheel/wheel-entry';
 import { channelSchema } from './channel';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { idSchema } from '../id-schema';
 import type { MemberSummary } from '../people/member-summary';
 import { createTextSchema } from '../text/text-schema';
-import { idSchema } from '../wheel/wheel-change';
 
 export const MAX_REPORT_DETAILS_LENGTH = 1000;
 

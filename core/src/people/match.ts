@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { StoredBook } from '../books/book';
-import { idSchema } from '../wheel/wheel-change';
+import { idSchema } from '../id-schema';
 import type { MemberSummary } from './member-summary';
 
 const MATCH_ORDERS = ['mostShared', 'closestTaste'] as const;

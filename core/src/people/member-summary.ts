@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../wheel/wheel-change';
+import { idSchema } from '../id-schema';
 
 /** What an avatar and a name in a list need. */
 export interface MemberSummary {

@@ -1,8 +1,13 @@
+import { MAX_NOTE_LENGTH } from '../limits';
 import { canFillFiveSlot } from './five';
 import { isFinishBeforeStart } from './reading-dates';
 import type { EntryState, WheelEntry } from './wheel-entry';
 
-export const MERGED_NOTE_SEPARATOR = '\n\n';
+const MERGED_NOTE_SEPARATOR = '\n\n';
+
+/** The longest note that an entry stores: two full notes, joined by a merge. */
+export const MAX_MERGED_NOTE_LENGTH =
+  2 * MAX_NOTE_LENGTH + MERGED_NOTE_SEPARATOR.length;
 
 /** Of two records of one book, the state with the higher precedence wins. */
 export const STATE_PRECEDENCE: Record<EntryState, number> = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendar-date';
-import { idSchema } from './wheel-change';
+import { idSchema } from '../id-schema';
 import type { WheelEntry } from './wheel-entry';
 
 /** Keeps a request of the largest changes under the server's body limit. */

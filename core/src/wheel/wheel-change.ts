@@ -1,17 +1,15 @@
 import { z } from 'zod';
 import { bookReferenceSchema } from '../books/book';
 import { calendarDateSchema, partialDateSchema } from '../dates/calendar-date';
+import { idSchema } from '../id-schema';
 import { FIVE_SLOT_COUNT, MAX_NOTE_LENGTH } from '../limits';
 import { createTextSchema } from '../text/text-schema';
-import { MERGED_NOTE_SEPARATOR } from './merge-entries';
+import { MAX_MERGED_NOTE_LENGTH } from './merge-entries';
 import { ENTRY_STATES, MAX_PROGRESS } from './wheel-entry';
 
 /** Leaves a 32-bit column room to grow at both ends of the pile. */
 const MAX_PILE_POSITION = 1_000_000_000;
 const MAX_COVER_URL_LENGTH = 500;
-
-/** PostgreSQL returns UUIDs in lower case, and ids are compared as strings. */
-export const idSchema = z.uuid().toLowerCase();
 
 export const noteFormSchema = z.object({
   note: createTextSchema({ label: 'Your note', maxLength: MAX_NOTE_LENGTH }),
@@ -19,10 +17,9 @@ export const noteFormSchema = z.object({
 });
 export type NoteForm = z.infer<typeof noteFormSchema>;
 
-/** Merging two books can join two notes of the maximum length. */
 const storedNoteSchema = createTextSchema({
   label: 'Your note',
-  maxLength: 2 * MAX_NOTE_LENGTH + MERGED_NOTE_SEPARATOR.length,
+  maxLength: MAX_MERGED_NOTE_LENGTH,
 });
 
 const timestampSchema = z.iso

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { ScratchServer } from '../../../dev/scratch-server';
-import { readSignInCode } from '../../support/accounts-sign-in';
+import { readSignInCode } from '../../support/sign-in-helpers';
 import { pressButton } from './navigation';
 
 export { openAsMember } from '../../../dev/browser-session';

@@ -6,7 +6,7 @@ import { createMemberClient } from '../../../dev/member-client';
 import { systemClock } from '../../../server/src/platform/clock';
 import { openContext } from '../../../server/src/platform/context';
 import { createLogger } from '../../../server/src/platform/logger';
-import { startSmtpServer } from '../../support/accounts-smtp';
+import { startSmtpServer } from '../../support/smtp-server';
 import {
   createDatabaseFaults,
   PRODUCT_APPLICATION_NAME,

@@ -4,7 +4,7 @@ import {
   readInviterId,
   requestSignInCode,
   signInByEmail,
-} from '../../../../test/support/accounts-sign-in';
+} from '../../../../test/support/sign-in-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { suspendMember } from '../moderation/suspensions';
 

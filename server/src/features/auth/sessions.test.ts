@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 import { createHttpClient } from '../../../../dev/member-client';
-import { signInByEmail } from '../../../../test/support/accounts-sign-in';
+import { signInByEmail } from '../../../../test/support/sign-in-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { suspendMember } from '../moderation/suspensions';
 import { createSession } from './sessions';

@@ -9,7 +9,7 @@ import {
   readSignInCode,
   requestSignInCode,
   signInByEmail,
-} from '../../../../test/support/accounts-sign-in';
+} from '../../../../test/support/sign-in-helpers';
 import {
   startIsolatedServer,
   startSharedServer,

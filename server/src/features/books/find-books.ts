@@ -2,9 +2,9 @@ import type { StoredBook } from '@book-lovers/core/books/book';
 import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { matchAny } from '../../platform/database/expressions';
 import type { Schema } from '../../platform/database/schema';
 import { bookJson, isBookPublic, matchesBookSearch } from './book-columns';
-import { matchAny } from './match-any';
 
 const MAX_EXACT_RESULT_COUNT = 10;
 const MAX_PREFIX_RESULT_COUNT = 30;

@@ -9,8 +9,8 @@ import {
   type WorkSignature,
 } from '@book-lovers/core/books/matching/work-signature';
 import type { Database } from '../../platform/database/database';
+import { matchAny } from '../../platform/database/expressions';
 import { isBookPublic } from './book-columns';
-import { matchAny } from './match-any';
 
 export type CandidateQuery = WorkQuery & TitleAndAuthors;
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { WorkMatcher } from '@book-lovers/core/books/matching/work-matcher';
 import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
 import type { DatabaseTransaction } from '../../platform/database/database';
+import { matchAny } from '../../platform/database/expressions';
 import type { BookSource } from '../../platform/database/tables/books';
 import {
   type BookRow,
@@ -13,7 +14,6 @@ import {
   upsertIsbns,
 } from './book-rows';
 import { type CandidateQuery, loadCandidates } from './load-candidates';
-import { matchAny } from './match-any';
 
 type CatalogueSource = Exclude<BookSource, 'manual'>;
 

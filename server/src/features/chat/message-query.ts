@@ -1,6 +1,7 @@
 import type { Message, MessagePreview } from '@book-lovers/core/chat/message';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { formatTimestamp } from '../../platform/database/expressions';
 import type { Schema } from '../../platform/database/schema';
 
 const MAX_EXCERPT_LENGTH = 140;
@@ -16,9 +17,7 @@ export const messageJson = sql<Message>`json_build_object(
   ),
   'body', chat_message.body,
   'spoilerLevel', chat_message.spoiler_level,
-  'createdAt', to_char(
-    chat_message.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
-  )
+  'createdAt', ${formatTimestamp('chat_message.created_at')}
 )`;
 
 /** Starts a query of the messages that are not deleted. */

@@ -4,8 +4,8 @@ import {
   newMessageSchema,
   sequenceSchema,
 } from '@book-lovers/core/chat/message';
+import { idSchema } from '@book-lovers/core/id-schema';
 import { memberInputSchema } from '@book-lovers/core/people/member-summary';
-import { idSchema } from '@book-lovers/core/wheel/wheel-change';
 import { z } from 'zod';
 import { createRouter } from '../../platform/http/trpc';
 import { memberProcedure } from '../auth/procedures';

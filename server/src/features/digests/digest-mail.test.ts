@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { startDigestFixture } from '../../../../test/support/accounts-digests';
+import { startDigestFixture } from '../../../../test/support/digest-fixture';
 
 const { server, smtp, sendDigests, createSubscriber, createReader } =
   await startDigestFixture();

@@ -4,7 +4,7 @@ import {
   millisecondsInMinute,
 } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
-import { startDigestFixture } from '../../../../test/support/accounts-digests';
+import { startDigestFixture } from '../../../../test/support/digest-fixture';
 import { addBook, fetchWheel } from '../../../../test/support/wheel-helpers';
 
 const { server, smtp, sendDigests, createSubscriber, createReader, listNews } =

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { sendChanges } from '../../../../dev/wheel-client';
-import { startDigestFixture } from '../../../../test/support/accounts-digests';
+import { startDigestFixture } from '../../../../test/support/digest-fixture';
 import { blockMember } from '../../../../test/support/people-helpers';
 import { addBook, removeEntry } from '../../../../test/support/wheel-helpers';
 import { suspendMember } from '../moderation/suspensions';

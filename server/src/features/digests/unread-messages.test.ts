@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { startDigestFixture } from '../../../../test/support/accounts-digests';
+import { startDigestFixture } from '../../../../test/support/digest-fixture';
 import {
   sendMessage,
   toThreadChannel,

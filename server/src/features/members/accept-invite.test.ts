@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import {
   fetchInviteCode,
   readInviterId,
-} from '../../../../test/support/accounts-sign-in';
+} from '../../../../test/support/sign-in-helpers';
 import { blockMember } from '../../../../test/support/people-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { signInByEmail } from '../../../../test/support/accounts-sign-in';
+import { signInByEmail } from '../../../../test/support/sign-in-helpers';
 import {
   startIsolatedServer,
   startSharedServer,

@@ -5,7 +5,7 @@ import {
   fetchInviteCode,
   requestSignInCode,
   signInByEmail,
-} from '../../../../test/support/accounts-sign-in';
+} from '../../../../test/support/sign-in-helpers';
 import {
   createRoom,
   createThread,

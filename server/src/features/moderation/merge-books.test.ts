@@ -123,3 +123,17 @@ test('a book cannot be merged into itself', async () => {
     }),
   ).rejects.toThrow('Choose two different books.');
 });
+
+test('a merge that would overflow a note is refused', async () => {
+  const { ada, admin, mergeBooks, targetBookId } = await createDuplicates();
+  await addBook(ada, SOURCE, 'shelf', { note: 'a'.repeat(1000) });
+  await addBook(ada, TARGET, 'shelf', { note: 'b'.repeat(1000) });
+  const { bookId: sourceBookId } = await addBook(ada, 'Prés salés', 'shelf', {
+    note: 'c',
+  });
+  await mergeBooks();
+
+  await expect(
+    admin.api.moderation.mergeBooks.mutate({ sourceBookId, targetBookId }),
+  ).rejects.toThrow('too long to join, so nothing was merged');
+});

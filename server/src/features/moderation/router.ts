@@ -1,7 +1,7 @@
 import { isbnLookupSchema } from '@book-lovers/core/books/book-query';
+import { idSchema } from '@book-lovers/core/id-schema';
 import { reportInputSchema } from '@book-lovers/core/moderation/report';
 import { memberInputSchema } from '@book-lovers/core/people/member-summary';
-import { idSchema } from '@book-lovers/core/wheel/wheel-change';
 import { TRPCError } from '@trpc/server';
 import { z } from 'zod';
 import { createRouter } from '../../platform/http/trpc';

@@ -7,8 +7,8 @@ import type {
 } from '@book-lovers/core/people/match';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { matchAny } from '../../platform/database/expressions';
 import { bookJson } from '../books/book-columns';
-import { matchAny } from '../books/match-any';
 import type { LibraryIndex } from './index/library-index';
 import { rankMembers, type RankedMember } from './rank-members';
 import { isVisibleTo } from './visibility';

@@ -1,4 +1,9 @@
-import { mergeEntries } from '@book-lovers/core/wheel/merge-entries';
+import { countCodePoints } from '@book-lovers/core/text/text-schema';
+import {
+  MAX_MERGED_NOTE_LENGTH,
+  mergeEntries,
+} from '@book-lovers/core/wheel/merge-entries';
+import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../platform/database/database';
 import { listWheelEntries } from './read-entries';
@@ -54,6 +59,13 @@ async function combineMemberEntries(
     sql`book_id in (${sourceBookId}, ${targetBookId})`,
   );
   const mergedEntry = entries.reduce(mergeEntries);
+  if (countCodePoints(mergedEntry.note ?? '') > MAX_MERGED_NOTE_LENGTH) {
+    throw new TRPCError({
+      code: 'CONFLICT',
+      message:
+        "A member's notes on these books are too long to join, so nothing was merged.",
+    });
+  }
   const droppedIds = entries
     .map((entry) => entry.id)
     .filter((id) => id !== mergedEntry.id);

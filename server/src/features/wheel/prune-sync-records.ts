@@ -1,7 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * millisecondsInDay;
 
 /**
  * An unacknowledged receipt is kept for good, since its change can still be

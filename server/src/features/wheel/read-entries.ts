@@ -6,20 +6,13 @@ import type {
 import {
   sql,
   type Expression,
-  type RawBuilder,
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { formatTimestamp } from '../../platform/database/expressions';
 import type { Schema } from '../../platform/database/schema';
 import { bookJson } from '../books/book-columns';
-
-/** Formats like `Date.prototype.toISOString`, without a Date for each row. */
-function formatTimestamp<Value>(column: string): RawBuilder<Value> {
-  return sql`to_char(
-    ${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
-  )`;
-}
 
 /** The fields that are the same for the owner and for other members. */
 interface CommonFields extends Omit<PublicEntry, 'note'> {

@@ -1,6 +1,6 @@
-import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../platform/database/database';
+import { createUnauthorizedError } from '../auth/procedures';
 
 /** A transaction that holds the lock on one member's wheel. */
 export interface WheelScope {
@@ -28,7 +28,7 @@ export async function lockWheel(
     .where('id', '=', memberId)
     // FOR UPDATE would also block every insert that references the member.
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createDeletedMemberError);
+    .executeTakeFirstOrThrow(createUnauthorizedError);
 }
 
 /** The update of a member's row that every wheel write makes. */
@@ -47,11 +47,6 @@ export async function beginWheelWrite(
     .set(VERSION_INCREMENT)
     .where('id', '=', memberId)
     .returning('wheel_version')
-    .executeTakeFirstOrThrow(createDeletedMemberError);
+    .executeTakeFirstOrThrow(createUnauthorizedError);
   return { transaction, memberId, version: member.wheel_version, now };
-}
-
-/** The account was deleted after the request's session was checked. */
-function createDeletedMemberError(): TRPCError {
-  return new TRPCError({ code: 'UNAUTHORIZED', message: 'Please sign in.' });
 }

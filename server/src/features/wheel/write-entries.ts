@@ -4,6 +4,7 @@ import {
 } from '@book-lovers/core/dates/calendar-date';
 import type { EntryFields } from '@book-lovers/core/wheel/create-entry';
 import { sql, type Selectable } from 'kysely';
+import { matchAny } from '../../platform/database/expressions';
 import type { WheelEntryTable } from '../../platform/database/tables/wheel';
 import type { WheelWrite } from './wheel-write';
 
@@ -83,7 +84,7 @@ async function replaceFiveSlots(
   await transaction
     .deleteFrom('five_slot')
     .where('member_id', '=', memberId)
-    .where('entry_id', '=', sql<string>`any(${entryIds})`)
+    .where('entry_id', '=', matchAny(entryIds))
     .execute();
 
   const slots = entries.flatMap(({ id, fiveSlot }) =>
@@ -139,7 +140,7 @@ export async function deleteEntries(
   await transaction
     .deleteFrom('wheel_entry')
     .where('member_id', '=', memberId)
-    .where('id', '=', sql<string>`any(${entryIds})`)
+    .where('id', '=', matchAny(entryIds))
     .execute();
   await sql`
     insert into wheel_tombstone

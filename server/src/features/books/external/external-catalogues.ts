@@ -3,8 +3,6 @@ import type { ExternalCatalogue } from './external-catalogue';
 import { createIsbndb } from './isbndb';
 import { createOpenLibrary } from './open-library';
 
-export type { ExternalCatalogue };
-
 /** Returns the configured catalogues, in the order in which they are queried. */
 export function createExternalCatalogues({
   config,

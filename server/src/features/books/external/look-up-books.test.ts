@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 import { startStubServer } from '../../../../../test/support/books-helpers';
 import {
@@ -140,7 +141,7 @@ describe('Open Library', () => {
     await searchBooks('QUILL');
     expect(openLibrary.requests).toHaveLength(1);
 
-    server.clock.advanceTime(8 * 24 * 60 * 60 * 1000);
+    server.clock.advanceTime(8 * millisecondsInDay);
     await searchBooks('quill');
     expect(openLibrary.requests).toHaveLength(2);
   });

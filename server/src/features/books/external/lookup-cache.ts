@@ -1,10 +1,11 @@
 import type { BookQuery } from '@book-lovers/core/books/book-query';
 import { foldText } from '@book-lovers/core/books/search-tokens';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ServerContext } from '../../../platform/context';
 import type { ExternalSource } from '../../../platform/database/tables/books';
 import { computeHmac } from '../../auth/hmac';
 
-const CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
+const CACHE_TTL_MS = 7 * millisecondsInDay;
 
 /** A keyed hash, so that the database holds no search text. */
 export function hashQuery(

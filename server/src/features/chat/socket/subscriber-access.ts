@@ -1,7 +1,7 @@
 import { CLOSE_CODES } from '@book-lovers/core/chat/socket-protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
-import { matchAny } from '../../books/match-any';
+import { matchAny } from '../../../platform/database/expressions';
 import { toAccessLevel, type AccessLevel } from '../room-access';
 import type { Stream } from '../stream';
 import type { Connection } from './connection';

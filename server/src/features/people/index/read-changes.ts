@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
-import { matchAny } from '../../books/match-any';
+import { matchAny } from '../../../platform/database/expressions';
 
 /** The point in the database's history that an index has caught up with. */
 export interface Checkpoint {

@@ -1,6 +1,6 @@
 import { afterAll, afterEach } from 'vitest';
 import { sendDueDigests } from '../../server/src/features/digests/send-due-digests';
-import { startSmtpServer } from './accounts-smtp';
+import { startSmtpServer } from './smtp-server';
 import { createReader } from './people-helpers';
 import { startSharedServer } from './test-server';
 import { addBooks } from './wheel-helpers';
