@@ -27,6 +27,7 @@ Book Lovers Social is running. Ctrl-C stops it.
 
 Sign in with any address, or as the demo member ${DEMO_MEMBERS[0].email}.
 The code appears here and in the mailbox.
+The first visit takes about a minute, while the app is bundled.
 `);
 }
 
