@@ -12,9 +12,11 @@ import { createFakeDevices } from './support/fake-devices';
 import {
   enterText,
   layOutWheel,
+  listLayoutHandlers,
   pressAndroidBack,
   pressControl,
   scanBarcode,
+  sendLayoutEvents,
 } from './support/interactions';
 import { startServerProcess } from './support/server-process';
 
@@ -124,6 +126,19 @@ test('a note is written in a sheet over the back of a book', async () => {
   await pressControl('button', 'Save note');
 
   expect(await screen.findByText('Read on the ferry.')).toBeOnTheScreen();
+});
+
+test('the list view ignores a late layout event of a row that a search removed', async () => {
+  await launchAsAda();
+  await pressControl('button', 'Search this wheel');
+  await screen.findAllByRole('button', { name: /^The Salt Road/ });
+  const staleHandlers = listLayoutHandlers();
+  await enterText('Search titles, authors and notes', 'zebra');
+  await screen.findByText('No book matches');
+
+  sendLayoutEvents(staleHandlers);
+
+  expect(screen.getByText('No book matches')).toBeOnTheScreen();
 });
 
 test('the five is shared as a PNG card', async () => {

@@ -52,6 +52,8 @@ export const RADIUS = { field: 12, sheet: 24, pill: 999 } as const;
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 480;
+/** The `windowSize` of a long FlatList, in viewports. Its default mounts 21. */
+export const LIST_WINDOW_SIZE = 5;
 /** The 200% that WCAG requires. iOS would otherwise scale text to 357%. */
 export const MAX_TEXT_SCALE = 2;
 

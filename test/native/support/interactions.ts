@@ -17,15 +17,25 @@ export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+export function listLayoutHandlers() {
+  return screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === 'View' && props.onLayout,
+  ).map((view) => view.props.onLayout);
+}
+
+export function sendLayoutEvents(handlers) {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 500 } };
+  act(() => {
+    for (const handler of handlers) {
+      handler({ nativeEvent });
+    }
+  });
+}
+
 /** Jest runs no layout engine, and the wheel waits for its size. */
 export async function layOutWheel() {
   await screen.findByRole('button', { name: 'Show as list' });
-  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 500 } };
-  for (const view of screen.UNSAFE_root.findAll(
-    ({ type, props }) => type === 'View' && props.onLayout,
-  )) {
-    fireEvent(view, 'layout', { nativeEvent });
-  }
+  sendLayoutEvents(listLayoutHandlers());
 }
 
 export async function scanBarcode(data) {

@@ -10,7 +10,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { StepHeading } from '../../ui/step-heading';
-import { SPACING } from '../../ui/theme';
+import { LIST_WINDOW_SIZE, SPACING } from '../../ui/theme';
 import { useAndroidBack } from '../../ui/use-android-back';
 import { useContentWidth } from '../../ui/use-content-width';
 import { usePopularBooks } from '../catalogue/use-popular-books';
@@ -114,7 +114,7 @@ export function ReadBooksStep({
           keyExtractor={getBookKey}
           numColumns={COLUMN_COUNT}
           initialNumToRender={5}
-          windowSize={5}
+          windowSize={LIST_WINDOW_SIZE}
           contentContainerStyle={styles.grid}
           ListHeaderComponent={
             <StepHeading

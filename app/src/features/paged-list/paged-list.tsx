@@ -1,12 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
 import type {
   InfiniteData,
   UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Button } from '../../ui/button';
-import { SCREEN_MARGIN, SPACING, useColors } from '../../ui/theme';
+import {
+  LIST_WINDOW_SIZE,
+  SCREEN_MARGIN,
+  SPACING,
+  useColors,
+} from '../../ui/theme';
 import { QueryFallback } from '../connection/query-fallback';
 
 const styles = StyleSheet.create({
@@ -14,9 +24,6 @@ const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
   footer: { paddingTop: SPACING.md },
 });
-
-/** With anchoring, a refetch would insert new first rows above the viewport. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
@@ -92,7 +99,7 @@ export function PagedList<Item>({
     </View>
   );
   return (
-    <FlashList
+    <FlatList
       data={Array.from(itemsByKey.values())}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
@@ -101,7 +108,7 @@ export function PagedList<Item>({
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListFooterComponent={query.hasNextPage ? footer : null}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={styles.list}
     />
   );

@@ -1,8 +1,7 @@
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
@@ -35,7 +34,7 @@ export function MemberActionList({
     return emptyState;
   }
   return (
-    <FlashList
+    <FlatList
       data={query.data}
       keyExtractor={(member) => member.id}
       contentContainerStyle={styles.list}

@@ -1,8 +1,9 @@
 import { groupRows } from '@book-lovers/core/imports/group-rows';
 import { formatNumber } from '@book-lovers/core/text/format-count';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { Button } from '../../../ui/button';
+import { LIST_WINDOW_SIZE } from '../../../ui/theme';
 import type { ChoiceSubject } from './choice-controls';
 import { ChoiceSheet } from './choice-sheet';
 import { GroupHeader } from './group-header';
@@ -42,11 +43,11 @@ export function PreviewList({ draft }: { draft: ImportDraft }): ReactNode {
 
   return (
     <>
-      <FlashList
+      <FlatList
         data={items}
         extraData={draft}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={renderItem}
         ListHeaderComponent={<PreviewOptions {...choiceProps} />}
       />

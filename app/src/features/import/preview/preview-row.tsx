@@ -1,5 +1,5 @@
 import { formatShortFinishDate } from '@book-lovers/core/wheel/labels';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook, SCREEN_MARGIN } from '../../../ui/theme';
 import { useFindEntry } from '../../wheel-store/use-wheel';
@@ -17,7 +17,7 @@ interface PreviewRowProps extends ChoiceProps {
   rowIndex: number;
 }
 
-export function PreviewRow({
+export const PreviewRow = memo(function PreviewRow({
   rowIndex,
   draft,
   onEdit,
@@ -51,4 +51,4 @@ export function PreviewRow({
       />
     </View>
   );
-}
+});

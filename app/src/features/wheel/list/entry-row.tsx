@@ -1,6 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookRow } from '../../../ui/book-row';
 import { Icon } from '../../../ui/icon';
@@ -27,7 +27,7 @@ interface EntryRowProps {
   onSelect: SelectEntry;
 }
 
-export function EntryRow({
+export const EntryRow = memo(function EntryRow({
   contents,
   entry,
   pileIndex,
@@ -66,4 +66,4 @@ export function EntryRow({
       ) : null}
     </BookRow>
   );
-}
+});

@@ -1,5 +1,4 @@
 import { formatCount } from '@book-lovers/core/text/format-count';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Search from 'lucide-react-native/icons/search';
 import {
@@ -10,12 +9,17 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../ui/empty-state';
 import { SearchField } from '../../../ui/search-field';
 import { SectionHeading } from '../../../ui/section-heading';
 import { Text } from '../../../ui/text';
-import { SCREEN_MARGIN, SPACING, type ColorName } from '../../../ui/theme';
+import {
+  LIST_WINDOW_SIZE,
+  SCREEN_MARGIN,
+  SPACING,
+  type ColorName,
+} from '../../../ui/theme';
 import { countEntries, type WheelContents } from '../wheel-contents';
 import type { SelectEntry } from '../wheel-types';
 import { EntryRow } from './entry-row';
@@ -28,8 +32,6 @@ const HEADING_COLORS: Record<SectionTitle, ColorName> = {
   Shelf: 'shelf',
 };
 const ACCESSORY_CLEARANCE = 84;
-/** FlashList otherwise follows the first visible row when a filter moves it. */
-const SCROLL_ANCHORING = { disabled: true };
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
@@ -63,7 +65,7 @@ export function WheelList({
   accessory,
   onSelectEntry,
 }: WheelListProps): ReactNode {
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<FlatList<ListItem>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const items = useMemo(
@@ -105,13 +107,12 @@ export function WheelList({
           onChangeText={changeQuery}
         />
       </View>
-      <FlashList
+      <FlatList
         ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        windowSize={LIST_WINDOW_SIZE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
