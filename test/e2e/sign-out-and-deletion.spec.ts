@@ -165,6 +165,22 @@ test('deletion wipes the device', async ({ page, server }) => {
   await expect.poll(() => listStoredKeys(page)).toEqual([]);
 });
 
+test("deletion wipes the member's other device when it reconnects", async ({
+  page,
+  server,
+  setOffline,
+}) => {
+  const ada = await openWithUnsentChange(page, server, setOffline);
+  await ada.api.members.deleteAccount.mutate({
+    shouldEraseRoomMessages: false,
+  });
+
+  await setOffline(page, false);
+
+  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await expect.poll(() => listStoredKeys(page)).toEqual([]);
+});
+
 test('Welcome confirms a deletion', async ({ page, server }) => {
   await openAsMember(page, await server.createMember(), '/profile/delete');
 

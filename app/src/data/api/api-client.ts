@@ -4,9 +4,11 @@ import {
   httpLink,
   splitLink,
   type TRPCClient,
+  type TRPCClientError,
   type TRPCLink,
 } from '@trpc/client';
 import type { inferRouterOutputs } from '@trpc/server';
+import { tap } from '@trpc/server/observable';
 import { fetchWithTimeout, type Transport } from './fetch-with-timeout';
 
 const LONG_RUNNING_TIMEOUT_MS = 60_000;
@@ -17,10 +19,14 @@ export const LONG_RUNNING_CALL = { context: { isLongRunning: true } };
 export type ApiClient = TRPCClient<AppRouter>;
 export type ApiOutputs = inferRouterOutputs<AppRouter>;
 
+export type UnauthorizedHandler = (details: {
+  isAccountDeleted: boolean;
+}) => void;
+
 export interface ApiClientOptions extends Transport {
   serverUrl: string;
   token: string | null;
-  onUnauthorized?: () => void;
+  onUnauthorized?: UnauthorizedHandler;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -31,21 +37,25 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       url: `${serverUrl}/trpc`,
       methodOverride: 'POST',
       headers: token ? { authorization: `Bearer ${token}` } : {},
-      async fetch(url, init) {
-        const response = await fetchWithTimeout(options, url as string, {
+      fetch: (url, init) =>
+        fetchWithTimeout(options, url as string, {
           ...(init as RequestInit),
           timeoutMs,
-        });
-        if (token && response.status === 401) {
-          onUnauthorized?.();
-        }
-        return response;
-      },
+        }),
     });
+  }
+
+  function reportUnauthorized({ data }: TRPCClientError<AppRouter>): void {
+    if (token && data?.code === 'UNAUTHORIZED') {
+      onUnauthorized?.(data);
+    }
   }
 
   return createTRPCClient<AppRouter>({
     links: [
+      () =>
+        ({ op, next }) =>
+          next(op).pipe(tap({ error: reportUnauthorized })),
       splitLink({
         condition: (operation) => operation.context.isLongRunning === true,
         true: createLink(LONG_RUNNING_TIMEOUT_MS),

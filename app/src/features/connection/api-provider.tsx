@@ -1,6 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { createApiClient } from '../../data/api/api-client';
+import {
+  createApiClient,
+  type UnauthorizedHandler,
+} from '../../data/api/api-client';
 import { addForegroundListener } from '../../devices/foreground-listener';
 import { useConnection } from './connection-provider';
 import { TRPCProvider } from './trpc';
@@ -22,7 +25,7 @@ function createQueryClient(): QueryClient {
 
 interface ApiProviderProps {
   token: string | null;
-  onUnauthorized: () => void;
+  onUnauthorized: UnauthorizedHandler;
   children: ReactNode;
 }
 

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { UnauthorizedHandler } from '../../data/api/api-client';
 import {
   openSessionStore,
   type SessionState,
@@ -89,13 +90,22 @@ function CurrentMemberRefresher(): ReactNode {
 }
 
 function SessionApiProvider({ children }: PropsWithChildren): ReactNode {
-  const { expireSession } = useSessionStore();
-  const token = useSessionState().session?.token ?? null;
-  const handleUnauthorized = useCallback(() => {
-    if (token) {
-      void expireSession(token);
-    }
-  }, [expireSession, token]);
+  const { endSession, expireSession } = useSessionStore();
+  const { session } = useSessionState();
+  const token = session?.token ?? null;
+  const handleUnauthorized = useCallback<UnauthorizedHandler>(
+    ({ isAccountDeleted }) => {
+      if (!session) {
+        return;
+      }
+      if (isAccountDeleted) {
+        void endSession(session.token, session.memberId, 'deleted');
+      } else {
+        void expireSession(session.token);
+      }
+    },
+    [endSession, expireSession, session],
+  );
 
   return (
     <ApiProvider key={token} token={token} onUnauthorized={handleUnauthorized}>

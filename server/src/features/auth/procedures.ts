@@ -1,6 +1,6 @@
 import { TRPCError } from '@trpc/server';
-import { publicProcedure } from '../../platform/http/trpc';
-import { findSession } from './sessions';
+import { AccountDeletedError, publicProcedure } from '../../platform/http/trpc';
+import { findSession, isTokenOfDeletedAccount } from './sessions';
 
 export function createUnauthorizedError(): TRPCError {
   return new TRPCError({ code: 'UNAUTHORIZED', message: 'Please sign in.' });
@@ -9,10 +9,13 @@ export function createUnauthorizedError(): TRPCError {
 /** Requires a session, and admits a member who has no display name yet. */
 export const sessionProcedure = publicProcedure.use(async ({ ctx, next }) => {
   const session = await findSession(ctx, ctx.token);
-  if (!session) {
-    throw createUnauthorizedError();
+  if (session) {
+    return next({ ctx: session });
   }
-  return next({ ctx: session });
+  if (await isTokenOfDeletedAccount(ctx, ctx.token)) {
+    throw new AccountDeletedError();
+  }
+  throw createUnauthorizedError();
 });
 
 /** The default for every procedure. Provides `ctx.memberId`. */

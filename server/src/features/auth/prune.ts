@@ -3,6 +3,7 @@ import type { ServerContext } from '../../platform/context';
 const EXPIRING_TABLES = [
   'sign_in_code',
   'session',
+  'deleted_account_session',
   'rate_limit_counter',
 ] as const;
 

@@ -48,6 +48,32 @@ test('a session expires after 365 days', async () => {
   await expect(fetchCurrentMember(token)).rejects.toThrow('Please sign in.');
 });
 
+test("a deleted account's token is refused with isAccountDeleted", async () => {
+  const member = await server.createMember();
+  const { token } = await signInByEmail(server, member.email);
+
+  await member.api.members.deleteAccount.mutate({
+    shouldEraseRoomMessages: false,
+  });
+
+  await expect(fetchCurrentMember(token)).rejects.toMatchObject({
+    data: { httpStatus: 401, isAccountDeleted: true },
+  });
+});
+
+test('a member row that a restore lacks is not reported as a deletion', async () => {
+  const member = await server.createMember();
+
+  await server.context.database
+    .deleteFrom('member')
+    .where('id', '=', member.id)
+    .execute();
+
+  await expect(fetchCurrentMember(member.token)).rejects.toMatchObject({
+    data: { httpStatus: 401, isAccountDeleted: false },
+  });
+});
+
 test('a suspended member is told whom to contact at sign-in', async () => {
   const member = await server.createMember();
 

@@ -2,6 +2,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
 import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
 import type { ServerContext } from '../../platform/context';
+import type { Database } from '../../platform/database/database';
 
 const SESSION_LIFETIME_MS = 365 * millisecondsInDay;
 
@@ -96,4 +97,41 @@ export async function deleteSession(
   sessionId: string,
 ): Promise<void> {
   await database.deleteFrom('session').where('id', '=', sessionId).execute();
+}
+
+/**
+ * Keeps the ids of the member's sessions, so that each device can be told to
+ * erase its data. A missing member row is not proof of a deletion: the database
+ * may be in the middle of a restore.
+ */
+export async function recordDeletedAccountSessions(
+  database: Database,
+  memberId: string,
+): Promise<void> {
+  await database
+    .insertInto('deleted_account_session')
+    .columns(['id', 'expires_at'])
+    .expression(
+      database
+        .selectFrom('session')
+        .select(['id', 'expires_at'])
+        .where('member_id', '=', memberId),
+    )
+    .execute();
+}
+
+export async function isTokenOfDeletedAccount(
+  context: ServerContext,
+  token: string | null,
+): Promise<boolean> {
+  const sessionId = token && (await readSessionId(context, token));
+  if (!sessionId) {
+    return false;
+  }
+  const session = await context.database
+    .selectFrom('deleted_account_session')
+    .select('id')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  return session !== undefined;
 }

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../platform/context';
+import { recordDeletedAccountSessions } from '../auth/sessions';
 import { deleteSignInCode } from '../auth/sign-in-codes';
 import { eraseRoomMessages } from '../chat/rewrite-rooms';
 
@@ -23,6 +24,7 @@ export async function deleteAccount(
       await eraseRoomMessages(transaction, memberId);
     }
     await deleteSignInCode({ ...context, database: transaction }, member.email);
+    await recordDeletedAccountSessions(transaction, memberId);
     await transaction.deleteFrom('member').where('id', '=', memberId).execute();
   });
 }

@@ -8,6 +8,7 @@ import * as people from './migrations/0005-people';
 import * as chat from './migrations/0006-chat';
 import * as moderation from './migrations/0007-moderation';
 import * as digests from './migrations/0008-digests';
+import * as deletedAccountSessions from './migrations/0009-deleted-account-sessions';
 
 /** Append only: a released migration is never edited or renamed. */
 const MIGRATIONS = {
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '0006-chat': chat,
   '0007-moderation': moderation,
   '0008-digests': digests,
+  '0009-deleted-account-sessions': deletedAccountSessions,
 };
 
 /** Safe to run concurrently: kysely takes an advisory lock for the transaction. */

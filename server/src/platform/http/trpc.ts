@@ -1,4 +1,4 @@
-import { initTRPC, type TRPCError } from '@trpc/server';
+import { initTRPC, TRPCError } from '@trpc/server';
 import { ZodError } from 'zod';
 import type { ServerContext } from '../context';
 
@@ -6,6 +6,13 @@ export interface RequestContext extends ServerContext {
   /** The bearer token as sent, not yet verified. */
   token: string | null;
   clientIp: string;
+}
+
+/** A 401 after which the client erases what it stores for the member. */
+export class AccountDeletedError extends TRPCError {
+  constructor() {
+    super({ code: 'UNAUTHORIZED', message: 'This account is deleted.' });
+  }
 }
 
 function getPublicMessage(error: TRPCError): string {
@@ -24,6 +31,10 @@ const trpc = initTRPC.context<RequestContext>().create({
   errorFormatter: ({ shape, error }) => ({
     ...shape,
     message: getPublicMessage(error),
+    data: {
+      ...shape.data,
+      isAccountDeleted: error instanceof AccountDeletedError,
+    },
   }),
 });
 

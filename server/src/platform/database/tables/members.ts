@@ -51,6 +51,7 @@ interface FeedbackTable {
 export interface MemberTables {
   member: MemberTable;
   session: SessionTable;
+  deleted_account_session: Omit<SessionTable, 'member_id'>;
   sign_in_code: SignInCodeTable;
   rate_limit_counter: RateLimitCounterTable;
   feedback: FeedbackTable;
