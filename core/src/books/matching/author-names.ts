@@ -5,14 +5,15 @@ export interface AuthorName {
   /** All words joined, so that "De Landa" equals "DeLanda". */
   compactName: string;
   firstName: string;
-  firstNameKey: string;
+  middleNames: string[];
   surnameKey: string;
 }
 
 /** Comparing two books is quadratic in both counts, which a client controls. */
 const MAX_COMPARED_NAME_COUNT = 8;
 const MAX_COMPARED_WORD_COUNT = 8;
-const MIN_LONG_SURNAME_LENGTH = 7;
+/** Tim abbreviates Timothy, but Paul and Daniel are not Paula and Danielle. */
+const MIN_OMITTED_LETTER_COUNT = 3;
 const LIST_SEPARATOR = /[,;/&]| and /;
 const BRACKETED_TEXT = /\([^()]*\)/g;
 const CONTRIBUTOR_ROLE = /\((?:transl|narrat|illustr|introd|foreword|preface)/;
@@ -67,31 +68,24 @@ function parseName(name: string): AuthorName {
     words,
     compactName: words.join(''),
     firstName,
-    firstNameKey: removeInnerVowels(normalizeSpelling(firstName)),
-    surnameKey: toSurnameKey(otherWords.pop() ?? firstName),
+    middleNames: otherWords.slice(0, -1),
+    surnameKey: normalizeSpelling(words[words.length - 1] ?? ''),
   };
 }
 
-/** Unifies the letters that transliterations disagree on: Tsu and Tzu, Bely and Beli. */
+/**
+ * Unifies the letters that transliterations disagree on: Tsu and Tzu,
+ * Dostoyevsky and Dostoevskij, Alexander and Aleksandr.
+ */
 function normalizeSpelling(word: string): string {
   return word
     .replace(/[jy]/g, 'i')
+    .replace(/\Bi(?=[ei])/g, '')
+    .replace(/er$/, 'r')
     .replaceAll('c', 'k')
     .replaceAll('x', 'ks')
     .replaceAll('w', 'v')
     .replaceAll('z', 's');
-}
-
-function removeInnerVowels(word: string): string {
-  return word.charAt(0) + word.slice(1).replace(/[aeiou]/g, '');
-}
-
-/** Vowels tell Hall from Hill, but not Dostoevsky from Dostoyevsky. */
-function toSurnameKey(surname: string): string {
-  const spelling = normalizeSpelling(surname);
-  return spelling.length >= MIN_LONG_SURNAME_LENGTH
-    ? removeInnerVowels(spelling)
-    : spelling;
 }
 
 function isSamePerson(left: AuthorName, right: AuthorName): boolean {
@@ -99,7 +93,9 @@ function isSamePerson(left: AuthorName, right: AuthorName): boolean {
     left.compactName === right.compactName ||
     isShortFormOf(left, right) ||
     isShortFormOf(right, left) ||
-    (left.surnameKey === right.surnameKey && hasSameFirstName(left, right))
+    (left.surnameKey === right.surnameKey &&
+      isSameGivenName(left.firstName, right.firstName) &&
+      hasCompatibleMiddleNames(left.middleNames, right.middleNames))
   );
 }
 
@@ -108,10 +104,26 @@ function isShortFormOf(shortName: AuthorName, fullName: AuthorName): boolean {
   return shortName.words.every((word) => fullName.words.includes(word));
 }
 
-function hasSameFirstName(left: AuthorName, right: AuthorName): boolean {
+function hasCompatibleMiddleNames(left: string[], right: string[]): boolean {
   return (
-    left.firstName.startsWith(right.firstName) ||
-    right.firstName.startsWith(left.firstName) ||
-    left.firstNameKey === right.firstNameKey
+    left.length === 0 ||
+    right.length === 0 ||
+    left.some((name) => right.some((other) => isSameGivenName(name, other)))
+  );
+}
+
+function isSameGivenName(left: string, right: string): boolean {
+  return (
+    normalizeSpelling(left) === normalizeSpelling(right) ||
+    isAbbreviationOf(left, right) ||
+    isAbbreviationOf(right, left)
+  );
+}
+
+function isAbbreviationOf(abbreviation: string, name: string): boolean {
+  return (
+    name.startsWith(abbreviation) &&
+    (abbreviation.length === 1 ||
+      name.length - abbreviation.length >= MIN_OMITTED_LETTER_COUNT)
   );
 }

@@ -98,7 +98,11 @@ describe('authors of one title', () => {
     ['Lee', 'Ann Marie Lee'],
     ['Ann De Lee', 'Ann DeLee'],
     ['Alexei Rayevsky', 'Aleksey Rajewski'],
+    ['Alexander Sergeyevsky', 'Aleksandr Sergeevskij'],
     ['Viktor Lee', 'Victor Lee'],
+    ['Tim Lee', 'Timothy Lee'],
+    ['J. Lee', 'Jean Lee'],
+    ['Ann Marie Lee', 'A. M. Lee'],
     ['Unknown', 'Anonymous'],
     ['Bo Park, Ann Lee', 'Ann Lee'],
   ])('"%s" matches "%s"', (left, right) => {
@@ -109,6 +113,13 @@ describe('authors of one title', () => {
     ['Ann Lee', 'Bo Park'],
     ['John Lee', 'Jane Lee'],
     ['Ann Hall', 'Ann Hill'],
+    ['Ann Petersen', 'Ann Peterson'],
+    ['Julio Vega', 'Julia Vega'],
+    ['Tim Lee', 'Tom Lee'],
+    ['C. Lee', 'Kim Lee'],
+    ['Daniel Lee', 'Danielle Lee'],
+    ['Ann Marie Lee', 'Ann Rose Lee'],
+    ['A. B. Lee', 'A. R. Lee'],
     ['Ann Lee, Cy Orr (Translator)', 'Bo Park, Cy Orr (Translator)'],
   ])('"%s" does not match "%s"', (left, right) => {
     expect(isSameAuthor(left, right)).toBe(false);
