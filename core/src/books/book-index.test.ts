@@ -54,12 +54,12 @@ test('a title match takes precedence over an unverified ISBN', () => {
 
 test('the first added of two matching books is returned', () => {
   const index = createIndex(
-    { ...HARBOUR, title: 'Tides: The Long Pull of the Moon' },
+    { ...HARBOUR, title: 'Tides: The Long Pull of the Winter Moon' },
     { ...HARBOUR, title: 'Tides: Science of the Open Sea' },
   );
 
   expect(index.find({ ...HARBOUR, title: 'Tides' })).toBe(
-    'Tides: The Long Pull of the Moon',
+    'Tides: The Long Pull of the Winter Moon',
   );
 });
 

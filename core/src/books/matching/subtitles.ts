@@ -1,11 +1,7 @@
 import { splitWords } from '../search-tokens';
 import { hasDifferentNumbers } from './numbers';
 import { containsWords, type Phrase, toPhrase } from './phrase';
-import {
-  DESCRIPTIVE_SUBTITLE,
-  EXPLANATORY_SUBTITLE,
-  FUNCTION_WORDS,
-} from './title-vocabulary';
+import { DESCRIPTIVE_SUBTITLE, EXPLANATORY_SUBTITLE } from './title-vocabulary';
 
 export interface Subtitle extends Phrase {
   /**
@@ -16,8 +12,9 @@ export interface Subtitle extends Phrase {
   kind: 'explanation' | 'description' | 'name';
 }
 
-const MIN_DESCRIPTION_WORD_COUNT = 4;
-const MIN_CONTENT_WORD_COUNT = 3;
+/** In characters. Most real subtitles are this long, and few titles of sequels are. */
+const MIN_DESCRIPTION_LENGTH = 28;
+const MIN_SHARED_WORD_COUNT = 3;
 /** The contents of an omnibus: "clouds / wasps / birds". */
 const TITLE_LIST = /[a-z] ?\/ ?[a-z]/;
 
@@ -32,12 +29,12 @@ export function parseSubtitle(text: string): Subtitle | null {
 
 /** Whether two editions of one work could carry these subtitles. */
 export function isSubtitleVariant(left: Subtitle, right: Subtitle): boolean {
-  const kinds = [left.kind, right.kind];
-  if (kinds.includes('name') || hasDifferentNumbers(left.key, right.key)) {
+  if (hasDifferentNumbers(left.key, right.key)) {
     return false;
   }
+  const kinds = [left.kind, right.kind];
   return (
-    kinds.includes('explanation') ||
+    (kinds.includes('explanation') && !kinds.includes('name')) ||
     isExtensionOf(left, right) ||
     isExtensionOf(right, left)
   );
@@ -48,16 +45,14 @@ function classifySubtitle(words: string[]): Subtitle['kind'] {
   if (EXPLANATORY_SUBTITLE.test(text)) {
     return 'explanation';
   }
-  const contentWords = words.filter((word) => !FUNCTION_WORDS.has(word));
-  const isLong =
-    words.length >= MIN_DESCRIPTION_WORD_COUNT &&
-    contentWords.length >= MIN_CONTENT_WORD_COUNT;
+  const isLong = text.length >= MIN_DESCRIPTION_LENGTH;
   return isLong || DESCRIPTIVE_SUBTITLE.test(text) ? 'description' : 'name';
 }
 
-function isExtensionOf(longer: Phrase, shorter: Phrase): boolean {
+function isExtensionOf(longer: Subtitle, shorter: Subtitle): boolean {
   return (
-    shorter.words.length >= MIN_CONTENT_WORD_COUNT &&
+    longer.kind !== 'name' &&
+    shorter.words.length >= MIN_SHARED_WORD_COUNT &&
     containsWords(longer, shorter)
   );
 }

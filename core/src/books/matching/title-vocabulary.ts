@@ -18,13 +18,6 @@ export const TRAILING_ARTICLE = new RegExp(
 /** "The", and the conjunctions that "&" can replace. */
 export const IGNORED_WORDS = new Set('the and et und ve'.split(' '));
 
-/** Words that do not count towards the length of a subtitle. */
-export const FUNCTION_WORDS = new Set([
-  ...LEADING_ARTICLES,
-  ...IGNORED_WORDS,
-  ...'of in on to for from at with de des du del'.split(' '),
-]);
-
 export const ABBREVIATIONS = new Map([
   ['doctor', 'dr'],
   ['mister', 'mr'],
@@ -109,7 +102,7 @@ export const DERIVATIVE_FORMATS: Record<string, RegExp> = {
   film: /\b(?:making|art|portrait) of the (?:movie|film)\b/,
   studyNotes: /\b(?:spark|cliff'?s|york) ?notes\b/,
   companion:
-    /\b(?:workbook|cookbook|companion|study (?:guide|aids)|summary|coloring|(?:guided|official) journal|calendar)\b/,
+    /\b(?:workbook|cookbook|companion|study (?:guide|aids)|summary|coloring|(?:guided|official) journal|official (?:\w+ )?guide|calendar)\b/,
   collection:
     /\b(?:box(?:ed)? ?set|omnibus|bundle|\d-in-1|books? (?:set|collection)|complete (?:series|collection|trilogy|novels))\b/,
   extra: /\b(?:bonus|sampler|preview|excerpts?|selections|epilogue)\b/,
@@ -129,14 +122,13 @@ export const GENRE_LABEL = new RegExp(
 export const EXPLANATORY_SUBTITLE = new RegExp(
   joinAlternatives(
     '^(?:how|why|what|when|or)\\b',
-    `^an? .*\\b(?:${GENRE_NOUN}|history|story|life|guide|introduction|manifesto)\\b`,
+    `^an? .*\\b(?:${GENRE_NOUN}|history|story|life|introduction|manifesto)\\b`,
   ),
 );
 
-/** A subtitle that is descriptive however short: "a myth retold", "the logic of science". */
+/** A subtitle that is descriptive however short: "the logic of science", "essays on fiction". */
 export const DESCRIPTIVE_SUBTITLE = new RegExp(
   joinAlternatives(
-    '^an? ',
     '\\b(?:science|psychology|philosophy|politics|economics|theory)\\b',
     '\\b(?:memoirs?|(?:auto)?biography|essays|reflections|lessons)\\b',
   ),
