@@ -17,6 +17,7 @@ export function isSameTitle(left: ParsedTitle, right: ParsedTitle): boolean {
   if (
     !isSameVolume(left, right) ||
     hasVolumeUnitConflict(left, right) ||
+    isVolumeOfOtherSeries(left, right) ||
     areBothSetAndDifferent(left.remarks, right.remarks)
   ) {
     return false;
@@ -41,12 +42,36 @@ export function isOtherVolume(left: ParsedTitle, right: ParsedTitle): boolean {
   );
 }
 
+/** Whether `title` is `plainTitle` with a series note: "Dune (Dune, #1)" for "Dune". */
+export function isSeriesFormOf(
+  title: ParsedTitle,
+  plainTitle: ParsedTitle,
+): boolean {
+  return (
+    isNamedAfterSeries(title) &&
+    isPlainTitle(plainTitle) &&
+    getFullKey(title) === plainTitle.main.key
+  );
+}
+
+export function isPlainTitle({
+  subtitle,
+  volume,
+  series,
+}: ParsedTitle): boolean {
+  return subtitle === null && volume === null && series === null;
+}
+
 /** Returns index keys. Two titles that satisfy `isSameTitle` share at least one. */
 export function getTitleKeys(title: ParsedTitle): string[] {
   const volume = getVolume(title) ?? FIRST_VOLUME;
   // The suffix keeps the volumes of a long series out of one bucket.
-  const suffix = volume === FIRST_VOLUME || isRange(volume) ? '' : `#${volume}`;
+  const suffix = volume === FIRST_VOLUME ? '' : `#${volume}`;
   const keys = [title.main.key + suffix];
+  if (title.volume === null) {
+    // Puts "Saga (Saga, #2)" in the bucket of "Saga", for `isSeriesFormOf`.
+    keys.push(title.main.key);
+  }
   if (title.subtitle) {
     keys.push(
       getFullKey(title),
@@ -121,10 +146,19 @@ function areBothSetAndDifferent(left: string, right: string): boolean {
   return left !== '' && right !== '' && left !== right;
 }
 
-/** "Dune (Dune, #1)" and "1Q84 (1Q84, #1-3)" are usually written without a number. */
+/** "Dune (Dune, #1)" is usually written without a number. */
 function canOmitVolume(title: ParsedTitle): boolean {
   const volume = getVolume(title) ?? FIRST_VOLUME;
-  return title.volume === null && (volume === FIRST_VOLUME || isRange(volume));
+  return title.volume === null && volume === FIRST_VOLUME;
+}
+
+/** Each arc of a long comic has its own "Vol. 4". */
+function isVolumeOfOtherSeries(left: ParsedTitle, right: ParsedTitle): boolean {
+  const hasVolumeLabel = left.volumeUnit !== '' || right.volumeUnit !== '';
+  return (
+    hasVolumeLabel &&
+    areBothSetAndDifferent(left.series?.key ?? '', right.series?.key ?? '')
+  );
 }
 
 /**

@@ -1,6 +1,7 @@
 import {
   canMatchByIsbn,
   isSameWork,
+  isSupersededBy,
   type WorkSignature,
 } from './work-signature';
 
@@ -108,14 +109,28 @@ export class WorkMatcher<Value> {
   private findByTitle(signature: WorkSignature): Value | undefined {
     const matches = signature.titleKeys.flatMap(
       (titleKey) =>
-        this.entriesByTitleKey
-          .get(titleKey)
-          ?.find((entry) => isSameWork(signature, entry.signature)) ?? [],
+        findTitleEntry(this.entriesByTitleKey.get(titleKey) ?? [], signature) ??
+        [],
     );
     matches.sort((left, right) => left.insertionIndex - right.insertionIndex);
     return (matches[0] ?? this.entriesByExactKey.get(signature.exactKey))
       ?.value;
   }
+}
+
+function findTitleEntry<Value>(
+  entries: TitleEntry<Value>[],
+  signature: WorkSignature,
+): TitleEntry<Value> | undefined {
+  return entries.find(
+    (entry) =>
+      isSameWork(signature, entry.signature) &&
+      !entries.some(
+        (other) =>
+          other.value === entry.value &&
+          isSupersededBy(signature, entry.signature, other.signature),
+      ),
+  );
 }
 
 function setIfAbsent<Value>(

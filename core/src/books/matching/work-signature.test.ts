@@ -37,6 +37,7 @@ describe('titles by one author', () => {
     ['a series named after its first book', 'Tides (Tides Saga, #1)', 'Tides'],
     ['a series prefix', 'Tides II: Salt', 'Salt (Tides, #2)'],
     ['a series that starts with a number', 'Salt (No. 9 Harbour Lane, #3)', 'Salt'],
+    ['two series after a title that ends in a number', 'Pier Six (Tides, #2)', 'Pier Six (Harbour Tales, #9)'],
     ['an imprint', 'Salt (Seagull Classics)', 'Salt'],
     ['an edition', 'Salt, 10th Anniversary Edition', 'Salt'],
     ['the number of an edition', 'Salt (2nd Edition)', 'Salt (3rd ed.)'],
@@ -48,7 +49,7 @@ describe('titles by one author', () => {
     ['an alternative title', 'Salt, or, The Wreck', 'Salt'],
     ['two explanations', 'Salt: Why We Crave It', 'Salt: A Natural History'],
     ['the volume label', 'Tides, Vol. 03: Salt', 'Tides 3'],
-    ['the range of a whole work', 'Tides (Tides, #1-3)', 'Tides'],
+    ['the range of a named collection', 'The Complete Tides (Tides, #1-3)', 'The Complete Tides'],
   ])('match despite %s', (_, left, right) => {
     expect(isSameTitle(left, right)).toBe(true);
   });
@@ -63,6 +64,8 @@ describe('titles by one author', () => {
     ['a part in a series note', 'Salt (Tides, #3, Part 1 of 2)', 'Salt (Tides, #3)'],
     ['a position in a series of that name', 'Tides (Tides, #2)', 'Tides'],
     ['a range', 'Tides (Tides, #1-3)', 'Tides (Tides, #1)'],
+    ['a range in a series of that name', 'Tides (Tides, #1-3)', 'Tides'],
+    ['the series of a volume', 'Tides, Vol. 4 (Ebb, #4)', 'Tides, Vol. 4 (Flood, #4)'],
     ['a box set', 'Tides (Boxed Set)', 'Tides'],
     ['a list of contents', 'Salt: Salt / Smoke / The Wreck', 'Salt'],
     ['an adaptation', 'Salt: A Graphic Novel Adaptation', 'Salt'],

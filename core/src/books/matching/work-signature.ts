@@ -7,7 +7,9 @@ import {
   getFullKey,
   getTitleKeys,
   isOtherVolume,
+  isPlainTitle,
   isSameTitle,
+  isSeriesFormOf,
 } from './compare-titles';
 import { type ParsedTitle, parseTitle } from './parse-title';
 
@@ -48,6 +50,23 @@ export function isSameWork(left: WorkSignature, right: WorkSignature): boolean {
     ? getFullKey(left.title) === getFullKey(right.title)
     : hasCommonAuthor(left.authors, right.authors);
   return isSameOrigin && isSameTitle(left.title, right.title);
+}
+
+/**
+ * Whether `reference` must be compared with `alternative` instead of `book`, when
+ * both are titles of one book. "1Q84" alone would match "1Q84 (1Q84, #1)", which
+ * the alternative "1Q84 (1Q84, #1-3)" shows to be only a part.
+ */
+export function isSupersededBy(
+  reference: WorkSignature,
+  book: WorkSignature,
+  alternative: WorkSignature,
+): boolean {
+  return (
+    !isPlainTitle(reference.title) &&
+    isSeriesFormOf(alternative.title, book.title) &&
+    hasCommonAuthor(alternative.authors, book.authors)
+  );
 }
 
 /**

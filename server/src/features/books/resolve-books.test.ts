@@ -38,6 +38,26 @@ describe('a catalogue work', () => {
       "Harry Potter and the Philosopher's Stone",
     );
   });
+
+  test('in several volumes is found by its whole range', async () => {
+    const reference = {
+      title: 'The Lord of the Rings (Lord of the Rings #1-3)',
+      authors: ['J.R.R. Tolkien'],
+    };
+
+    expect(await resolveTitle(reference)).toBe('The Lord of the Rings');
+  });
+
+  test('in several volumes is not found by its first volume', async () => {
+    const reference = {
+      title: 'The Lord of the Rings (Lord of the Rings #1)',
+      authors: ['J.R.R. Tolkien'],
+    };
+
+    expect(await resolveTitle(reference)).toBe(
+      'The Lord of the Rings (Lord of the Rings #1)',
+    );
+  });
 });
 
 describe('a member-made book', () => {
