@@ -17,7 +17,7 @@ export function isSameTitle(left: ParsedTitle, right: ParsedTitle): boolean {
   if (
     !isSameVolume(left, right) ||
     hasVolumeUnitConflict(left, right) ||
-    isVolumeOfOtherSeries(left, right) ||
+    isInOtherStoryArc(left, right) ||
     areBothSetAndDifferent(left.remarks, right.remarks)
   ) {
     return false;
@@ -133,13 +133,16 @@ function isSameVolume(left: ParsedTitle, right: ParsedTitle): boolean {
  */
 function hasVolumeUnitConflict(left: ParsedTitle, right: ParsedTitle): boolean {
   const isOnlyOneNumbered = left.volume !== right.volume;
-  const canCompareSubtitles = left.subtitle !== null && right.subtitle !== null;
   return (
     areBothSetAndDifferent(left.volumeUnit, right.volumeUnit) ||
     (getVolume(left) === FIRST_VOLUME &&
       isOnlyOneNumbered &&
-      !canCompareSubtitles)
+      !areBothSubtitled(left, right))
   );
+}
+
+function areBothSubtitled(left: ParsedTitle, right: ParsedTitle): boolean {
+  return left.subtitle !== null && right.subtitle !== null;
 }
 
 function areBothSetAndDifferent(left: string, right: string): boolean {
@@ -152,11 +155,14 @@ function canOmitVolume(title: ParsedTitle): boolean {
   return title.volume === null && volume === FIRST_VOLUME;
 }
 
-/** Each arc of a long comic has its own "Vol. 4". */
-function isVolumeOfOtherSeries(left: ParsedTitle, right: ParsedTitle): boolean {
+/**
+ * The arcs of a comic share a title such as "Tides, Vol. 4" or "Tides: The Last
+ * Gull", and only the series note names the arc.
+ */
+function isInOtherStoryArc(left: ParsedTitle, right: ParsedTitle): boolean {
   const hasVolumeLabel = left.volumeUnit !== '' || right.volumeUnit !== '';
   return (
-    hasVolumeLabel &&
+    (hasVolumeLabel || areBothSubtitled(left, right)) &&
     areBothSetAndDifferent(left.series?.key ?? '', right.series?.key ?? '')
   );
 }
@@ -176,7 +182,7 @@ function hasSeriesConflict(left: ParsedTitle, right: ParsedTitle): boolean {
   return (
     isRange(left.series.position) ||
     isRange(right.series.position) ||
-    (left.subtitle !== null && right.subtitle !== null) ||
+    areBothSubtitled(left, right) ||
     (left.series.key === right.series.key &&
       containsWords(left.main, left.series) &&
       containsWords(right.main, right.series))

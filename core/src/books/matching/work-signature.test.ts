@@ -66,6 +66,7 @@ describe('titles by one author', () => {
     ['a range', 'Tides (Tides, #1-3)', 'Tides (Tides, #1)'],
     ['a range in a series of that name', 'Tides (Tides, #1-3)', 'Tides'],
     ['the series of a volume', 'Tides, Vol. 4 (Ebb, #4)', 'Tides, Vol. 4 (Flood, #4)'],
+    ['the series of a franchise', 'Tides: The Last Gull (Ebb, #1)', 'Tides: The Last Gull (Flood, #1)'],
     ['a box set', 'Tides (Boxed Set)', 'Tides'],
     ['a list of contents', 'Salt: Salt / Smoke / The Wreck', 'Salt'],
     ['an adaptation', 'Salt: A Graphic Novel Adaptation', 'Salt'],
