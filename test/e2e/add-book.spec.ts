@@ -4,7 +4,7 @@ import { getSearchResult, searchBooks, submitBook } from './support/add-book';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
-import { getBook, openAddBook } from './support/wheel';
+import { getBook, getWheel, openAddBook } from './support/wheel';
 
 test('acceptance 2: a book added by ISBN to reading appears in the centre with its cover', async ({
   page,
@@ -213,4 +213,28 @@ test('a typed unknown ISBN is learned for a book that the member already has', a
   await expect
     .poll(() => member.api.books.findBookByIsbn.query({ isbn13 }))
     .toMatchObject({ title: 'Quillfort' });
+});
+
+test('on a small phone, the toast lies between the new book and the controls', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openAsMember(page, await server.createMember(), '/add');
+
+  await searchBooks(page, 'Villette');
+  await getSearchResult(page, 'Villette').click();
+  await submitBook(page, 'Pile');
+
+  await expect(getWheel(page).getByText('up next')).toBeVisible();
+  const toast = await page
+    .getByRole('status')
+    .filter({ hasText: 'Added to your pile' })
+    .boundingBox();
+  const cover = await getBook(page, 'Villette').boundingBox();
+  const addButton = await page
+    .getByRole('button', { name: 'Add a book' })
+    .boundingBox();
+  expect(toast.y).toBeGreaterThan(cover.y + cover.height);
+  expect(toast.y + toast.height).toBeLessThan(addButton.y);
 });

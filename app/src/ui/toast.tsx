@@ -1,10 +1,16 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  useIsFocused,
+} from '@react-navigation/native';
 import {
   createContext,
   useContext,
   useEffect,
+  useLayoutEffect,
   useState,
+  type Dispatch,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,13 +34,18 @@ interface Toast {
   shouldSurviveNavigation?: boolean;
 }
 
+interface OutletState {
+  toastBar: ReactNode;
+  setOutletCount: Dispatch<SetStateAction<number>>;
+}
+
+const OutletContext = createContext<OutletState | null>(null);
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
 
 const useStyles = createStylesHook((colors) => ({
+  frame: { position: 'absolute', left: SPACING.md, right: SPACING.md },
+  outlet: { bottom: SPACING.xs },
   toast: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.field,
@@ -53,6 +64,42 @@ const useStyles = createStylesHook((colors) => ({
   actionLabel: { textDecorationLine: 'underline' },
 }));
 
+interface ToastBarProps {
+  toast: Toast;
+  onClose: () => void;
+}
+
+function ToastBar({ toast, onClose }: ToastBarProps): ReactNode {
+  const styles = useStyles();
+
+  function runAction(): void {
+    onClose();
+    toast.action?.onPress();
+  }
+
+  return (
+    <View role="status" style={styles.toast}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={styles.message}
+      >
+        <Text color="background" numberOfLines={3}>
+          {toast.message}
+        </Text>
+      </Pressable>
+      {toast.action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text variant="label" color="background" style={styles.actionLabel}>
+            {toast.action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
 export function ToastProvider({
   children,
 }: {
@@ -63,6 +110,7 @@ export function ToastProvider({
   const { isScreenReaderEnabled } = useAccessibilityPreferences();
   const container = useContext(NavigationContainerRefContext);
   const [toast, setToast] = useState<Toast | null>(null);
+  const [outletCount, setOutletCount] = useState(0);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -87,43 +135,39 @@ export function ToastProvider({
     });
   }, [toast, container]);
 
-  function runAction(): void {
-    setToast(null);
-    toast?.action?.onPress();
-  }
-
+  const toastBar = toast && (
+    <ToastBar toast={toast} onClose={() => setToast(null)} />
+  );
   return (
     <ShowToastContext value={setToast}>
-      {children}
-      {toast && (
-        <View
-          role="status"
-          style={[styles.toast, { top: insets.top + TOP_OFFSET }]}
-        >
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => setToast(null)}
-            style={styles.message}
-          >
-            <Text color="background" numberOfLines={3}>
-              {toast.message}
-            </Text>
-          </Pressable>
-          {toast.action && (
-            <Touchable onPress={runAction} style={styles.action}>
-              <Text
-                variant="label"
-                color="background"
-                style={styles.actionLabel}
-              >
-                {toast.action.label}
-              </Text>
-            </Touchable>
-          )}
+      <OutletContext value={{ toastBar, setOutletCount }}>
+        {children}
+      </OutletContext>
+      {toastBar && outletCount === 0 && (
+        <View style={[styles.frame, { top: insets.top + TOP_OFFSET }]}>
+          {toastBar}
         </View>
       )}
     </ShowToastContext>
+  );
+}
+
+/** While its screen is focused, toasts appear at the bottom of its parent view. */
+export function ToastOutlet(): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const { toastBar, setOutletCount } = useRequiredContext(OutletContext);
+
+  useLayoutEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    setOutletCount((count) => count + 1);
+    return () => setOutletCount((count) => count - 1);
+  }, [isFocused, setOutletCount]);
+
+  return (
+    isFocused && <View style={[styles.frame, styles.outlet]}>{toastBar}</View>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ToastOutlet } from '../../ui/toast';
 import { useContentWidth } from '../../ui/use-content-width';
 import { WheelControls } from './controls/wheel-controls';
 import { getStageScale, STAGE } from './geometry/stage-geometry';
@@ -67,6 +68,7 @@ export function Wheel({
             />
           )}
         </View>
+        <ToastOutlet />
       </View>
       <WheelControls rim={rim} isCompact={isCompact} accessory={accessory} />
     </View>
