@@ -120,6 +120,22 @@ test('the gold ring leads to the Five editor', async ({ page, server }) => {
   await expect(page).toHaveURL('/five');
 });
 
+test('in a short, wide window the wheel takes the height between the header and the tabs', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  await addBooks(ada, ['Circe', 'Emma'], 'pile');
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await openAsMember(page, ada);
+
+  await expect
+    .poll(async () => (await getWheel(page).boundingBox()).height)
+    .toBeGreaterThan(260);
+  await expect(page.getByRole('slider')).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('the list view', () => {
   test.beforeEach(async ({ page, server }) => {
     const ada = await server.createMember('Ada');

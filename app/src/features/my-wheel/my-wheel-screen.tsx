@@ -23,7 +23,14 @@ const ADD_BUTTON_SIZE = 54;
 
 const styles = StyleSheet.create({
   notices: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
-  accessory: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  accessory: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.md,
+  },
 });
 
 function useOwnerActions(): OwnerActions {

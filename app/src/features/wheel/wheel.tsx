@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../ui/theme';
 import { ToastOutlet } from '../../ui/toast';
 import { useContentWidth } from '../../ui/use-content-width';
 import { WheelControls } from './controls/wheel-controls';
@@ -13,9 +14,13 @@ import type { OwnerActions, SelectEntry } from './wheel-types';
 
 /** Below this height, the caption and the controls yield a row each to the stage. */
 const MIN_REGULAR_HEIGHT = 520;
+/** Below this height, a full-width column gives a larger stage beside the controls. */
+const MIN_STACKED_HEIGHT = 380;
 
 const styles = StyleSheet.create({
   wheel: { flex: 1, overflow: 'hidden' },
+  landscape: { flexDirection: 'row', paddingLeft: SCREEN_MARGIN },
+  sidebar: { width: 216, justifyContent: 'space-evenly' },
   display: { flex: 1, justifyContent: 'space-evenly' },
   stageArea: { flexShrink: 1, alignItems: 'center' },
 });
@@ -44,33 +49,56 @@ export function Wheel({
   const rim = useRimState(contents, revealedEntry);
   const [size, handleLayout] = useLayoutSize();
   const [stageArea, handleStageAreaLayout] = useLayoutSize();
-  const maxStageHeight = (useContentWidth() * STAGE.height) / STAGE.width;
+  const contentWidth = useContentWidth();
+  const maxStageHeight = (contentWidth * STAGE.height) / STAGE.width;
   const isCompact = size !== null && size.height < MIN_REGULAR_HEIGHT;
+  const isLandscape =
+    size !== null &&
+    size.height < MIN_STACKED_HEIGHT &&
+    contentWidth === MAX_CONTENT_WIDTH;
 
-  return (
-    <View onLayout={handleLayout} style={styles.wheel}>
-      <View style={styles.display}>
-        <WheelCaption
+  const caption = (
+    <WheelCaption rim={rim} emptyMessage={emptyMessage} isCompact={isCompact} />
+  );
+  const stage = (
+    <View
+      onLayout={handleStageAreaLayout}
+      style={[styles.stageArea, { height: maxStageHeight }]}
+    >
+      {stageArea && (
+        <WheelStage
           rim={rim}
-          emptyMessage={emptyMessage}
-          isCompact={isCompact}
+          scale={getStageScale(stageArea)}
+          ownerActions={ownerActions}
+          onSelectEntry={onSelectEntry}
         />
-        <View
-          onLayout={handleStageAreaLayout}
-          style={[styles.stageArea, { height: maxStageHeight }]}
-        >
-          {stageArea && (
-            <WheelStage
-              rim={rim}
-              scale={getStageScale(stageArea)}
-              ownerActions={ownerActions}
-              onSelectEntry={onSelectEntry}
-            />
-          )}
+      )}
+    </View>
+  );
+  const controls = (
+    <WheelControls rim={rim} isCompact={isCompact} accessory={accessory} />
+  );
+
+  if (isLandscape) {
+    return (
+      <View onLayout={handleLayout} style={[styles.wheel, styles.landscape]}>
+        <View style={styles.display}>{stage}</View>
+        <View style={styles.sidebar}>
+          {caption}
+          {controls}
         </View>
         <ToastOutlet />
       </View>
-      <WheelControls rim={rim} isCompact={isCompact} accessory={accessory} />
+    );
+  }
+  return (
+    <View onLayout={handleLayout} style={styles.wheel}>
+      <View style={styles.display}>
+        {caption}
+        {stage}
+        <ToastOutlet />
+      </View>
+      {controls}
     </View>
   );
 }

@@ -11,9 +11,11 @@ import { Scrubber } from './scrubber';
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  turnRow: { flexGrow: 1, flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  turnRow: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
+  compactTurnRow: { flexGrow: 1, flexBasis: 184 },
   toolbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: SPACING.md,
@@ -60,7 +62,9 @@ export function WheelControls({
       <View style={styles.toolbar}>
         {canTurn &&
           (isCompact ? (
-            <TurnControls rim={rim} />
+            <View style={styles.compactTurnRow}>
+              <TurnControls rim={rim} />
+            </View>
           ) : (
             <JumpButtons
               contents={rim.contents}
