@@ -9,7 +9,12 @@ import {
   selectRimLayout,
   type BookPose,
 } from './rim-geometry';
-import { getPolarPoint, RIM_RADIUS, STAGE } from './stage-geometry';
+import {
+  getPointAngle,
+  getPolarPoint,
+  RIM_RADIUS,
+  STAGE,
+} from './stage-geometry';
 
 const SPARSE = selectRimLayout(9);
 const DENSE = selectRimLayout(10);
@@ -106,15 +111,28 @@ describe('getNowAngle', () => {
 describe('getDatePose', () => {
   it('shows the dates of face-out books only', () => {
     const opacities = [0, 1, 2, 3].map(
-      (offset) => getDatePose(DENSE, offset).opacity,
+      (offset) => getDatePose(DENSE, offset, 1).opacity,
     );
 
     expect(opacities).toEqual([1, 1, 1, 0]);
   });
 
   it('shows the dates of the outer books on a sparse rim', () => {
-    expect(getDatePose(SPARSE, 8).opacity).toBe(1);
+    expect(getDatePose(SPARSE, 8, 1).opacity).toBe(1);
   });
+
+  it.each([
+    [4, 84.5, -5.5],
+    [-4, -84.5, 5.5],
+  ])(
+    'lays the date at offset %d along the gap above its cover',
+    (offset, expectedAngle, expectedRotation) => {
+      const pose = getDatePose(SPARSE, offset, 1);
+
+      expect(getPointAngle(pose)).toBeCloseTo(expectedAngle);
+      expect(pose.rotation).toBeCloseTo(expectedRotation);
+    },
+  );
 });
 
 describe('findSpineOffset', () => {

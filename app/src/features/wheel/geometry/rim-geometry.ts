@@ -13,12 +13,21 @@ export const SPINE_SIZE = { width: 12, height: 52 };
 export const MAX_SPINE_OFFSET = 18;
 /** The books within this offset have room for a full date beside them. */
 export const MAX_FULL_DATE_OFFSET = 2;
+/** Below this scale a date stops shrinking with the stage, and needs more room. */
+export const MIN_TEXT_SCALE = 0.87;
 
 const MAX_SPARSE_ENTRY_COUNT = 9;
 /** How far the outermost cover extends towards the first spine. */
 const COVER_EDGE_OFFSET = 0.7;
 const PREMOUNTED_COVER_COUNT = 2;
-const DATE_TAG_RADIUS = RIM_RADIUS + 4;
+const OUTWARD_SHIFT_RATIO = 0.14;
+/** An outer book's date lies along the gap above it, this many degrees from its centre. */
+const GAP_DATE_ANGLE = 8.5;
+const GAP_DATE_RADIUS = 172;
+/** The radius at which that gap would close. */
+const GAP_APEX_RADIUS = 115;
+/** In points. Nearer to the apex, the gap is too narrow for the smallest text. */
+const MIN_APEX_DISTANCE = 46;
 /** The centre of a full date, which stays clear of the covers and the stage's edge. */
 const DATE_PATH = {
   offsets: [0, 0.5, 1, 1.5, 2],
@@ -147,7 +156,8 @@ export function getNowAngle(layout: RimLayout, position: number): number {
 export function getDatePose(
   layout: RimLayout,
   offset: number,
-): Point & { opacity: number } {
+  scale: number,
+): Point & { rotation: number; opacity: number } {
   'worklet';
   const distance = Math.abs(offset);
   const opacity = interpolateLinear(
@@ -156,11 +166,19 @@ export function getDatePose(
     [1, 0, 1, 1, 0, 0, layout.hasSpines ? 0 : 1],
   );
   if (distance > MAX_FULL_DATE_OFFSET + 0.5) {
-    const angle = getAngleAtOffset(layout, offset);
-    const { x, y } = getPolarPoint(angle, DATE_TAG_RADIUS);
-    return { x, y, opacity };
+    const side = Math.sign(offset);
+    const angle = getAngleAtOffset(layout, offset) - side * GAP_DATE_ANGLE;
+    const radius = Math.max(
+      GAP_DATE_RADIUS,
+      GAP_APEX_RADIUS + MIN_APEX_DISTANCE / scale,
+    );
+    const { x, y } = getPolarPoint(angle, radius);
+    return { x, y, rotation: angle - side * 90, opacity };
   }
-  const x = interpolateLinear(distance, DATE_PATH.offsets, DATE_PATH.xs);
+  const spread =
+    1 + (Math.max(0, MIN_TEXT_SCALE - scale) * OUTWARD_SHIFT_RATIO) / scale;
+  const x =
+    interpolateLinear(distance, DATE_PATH.offsets, DATE_PATH.xs) * spread;
   const y = interpolateLinear(distance, DATE_PATH.offsets, DATE_PATH.ys);
-  return { x: offset < 0 ? -x : x, y, opacity };
+  return { x: offset < 0 ? -x : x, y, rotation: 0, opacity };
 }

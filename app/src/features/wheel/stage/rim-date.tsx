@@ -1,33 +1,26 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { createStylesHook, RADIUS } from '../../../ui/theme';
 import { formatRimDate, formatShortRimDate } from '../entry-labels';
-import { getDatePose, MAX_FULL_DATE_OFFSET } from '../geometry/rim-geometry';
+import {
+  getDatePose,
+  MAX_FULL_DATE_OFFSET,
+  MIN_TEXT_SCALE,
+} from '../geometry/rim-geometry';
 import { getCenteredFrame, ORIGIN } from '../geometry/stage-geometry';
 import type { RimState } from '../wheel-types';
 import { StageText } from './stage-text';
 
 const FRAME_SIZE = { width: 160, height: 44 };
-/** Below this scale a date stops shrinking with the stage, and needs more room. */
-const MIN_TEXT_SCALE = 0.87;
-const OUTWARD_SHIFT_RATIO = 0.14;
 const DATE_PREFIX = /^(in about|read) /;
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  tag: {
-    paddingHorizontal: 4,
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));
+});
 
 interface RimDateProps {
   rim: RimState;
@@ -36,16 +29,13 @@ interface RimDateProps {
 }
 
 function DateText({ rim, rimIndex, scale }: RimDateProps): ReactNode {
-  const styles = useStyles();
   const distance = Math.abs(rimIndex - rim.focusIndex);
   const color = rimIndex >= 0 ? 'pile' : 'shelf';
   if (distance > MAX_FULL_DATE_OFFSET) {
     return (
-      <View style={styles.tag}>
-        <StageText color={color} size={9 * scale}>
-          {formatShortRimDate(rim.contents, rimIndex)}
-        </StageText>
-      </View>
+      <StageText variant="quote" color={color} size={9.5 * scale} minSize={9}>
+        {formatShortRimDate(rim.contents, rimIndex)}
+      </StageText>
     );
   }
   const isAbbreviated =
@@ -63,21 +53,23 @@ function DateText({ rim, rimIndex, scale }: RimDateProps): ReactNode {
   );
 }
 
-/** The turn or the finish of a face-out book. It follows the book and stays upright. */
+/** The turn or the finish of a face-out book. It follows the book. */
 export function RimDate(props: RimDateProps): ReactNode {
   const { rim, rimIndex, scale } = props;
   const { layout } = rim;
   const { position } = rim.motion;
-  const styles = useStyles();
-  const horizontalScale =
-    scale + Math.max(0, MIN_TEXT_SCALE - scale) * OUTWARD_SHIFT_RATIO;
   const poseStyle = useAnimatedStyle(() => {
-    const { x, y, opacity } = getDatePose(layout, rimIndex - position.get());
+    const { x, y, rotation, opacity } = getDatePose(
+      layout,
+      rimIndex - position.get(),
+      scale,
+    );
     return {
       opacity,
       transform: [
-        { translateX: x * horizontalScale },
+        { translateX: x * scale },
         { translateY: y * scale },
+        { rotate: `${rotation.toFixed(3)}deg` },
       ],
     };
   });

@@ -4,17 +4,19 @@ import { Text, type TextProps } from '../../../ui/text';
 const MIN_FONT_SIZE = 10;
 
 interface StageTextProps extends TextProps {
-  /** In points. It is raised to a legible minimum on a small stage. */
+  /** In points. It is raised to `minSize` on a small stage. */
   size: number;
+  minSize?: number;
 }
 
 /** Text in a gap of the drawing. The list view shows the same facts at any text size. */
 export function StageText({
   size,
+  minSize = MIN_FONT_SIZE,
   style,
   ...props
 }: StageTextProps): ReactNode {
-  const fontSize = Math.max(MIN_FONT_SIZE, size);
+  const fontSize = Math.max(minSize, size);
   return (
     <Text
       align="center"
