@@ -103,3 +103,16 @@ test('a report that fails offline can be sent again', async ({
   });
   expect(items).toMatchObject([{ details: 'His bio is an advert.' }]);
 });
+
+test("a long name without spaces leaves a sheet's Close button on screen", async ({
+  page,
+  server,
+}) => {
+  const ada = await createReader(server, 'Ada', ['Emma']);
+  const other = await createReader(server, 'W'.repeat(30), ['Emma']);
+  await openAsMember(page, ada, `/people/${other.id}`);
+
+  await pressButton(page, 'Block or report');
+
+  await expect(page.getByRole('button', { name: 'Close' })).toBeInViewport();
+});

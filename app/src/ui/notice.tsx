@@ -18,6 +18,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   message: {
     flex: 1,
+    minWidth: 0,
     paddingVertical: SPACING.md,
     fontSize: 14,
     lineHeight: 19,

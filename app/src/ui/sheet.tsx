@@ -46,7 +46,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingRight: SPACING.sm,
     paddingTop: SPACING.md,
   },
-  title: { flex: 1 },
+  // In a browser, the default minimum is the width of the longest word.
+  title: { flex: 1, minWidth: 0 },
   scrollView: { flexGrow: 0 },
   content: {
     gap: SPACING.md,
