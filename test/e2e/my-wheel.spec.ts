@@ -136,6 +136,20 @@ test('in a short, wide window the wheel takes the height between the header and 
   await expect(page.getByRole('slider')).toBeInViewport({ ratio: 1 });
 });
 
+test("an open screen follows a change of the system's colour scheme", async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember('Ada'));
+  const heading = page.getByRole('heading', { name: 'My wheel' });
+  await expect(getWheel(page)).toBeVisible();
+  await expect(heading).toHaveCSS('color', 'rgb(36, 31, 24)');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(heading).toHaveCSS('color', 'rgb(242, 234, 219)');
+});
+
 test.describe('the list view', () => {
   test.beforeEach(async ({ page, server }) => {
     const ada = await server.createMember('Ada');

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,7 +12,11 @@ import { ConnectionProvider } from '../features/connection/connection-provider';
 import { SessionProvider } from '../features/session/session-provider';
 import { FONT_ASSETS } from '../ui/font-assets';
 import { ServerUrlContext } from '../ui/server-url-context';
-import { createStylesHook, MAX_CONTENT_WIDTH } from '../ui/theme';
+import {
+  createStylesHook,
+  IsDarkModeContext,
+  MAX_CONTENT_WIDTH,
+} from '../ui/theme';
 import { ErrorBoundary } from './error-boundary';
 import { RootNavigator } from './root-navigator';
 
@@ -37,7 +42,7 @@ interface AppProps {
   serverUrl: string;
 }
 
-export function App({ devices, serverUrl }: AppProps): ReactNode {
+function ThemedApp({ devices, serverUrl }: AppProps): ReactNode {
   const styles = useStyles();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   if (!areFontsLoaded && !fontError) {
@@ -63,5 +68,14 @@ export function App({ devices, serverUrl }: AppProps): ReactNode {
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function App(props: AppProps): ReactNode {
+  const isDarkMode = useColorScheme() === 'dark';
+  return (
+    <IsDarkModeContext value={isDarkMode}>
+      <ThemedApp {...props} />
+    </IsDarkModeContext>
   );
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 export const LIGHT_COLORS = {
   background: '#FAF6EE',
@@ -57,8 +58,14 @@ export const LIST_WINDOW_SIZE = 5;
 /** The 200% that WCAG requires. iOS would otherwise scale text to 357%. */
 export const MAX_TEXT_SCALE = 2;
 
+/**
+ * Only the root reads the system's scheme. A read during any other render can
+ * make Chromium drop the change event, which leaves the two schemes mixed.
+ */
+export const IsDarkModeContext = createContext(false);
+
 export function useIsDarkMode(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkModeContext);
 }
 
 export function useColors(): Colors {
