@@ -207,3 +207,29 @@ test('the second tap of a double tap on a cover runs no action', async ({
 
   await expect(getBook(page, 'Ash')).toHaveAccessibleName(/reading now$/);
 });
+
+test.describe('a long note', () => {
+  test.beforeEach(async ({ page, server }) => {
+    await openOnlyBook(page, server, 'reading', {
+      note: 'A note of many words. '.repeat(45).trim(),
+    });
+  });
+
+  test("leaves the book's actions in view", async ({ page }) => {
+    await expect(
+      page.getByRole('button', { name: 'Mark read' }),
+    ).toBeInViewport();
+  });
+
+  test('is shown in full after "Show all"', async ({ page }) => {
+    const note = page.getByText('A note of many words.');
+
+    await pressButton(page, 'Show all');
+
+    await expect
+      .poll(() =>
+        note.evaluate((element) => element.scrollHeight - element.clientHeight),
+      )
+      .toBe(0);
+  });
+});
