@@ -33,7 +33,12 @@ const useStyles = createStylesHook((colors) => ({
     color: colors.text,
     fontSize: 16,
   },
-  multiline: { minHeight: 112, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 136,
+    maxHeight: 220,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+  },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));
 
