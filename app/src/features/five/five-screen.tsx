@@ -16,11 +16,14 @@ import { SlotSheet } from './slot-sheet';
 
 const COLUMN_COUNT = 3;
 const COLUMN_GAP = SPACING.md;
+/** Both rows then fit a laptop's window. */
+const MAX_SLOT_WIDTH = 110;
 
 const styles = StyleSheet.create({
   heading: { marginTop: 'auto' },
   hint: { marginBottom: 'auto' },
   slots: {
+    alignSelf: 'center',
     marginVertical: SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -37,7 +40,12 @@ export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
   const { syncNow } = useWheelActions();
   const [openSheet, setOpenSheet] = useState<{ slot?: number } | null>(null);
   const rowWidth = useContentWidth() - 2 * SCREEN_MARGIN + COLUMN_GAP;
-  const slotWidth = Math.floor(rowWidth / COLUMN_COUNT) - COLUMN_GAP;
+  const slotWidth = Math.min(
+    Math.floor(rowWidth / COLUMN_COUNT) - COLUMN_GAP,
+    MAX_SLOT_WIDTH,
+  );
+  const gridWidth = COLUMN_COUNT * (slotWidth + COLUMN_GAP);
+  const isEmpty = five.every((entry) => entry === null);
 
   if (status !== 'ready') {
     return (
@@ -51,14 +59,15 @@ export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
       <Button
         label="Add to five"
         icon={Plus}
-        variant="secondary"
+        variant={isEmpty ? 'primary' : 'secondary'}
         style={styles.button}
         onPress={() => setOpenSheet({})}
       />
       <Button
         label="Share"
         icon={Share}
-        isDisabled={five.every((entry) => entry === null)}
+        variant={isEmpty ? 'secondary' : 'primary'}
+        isDisabled={isEmpty}
         style={styles.button}
         onPress={() => navigation.navigate('ShareFive')}
       />
@@ -69,7 +78,7 @@ export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
       <Text variant="heading" align="center" style={styles.heading}>
         Five books that say{'\n'}something about you
       </Text>
-      <View style={styles.slots}>
+      <View style={[styles.slots, { width: gridWidth }]}>
         {five.map((entry, index) => (
           <FiveSlot
             key={index}

@@ -30,6 +30,8 @@ const TITLE = 'Share my five';
 const useStyles = createStylesHook((colors) => ({
   card: {
     width: '100%',
+    maxWidth: 360,
+    alignSelf: 'center',
     aspectRatio: CARD_SIZE.width / CARD_SIZE.height,
     marginTop: 'auto',
     borderWidth: 1,

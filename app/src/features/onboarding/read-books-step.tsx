@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
   },
   grid: { paddingHorizontal: GRID_PADDING },
+  row: { alignSelf: 'center' },
 });
 
 interface ReadBooksStepProps {
@@ -116,6 +117,7 @@ export function ReadBooksStep({
           initialNumToRender={5}
           windowSize={LIST_WINDOW_SIZE}
           contentContainerStyle={styles.grid}
+          columnWrapperStyle={[styles.row, { width: COLUMN_COUNT * tileWidth }]}
           ListHeaderComponent={
             <StepHeading
               align="center"
