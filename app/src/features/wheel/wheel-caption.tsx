@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shortenTitle } from '../../ui/cover/cover-design';
 import { Text } from '../../ui/text';
-import { SCREEN_MARGIN } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { formatRimRank } from './entry-labels';
 import { getRimEntry } from './wheel-contents';
 import type { RimState } from './wheel-types';
@@ -16,7 +16,7 @@ const LINE_PROPS = {
 
 const styles = StyleSheet.create({
   caption: {
-    paddingHorizontal: SCREEN_MARGIN,
+    paddingHorizontal: SPACING.md,
   },
 });
 
