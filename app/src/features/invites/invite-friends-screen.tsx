@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { MenuRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
@@ -12,6 +12,8 @@ import { InviteCard } from './invite-card';
 import { InviteQrCode } from './invite-qr-code';
 import { ResetInviteSheet } from './reset-invite-sheet';
 import { useInviteSharing } from './use-invite-sharing';
+
+const styles = StyleSheet.create({ greeting: { alignSelf: 'stretch' } });
 
 export function InviteFriendsScreen(): ReactNode {
   const { displayName, inviteCode, inviteLink } = useCurrentMember();
@@ -27,7 +29,7 @@ export function InviteFriendsScreen(): ReactNode {
       }
     >
       <InviteCard inviteCode={inviteCode}>
-        <Text variant="quote" align="center">
+        <Text variant="quote" align="center" style={styles.greeting}>
           Come and read with {displayName}
         </Text>
         <InviteQrCode inviteLink={inviteLink} size={186} />
