@@ -1,8 +1,10 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   startIsolatedServer,
   startSharedServer,
 } from '../../../../test/support/test-server';
+import { createHttpServer } from './http-server';
 
 const server = await startSharedServer();
 
@@ -49,4 +51,30 @@ test('X-Forwarded-For is ignored when no proxy is trusted', async () => {
   await getHealthStatus(url, '192.0.2.1');
 
   expect(await getHealthStatus(url, '192.0.2.2')).toBe(429);
+});
+
+test('a client that disconnects before a compressed response is not logged as an error', async () => {
+  const logger = server.context.logger.child({});
+  const logError = vi.spyOn(logger, 'error');
+  const app = await createHttpServer({ ...server.context, logger });
+  onTestFinished(() => app.close());
+  const controller = new AbortController();
+  const onError = vi.fn(async () => {});
+  app.post('/slow', { onError }, async (request) => {
+    controller.abort();
+    await once(request.socket, 'close');
+    return 'text '.repeat(1000);
+  });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  await expect(
+    fetch(`${url}/slow`, {
+      method: 'POST',
+      body: 'query',
+      signal: controller.signal,
+    }),
+  ).rejects.toThrow('aborted');
+
+  await expect.poll(() => onError).toHaveBeenCalled();
+  expect(logError).not.toHaveBeenCalled();
 });

@@ -34,7 +34,10 @@ function registerErrorHandler(
     if (statusCode < 500) {
       return reply.code(statusCode).send({ message: err.message });
     }
-    logger.error({ err }, 'Request failed');
+    const hasClientDisconnected = err.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (!hasClientDisconnected) {
+      logger.error({ err }, 'Request failed');
+    }
     return reply.code(statusCode).send({ message: 'Internal server error' });
   });
 }
