@@ -45,6 +45,10 @@
       #root {
         display: flex;
       }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #948a76 transparent;
+      }
       /* A modal focuses its backdrop, which would outline the whole window. */
       [aria-hidden='true']:focus-visible {
         outline: none;
