@@ -59,8 +59,8 @@ export const LIST_WINDOW_SIZE = 5;
 export const MAX_TEXT_SCALE = 2;
 
 /**
- * Only the root reads the system's scheme. A read during any other render can
- * make Chromium drop the change event, which leaves the two schemes mixed.
+ * Only the root subscribes to the system's scheme. With a subscription in each
+ * component, one that misses a change leaves the two schemes mixed.
  */
 export const IsDarkModeContext = createContext(false);
 
