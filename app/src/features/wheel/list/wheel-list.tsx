@@ -20,6 +20,7 @@ import {
   SPACING,
   type ColorName,
 } from '../../../ui/theme';
+import { ToastOutlet } from '../../../ui/toast';
 import { countEntries, type WheelContents } from '../wheel-contents';
 import type { SelectEntry } from '../wheel-types';
 import { EntryRow } from './entry-row';
@@ -46,6 +47,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   accessory: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md },
+  toastArea: {
+    ...StyleSheet.absoluteFill,
+    bottom: ACCESSORY_CLEARANCE - SPACING.md,
+    pointerEvents: 'box-none',
+  },
 });
 
 interface WheelListProps {
@@ -129,6 +135,9 @@ export function WheelList({
         }
       />
       <View style={styles.accessory}>{accessory}</View>
+      <View style={styles.toastArea}>
+        <ToastOutlet />
+      </View>
     </View>
   );
 }
