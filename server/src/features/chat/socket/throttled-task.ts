@@ -1,14 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
-/** Counted from the end of a run, so that a slow run leaves time for requests. */
-const TICK_MS = 100;
+/** A slow run is followed by a long pause, which leaves time for other work. */
+const PAUSE_TO_RUN_RATIO = 3;
+const MAX_PAUSE_MS = 100;
 const RETRY_DELAY_MS = 500;
 
 /**
- * Runs a task on request, at most once a tick and never concurrently. An idle
- * task starts at once, requests during a run share the next run, and a failed
- * run is repeated.
+ * Runs a task on request, never concurrently and with a pause after each run.
+ * An idle task starts at once, requests during a run or a pause share the next
+ * run, and a failed run is repeated.
  */
 export class ThrottledTask {
   private isRequested = false;
@@ -37,8 +38,10 @@ export class ThrottledTask {
     while (this.isRequested) {
       this.isRequested = false;
       try {
+        const startMs = performance.now();
         await this.runTask();
-        await sleep(TICK_MS);
+        const durationMs = performance.now() - startMs;
+        await sleep(Math.min(durationMs * PAUSE_TO_RUN_RATIO, MAX_PAUSE_MS));
       } catch (err) {
         this.logger.warn({ err }, 'Chat delivery failed');
         await sleep(RETRY_DELAY_MS);
