@@ -81,9 +81,9 @@ export class LocalWheel {
       ) {
         return REFUSALS.alreadyOnWheel;
       }
-      const { refusal } = applyChange(entries, change);
-      if (refusal !== null) {
-        return refusal;
+      const result = applyChange(entries, change);
+      if (result.refusal !== null) {
+        return result.refusal;
       }
       const queued: QueuedChange = {
         sequence: (queue.at(-1)?.sequence ?? 0) + 1,
@@ -92,10 +92,9 @@ export class LocalWheel {
         refusal: null,
       };
       await this.writeBatch({ savedChanges: [queued] });
-      this.state.setState({
-        queue: [...queue, queued],
-        entries: replayChanges(entries, [change]),
-      });
+      const nextEntries = new Map(entries);
+      updateEntries(nextEntries, result);
+      this.state.setState({ queue: [...queue, queued], entries: nextEntries });
       return null;
     });
   }
