@@ -1,6 +1,6 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { useViewMode } from '../../app/src/features/wheel/view-mode';
+import { useViewMode } from '../../app/src/features/wheel/view/view-mode';
 
 async function renderUnderScreenReader() {
   jest

@@ -3,7 +3,7 @@ import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
 import type {
   DisplayedEntry,
   WheelContents,
-} from '../../app/src/features/wheel/wheel-contents';
+} from '../../app/src/features/wheel/view/wheel-contents';
 
 /** The title doubles as the id of the entry and of its book. */
 export function createDisplayedEntry(

@@ -8,8 +8,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Devices } from '../devices/devices';
 import { DevicesContext } from '../devices/devices-context';
-import { ConnectionProvider } from '../features/connection/connection-provider';
-import { SessionProvider } from '../features/session/session-provider';
+import { ConnectionProvider } from '../state/connection/connection-provider';
+import { SessionProvider } from '../state/session/session-provider';
 import { FONT_ASSETS } from '../ui/font-assets';
 import { ServerUrlContext } from '../ui/server-url-context';
 import {

@@ -1,8 +1,8 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
+import { Button } from '../ui/controls/button';
+import { EmptyState } from '../ui/layout/empty-state';
 
 interface ErrorBoundaryState {
   hasError: boolean;

@@ -8,7 +8,7 @@ import {
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { useColors, useIsDarkMode } from '../ui/theme';
-import { ToastProvider } from '../ui/toast';
+import { ToastProvider } from '../ui/overlays/toast';
 import type { StackParams } from './routes';
 
 const DOCUMENT_TITLE = { formatter: (): string => 'Book Lovers Social' };

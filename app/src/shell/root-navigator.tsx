@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useSessionState } from '../features/session/session-provider';
-import { ChooseNameScreen } from '../features/sign-in/choose-name-screen';
+import { useSessionState } from '../state/session/session-provider';
+import { ChooseNameScreen } from '../features/account/sign-in/choose-name-screen';
 import { UNNAMED_MEMBER_LINKING } from './linking';
 import { MemberNavigator } from './member-navigator';
 import { NavigationRoot } from './navigation-root';

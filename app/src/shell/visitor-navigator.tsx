@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { InviteLandingScreen } from '../features/invites/invite-landing-screen';
-import { ScanInviteScreen } from '../features/invites/scan-invite-screen';
-import { SignInScreen } from '../features/sign-in/sign-in-screen';
-import { WelcomeScreen } from '../features/sign-in/welcome-screen';
+import { InviteLandingScreen } from '../features/people/invites/invite-landing-screen';
+import { ScanInviteScreen } from '../features/people/invites/scan-invite-screen';
+import { SignInScreen } from '../features/account/sign-in/sign-in-screen';
+import { WelcomeScreen } from '../features/account/sign-in/welcome-screen';
 import { VISITOR_LINKING } from './linking';
 import { NavigationRoot } from './navigation-root';
 import { Stack, STACK_OPTIONS } from './stack';

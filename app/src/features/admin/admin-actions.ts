@@ -1,7 +1,7 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { LONG_RUNNING_CALL } from '../../data/api/api-client';
-import type { ConfirmableAction } from '../safety/confirm-action-sheet';
+import type { ConfirmableAction } from '../people/safety/confirm-action-sheet';
 
 export function createRemoveMessageAction(reportId: number): ConfirmableAction {
   return {

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { Screen } from '../../ui/layout/screen';
+import { Text } from '../../ui/controls/text';
 import {
   createStylesHook,
   MIN_TOUCH_SIZE,
   SCREEN_MARGIN,
   SPACING,
 } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { OfflineNotice } from '../connection/offline-notice';
+import { Touchable } from '../../ui/controls/touchable';
+import { OfflineNotice } from '../../components/offline-notice';
 import { BooksSection } from './books-section';
 import { FeedbackSection } from './feedback-section';
 import { ReportsSection } from './reports-section';

@@ -3,14 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BookRow } from '../../ui/book-row';
-import { IconButton } from '../../ui/icon-button';
-import { SearchField } from '../../ui/search-field';
-import { Text } from '../../ui/text';
+import { BookRow } from '../../components/book-row';
+import { IconButton } from '../../ui/controls/icon-button';
+import { SearchField } from '../../ui/forms/search-field';
+import { Text } from '../../ui/controls/text';
 import { SPACING } from '../../ui/theme';
-import { useDebouncedValue } from '../../ui/use-debounced-value';
-import { QueryFallback } from '../connection/query-fallback';
-import { useTRPC } from '../connection/trpc';
+import { useDebouncedValue } from '../../ui/forms/use-debounced-value';
+import { QueryFallback } from '../../components/query-fallback';
+import { useTRPC } from '../../state/connection/trpc';
 
 const SEARCH_DELAY_MS = 250;
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { FormScrollView } from '../../ui/form-scroll-view';
-import { SegmentedControl } from '../../ui/segmented-control';
+import { FormScrollView } from '../../ui/forms/form-scroll-view';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
 import { DetachIsbnForm } from './detach-isbn-form';
 import { MergeBooksForm } from './merge-books-form';

@@ -3,14 +3,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { BookRow } from '../../ui/book-row';
-import { Button } from '../../ui/button';
-import { FormField } from '../../ui/form-field';
-import { Notice } from '../../ui/notice';
-import { Text } from '../../ui/text';
-import { QueryFallback } from '../connection/query-fallback';
-import { useTRPC } from '../connection/trpc';
-import { ConfirmActionSheet } from '../safety/confirm-action-sheet';
+import { BookRow } from '../../components/book-row';
+import { Button } from '../../ui/controls/button';
+import { FormField } from '../../ui/forms/form-field';
+import { Notice } from '../../ui/layout/notice';
+import { Text } from '../../ui/controls/text';
+import { QueryFallback } from '../../components/query-fallback';
+import { useTRPC } from '../../state/connection/trpc';
+import { ConfirmActionSheet } from '../people/safety/confirm-action-sheet';
 import { createDetachIsbnAction } from './admin-actions';
 
 function IsbnLookupResult({ isbn13 }: { isbn13: string }): ReactNode {

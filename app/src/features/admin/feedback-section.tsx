@@ -1,11 +1,11 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../ui/empty-state';
-import { ListRow } from '../../ui/list-row';
-import { Text } from '../../ui/text';
-import { useTRPC } from '../connection/trpc';
-import { PagedList } from '../paged-list/paged-list';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { ListRow } from '../../ui/controls/list-row';
+import { Text } from '../../ui/controls/text';
+import { useTRPC } from '../../state/connection/trpc';
+import { PagedList } from '../../components/paged-list';
 import { formatTimestamp } from './format-timestamp';
 
 export function FeedbackSection(): ReactNode {

@@ -1,8 +1,8 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../ui/button';
-import { Text } from '../../ui/text';
-import { ConfirmActionSheet } from '../safety/confirm-action-sheet';
+import { Button } from '../../ui/controls/button';
+import { Text } from '../../ui/controls/text';
+import { ConfirmActionSheet } from '../people/safety/confirm-action-sheet';
 import { createMergeAction } from './admin-actions';
 import { BookPicker } from './book-picker';
 

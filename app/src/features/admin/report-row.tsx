@@ -7,18 +7,18 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../ui/avatar';
-import { Button } from '../../ui/button';
-import { ListRow } from '../../ui/list-row';
-import { Text } from '../../ui/text';
+import { Avatar } from '../../ui/controls/avatar';
+import { Button } from '../../ui/controls/button';
+import { ListRow } from '../../ui/controls/list-row';
+import { Text } from '../../ui/controls/text';
 import {
   createStylesHook,
   MIN_TOUCH_SIZE,
   RADIUS,
   SPACING,
 } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import type { ConfirmableAction } from '../safety/confirm-action-sheet';
+import { Touchable } from '../../ui/controls/touchable';
+import type { ConfirmableAction } from '../people/safety/confirm-action-sheet';
 import {
   createRemoveMessageAction,
   createRestoreAction,

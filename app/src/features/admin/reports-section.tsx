@@ -8,16 +8,16 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../data/api/api-error';
-import { EmptyState } from '../../ui/empty-state';
-import { SegmentedControl } from '../../ui/segmented-control';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
-import { useShowToast } from '../../ui/toast';
-import { useTRPC } from '../connection/trpc';
-import { PagedList } from '../paged-list/paged-list';
+import { useShowToast } from '../../ui/overlays/toast';
+import { useTRPC } from '../../state/connection/trpc';
+import { PagedList } from '../../components/paged-list';
 import {
   ConfirmActionSheet,
   type ConfirmableAction,
-} from '../safety/confirm-action-sheet';
+} from '../people/safety/confirm-action-sheet';
 import { ReportRow } from './report-row';
 
 const STATUS_OPTIONS = [

@@ -2,10 +2,10 @@ import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { useQuery } from '@tanstack/react-query';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '../../ui/empty-state';
-import { useTRPC } from '../connection/trpc';
-import { ConfirmActionSheet } from '../safety/confirm-action-sheet';
-import { MemberActionList } from '../safety/member-action-list';
+import { EmptyState } from '../../ui/layout/empty-state';
+import { useTRPC } from '../../state/connection/trpc';
+import { ConfirmActionSheet } from '../people/safety/confirm-action-sheet';
+import { MemberActionList } from '../people/safety/member-action-list';
 import { createRestoreAction } from './admin-actions';
 
 export function SuspendedSection(): ReactNode {

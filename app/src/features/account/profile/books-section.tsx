@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MenuRow } from '../../../ui/controls/list-row';
+import { SectionHeading } from '../../../ui/layout/section-heading';
+
+export function BooksSection(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View>
+      <SectionHeading title="Your books" />
+      <MenuRow
+        icon={Star}
+        label="My five"
+        description="The books that say something about you"
+        onPress={() => navigation.navigate('Five')}
+      />
+      <MenuRow
+        icon={FileUp}
+        label="Import"
+        description="From Goodreads, StoryGraph and others"
+        onPress={() => navigation.navigate('Import')}
+      />
+      <MenuRow
+        icon={Download}
+        label="Export"
+        description="Take your books and notes anywhere"
+        onPress={() => navigation.navigate('Export')}
+      />
+    </View>
+  );
+}

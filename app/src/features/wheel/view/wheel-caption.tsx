@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shortenTitle } from '../../../ui/cover/cover-design';
+import { Text } from '../../../ui/controls/text';
+import { SPACING } from '../../../ui/theme';
+import { formatRimRank } from './entry-labels';
+import { getRimEntry } from './wheel-contents';
+import type { RimState } from './wheel-types';
+
+/** One line each, so that turning the wheel never changes the layout. */
+const LINE_PROPS = {
+  align: 'center',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.4,
+} as const;
+
+const styles = StyleSheet.create({
+  caption: {
+    paddingHorizontal: SPACING.md,
+  },
+});
+
+interface WheelCaptionProps {
+  rim: RimState;
+  emptyMessage: string;
+  /** Shows the title alone. */
+  isCompact: boolean;
+}
+
+/** Names the book at the top of the wheel. */
+export function WheelCaption({
+  rim,
+  emptyMessage,
+  isCompact,
+}: WheelCaptionProps): ReactNode {
+  const { contents, focusIndex } = rim;
+  const book = getRimEntry(contents, focusIndex)?.book;
+  if (!book) {
+    return (
+      <View style={styles.caption}>
+        <Text variant="name" align="center">
+          {emptyMessage}
+        </Text>
+      </View>
+    );
+  }
+  const details = [
+    ...book.authors.slice(0, 1),
+    formatRimRank(contents, focusIndex),
+  ];
+  return (
+    <View role="group" aria-label="Top book" style={styles.caption}>
+      <Text variant={isCompact ? 'name' : 'heading'} {...LINE_PROPS}>
+        {shortenTitle(book.title)}
+      </Text>
+      {!isCompact && (
+        <Text variant="caption" color="textMuted" {...LINE_PROPS}>
+          {details.join(' · ')}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../../ui/theme';
+import { ToastOutlet } from '../../../ui/overlays/toast';
+import { useContentWidth } from '../../../ui/layout/use-content-width';
+import { WheelControls } from './controls/wheel-controls';
+import { getStageScale, STAGE } from './geometry/stage-geometry';
+import { WheelStage } from './stage/wheel-stage';
+import { useLayoutSize } from './use-layout-size';
+import { useRimState } from './use-rim-state';
+import { WheelCaption } from './wheel-caption';
+import type { WheelContents } from './wheel-contents';
+import type { OwnerActions, SelectEntry } from './wheel-types';
+
+/** Below this height, the caption and the controls yield a row each to the stage. */
+const MIN_REGULAR_HEIGHT = 520;
+/** Below this height, a full-width column gives a larger stage beside the controls. */
+const MIN_STACKED_HEIGHT = 380;
+
+const styles = StyleSheet.create({
+  wheel: { flex: 1, overflow: 'hidden' },
+  landscape: { flexDirection: 'row', paddingLeft: SCREEN_MARGIN },
+  sidebar: { width: 216, justifyContent: 'space-evenly' },
+  display: { flex: 1, justifyContent: 'space-evenly' },
+  stageArea: { flexShrink: 1, alignItems: 'center' },
+});
+
+interface WheelProps {
+  contents: WheelContents;
+  /** Shown above the wheel when its rim holds no book. */
+  emptyMessage: string;
+  /** The wheel turns to this entry whenever the object changes. */
+  revealedEntry?: { entryId: string } | null;
+  /** Omitted for a read-only wheel. */
+  ownerActions?: OwnerActions;
+  /** Controls at the trailing end of the toolbar. */
+  accessory?: ReactNode;
+  onSelectEntry: SelectEntry;
+}
+
+export function Wheel({
+  contents,
+  emptyMessage,
+  revealedEntry = null,
+  ownerActions,
+  accessory,
+  onSelectEntry,
+}: WheelProps): ReactNode {
+  const rim = useRimState(contents, revealedEntry);
+  const [size, handleLayout] = useLayoutSize();
+  const [stageArea, handleStageAreaLayout] = useLayoutSize();
+  const contentWidth = useContentWidth();
+  const maxStageHeight = (contentWidth * STAGE.height) / STAGE.width;
+  const isCompact = size !== null && size.height < MIN_REGULAR_HEIGHT;
+  const isLandscape =
+    size !== null &&
+    size.height < MIN_STACKED_HEIGHT &&
+    contentWidth === MAX_CONTENT_WIDTH;
+
+  const caption = (
+    <WheelCaption rim={rim} emptyMessage={emptyMessage} isCompact={isCompact} />
+  );
+  const stage = (
+    <View
+      onLayout={handleStageAreaLayout}
+      style={[styles.stageArea, { height: maxStageHeight }]}
+    >
+      {stageArea && (
+        <WheelStage
+          rim={rim}
+          scale={getStageScale(stageArea)}
+          ownerActions={ownerActions}
+          onSelectEntry={onSelectEntry}
+        />
+      )}
+    </View>
+  );
+  const controls = (
+    <WheelControls rim={rim} isCompact={isCompact} accessory={accessory} />
+  );
+
+  if (isLandscape) {
+    return (
+      <View onLayout={handleLayout} style={[styles.wheel, styles.landscape]}>
+        <View style={styles.display}>{stage}</View>
+        <View style={styles.sidebar}>
+          {caption}
+          {controls}
+        </View>
+        <ToastOutlet />
+      </View>
+    );
+  }
+  return (
+    <View onLayout={handleLayout} style={styles.wheel}>
+      <View style={styles.display}>
+        {caption}
+        {stage}
+        <ToastOutlet />
+      </View>
+      {controls}
+    </View>
+  );
+}
