@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { toLocalDate } from '@book-lovers/core/dates/calendar-date';
 import { ImportFileError } from '@book-lovers/core/imports/import-file-error';
-import { loadCatalogue } from '../../server/src/features/books/load-catalogue';
+import { loadCatalogue } from '../../server/src/features/catalogue/loading/load-catalogue';
 import { startScratchServer, type ScratchServer } from '../scratch-server';
 import { importFile } from './import-file';
 import { createReportFormatter, listWarnings } from './report';

@@ -1,11 +1,11 @@
 import { MAX_IMPORT_FILE_BYTES } from '@book-lovers/core/limits';
 import type { FastifyInstance } from 'fastify';
-import { registerCoverRoute } from './features/books/cover-route';
-import { createExternalCatalogues } from './features/books/external/external-catalogues';
-import { loadCatalogue } from './features/books/load-catalogue';
-import { registerSocketRoute } from './features/chat/socket-route';
+import { registerCoverRoute } from './features/catalogue/covers/cover-route';
+import { createExternalCatalogues } from './features/catalogue/providers/external-catalogues';
+import { loadCatalogue } from './features/catalogue/loading/load-catalogue';
+import { registerSocketRoute } from './features/chat/delivery/socket-route';
 import { registerUnsubscribeRoutes } from './features/digests/unsubscribe-routes';
-import { startPeopleIndex } from './features/people/people-index';
+import { startPeopleIndex } from './features/discovery/people-index';
 import type { ServerContext } from './platform/context';
 import { createHttpServer } from './platform/http/http-server';
 import { registerTrpcRoutes } from './platform/http/trpc-routes';

@@ -1,14 +1,14 @@
 import { authRouter } from './features/auth/router';
-import type { ExternalCatalogue } from './features/books/external/external-catalogue';
-import { createBooksRouter } from './features/books/router';
+import type { ExternalCatalogue } from './features/catalogue/providers/external-catalogue';
+import { createBooksRouter } from './features/catalogue/router';
 import { chatRouter } from './features/chat/router';
 import { digestsRouter } from './features/digests/router';
 import { exportsRouter } from './features/exports/router';
 import { importsRouter } from './features/imports/router';
 import { membersRouter } from './features/members/router';
 import { moderationRouter } from './features/moderation/router';
-import type { PeopleIndex } from './features/people/people-index';
-import { createPeopleRouter } from './features/people/router';
+import type { PeopleIndex } from './features/discovery/people-index';
+import { createPeopleRouter } from './features/discovery/router';
 import { wheelRouter } from './features/wheel/router';
 import { createRouter } from './platform/http/trpc';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sendMessage as storeMessage } from '../../server/src/features/chat/send-message';
+import { sendMessage as storeMessage } from '../../server/src/features/chat/messages/send-message';
 import { toRoomChannel } from '../support/chat-helpers';
 import { openSocket } from '../support/chat-socket';
 import { addBook } from '../support/wheel-helpers';

@@ -2,7 +2,7 @@ import { ensureStarterCatalogue } from '@book-lovers/catalogue/starter-catalogue
 import { createScratchDatabase } from '../../dev/database/scratch-database';
 import { createFakeMailer } from '../../dev/fakes/fake-mailer';
 import { createLocalConfig } from '../../dev/local-config';
-import { loadCatalogue } from '../../server/src/features/books/load-catalogue';
+import { loadCatalogue } from '../../server/src/features/catalogue/loading/load-catalogue';
 import { systemClock } from '../../server/src/platform/clock';
 import { openContext } from '../../server/src/platform/context';
 import { createLogger } from '../../server/src/platform/logger';

@@ -6,7 +6,7 @@ import { normalizeIP } from '@fastify/rate-limit';
 import type { ServerContext } from '../../platform/context';
 import type { RequestContext } from '../../platform/http/trpc';
 import { generateRandomCode } from './random-code';
-import { consumeRateLimit } from './rate-limits';
+import { consumeRateLimit } from '../../platform/rate-limits';
 import { INVITE_CHECKS_PER_IP } from './sign-in-limits';
 
 /**

@@ -5,7 +5,7 @@ import {
 } from '@book-lovers/core/members/sign-in';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { ServerContext } from '../../platform/context';
-import { computeHmac } from './hmac';
+import { computeHmac } from '../../platform/hmac';
 import { generateRandomCode } from './random-code';
 import { MAX_ATTEMPTS_PER_CODE } from './sign-in-limits';
 

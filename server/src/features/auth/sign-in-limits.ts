@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import type { RateLimit } from './rate-limits';
+import type { RateLimit } from '../../platform/rate-limits';
 
 export const MAX_ATTEMPTS_PER_CODE = 5;
 

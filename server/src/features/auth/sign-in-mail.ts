@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@book-lovers/core/members/sign-in';
 import type { Mail } from '../../platform/mail/mailer';
-import { html } from '../mail-layout/html';
-import { renderDocument, STYLES } from '../mail-layout/layout';
+import { html } from '../../platform/mail/html';
+import { renderDocument, STYLES } from '../../platform/mail/layout';
 
 const INSTRUCTIONS = `Enter it in the app within ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. It works once.`;
 const FOOTNOTE =

@@ -7,7 +7,10 @@ import type { RequestContext } from '../../platform/http/trpc';
 import { createAccount, findAccount } from './accounts';
 import { getCurrentMember } from './current-member';
 import { findInviterId } from './invites';
-import { assertWithinRateLimit, consumeRateLimit } from './rate-limits';
+import {
+  assertWithinRateLimit,
+  consumeRateLimit,
+} from '../../platform/rate-limits';
 import { createSession } from './sessions';
 import {
   attemptSignInCode,

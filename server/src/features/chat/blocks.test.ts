@@ -9,7 +9,7 @@ import {
 import { openSocket } from '../../../../test/support/chat-socket';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { addBook } from '../../../../test/support/wheel-helpers';
-import { findVisibleMessage } from './read-messages';
+import { findVisibleMessage } from './messages/read-messages';
 
 const server = await startSharedServer();
 const { database } = server.context;

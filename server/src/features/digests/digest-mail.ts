@@ -1,7 +1,7 @@
 import { formatCount, formatNumber } from '@book-lovers/core/text/format-count';
 import type { Mail } from '../../platform/mail/mailer';
-import { html, type SafeHtml } from '../mail-layout/html';
-import { renderDocument, STYLES } from '../mail-layout/layout';
+import { html, type SafeHtml } from '../../platform/mail/html';
+import { renderDocument, STYLES } from '../../platform/mail/layout';
 import type { Recipient } from './recipients';
 import type { ReaderNews, ShelfNews } from './shelf-news';
 import { buildUnsubscribeUrl } from './unsubscribe-routes';

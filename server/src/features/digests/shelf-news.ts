@@ -2,7 +2,7 @@ import { max } from 'date-fns/max';
 import { subMinutes } from 'date-fns/subMinutes';
 import { sql, type RawBuilder, type UnknownRow } from 'kysely';
 import type { Database } from '../../platform/database/database';
-import { isVisibleTo } from '../people/visibility';
+import { isVisibleTo } from '../access/visibility';
 import type { DeliveryCursor, Recipient } from './recipients';
 
 const MAX_READER_COUNT = 20;

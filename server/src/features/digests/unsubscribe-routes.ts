@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
-import { html } from '../mail-layout/html';
-import { renderDocument, STYLES } from '../mail-layout/layout';
+import { html } from '../../platform/mail/html';
+import { renderDocument, STYLES } from '../../platform/mail/layout';
 import { unsubscribeByToken } from './preferences';
 
 const ROUTE = '/unsubscribe/:token';

@@ -1,7 +1,7 @@
 import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
-import { isVisibleTo } from '../people/visibility';
+import { isVisibleTo } from '../access/visibility';
 
 /** Finds whose invite a member has scanned. A member's first inviter is kept. */
 export async function acceptInvite(

@@ -2,8 +2,8 @@ import { emailSchema } from '@book-lovers/core/members/sign-in';
 import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
 import { createAccount, findAccount } from '../auth/accounts';
-import { html } from '../mail-layout/html';
-import { renderDocument, STYLES } from '../mail-layout/layout';
+import { html } from '../../platform/mail/html';
+import { renderDocument, STYLES } from '../../platform/mail/layout';
 
 const USAGE = 'Usage: npm run admin -- grant|revoke|test-mail EMAIL_ADDRESS';
 

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../platform/context';
 import { recordDeletedAccountSessions } from '../auth/sessions';
 import { deleteSignInCode } from '../auth/sign-in-codes';
-import { eraseRoomMessages } from '../chat/rewrite-rooms';
+import { eraseRoomMessages } from '../chat/rooms/rewrite-rooms';
 
 /** Foreign keys delete or anonymize every row that refers to the member. */
 export async function deleteAccount(

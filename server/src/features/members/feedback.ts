@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ServerContext } from '../../platform/context';
-import { consumeRateLimit, type RateLimit } from '../auth/rate-limits';
+import { consumeRateLimit, type RateLimit } from '../../platform/rate-limits';
 
 const FEEDBACK_PER_MEMBER: RateLimit = {
   name: 'feedback-per-member',

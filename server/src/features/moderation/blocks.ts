@@ -2,7 +2,7 @@ import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { TRPCError } from '@trpc/server';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../platform/database/database';
-import { getNamedMember } from '../people/visibility';
+import { getNamedMember } from '../access/visibility';
 
 export async function blockMember(
   database: Database,

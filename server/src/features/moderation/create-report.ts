@@ -7,9 +7,9 @@ import { TRPCError } from '@trpc/server';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
-import { consumeRateLimit, type RateLimit } from '../auth/rate-limits';
-import { findVisibleMessage } from '../chat/read-messages';
-import { getNamedMember } from '../people/visibility';
+import { consumeRateLimit, type RateLimit } from '../../platform/rate-limits';
+import { findVisibleMessage } from '../chat/messages/read-messages';
+import { getNamedMember } from '../access/visibility';
 import { notifyAdmins } from './report-mail';
 
 const REPORT_LIMIT: RateLimit = {

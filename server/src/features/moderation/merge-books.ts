@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { ServerContext } from '../../platform/context';
 import type { DatabaseTransaction } from '../../platform/database/database';
 import { mergeBookRows } from '../books/merge-books';
-import { mergeRooms } from '../chat/rewrite-rooms';
+import { mergeRooms } from '../chat/rooms/rewrite-rooms';
 import { mergeWheelEntries } from '../wheel/merge-wheel-entries';
 
 const FOREIGN_KEY_VIOLATION = '23503';

@@ -3,7 +3,7 @@ import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
-import { removeMessage } from '../chat/delete-message';
+import { removeMessage } from '../chat/messages/delete-message';
 import { ADMIN_PAGE_SIZE, toAdminPage, type AdminPage } from './admin-page';
 
 const reportedMemberJson = sql<Report['reportedMember']>`(

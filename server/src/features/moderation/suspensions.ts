@@ -3,7 +3,7 @@ import { TRPCError } from '@trpc/server';
 import type { NotNull } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
-import { getNamedMember } from '../people/visibility';
+import { getNamedMember } from '../access/visibility';
 
 /** Hides the member and ends their sessions, which also closes their sockets. */
 export function suspendMember(

@@ -1,0 +1,81 @@
+import { MIN_SHARED_BOOKS_TO_MESSAGE } from '@book-lovers/core/limits';
+import type { MemberSummary } from '@book-lovers/core/people/member-summary';
+import { sql, type NotNull } from 'kysely';
+import type { Database } from '../../platform/database/database';
+import { createMemberNotFoundError, isVisibleTo } from './visibility';
+
+export interface ThreadAccess {
+  member: MemberSummary;
+  /** False after a block or a suspension, when only the old thread remains. */
+  isMemberVisible: boolean;
+  /** Why sending is off, in the member's words. Null when it is allowed. */
+  refusal: string | null;
+}
+
+interface Relationship extends MemberSummary {
+  isVisible: boolean;
+  hasConversation: boolean;
+  allowsNewConversations: boolean;
+  sharedBookCount: number;
+}
+
+function findRelationship(
+  database: Database,
+  viewerId: string,
+  otherId: string,
+): Promise<Relationship | undefined> {
+  return database
+    .selectFrom('member')
+    .select([
+      'id',
+      'display_name as displayName',
+      'allows_new_conversations as allowsNewConversations',
+      isVisibleTo(viewerId, otherId).as('isVisible'),
+      sql<boolean>`exists (
+        select from thread
+        where member_id = ${viewerId} and other_id = ${otherId}
+      )`.as('hasConversation'),
+      sql<number>`(
+        select count(*) from shared_books(${viewerId}, ${otherId})
+      )`.as('sharedBookCount'),
+    ])
+    .where('id', '=', otherId)
+    .where('id', '<>', viewerId)
+    .where('display_name', 'is not', null)
+    .$narrowType<{ displayName: NotNull }>()
+    .executeTakeFirst();
+}
+
+function getRefusal(relationship: Relationship): string | null {
+  const { displayName, sharedBookCount } = relationship;
+  if (!relationship.isVisible) {
+    // One wording for a block in either direction and for a suspension.
+    return 'This conversation is closed. You can still read it.';
+  }
+  if (sharedBookCount < MIN_SHARED_BOOKS_TO_MESSAGE) {
+    return `You can message ${displayName} when you share two books that you've both read or are reading. You share ${sharedBookCount === 0 ? 'none' : 'one'} now.`;
+  }
+  if (!relationship.hasConversation && !relationship.allowsNewConversations) {
+    return `${displayName} isn't taking new conversations.`;
+  }
+  return null;
+}
+
+export async function getThreadAccess(
+  database: Database,
+  viewerId: string,
+  otherId: string,
+): Promise<ThreadAccess> {
+  const relationship = await findRelationship(database, viewerId, otherId);
+  if (
+    !relationship ||
+    !(relationship.isVisible || relationship.hasConversation)
+  ) {
+    throw createMemberNotFoundError();
+  }
+  return {
+    member: { id: relationship.id, displayName: relationship.displayName },
+    isMemberVisible: relationship.isVisible,
+    refusal: getRefusal(relationship),
+  };
+}

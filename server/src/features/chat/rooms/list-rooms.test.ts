@@ -1,0 +1,167 @@
+import { describe, expect, test } from 'vitest';
+import type { MemberClient } from '../../../../../dev/member-client';
+import { sendChanges } from '../../../../../dev/wheel-client';
+import {
+  createRoom,
+  sendMessage,
+  sendNumberedMessages,
+  toRoomChannel,
+} from '../../../../../test/support/chat-helpers';
+import {
+  startIsolatedServer,
+  startSharedServer,
+} from '../../../../../test/support/test-server';
+import {
+  addBook,
+  addBooks,
+  listTitles,
+} from '../../../../../test/support/wheel-helpers';
+
+const server = await startSharedServer();
+
+async function fetchRooms(member: MemberClient, query = '') {
+  return (await member.api.chat.listRooms.query({ query })).items;
+}
+
+test('unread rooms come first, then rooms with messages, then the rest', async () => {
+  const [ada, ben] = [await server.createMember(), await server.createMember()];
+  const titles = ['Unread', 'Older', 'Newer', 'Silent'];
+  await addBooks(ada, titles);
+  const [unread, older, newer] = (await addBooks(ben, titles)).map(
+    ({ bookId }) => toRoomChannel(bookId),
+  );
+  await sendMessage(ben, unread, 'Hi');
+  await sendMessage(ada, older, 'Hi');
+  await sendMessage(ada, newer, 'Hi');
+
+  expect(listTitles(await fetchRooms(ada))).toEqual([
+    'Unread',
+    'Newer',
+    'Older',
+    'Silent',
+  ]);
+});
+
+test('pile books have no row', async () => {
+  const member = await server.createMember();
+  await addBook(member, 'Waiting', 'pile');
+  await addBook(member, 'Current', 'reading');
+
+  expect(listTitles(await fetchRooms(member))).toEqual(['Current']);
+});
+
+test.each(['EMIL', 'zola ther', 'thérèse'])(
+  'the search "%s" matches word prefixes, ignoring case and accents',
+  async (query) => {
+    const member = await server.createMember();
+    await addBooks(member, [
+      { title: 'Thérèse Revisited', authors: ['Émile Zola'] },
+      'Other',
+    ]);
+
+    expect(listTitles(await fetchRooms(member, query))).toEqual([
+      'Thérèse Revisited',
+    ]);
+  },
+);
+
+test('two pages list 45 rooms once each', async () => {
+  const member = await server.createMember();
+  await addBooks(
+    member,
+    Array.from({ length: 45 }, (_, index) => `Atlas ${index + 1}`),
+  );
+
+  const firstPage = await member.api.chat.listRooms.query({});
+  const lastPage = await member.api.chat.listRooms.query({
+    cursor: firstPage.nextCursor,
+  });
+
+  expect(
+    new Set(listTitles([...firstPage.items, ...lastPage.items])).size,
+  ).toBe(45);
+  expect(lastPage.items).toHaveLength(5);
+  expect(lastPage.nextCursor).toBeNull();
+});
+
+describe('the unread count', () => {
+  test('counts the messages after the read sequence', async () => {
+    const { ada, ben, room } = await createRoom(server);
+    for (const body of ['One', 'Two', 'Three']) {
+      await sendMessage(ben, room, body);
+    }
+
+    await ada.api.chat.markRead.mutate({ channel: room, sequence: 1 });
+
+    expect(await fetchRooms(ada)).toMatchObject([{ unreadCount: 2 }]);
+    expect(await ada.api.chat.countUnreadRooms.query()).toBe(1);
+  });
+
+  test('is not raised by a stale read sequence', async () => {
+    const { ada, ben, room } = await createRoom(server);
+    await sendMessage(ben, room, 'One');
+    await ada.api.chat.markRead.mutate({ channel: room, sequence: 1 });
+
+    await ada.api.chat.markRead.mutate({ channel: room, sequence: 0 });
+
+    expect(await ada.api.chat.countUnreadRooms.query()).toBe(0);
+  });
+
+  test('is not suppressed by a read sequence from the future', async () => {
+    const { ada, ben, room } = await createRoom(server);
+    await sendMessage(ben, room, 'One');
+    await ada.api.chat.markRead.mutate({ channel: room, sequence: 1000 });
+
+    await sendMessage(ben, room, 'Two');
+
+    expect(await fetchRooms(ada)).toMatchObject([{ unreadCount: 1 }]);
+  });
+
+  test('omits messages from before the member added the book', async () => {
+    const { ben, title, room } = await createRoom(server);
+    await sendMessage(ben, room, 'Before');
+    const newcomer = await server.createMember();
+    await addBook(newcomer, title);
+
+    await sendMessage(ben, room, 'After');
+
+    expect(await fetchRooms(newcomer)).toMatchObject([{ unreadCount: 1 }]);
+  });
+
+  test('stops at 100', async () => {
+    const ownServer = await startIsolatedServer();
+    const { ada, ben, room } = await createRoom(ownServer);
+
+    await sendNumberedMessages(ownServer, ben, room, 102);
+
+    expect(await fetchRooms(ada)).toMatchObject([{ unreadCount: 100 }]);
+  });
+});
+
+describe('the preview of a spoiler for the first half', () => {
+  test.each([
+    [1, null],
+    [2, 'She leaves'],
+  ])('at progress %i has the excerpt %s', async (progress, excerpt) => {
+    const { ben, title, room } = await createRoom(server);
+    const reader = await server.createMember();
+    const { entryId } = await addBook(reader, title, 'reading');
+    await sendChanges(reader, [{ type: 'setProgress', entryId, progress }]);
+
+    await sendMessage(ben, room, 'She leaves', { spoilerLevel: 2 });
+
+    expect(await fetchRooms(reader)).toMatchObject([
+      { lastMessage: { excerpt } },
+    ]);
+  });
+
+  test('is shown to a member who has finished the book', async () => {
+    const { ada, ben, room } = await createRoom(server);
+
+    await sendMessage(ben, room, 'She leaves', { spoilerLevel: 2 });
+
+    expect(await fetchRooms(ada)).toMatchObject([
+      { lastMessage: { excerpt: 'She leaves' } },
+    ]);
+  });
+});
