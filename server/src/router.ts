@@ -1,6 +1,6 @@
 import { authRouter } from './features/auth/router';
 import type { ExternalCatalogue } from './features/catalogue/providers/external-catalogue';
-import { createBooksRouter } from './features/catalogue/router';
+import { createCatalogueRouter } from './features/catalogue/router';
 import { chatRouter } from './features/chat/router';
 import { digestsRouter } from './features/digests/router';
 import { exportsRouter } from './features/exports/router';
@@ -24,7 +24,7 @@ export function createAppRouter({
 }: RouterDependencies) {
   return createRouter({
     auth: authRouter,
-    books: createBooksRouter(externalCatalogues),
+    catalogue: createCatalogueRouter(externalCatalogues),
     chat: chatRouter,
     digests: digestsRouter,
     exports: exportsRouter,

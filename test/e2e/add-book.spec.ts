@@ -211,7 +211,7 @@ test('a typed unknown ISBN is learned for a book that the member already has', a
   await pressButton(page, 'OK');
 
   await expect
-    .poll(() => member.api.books.findBookByIsbn.query({ isbn13 }))
+    .poll(() => member.api.catalogue.findBookByIsbn.query({ isbn13 }))
     .toMatchObject({ title: 'Quillfort' });
 });
 

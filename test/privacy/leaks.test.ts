@@ -157,7 +157,7 @@ test('the log holds no code, token, address, search or message text', async () =
     messageId: message.id,
   });
 
-  expect(log).toContain('"procedure":"books.searchBooks"');
+  expect(log).toContain('"procedure":"catalogue.searchBooks"');
   expect(log).not.toMatch(
     new RegExp(`qzx|127\\.0\\.0\\.1|\\b${code}\\b|${owner.token}`, 'i'),
   );

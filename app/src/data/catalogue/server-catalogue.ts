@@ -4,10 +4,10 @@ import type { Catalogue } from './catalogue';
 /** The server's table, which also holds the books that members have added. */
 export function createServerCatalogue({ books }: ApiClient): Catalogue {
   return {
-    searchBooks: (query) => books.searchBooks.query({ query }),
-    findBookByIsbn: (isbn13) => books.findBookByIsbn.query({ isbn13 }),
+    searchBooks: (query) => catalogue.searchBooks.query({ query }),
+    findBookByIsbn: (isbn13) => catalogue.findBookByIsbn.query({ isbn13 }),
     async listPopularBooks(limit) {
-      return (await books.listMostReadBooks.query()).slice(0, limit);
+      return (await catalogue.listMostReadBooks.query()).slice(0, limit);
     },
   };
 }

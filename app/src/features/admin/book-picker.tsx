@@ -38,7 +38,7 @@ function SearchResults({
 }: BookSearchProps & { searchText: string }): ReactNode {
   const trpc = useTRPC();
   const query = useQuery(
-    trpc.books.searchBooks.queryOptions({ query: searchText }),
+    trpc.catalogue.searchBooks.queryOptions({ query: searchText }),
   );
   if (!query.data) {
     return <QueryFallback query={query} />;

@@ -15,7 +15,9 @@ import { createDetachIsbnAction } from './admin-actions';
 
 function IsbnLookupResult({ isbn13 }: { isbn13: string }): ReactNode {
   const trpc = useTRPC();
-  const query = useQuery(trpc.books.findBookByIsbn.queryOptions({ isbn13 }));
+  const query = useQuery(
+    trpc.catalogue.findBookByIsbn.queryOptions({ isbn13 }),
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const book = query.data;
 

@@ -27,13 +27,13 @@ describe('after a merge', async () => {
   });
 
   test("the source's ISBN finds the target", async () => {
-    const book = await member.api.books.findBookByIsbn.query(source);
+    const book = await member.api.catalogue.findBookByIsbn.query(source);
 
     expect(book?.id).toBe(targetId);
   });
 
   test("a search for the source's title finds only the target", async () => {
-    const books = await member.api.books.searchBooks.query({
+    const books = await member.api.catalogue.searchBooks.query({
       query: 'quillhaf',
     });
 
@@ -57,7 +57,9 @@ describe('detachIsbn', () => {
     });
 
     expect(await runDetachIsbn(isbn13)).toBe(true);
-    expect(await member.api.books.findBookByIsbn.query({ isbn13 })).toBeNull();
+    expect(
+      await member.api.catalogue.findBookByIsbn.query({ isbn13 }),
+    ).toBeNull();
     expect(await readBookRow(server, bookId)).toMatchObject({ isbn13: null });
   });
 

@@ -11,7 +11,7 @@ import { findBookByIsbn, searchBooks } from './search/find-books';
 import { listMostReadBooks } from './search/most-read-books';
 import { resolveBooks } from '../books/resolve-books';
 
-export function createBooksRouter(externalCatalogues: ExternalCatalogue[]) {
+export function createCatalogueRouter(externalCatalogues: ExternalCatalogue[]) {
   return createRouter({
     searchBooks: memberProcedure
       .input(bookSearchSchema)

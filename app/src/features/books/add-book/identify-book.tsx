@@ -25,7 +25,7 @@ export function IdentifyBook({
   ...finderProps
 }: IdentifyBookProps): ReactNode {
   const { mutate: learnIsbn } = useMutation(
-    useTRPC().books.learnIsbn.mutationOptions(),
+    useTRPC().catalogue.learnIsbn.mutationOptions(),
   );
   // A rejected ISBN would resolve to the wrong book again.
   const unknownIsbn = isRejected ? null : isbn13;

@@ -43,13 +43,13 @@ export function useBookSearch(text: string): BookSearch {
   const bundled = useCatalogueSearch('bundled', text);
   const server = useCatalogueSearch('server', isOnline ? debouncedText : '');
   const external = useQuery(
-    trpc.books.searchExternalBooks.queryOptions(
+    trpc.catalogue.searchExternalBooks.queryOptions(
       { query: query.value },
       { enabled: false },
     ),
   );
   const { data: externalSources = [] } = useQuery(
-    trpc.books.listExternalSources.queryOptions(),
+    trpc.catalogue.listExternalSources.queryOptions(),
   );
 
   const books = useMemo(

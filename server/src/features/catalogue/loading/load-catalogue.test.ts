@@ -158,6 +158,6 @@ test("a catalogue corrects a member's wrong ISBN", async () => {
     await writeCatalogue({ title: 'Right Book', isbns: [isbn13] }),
   );
 
-  const book = await member.api.books.findBookByIsbn.query({ isbn13 });
+  const book = await member.api.catalogue.findBookByIsbn.query({ isbn13 });
   expect(book?.title).toBe('Right Book');
 });

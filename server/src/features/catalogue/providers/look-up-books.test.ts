@@ -57,7 +57,7 @@ async function startServers({
 test('external catalogues are off without their config', async () => {
   const member = await (await startIsolatedServer()).createMember();
 
-  expect(await member.api.books.listExternalSources.query()).toEqual([]);
+  expect(await member.api.catalogue.listExternalSources.query()).toEqual([]);
 });
 
 test('an ordinary search makes no external request', async () => {

@@ -11,12 +11,12 @@ const owner = await server.createMember();
 const searcher = await server.createMember();
 
 async function searchTitles(query: string) {
-  const books = await searcher.api.books.searchBooks.query({ query });
+  const books = await searcher.api.catalogue.searchBooks.query({ query });
   return books.map((book) => book.title);
 }
 
 async function findTitleByIsbn(isbn13: string) {
-  const book = await searcher.api.books.findBookByIsbn.query({ isbn13 });
+  const book = await searcher.api.catalogue.findBookByIsbn.query({ isbn13 });
   return book?.title ?? null;
 }
 
@@ -79,7 +79,11 @@ describe('findBookByIsbn', () => {
     const isbn13 = '9781861972712';
     await addBook(owner, { title: 'Smoke', authors });
 
-    await owner.api.books.learnIsbn.mutate({ title: 'Smoke', authors, isbn13 });
+    await owner.api.catalogue.learnIsbn.mutate({
+      title: 'Smoke',
+      authors,
+      isbn13,
+    });
 
     expect(await findTitleByIsbn(isbn13)).toBe('Smoke');
   });

@@ -6,7 +6,7 @@ async function listMostReadTitles(
   server: Awaited<ReturnType<typeof startIsolatedServer>>,
 ) {
   const newcomer = await server.createMember();
-  const books = await newcomer.api.books.listMostReadBooks.query();
+  const books = await newcomer.api.catalogue.listMostReadBooks.query();
   return books.map((book) => book.title);
 }
 
