@@ -1,0 +1,5 @@
+export function createDigestsExamples() {
+  return {
+    'digests.updatePreferences': { isEnabled: true, frequency: 'daily' },
+  };
+}

@@ -1,0 +1,6 @@
+export function createExportsExamples() {
+  return {
+    'exports.exportBooks': {},
+    'exports.exportMemberData': {},
+  };
+}
