@@ -1,4 +1,6 @@
+import { activityRouter } from './features/activity/router';
 import { authRouter } from './features/auth/router';
+import { booksRouter } from './features/books/router';
 import type { ExternalCatalogue } from './features/catalogue/providers/external-catalogue';
 import { createCatalogueRouter } from './features/catalogue/router';
 import { chatRouter } from './features/chat/router';
@@ -23,7 +25,9 @@ export function createAppRouter({
   peopleIndex,
 }: RouterDependencies) {
   return createRouter({
+    activity: activityRouter,
     auth: authRouter,
+    books: booksRouter,
     catalogue: createCatalogueRouter(externalCatalogues),
     chat: chatRouter,
     digests: digestsRouter,

@@ -22,6 +22,16 @@ import { RoomScreen } from '../features/chat/rooms/room-screen';
 import { BlockedMembersScreen } from '../features/people/safety/blocked-members-screen';
 import { PileReview } from '../features/wheel/pile-review/pile-review';
 import { WheelProvider } from '../state/wheel/wheel-provider';
+import { BookPageScreen } from '../features/books/book-page/book-page-screen';
+import { SuggestionsScreen } from '../features/books/suggestions/suggestions-screen';
+import { ActivityScreen } from '../features/people/activity/activity-screen';
+import { FollowingScreen } from '../features/people/following/following-screen';
+import { ChooseFiveScreen } from '../features/account/onboarding/choose-five-screen';
+import { GroupScreen } from '../features/chat/groups/group-screen';
+import { NewGroupScreen } from '../features/chat/groups/new-group-screen';
+import { MyReadingScreen } from '../features/wheel/statistics/my-reading-screen';
+import { RecentlyRemovedScreen } from '../features/wheel/my-wheel/recently-removed-screen';
+import { ChangeEmailScreen } from '../features/account/profile/change-email-screen';
 import { MEMBER_LINKING } from './linking';
 import { NavigationRoot } from './navigation-root';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -63,6 +73,19 @@ export function MemberNavigator({
               />
               <Stack.Screen name="Room" component={RoomScreen} />
               <Stack.Screen name="Thread" component={ThreadScreen} />
+              <Stack.Screen name="BookPage" component={BookPageScreen} />
+              <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+              <Stack.Screen name="Activity" component={ActivityScreen} />
+              <Stack.Screen name="Following" component={FollowingScreen} />
+              <Stack.Screen name="ChooseFive" component={ChooseFiveScreen} />
+              <Stack.Screen name="Group" component={GroupScreen} />
+              <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+              <Stack.Screen name="MyReading" component={MyReadingScreen} />
+              <Stack.Screen
+                name="RecentlyRemoved"
+                component={RecentlyRemovedScreen}
+              />
+              <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
               <Stack.Screen name="EditProfile" component={EditProfileScreen} />
               <Stack.Screen
                 name="InviteFriends"

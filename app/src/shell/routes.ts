@@ -19,15 +19,26 @@ export type StackParams = {
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Onboarding: undefined;
-  AddBook: { target?: EntryState } | undefined;
+  AddBook: { target?: EntryState; fiveSlot?: number } | undefined;
   ScanBook: undefined;
   Import: undefined;
   Export: undefined;
   Five: undefined;
   ShareFive: undefined;
   MemberWheel: { memberId: string };
-  Room: { bookId: string };
+  Room: { bookId: string; draft?: string; messageId?: string };
   Thread: { memberId: string; draft?: string };
+  /** `bookKey` is a book's id, or the work key of a catalogue book. */
+  BookPage: { bookKey: string };
+  Suggestions: undefined;
+  Activity: undefined;
+  Following: undefined;
+  ChooseFive: undefined;
+  Group: { groupId: string; messageId?: string };
+  NewGroup: { bookId?: string; inviteeIds?: string[] } | undefined;
+  MyReading: undefined;
+  RecentlyRemoved: undefined;
+  ChangeEmail: undefined;
   EditProfile: undefined;
   InviteFriends: undefined;
   Feedback: undefined;

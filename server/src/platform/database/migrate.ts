@@ -9,6 +9,15 @@ import * as chat from './migrations/0006-chat';
 import * as moderation from './migrations/0007-moderation';
 import * as digests from './migrations/0008-digests';
 import * as deletedAccountSessions from './migrations/0009-deleted-account-sessions';
+import * as accounts from './migrations/0010-accounts';
+import * as entryRecords from './migrations/0011-entry-records';
+import * as sharedBooks from './migrations/0012-shared-books';
+import * as catalogue from './migrations/0013-catalogue';
+import * as importHistory from './migrations/0014-import-history';
+import * as conversation from './migrations/0015-conversation';
+import * as activity from './migrations/0016-activity';
+import * as reportedTexts from './migrations/0017-reported-texts';
+import * as discovery from './migrations/0018-discovery';
 
 /** Append only: a released migration is never edited or renamed. */
 const MIGRATIONS = {
@@ -21,6 +30,15 @@ const MIGRATIONS = {
   '0007-moderation': moderation,
   '0008-digests': digests,
   '0009-deleted-account-sessions': deletedAccountSessions,
+  '0010-accounts': accounts,
+  '0011-entry-records': entryRecords,
+  '0012-shared-books': sharedBooks,
+  '0013-catalogue': catalogue,
+  '0014-import-history': importHistory,
+  '0015-conversation': conversation,
+  '0016-activity': activity,
+  '0017-reported-texts': reportedTexts,
+  '0018-discovery': discovery,
 };
 
 /** Safe to run concurrently: kysely takes an advisory lock for the transaction. */

@@ -1,4 +1,6 @@
 import type { BookTables } from './tables/books';
+import type { ActivityTables } from './tables/activity';
+import type { CatalogueTables } from './tables/catalogue';
 import type { ChatTables } from './tables/chat';
 import type { DigestTables } from './tables/digests';
 import type { ImportTables } from './tables/imports';
@@ -12,6 +14,8 @@ export type Schema = MemberTables &
   WheelTables &
   ImportTables &
   PeopleTables &
+  ActivityTables &
+  CatalogueTables &
   ChatTables &
   ModerationTables &
   DigestTables;

@@ -1,0 +1,3 @@
+import { createRouter } from '../../platform/http/trpc';
+
+export const activityRouter = createRouter({});
