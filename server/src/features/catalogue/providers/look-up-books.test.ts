@@ -38,7 +38,7 @@ async function startServers({
     },
   });
   const member = await server.createMember();
-  const api = member.api.books;
+  const api = member.api.catalogue;
   const searchBooks = (query = 'quill') =>
     api.searchExternalBooks.query({ query });
   const searchTitles = async (query?: string) =>
