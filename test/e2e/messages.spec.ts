@@ -4,7 +4,7 @@ import {
   fetchBodies,
   sendMessage,
   sendNumberedMessages,
-  toThreadChannel,
+  toConversationChannel,
 } from '../support/chat-helpers';
 import { addBook, removeEntry } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
@@ -19,7 +19,12 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 async function createAdaAndBen(server: ScratchServer) {
   const ada = await createCorrespondent(server, 'Ada');
   const ben = await createCorrespondent(server, 'Ben');
-  return { ada, ben, toBen: toThreadChannel(ben), path: `/messages/${ada.id}` };
+  return {
+    ada,
+    ben,
+    toBen: toConversationChannel(ben),
+    path: `/messages/${ada.id}`,
+  };
 }
 
 test('two browsers talk live in a thread, and a deletion reaches both', async ({

@@ -25,7 +25,9 @@ test('blocking from a wheel removes the member from People', async ({
   browserMonitor,
 }) => {
   // The closing screen refetches the wheel, which the block now hides.
-  browserMonitor.allowConsoleError(/404.*(getMemberWheel|getThreadAccess)/);
+  browserMonitor.allowConsoleError(
+    /404.*(getMemberWheel|getConversationAccess)/,
+  );
   const ada = await createReader(server, 'Ada', ['Emma']);
   await createReader(server, 'Ben', ['Emma']);
   await openAsMember(page, ada, '/people');

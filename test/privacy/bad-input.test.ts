@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import {
   createCorrespondent,
   sendMessage,
-  toThreadChannel,
+  toConversationChannel,
 } from '../support/chat-helpers';
 import { openSocket } from '../support/chat-socket';
 import { createAdmin } from '../support/people-helpers';
@@ -67,7 +67,11 @@ async function createCaller() {
   const admin = await createAdmin(server);
   const [book] = await addBooks(admin, ['Winter Orchard', 'Salt Road']);
   const friend = await createCorrespondent(server);
-  const message = await sendMessage(friend, toThreadChannel(admin), 'Hello');
+  const message = await sendMessage(
+    friend,
+    toConversationChannel(admin),
+    'Hello',
+  );
   return {
     token: admin.token,
     ids: { ...book, memberId: friend.id, messageId: message.id },

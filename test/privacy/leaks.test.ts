@@ -8,7 +8,7 @@ import {
   createCorrespondent,
   sendMessage,
   toRoomChannel,
-  toThreadChannel,
+  toConversationChannel,
 } from '../support/chat-helpers';
 import { openSocket } from '../support/chat-socket';
 import { startIsolatedServer } from '../support/test-server';
@@ -37,7 +37,7 @@ async function plantMarkers(server) {
   });
   const message = await sendMessage(
     owner,
-    toThreadChannel(friend),
+    toConversationChannel(friend),
     'qzxmessage',
   );
   return { owner, friend, sharedBook, privateBook, message };
@@ -109,15 +109,15 @@ test("no frame on a third member's socket holds a marker", async () => {
   const sharedRoom = toRoomChannel(sharedBook.bookId);
   const privateRoom = toRoomChannel(privateBook.bookId);
   for (const channel of [
-    toThreadChannel(owner),
-    toThreadChannel(friend),
+    toConversationChannel(owner),
+    toConversationChannel(friend),
     privateRoom,
     sharedRoom,
   ]) {
     await socket.subscribe(channel);
   }
 
-  await sendMessage(owner, toThreadChannel(friend), 'qzxmessage');
+  await sendMessage(owner, toConversationChannel(friend), 'qzxmessage');
   await sendMessage(owner, privateRoom, 'qzxbook');
   await sendMessage(owner, sharedRoom, 'Hello, room');
   await socket.waitForBody('Hello, room');

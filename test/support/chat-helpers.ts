@@ -11,7 +11,7 @@ export function toRoomChannel(bookId: string): Channel {
   return { kind: 'room', id: bookId };
 }
 
-export function toThreadChannel(otherMember: { id: string }): Channel {
+export function toConversationChannel(otherMember: { id: string }): Channel {
   return { kind: 'thread', id: otherMember.id };
 }
 
@@ -75,7 +75,12 @@ export async function createCorrespondent(
 export async function createThread(server: ScratchServer) {
   const ada = await createCorrespondent(server);
   const ben = await createCorrespondent(server);
-  return { ada, ben, toAda: toThreadChannel(ada), toBen: toThreadChannel(ben) };
+  return {
+    ada,
+    ben,
+    toAda: toConversationChannel(ada),
+    toBen: toConversationChannel(ben),
+  };
 }
 
 /** Creates Ada and Ben in a room or a thread, for tests that cover both. */

@@ -82,7 +82,7 @@ export const MEMBER_LINKING: LinkingOptions<StackParams> = {
       ShareFive: 'five/share',
       MemberWheel: `people/:memberId(${UUID_PATTERN})`,
       Room: `rooms/:bookId(${UUID_PATTERN})`,
-      Thread: `messages/:memberId(${UUID_PATTERN})`,
+      Conversation: `messages/:memberId(${UUID_PATTERN})`,
       BookPage: 'books/:bookKey',
       Suggestions: 'people/suggestions',
       Activity: 'people/activity',

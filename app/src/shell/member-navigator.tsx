@@ -12,7 +12,7 @@ import { InviteFriendsScreen } from '../features/people/invites/invite-friends-s
 import { InviteLandingScreen } from '../features/people/invites/invite-landing-screen';
 import { ScanInviteScreen } from '../features/people/invites/scan-invite-screen';
 import { MemberWheelScreen } from '../features/wheel/member-wheel/member-wheel-screen';
-import { ThreadScreen } from '../features/chat/threads/thread-screen';
+import { ConversationScreen } from '../features/chat/conversations/conversation-screen';
 import { OnboardingScreen } from '../features/account/onboarding/onboarding-screen';
 import { DeleteAccountScreen } from '../features/account/profile/delete-account-screen';
 import { EditProfileScreen } from '../features/account/profile/edit-profile-screen';
@@ -72,7 +72,10 @@ export function MemberNavigator({
                 options={{ fullScreenGestureEnabled: false }}
               />
               <Stack.Screen name="Room" component={RoomScreen} />
-              <Stack.Screen name="Thread" component={ThreadScreen} />
+              <Stack.Screen
+                name="Conversation"
+                component={ConversationScreen}
+              />
               <Stack.Screen name="BookPage" component={BookPageScreen} />
               <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
               <Stack.Screen name="Activity" component={ActivityScreen} />

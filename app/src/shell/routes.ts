@@ -27,7 +27,7 @@ export type StackParams = {
   ShareFive: undefined;
   MemberWheel: { memberId: string };
   Room: { bookId: string; draft?: string; messageId?: string };
-  Thread: { memberId: string; draft?: string };
+  Conversation: { memberId: string; draft?: string };
   /** `bookKey` is a book's id, or the work key of a catalogue book. */
   BookPage: { bookKey: string };
   Suggestions: undefined;

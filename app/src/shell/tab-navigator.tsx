@@ -9,7 +9,7 @@ import Users from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCounts } from '../state/chat/use-unread-counts';
-import { MessagesScreen } from '../features/chat/threads/messages-screen';
+import { ConversationListScreen } from '../features/chat/conversations/conversation-list-screen';
 import { MyWheelScreen } from '../features/wheel/my-wheel/my-wheel-screen';
 import { PeopleScreen } from '../features/people/matches/people-screen';
 import { ProfileScreen } from '../features/account/profile/profile-screen';
@@ -83,7 +83,7 @@ export function TabNavigator(): ReactNode {
       />
       <Tab.Screen
         name="Messages"
-        component={MessagesScreen}
+        component={ConversationListScreen}
         options={createTabOptions('Messages', MessageCircle, messageCount)}
       />
       <Tab.Screen

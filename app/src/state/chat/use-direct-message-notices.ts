@@ -12,8 +12,8 @@ function isThreadVisible(
   route: Route<string> | undefined,
   memberId: string,
 ): boolean {
-  return route?.name === 'Thread'
-    ? (route.params as StackParams['Thread']).memberId === memberId
+  return route?.name === 'Conversation'
+    ? (route.params as StackParams['Conversation']).memberId === memberId
     : route?.name === 'Messages';
 }
 
@@ -37,7 +37,7 @@ export function useDirectMessageNotices(client: ChatClient): void {
           action: {
             label: 'Reply',
             onPress: () =>
-              navigation.navigate('Thread', { memberId: author.id }),
+              navigation.navigate('Conversation', { memberId: author.id }),
           },
         });
       }),

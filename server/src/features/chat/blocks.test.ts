@@ -143,9 +143,9 @@ describe.each(['Ada blocks Ben', 'Ben blocks Ada'])('after %s', (direction) => {
       unreadCount: 0,
       latestUnread: null,
     });
-    expect((await ada.api.chat.listThreads.query({})).items).toMatchObject([
-      { unreadCount: 0 },
-    ]);
+    expect(
+      (await ada.api.chat.listConversations.query({})).items,
+    ).toMatchObject([{ unreadCount: 0 }]);
   });
 });
 

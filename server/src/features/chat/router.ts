@@ -12,11 +12,11 @@ import { memberProcedure } from '../auth/procedures';
 import { deleteOwnMessage } from './messages/delete-message';
 import { getRoom } from './rooms/get-room';
 import { countUnreadRooms, listRooms } from './rooms/list-rooms';
-import { listThreads } from './threads/list-threads';
+import { listConversations } from './conversations/list-conversations';
 import { listMessages } from './messages/read-messages';
 import { markRead } from './messages/read-state';
 import { sendMessage } from './messages/send-message';
-import { getThreadAccess } from '../access/thread-access';
+import { getConversationAccess } from '../access/conversation-access';
 
 const offsetSchema = z.int32().nonnegative().nullish();
 const querySchema = bookSearchSchema.shape.query.default('');
@@ -41,16 +41,16 @@ export const chatRouter = createRouter({
       getRoom(ctx.database, ctx.memberId, input.bookId),
     ),
 
-  listThreads: memberProcedure
+  listConversations: memberProcedure
     .input(z.object({ cursor: offsetSchema }))
     .query(({ ctx, input }) =>
-      listThreads(ctx.database, ctx.memberId, input.cursor ?? 0),
+      listConversations(ctx.database, ctx.memberId, input.cursor ?? 0),
     ),
 
-  getThreadAccess: memberProcedure
+  getConversationAccess: memberProcedure
     .input(memberInputSchema)
     .query(({ ctx, input }) =>
-      getThreadAccess(ctx.database, ctx.memberId, input.memberId),
+      getConversationAccess(ctx.database, ctx.memberId, input.memberId),
     ),
 
   listMessages: memberProcedure

@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
-import { countUnreadDirectMessages } from '../chat/threads/inbox';
+import { countUnreadDirectMessages } from '../chat/conversations/inbox';
 import { buildDigestMail } from './digest-mail';
 import {
   claimRecipient,

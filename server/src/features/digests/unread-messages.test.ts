@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { startDigestFixture } from '../../../../test/support/digest-fixture';
 import {
   sendMessage,
-  toThreadChannel,
+  toConversationChannel,
 } from '../../../../test/support/chat-helpers';
 
 const { smtp, sendDigests, createSubscriber, createReader } =
@@ -11,7 +11,7 @@ const { smtp, sendDigests, createSubscriber, createReader } =
 async function createSubscriberWithUnreadMessage() {
   const ada = await createReader('Ada', ['Emma', 'Dune']);
   const subscriber = await createSubscriber(['Emma', 'Dune']);
-  await sendMessage(ada, toThreadChannel(subscriber), 'Confidential');
+  await sendMessage(ada, toConversationChannel(subscriber), 'Confidential');
   return subscriber;
 }
 

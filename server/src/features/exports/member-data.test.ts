@@ -3,7 +3,7 @@ import {
   createCorrespondent,
   sendMessage,
   toRoomChannel,
-  toThreadChannel,
+  toConversationChannel,
 } from '../../../../test/support/chat-helpers';
 import { createImportRequest } from '../../../../test/support/imports-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
@@ -26,8 +26,8 @@ await sendMessage(
   toRoomChannel(ada.entries[0].bookId),
   'Marker in a room',
 );
-await sendMessage(ada, toThreadChannel(ben), 'Marker to Ben');
-await sendMessage(ben, toThreadChannel(ada), 'Marker to Ada');
+await sendMessage(ada, toConversationChannel(ben), 'Marker to Ben');
+await sendMessage(ben, toConversationChannel(ada), 'Marker to Ada');
 await ada.api.members.sendFeedback.mutate({ body: 'Marker feedback' });
 await ada.api.moderation.createReport.mutate({
   target: { kind: 'member', memberId: cleo.id },

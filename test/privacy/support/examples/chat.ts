@@ -6,13 +6,13 @@ export function createChatExamples({ memberId, bookId, messageId, text }) {
     'chat.countUnreadRooms': {},
     'chat.deleteMessage': { messageId },
     'chat.getRoom': { bookId },
-    'chat.getThreadAccess': { memberId },
+    'chat.getConversationAccess': { memberId },
     'chat.listMessages': {
       channel: { kind: 'thread', id: memberId },
       beforeSequence: 99,
     },
     'chat.listRooms': { query: text, cursor: 0 },
-    'chat.listThreads': { cursor: 0 },
+    'chat.listConversations': { cursor: 0 },
     'chat.markRead': { channel, sequence: 1 },
     'chat.sendMessage': {
       id: randomUUID(),

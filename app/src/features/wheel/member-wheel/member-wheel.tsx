@@ -69,7 +69,7 @@ export function MemberWheel({
     selection && data.entries.find(({ id }) => id === selection.entryId);
 
   function openThread(draft?: string): void {
-    navigation.navigate('Thread', {
+    navigation.navigate('Conversation', {
       memberId: member.id,
       ...(draft && { draft }),
     });

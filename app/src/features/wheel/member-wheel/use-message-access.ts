@@ -13,7 +13,7 @@ export interface MessageAccess {
 export function useMessageAccess(memberId: string): MessageAccess {
   const trpc = useTRPC();
   const { data, error, isFetched, refetch } = useQuery(
-    trpc.chat.getThreadAccess.queryOptions({ memberId }),
+    trpc.chat.getConversationAccess.queryOptions({ memberId }),
   );
   useRefetchOnFocus(refetch);
   return {

@@ -6,7 +6,7 @@ import {
   createThread,
   sendMessage,
   sendNumberedMessages,
-  toThreadChannel,
+  toConversationChannel,
 } from '../../../../../test/support/chat-helpers';
 import { openSocket } from '../../../../../test/support/chat-socket';
 import { startSharedServer } from '../../../../../test/support/test-server';
@@ -141,7 +141,7 @@ describe('a direct message', () => {
     await socket.subscribe(toBen);
 
     await sendMessage(ada, toBen, 'Secret');
-    await sendMessage(ada, toThreadChannel(cleo), 'For Cleo');
+    await sendMessage(ada, toConversationChannel(cleo), 'For Cleo');
 
     await socket.waitForBody('For Cleo');
     expect(JSON.stringify(socket.frames)).not.toContain('Secret');

@@ -1,6 +1,6 @@
 import type { Inbox } from '@book-lovers/core/chat/socket-protocol';
 import type { ServerContext } from '../../../platform/context';
-import { listInboxes } from '../threads/inbox';
+import { listInboxes } from '../conversations/inbox';
 import { sendFrame, type Connection } from './connection';
 import { verifySessions } from './subscriber-access';
 import { ThrottledTask } from './throttled-task';

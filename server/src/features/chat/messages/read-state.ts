@@ -2,7 +2,7 @@ import type { Channel } from '@book-lovers/core/chat/channel';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../../platform/context';
 import type { Database } from '../../../platform/database/database';
-import { unreadThreadMessages } from '../threads/inbox';
+import { unreadThreadMessages } from '../conversations/inbox';
 import { publishInboxChange } from '../delivery/notifications';
 
 interface ReadPosition {

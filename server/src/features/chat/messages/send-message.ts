@@ -19,7 +19,7 @@ import {
   withNextSequence,
   type Stream,
 } from './stream';
-import { getThreadAccess } from '../../access/thread-access';
+import { getConversationAccess } from '../../access/conversation-access';
 
 interface SendScope {
   transaction: DatabaseTransaction;
@@ -125,7 +125,11 @@ async function insertDirectMessage(
   { id, channel, body }: NewMessage,
 ): Promise<void> {
   const { transaction, clock, senderId, stream } = scope;
-  const { refusal } = await getThreadAccess(transaction, senderId, channel.id);
+  const { refusal } = await getConversationAccess(
+    transaction,
+    senderId,
+    channel.id,
+  );
   if (refusal) {
     throw new TRPCError({ code: 'FORBIDDEN', message: refusal });
   }

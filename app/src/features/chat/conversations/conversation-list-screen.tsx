@@ -18,11 +18,11 @@ const styles = StyleSheet.create({
   notice: { paddingHorizontal: SCREEN_MARGIN },
 });
 
-export function MessagesScreen(): ReactNode {
+export function ConversationListScreen(): ReactNode {
   const trpc = useTRPC();
   const navigation = useNavigation();
   const threads = useInfiniteQuery(
-    trpc.chat.listThreads.infiniteQueryOptions(
+    trpc.chat.listConversations.infiniteQueryOptions(
       {},
       { getNextPageParam: (page) => page.nextCursor },
     ),
@@ -47,7 +47,7 @@ export function MessagesScreen(): ReactNode {
             placeholder="No messages"
             unreadCount={unreadCount}
             onPress={() =>
-              navigation.navigate('Thread', { memberId: member.id })
+              navigation.navigate('Conversation', { memberId: member.id })
             }
           />
         )}

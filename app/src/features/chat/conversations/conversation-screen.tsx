@@ -13,22 +13,22 @@ import { TimelineView } from '../timeline/timeline-view';
 import { useChannel } from '../../../state/chat/use-channel';
 import { CommonBooks } from '../../people/matches/common-books';
 import { MemberMenu } from '../../people/safety/member-menu';
-import { useThreadAccess } from './use-thread-access';
+import { useConversationAccess } from './use-conversation-access';
 
 const useStyles = createStylesHook((colors) => ({
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
   commonBooks: { paddingHorizontal: SCREEN_MARGIN },
 }));
 
-export function ThreadScreen({
+export function ConversationScreen({
   route,
   navigation,
-}: ScreenProps<'Thread'>): ReactNode {
+}: ScreenProps<'Conversation'>): ReactNode {
   const { memberId, draft } = route.params;
   const styles = useStyles();
   const stores = useChannel({ kind: 'thread', id: memberId });
   const { outbox } = stores;
-  const { member, isMemberVisible, refusal, isLoading } = useThreadAccess(
+  const { member, isMemberVisible, refusal, isLoading } = useConversationAccess(
     memberId,
     outbox,
   );

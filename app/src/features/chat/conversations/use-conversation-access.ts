@@ -8,17 +8,19 @@ import { useTRPC } from '../../../state/connection/trpc';
 import { useRefetchOnInboxChange } from './use-refetch-on-inbox-change';
 
 /** The access fields are absent while loading, and offline with no cached reply. */
-type ThreadAccessState = Partial<ApiOutputs['chat']['getThreadAccess']> & {
+type ConversationAccessState = Partial<
+  ApiOutputs['chat']['getConversationAccess']
+> & {
   isLoading: boolean;
 };
 
-export function useThreadAccess(
+export function useConversationAccess(
   memberId: string,
   outbox: Outbox,
-): ThreadAccessState {
+): ConversationAccessState {
   const trpc = useTRPC();
   const { data, error, isFetched, refetch } = useQuery(
-    trpc.chat.getThreadAccess.queryOptions({ memberId }),
+    trpc.chat.getConversationAccess.queryOptions({ memberId }),
   );
   useRefetchOnInboxChange(refetch);
 

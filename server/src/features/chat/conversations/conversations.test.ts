@@ -5,7 +5,7 @@ import {
   createThread,
   fetchBodies,
   sendMessage,
-  toThreadChannel,
+  toConversationChannel,
 } from '../../../../../test/support/chat-helpers';
 import { startSharedServer } from '../../../../../test/support/test-server';
 import {
@@ -23,7 +23,7 @@ describe('the two-book rule', () => {
     const { ada, ben } = await createThread(server);
 
     expect(
-      await ada.api.chat.getThreadAccess.query({ memberId: ben.id }),
+      await ada.api.chat.getConversationAccess.query({ memberId: ben.id }),
     ).toEqual({
       member: { id: ben.id, displayName: ben.displayName },
       isMemberVisible: true,
@@ -43,7 +43,7 @@ describe('the two-book rule', () => {
       await addBook(ada, 'Salt Road', state, { isPrivate });
 
       await expect(
-        sendMessage(ada, toThreadChannel(ben), 'Hi'),
+        sendMessage(ada, toConversationChannel(ben), 'Hi'),
       ).rejects.toThrow('You share one now.');
     },
   );
@@ -77,13 +77,13 @@ describe('limits on strangers', () => {
     for (let index = 0; index < 20; index += 1) {
       await sendMessage(
         sender,
-        toThreadChannel(await createCorrespondent(server)),
+        toConversationChannel(await createCorrespondent(server)),
         'Hi',
       );
     }
     return {
       sender,
-      toNewcomer: toThreadChannel(await createCorrespondent(server)),
+      toNewcomer: toConversationChannel(await createCorrespondent(server)),
     };
   }
 
@@ -132,7 +132,9 @@ describe('the thread list', () => {
     await sendMessage(cleo, toAda, 'Hi');
     await sendMessage(ada, toBen, 'Reply');
 
-    expect((await ada.api.chat.listThreads.query({})).items).toMatchObject([
+    expect(
+      (await ada.api.chat.listConversations.query({})).items,
+    ).toMatchObject([
       {
         member: { id: ben.id },
         lastMessage: { excerpt: 'Reply' },
@@ -153,9 +155,9 @@ describe('the thread list', () => {
 
     await ada.api.chat.markRead.mutate({ channel: toBen, sequence: 1 });
 
-    expect((await ada.api.chat.listThreads.query({})).items).toMatchObject([
-      { unreadCount: 1 },
-    ]);
+    expect(
+      (await ada.api.chat.listConversations.query({})).items,
+    ).toMatchObject([{ unreadCount: 1 }]);
   });
 
   test('neither shows nor counts a deleted message', async () => {
@@ -164,9 +166,9 @@ describe('the thread list', () => {
 
     await ben.api.chat.deleteMessage.mutate({ messageId: id });
 
-    expect((await ada.api.chat.listThreads.query({})).items).toMatchObject([
-      { lastMessage: null, unreadCount: 0 },
-    ]);
+    expect(
+      (await ada.api.chat.listConversations.query({})).items,
+    ).toMatchObject([{ lastMessage: null, unreadCount: 0 }]);
   });
 });
 
@@ -185,7 +187,7 @@ test('there is no thread with oneself or with a missing member', async () => {
 
   for (const recipient of [ada, { id: randomUUID() }]) {
     await expect(
-      sendMessage(ada, toThreadChannel(recipient), 'Hi'),
+      sendMessage(ada, toConversationChannel(recipient), 'Hi'),
     ).rejects.toThrow("This member isn't available.");
   }
 });

@@ -19,7 +19,7 @@ interface ThreadRow extends MemberSummary {
 }
 
 /** Lists a member's threads, the most recently active first. */
-export async function listThreads(
+export async function listConversations(
   database: Database,
   memberId: string,
   offset: number,

@@ -4,7 +4,7 @@ import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { createMemberNotFoundError, isVisibleTo } from './visibility';
 
-export interface ThreadAccess {
+export interface ConversationAccess {
   member: MemberSummary;
   /** False after a block or a suspension, when only the old thread remains. */
   isMemberVisible: boolean;
@@ -61,11 +61,11 @@ function getRefusal(relationship: Relationship): string | null {
   return null;
 }
 
-export async function getThreadAccess(
+export async function getConversationAccess(
   database: Database,
   viewerId: string,
   otherId: string,
-): Promise<ThreadAccess> {
+): Promise<ConversationAccess> {
   const relationship = await findRelationship(database, viewerId, otherId);
   if (
     !relationship ||
