@@ -25,6 +25,7 @@ interface IconButtonProps {
   size?: number;
   isFilled?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -35,12 +36,14 @@ export function IconButton({
   size = MIN_TOUCH_SIZE,
   isFilled,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useLayoutEffect,
@@ -12,11 +13,11 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../controls/text';
 import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme';
-import { Touchable } from '../controls/touchable';
+import { GuardedPressable, Touchable } from '../controls/touchable';
 import { useAccessibilityPreferences } from '../use-accessibility-preferences';
 import { useAnnouncement } from '../use-announcement';
 import { useRequiredContext } from '../use-required-context';
@@ -26,16 +27,19 @@ const ACTION_DURATION_MS = 9000;
 const SCREEN_READER_DURATION_FACTOR = 3;
 /** Clears the header, whose buttons must stay reachable. */
 const TOP_OFFSET = 58;
+const MAX_TOAST_COUNT = 3;
 
 interface Toast {
   message: string;
+  /** A toast replaces only the one with the same key. An Undo uses its subject's id. */
+  key?: string;
   action?: { label: string; onPress: () => void };
   /** By default, a toast closes when the member leaves the screen. */
   shouldSurviveNavigation?: boolean;
 }
 
 interface OutletState {
-  toastBar: ReactNode;
+  toastBars: ReactNode;
   setOutletCount: Dispatch<SetStateAction<number>>;
 }
 
@@ -43,7 +47,12 @@ const OutletContext = createContext<OutletState | null>(null);
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
 
 const useStyles = createStylesHook((colors) => ({
-  frame: { position: 'absolute', left: SPACING.md, right: SPACING.md },
+  frame: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    gap: SPACING.xs,
+  },
   outlet: { bottom: SPACING.xs },
   toast: {
     flexDirection: 'row',
@@ -79,7 +88,7 @@ function ToastBar({ toast, onClose }: ToastBarProps): ReactNode {
 
   return (
     <View role="status" style={styles.toast}>
-      <Pressable
+      <GuardedPressable
         accessible={false}
         tabIndex={-1}
         onPress={onClose}
@@ -88,7 +97,7 @@ function ToastBar({ toast, onClose }: ToastBarProps): ReactNode {
         <Text color="background" numberOfLines={3}>
           {toast.message}
         </Text>
-      </Pressable>
+      </GuardedPressable>
       {toast.action && (
         <Touchable onPress={runAction} style={styles.action}>
           <Text variant="label" color="background" style={styles.actionLabel}>
@@ -100,6 +109,39 @@ function ToastBar({ toast, onClose }: ToastBarProps): ReactNode {
   );
 }
 
+interface ToastLifetimeProps {
+  toast: Toast;
+  onExpire: (toast: Toast) => void;
+}
+
+/** Separate from `ToastBar`, which remounts when the outlet changes. */
+function ToastLifetime({ toast, onExpire }: ToastLifetimeProps): null {
+  const { isScreenReaderEnabled } = useAccessibilityPreferences();
+  const container = useContext(NavigationContainerRefContext);
+  useAnnouncement(toast.message);
+
+  useEffect(() => {
+    const durationMs = toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const factor = isScreenReaderEnabled ? SCREEN_READER_DURATION_FACTOR : 1;
+    const timer = setTimeout(() => onExpire(toast), durationMs * factor);
+    return () => clearTimeout(timer);
+  }, [toast, isScreenReaderEnabled, onExpire]);
+
+  useEffect(() => {
+    if (!container || toast.shouldSurviveNavigation) {
+      return;
+    }
+    const routeKey = container.getCurrentRoute()?.key;
+    return container.addListener('state', () => {
+      if (container.getCurrentRoute()?.key !== routeKey) {
+        onExpire(toast);
+      }
+    });
+  }, [toast, container, onExpire]);
+
+  return null;
+}
+
 export function ToastProvider({
   children,
 }: {
@@ -107,45 +149,42 @@ export function ToastProvider({
 }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isScreenReaderEnabled } = useAccessibilityPreferences();
-  const container = useContext(NavigationContainerRefContext);
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [toasts, setToasts] = useState<Toast[]>([]);
   const [outletCount, setOutletCount] = useState(0);
-  useAnnouncement(toast?.message);
 
-  useEffect(() => {
-    if (!toast) {
-      return;
-    }
-    const durationMs = toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
-    const factor = isScreenReaderEnabled ? SCREEN_READER_DURATION_FACTOR : 1;
-    const timer = setTimeout(() => setToast(null), durationMs * factor);
-    return () => clearTimeout(timer);
-  }, [toast, isScreenReaderEnabled]);
+  const showToast = useCallback((toast: Toast) => {
+    setToasts((shownToasts) =>
+      [...shownToasts.filter(({ key }) => key !== toast.key), toast].slice(
+        -MAX_TOAST_COUNT,
+      ),
+    );
+  }, []);
+  const closeToast = useCallback((toast: Toast) => {
+    setToasts((shownToasts) => shownToasts.filter((other) => other !== toast));
+  }, []);
 
-  useEffect(() => {
-    if (!container || !toast || toast.shouldSurviveNavigation) {
-      return;
-    }
-    const routeKey = container.getCurrentRoute()?.key;
-    return container.addListener('state', () => {
-      if (container.getCurrentRoute()?.key !== routeKey) {
-        setToast(null);
-      }
-    });
-  }, [toast, container]);
-
-  const toastBar = toast && (
-    <ToastBar toast={toast} onClose={() => setToast(null)} />
-  );
+  const toastBars = toasts.map((toast) => (
+    <ToastBar
+      key={toast.key ?? ''}
+      toast={toast}
+      onClose={() => closeToast(toast)}
+    />
+  ));
   return (
-    <ShowToastContext value={setToast}>
-      <OutletContext value={{ toastBar, setOutletCount }}>
+    <ShowToastContext value={showToast}>
+      <OutletContext value={{ toastBars, setOutletCount }}>
         {children}
       </OutletContext>
-      {toastBar && outletCount === 0 && (
+      {toasts.map((toast) => (
+        <ToastLifetime
+          key={toast.key ?? ''}
+          toast={toast}
+          onExpire={closeToast}
+        />
+      ))}
+      {outletCount === 0 && (
         <View style={[styles.frame, { top: insets.top + TOP_OFFSET }]}>
-          {toastBar}
+          {toastBars}
         </View>
       )}
     </ShowToastContext>
@@ -156,7 +195,7 @@ export function ToastProvider({
 export function ToastOutlet(): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const { toastBar, setOutletCount } = useRequiredContext(OutletContext);
+  const { toastBars, setOutletCount } = useRequiredContext(OutletContext);
 
   useLayoutEffect(() => {
     if (!isFocused) {
@@ -167,11 +206,11 @@ export function ToastOutlet(): ReactNode {
   }, [isFocused, setOutletCount]);
 
   return (
-    isFocused && <View style={[styles.frame, styles.outlet]}>{toastBar}</View>
+    isFocused && <View style={[styles.frame, styles.outlet]}>{toastBars}</View>
   );
 }
 
-/** A toast replaces the previous one. An open sheet covers it, so use a `Notice` there. */
+/** An open sheet covers a toast, so use a `Notice` there. */
 export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ShowToastContext);
 }
