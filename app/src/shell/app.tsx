@@ -10,7 +10,9 @@ import type { Devices } from '../devices/devices';
 import { DevicesContext } from '../devices/devices-context';
 import { ConnectionProvider } from '../state/connection/connection-provider';
 import { SessionProvider } from '../state/session/session-provider';
+import { DoubleTapGuard } from '../ui/controls/double-tap-guard';
 import { FONT_ASSETS } from '../ui/font-assets';
+import { SheetExitLayer } from '../ui/overlays/sheet-exit';
 import { ServerUrlContext } from '../ui/server-url-context';
 import {
   createStylesHook,
@@ -27,6 +29,7 @@ const useStyles = createStylesHook((colors) => ({
   window: {
     flex: 1,
     alignItems: 'center',
+    overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
   column: {
@@ -67,6 +70,8 @@ function ThemedApp({ devices, serverUrl }: AppProps): ReactNode {
           </DevicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
+      <SheetExitLayer />
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

@@ -1,10 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import { DoubleTapGuard } from '../controls/double-tap-guard';
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flex: 1, overflow: 'hidden' } });
 
 interface OverlayProps {
   label: string;
@@ -45,7 +46,12 @@ function WindowOverlay({
   );
 }
 
-function ModalOverlay({ label, isCovered, ...props }: OverlayProps): ReactNode {
+function ModalOverlay({
+  label,
+  isCovered,
+  onRequestClose,
+  children,
+}: OverlayProps): ReactNode {
   return (
     <Modal
       transparent
@@ -53,8 +59,13 @@ function ModalOverlay({ label, isCovered, ...props }: OverlayProps): ReactNode {
       navigationBarTranslucent
       aria-label={label}
       aria-hidden={isCovered}
-      {...props}
-    />
+      onRequestClose={onRequestClose}
+    >
+      {/* On Android, a Modal is outside the root view's gesture handling. */}
+      <GestureHandlerRootView style={styles.content}>
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 

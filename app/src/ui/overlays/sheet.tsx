@@ -1,13 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/form-scroll-view';
 import { IconButton } from '../controls/icon-button';
@@ -20,9 +16,8 @@ import {
   SCREEN_MARGIN,
   SPACING,
 } from '../theme';
-
-const SLIDE_DISTANCE = 160;
-const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
+import { GuardedPressable } from '../controls/touchable';
+import { useSheetMotion } from './use-sheet-motion';
 
 const useStyles = createStylesHook((colors) => ({
   backdrop: {
@@ -44,7 +39,17 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     paddingLeft: SCREEN_MARGIN,
     paddingRight: SPACING.sm,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.lg,
+  },
+  dragHandle: {
+    position: 'absolute',
+    top: 7,
+    left: '50%',
+    width: 36,
+    height: 4,
+    marginLeft: -18,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.border,
   },
   // In a browser, the default minimum is the width of the longest word.
   title: { flex: 1, minWidth: 0 },
@@ -58,7 +63,7 @@ const useStyles = createStylesHook((colors) => ({
 
 export interface SheetProps {
   title: string;
-  /** Called by the close button, the backdrop, Android's Back and Escape. */
+  /** Called by the close button, the backdrop, a drag, Android's Back and Escape. */
   onClose: () => void;
   /** Stays in view while the children scroll. */
   footer?: ReactNode;
@@ -74,11 +79,10 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offsetY = useSharedValue(SLIDE_DISTANCE);
+  const { offsetY, dragGesture, measurePanel } = useSheetMotion(onClose);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offsetY.get() }],
   }));
-  useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
 
   const safeAreaStyle = {
     marginTop: insets.top + SPACING.xl,
@@ -91,29 +95,35 @@ export function Sheet({
         keyboardVerticalOffset={-insets.bottom}
         style={styles.backdrop}
       >
-        <Pressable
+        <GuardedPressable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View style={[styles.panel, safeAreaStyle, slideStyle]}>
-          <View style={styles.header}>
-            <Text
-              role="heading"
-              variant="heading"
-              numberOfLines={3}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <IconButton
-              label="Close"
-              icon={X}
-              color="textMuted"
-              onPress={onClose}
-            />
-          </View>
+        <Animated.View
+          onLayout={measurePanel}
+          style={[styles.panel, safeAreaStyle, slideStyle]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.dragHandle} />
+              <Text
+                role="heading"
+                variant="heading"
+                numberOfLines={3}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <IconButton
+                label="Close"
+                icon={X}
+                color="textMuted"
+                onPress={onClose}
+              />
+            </View>
+          </GestureDetector>
           <FormScrollView
             style={styles.scrollView}
             contentContainerStyle={styles.content}
