@@ -1,26 +1,18 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type {
   InfiniteData,
   UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  FlatList,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../ui/controls/button';
-import {
-  LIST_WINDOW_SIZE,
-  SCREEN_MARGIN,
-  SPACING,
-  useColors,
-} from '../ui/theme';
+import { useRefreshControl } from '../ui/layout/use-refresh-control';
+import { LIST_WINDOW_SIZE, SCREEN_MARGIN, SPACING } from '../ui/theme';
 import { QueryFallback } from './query-fallback';
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
+  header: { paddingHorizontal: SCREEN_MARGIN },
   empty: { flexGrow: 1 },
   footer: { paddingTop: SPACING.md },
 });
@@ -30,6 +22,8 @@ interface PagedListProps<Item> {
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactNode;
+  /** Scrolls with the rows, and stays above the empty state. */
+  header?: ReactElement;
 }
 
 /** An infinite query as a list with pull-to-refresh and loading, error and empty states. */
@@ -38,15 +32,11 @@ export function PagedList<Item>({
   getKey,
   renderItem,
   emptyState,
+  header,
 }: PagedListProps<Item>): ReactNode {
-  const colors = useColors();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const listRef = useRef<FlatList<Item>>(null);
+  const refreshControl = useRefreshControl(query.refetch);
+  useScrollToTop(listRef);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -63,15 +53,6 @@ export function PagedList<Item>({
       .flatMap((page) => page.items)
       .map((item) => [getKey(item), item]),
   );
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshList()}
-      tintColor={colors.shelf}
-      colors={[colors.shelf]}
-      progressBackgroundColor={colors.surface}
-    />
-  );
   if (itemsByKey.size === 0) {
     return (
       <ScrollView
@@ -79,6 +60,7 @@ export function PagedList<Item>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.empty}
       >
+        <View style={styles.header}>{header}</View>
         {emptyState}
       </ScrollView>
     );
@@ -100,6 +82,8 @@ export function PagedList<Item>({
   );
   return (
     <FlatList
+      ref={listRef}
+      ListHeaderComponent={header}
       data={Array.from(itemsByKey.values())}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}

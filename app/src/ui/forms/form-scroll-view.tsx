@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactNode, type RefObject } from 'react';
 import {
   Platform,
@@ -11,13 +12,29 @@ import {
 /** Room for the hint or error below a field. */
 const FIELD_MARGIN = 32;
 
-type FormScrollViewProps = Pick<
+interface FormScrollViewProps extends Pick<
   ScrollViewProps,
-  'style' | 'contentContainerStyle' | 'children'
->;
+  'style' | 'contentContainerStyle' | 'refreshControl' | 'children'
+> {
+  /** True on a tab's screen, where a second tap on the tab scrolls to the top. */
+  isTabContent?: boolean;
+}
+
+function TabScrollListener({
+  scrollViewRef,
+}: {
+  scrollViewRef: RefObject<ScrollView | null>;
+}): null {
+  useScrollToTop(scrollViewRef);
+  return null;
+}
 
 /** A scroll view that keeps its focused field visible as the keyboard shrinks it. */
-export function FormScrollView(props: FormScrollViewProps): ReactNode {
+export function FormScrollView({
+  isTabContent,
+  children,
+  ...props
+}: FormScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null) as RefObject<View>;
   const offsetY = useRef(0);
@@ -46,6 +63,9 @@ export function FormScrollView(props: FormScrollViewProps): ReactNode {
         offsetY.current = nativeEvent.contentOffset.y;
       }}
       scrollEventThrottle={16}
-    />
+    >
+      {isTabContent && <TabScrollListener scrollViewRef={scrollViewRef} />}
+      {children}
+    </ScrollView>
   );
 }

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '../forms/form-scroll-view';
 import { DetailHeader, TabHeader, type HeaderProps } from './screen-header';
+import { useRefreshControl } from './use-refresh-control';
 import { createStylesHook, SCREEN_MARGIN, SPACING } from '../theme';
 
 const useStyles = createStylesHook((colors) => ({
@@ -29,6 +30,8 @@ const useStyles = createStylesHook((colors) => ({
 interface ScreenProps extends Partial<HeaderProps> {
   /** Scrolls, with margins and gaps. Otherwise the children fill the screen. */
   isScrollable?: boolean;
+  /** Lets a scrollable screen be pulled to refresh. */
+  onRefresh?: () => Promise<unknown>;
   /** False keeps the layout fixed when a keyboard opens, also in a sheet. */
   shouldAvoidKeyboard?: boolean;
   /** Pinned above the home indicator and the keyboard. */
@@ -40,6 +43,7 @@ interface ScreenProps extends Partial<HeaderProps> {
 export function Screen({
   title,
   isScrollable,
+  onRefresh,
   shouldAvoidKeyboard = true,
   footer,
   children,
@@ -48,6 +52,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = isTab ? 0 : insets.bottom;
   const Header = isTab ? TabHeader : DetailHeader;
 
@@ -66,7 +71,11 @@ export function Screen({
       >
         {title !== undefined && <Header title={title} {...headerProps} />}
         {isScrollable ? (
-          <FormScrollView contentContainerStyle={styles.scrollContent}>
+          <FormScrollView
+            isTabContent={isTab}
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.scrollContent}
+          >
             {children}
           </FormScrollView>
         ) : (
