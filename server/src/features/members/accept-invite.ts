@@ -2,13 +2,15 @@ import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import { isVisibleTo } from '../access/visibility';
+import { connectToInviter } from '../auth/invites';
 
 /** Finds whose invite a member has scanned. A member's first inviter is kept. */
 export async function acceptInvite(
-  { database }: ServerContext,
+  context: ServerContext,
   memberId: string,
   inviteCode: string,
 ): Promise<{ inviterId: string }> {
+  const { database } = context;
   const inviter = await database
     .selectFrom('member')
     .select('id')
@@ -35,5 +37,6 @@ export async function acceptInvite(
     .where('id', '=', memberId)
     .where('invited_by', 'is', null)
     .execute();
+  await connectToInviter(context, memberId);
   return { inviterId: inviter.id };
 }

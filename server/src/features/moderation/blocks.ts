@@ -1,8 +1,20 @@
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { TRPCError } from '@trpc/server';
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { getNamedMember } from '../access/visibility';
+
+async function deleteFollowsBetween(
+  database: Database,
+  firstId: string,
+  secondId: string,
+): Promise<void> {
+  await sql`
+    delete from follow
+    where (follower_id, followed_id)
+      in ((${firstId}, ${secondId}), (${secondId}, ${firstId}))
+  `.execute(database);
+}
 
 export async function blockMember(
   database: Database,
@@ -16,11 +28,14 @@ export async function blockMember(
     });
   }
   await getNamedMember(database, blockedId);
-  await database
-    .insertInto('block')
-    .values({ blocker: blockerId, blocked: blockedId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await database.transaction().execute(async (transaction) => {
+    await transaction
+      .insertInto('block')
+      .values({ blocker: blockerId, blocked: blockedId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await deleteFollowsBetween(transaction, blockerId, blockedId);
+  });
 }
 
 export async function unblockMember(
@@ -28,11 +43,17 @@ export async function unblockMember(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  await database
-    .deleteFrom('block')
-    .where('blocker', '=', blockerId)
-    .where('blocked', '=', blockedId)
-    .execute();
+  await database.transaction().execute(async (transaction) => {
+    const { numDeletedRows } = await transaction
+      .deleteFrom('block')
+      .where('blocker', '=', blockerId)
+      .where('blocked', '=', blockedId)
+      .executeTakeFirstOrThrow();
+    // A follow that was concurrent with the block must not take effect now.
+    if (numDeletedRows > 0n) {
+      await deleteFollowsBetween(transaction, blockerId, blockedId);
+    }
+  });
 }
 
 export function listBlockedMembers(

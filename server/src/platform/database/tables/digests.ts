@@ -9,6 +9,10 @@ interface DigestRecipientTable {
   /** The delivered shelf events that are later than `cursor_at`. */
   delivered_event_ids: Generated<string[]>;
   last_sent_at: Date | null;
+  /** No worker claims the recipient before this time: a lease, or a backoff. */
+  next_attempt_at: Date | null;
+  /** Consecutive permanent SMTP refusals. */
+  failure_count: Generated<number>;
 }
 
 export interface DigestTables {

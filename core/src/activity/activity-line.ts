@@ -1,0 +1,1 @@
+export type EventKind = 'started' | 'finished' | 'loved' | 'reviewed';

@@ -1,0 +1,42 @@
+import { MAX_NAME_RESULT_COUNT } from '@book-lovers/core/activity/following';
+import { toNameKey } from '@book-lovers/core/members/display-name';
+import { sql, type NotNull } from 'kysely';
+import type { Database } from '../../platform/database/database';
+import { isVisibleTo, type PublicMember } from '../access/visibility';
+
+/**
+ * Finds the names that contain every word of `query`, ignoring case and
+ * accents. Names with a word that starts with `query` are first, shortest first.
+ */
+export async function searchMembers(
+  database: Database,
+  viewerId: string,
+  query: string,
+): Promise<PublicMember[]> {
+  const queryKey = toNameKey(query);
+  if (queryKey === '') {
+    return [];
+  }
+  const wordConditions = queryKey
+    .split(' ')
+    .map(
+      (word) =>
+        sql<boolean>`strpos(name_search_key, remove_name_accents(${word})) > 0`,
+    );
+  const startsWord = sql<boolean>`
+    strpos(' ' || name_search_key, ' ' || remove_name_accents(${queryKey})) > 0
+  `;
+  return database
+    .selectFrom('member')
+    .select(['id', 'display_name as displayName', 'bio'])
+    .where((builder) => builder.and(wordConditions))
+    .where('is_discoverable', '=', true)
+    .where('id', '<>', viewerId)
+    .where(isVisibleTo(viewerId, sql.ref('member.id')))
+    .orderBy(startsWord, 'desc')
+    .orderBy(sql`length(name_search_key)`)
+    .orderBy('name_key')
+    .limit(MAX_NAME_RESULT_COUNT)
+    .$narrowType<{ displayName: NotNull }>()
+    .execute();
+}
