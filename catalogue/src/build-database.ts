@@ -12,6 +12,11 @@ const SCHEMA = `
     title TEXT NOT NULL,
     alternative_titles TEXT NOT NULL, -- JSON array
     authors TEXT NOT NULL, -- JSON array
+    alternative_authors TEXT NOT NULL, -- JSON array
+    series TEXT,
+    series_number REAL,
+    genre TEXT,
+    cover_id INTEGER,
     year INTEGER,
     isbn13 TEXT,
     cover_file TEXT,
@@ -51,7 +56,7 @@ export async function buildCatalogueDatabase(
 
 function insertWorks(database: Database, works: CatalogueWork[]): void {
   const insertWork = database.prepare(
-    'INSERT INTO work VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+    'INSERT INTO work VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
   );
   const insertToken = database.prepare(
     'INSERT INTO search_token VALUES (?, ?)',
@@ -70,6 +75,11 @@ function insertWorks(database: Database, works: CatalogueWork[]): void {
       work.title,
       JSON.stringify(work.alternativeTitles),
       JSON.stringify(work.authors),
+      JSON.stringify(work.alternativeAuthors),
+      work.series,
+      work.seriesNumber,
+      work.genre,
+      work.coverId,
       work.year,
       isbns[0] ?? null,
       work.coverFile,

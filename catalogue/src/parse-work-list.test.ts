@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { parseWorkList } from './parse-work-list';
+import { parseAuthorList, parseWorkList } from './parse-work-list';
 
 test('parses every column of a line', () => {
   const line =
-    'salt-road | 2 | -40 | Salt Road | Vera Quill; Bo Ek | Saltvägen | 0-306-40615-2';
+    'salt-road | 2 | -40 | Salt Road | Vera Quill; Bo Ek | Saltvägen | 0-306-40615-2 | Roads | 2.5';
 
   expect(parseWorkList(line, 'list.txt')).toEqual([
     {
@@ -14,14 +14,18 @@ test('parses every column of a line', () => {
       authors: ['Vera Quill', 'Bo Ek'],
       alternativeTitles: ['Saltvägen'],
       isbns: ['9780306406157'],
+      series: 'Roads',
+      seriesNumber: 2.5,
     },
   ]);
 });
 
-test('the last two columns are optional', () => {
+test('the last four columns are optional', () => {
   expect(
     parseWorkList('salt | 2 | 1990 | Salt | Bo Ek', 'list.txt'),
-  ).toMatchObject([{ alternativeTitles: [], isbns: [] }]);
+  ).toMatchObject([
+    { alternativeTitles: [], isbns: [], series: null, seriesNumber: null },
+  ]);
 });
 
 test('ignores comments and blank lines in a file saved on Windows', () => {
@@ -39,9 +43,20 @@ test.each([
   ['salt | 2 | 1990 | | Bo Ek', 'title'],
   ['salt | 2 | 1990 | Salt', 'authors'],
   ['salt | 2 | 1990 | Salt | Bo Ek | | 9780306406158', 'isbns'],
-  ['salt | 2 | 1990 | Salt | Bo Ek | | | extra', 'expected at most 7 columns'],
+  ['salt | 2 | 1990 | Salt | Bo Ek | | | | 2', 'series: required'],
+  ['salt | 2 | 1990 | Salt | Bo Ek | | | Roads | two', 'seriesNumber'],
+  [
+    'salt | 2 | 1990 | Salt | Bo Ek | | | | | extra',
+    'expected at most 9 columns',
+  ],
 ])('the error for "%s" names the line and "%s"', (line, expectedText) => {
   expect(() => parseWorkList(`# comment\n${line}`, 'list.txt')).toThrow(
     `list.txt:2: ${expectedText}`,
   );
+});
+
+test('the error for an author without a work names the line', () => {
+  expect(() =>
+    parseAuthorList('Bo Eck | Бу Эк', 'authors.txt', new Set(['Bo Ek'])),
+  ).toThrow('authors.txt:1: name: no work has this author');
 });

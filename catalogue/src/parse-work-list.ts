@@ -6,6 +6,11 @@ const listSchema = z
   .string()
   .transform((text) => (text === '' ? [] : splitAndTrim(text, ';')));
 
+const optionalCellSchema = z
+  .string()
+  .prefault('')
+  .transform((text) => (text === '' ? null : text));
+
 // The order of the properties is the order of the columns.
 const listedWorkSchema = z.object({
   workKey: z
@@ -23,30 +28,78 @@ const listedWorkSchema = z.object({
   authors: listSchema.pipe(bookReferenceSchema.shape.authors.min(1)),
   alternativeTitles: listSchema.prefault(''),
   isbns: listSchema.pipe(z.array(isbnSchema)).prefault(''),
+  series: optionalCellSchema.pipe(bookReferenceSchema.shape.title.nullable()),
+  seriesNumber: optionalCellSchema.pipe(
+    z
+      .string()
+      .regex(/^\d{1,4}(\.\d+)?$/, 'expected a number')
+      .transform(Number)
+      .nullable(),
+  ),
 });
 
-const COLUMN_NAMES = Object.keys(listedWorkSchema.shape);
+const listedAuthorSchema = z.object({
+  name: bookReferenceSchema.shape.authors.element,
+  otherNames: listSchema.pipe(
+    z.array(bookReferenceSchema.shape.authors.element).min(1),
+  ),
+});
 
 export type ListedWork = z.infer<typeof listedWorkSchema>;
 
 /** Parses a file of catalogue/works. docs/catalogue.md describes the format. */
 export function parseWorkList(text: string, fileName: string): ListedWork[] {
+  const schema = listedWorkSchema.refine(
+    (work) => work.seriesNumber === null || work.series !== null,
+    { path: ['series'], error: 'required when seriesNumber is given' },
+  );
+  return parseTable(text, fileName, schema);
+}
+
+/** Parses catalogue/authors.txt into the other names of each of `listedNames`. */
+export function parseAuthorList(
+  text: string,
+  fileName: string,
+  listedNames: Set<string>,
+): Map<string, string[]> {
+  const schema = listedAuthorSchema.refine(
+    ({ name }) => listedNames.has(name),
+    { path: ['name'], error: 'no work has this author' },
+  );
+  const otherNamesByName = new Map<string, string[]>();
+  for (const { name, otherNames } of parseTable(text, fileName, schema)) {
+    const earlierNames = otherNamesByName.get(name) ?? [];
+    otherNamesByName.set(name, [...earlierNames, ...otherNames]);
+  }
+  return otherNamesByName;
+}
+
+function parseTable<Schema extends z.ZodObject>(
+  text: string,
+  fileName: string,
+  schema: Schema,
+): z.output<Schema>[] {
   return splitAndTrim(text, '\n').flatMap((line, index) =>
     line === '' || line.startsWith('#')
       ? []
-      : parseLine(line, `${fileName}:${index + 1}`),
+      : [parseLine(line, `${fileName}:${index + 1}`, schema)],
   );
 }
 
-function parseLine(line: string, location: string): ListedWork {
+function parseLine<Schema extends z.ZodObject>(
+  line: string,
+  location: string,
+  schema: Schema,
+): z.output<Schema> {
+  const columnNames = Object.keys(schema.shape);
   const cells = splitAndTrim(line, '|');
-  if (cells.length > COLUMN_NAMES.length) {
+  if (cells.length > columnNames.length) {
     throw new Error(
-      `${location}: expected at most ${COLUMN_NAMES.length} columns, found ${cells.length}`,
+      `${location}: expected at most ${columnNames.length} columns, found ${cells.length}`,
     );
   }
-  const result = listedWorkSchema.safeParse(
-    Object.fromEntries(COLUMN_NAMES.map((name, index) => [name, cells[index]])),
+  const result = schema.safeParse(
+    Object.fromEntries(columnNames.map((name, index) => [name, cells[index]])),
   );
   if (!result.success) {
     const messages = result.error.issues.map(

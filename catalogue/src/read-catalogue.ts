@@ -11,6 +11,11 @@ const SELECT_WORKS = `
     'title', title,
     'alternativeTitles', json(alternative_titles),
     'authors', json(authors),
+    'alternativeAuthors', json(alternative_authors),
+    'series', series,
+    'seriesNumber', series_number,
+    'genre', genre,
+    'coverId', cover_id,
     'year', year,
     'isbns', json(coalesce(isbns, '[]')),
     'coverFile', cover_file

@@ -1,12 +1,32 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, symlink } from 'node:fs/promises';
 import { BookIndex } from '@book-lovers/core/books/book-index';
 import { describe, expect, test } from 'vitest';
 import { BUNDLED_COVERS } from '../../app/src/ui/cover/bundled-covers';
 import { createTemporaryDirectory } from '../../test/support/catalogue-fixtures';
 import { readStarterWorks } from './starter-catalogue';
 
+async function createSourceDirectory(
+  lists: Record<string, string>,
+  authors = '',
+) {
+  const directory = await createTemporaryDirectory({ 'authors.txt': authors });
+  await symlink(await createTemporaryDirectory(lists), `${directory}/works`);
+  return directory;
+}
+
+test('a work gets its genre from the file name, and other names from authors.txt', async () => {
+  const directory = await createSourceDirectory(
+    { 'horror.txt': 'salt | 1 | 1900 | Salt | Bo Ek' },
+    'Bo Ek | Бу Эк; Bo Eek',
+  );
+
+  expect(await readStarterWorks(directory)).toMatchObject([
+    { genre: 'horror', alternativeAuthors: ['Бу Эк', 'Bo Eek'] },
+  ]);
+});
+
 test('ranks works by tier and then by year, across files', async () => {
-  const directory = await createTemporaryDirectory({
+  const directory = await createSourceDirectory({
     'a.txt': 'obscure | 5 | 1800 | A | Bo Ek\nnew | 1 | 2020 | B | Bo Ek',
     'b.txt': 'old | 1 | 1900 | C | Bo Ek',
   });
@@ -17,7 +37,7 @@ test('ranks works by tier and then by year, across files', async () => {
 });
 
 test('rejects a key that two files use', async () => {
-  const directory = await createTemporaryDirectory({
+  const directory = await createSourceDirectory({
     'a.txt': 'salt | 1 | 1900 | A | Bo Ek',
     'b.txt': 'salt | 1 | 1900 | B | Bo Ek',
   });

@@ -2,10 +2,15 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildCatalogueDatabase } from './build-database';
 import type { CatalogueWork } from './catalogue-work';
-import { parseWorkList, type ListedWork } from './parse-work-list';
+import {
+  parseAuthorList,
+  parseWorkList,
+  type ListedWork,
+} from './parse-work-list';
 import { BUILT_CATALOGUE_PATH, writeCatalogueFile } from './write-catalogue';
 
-const WORKS_DIRECTORY = path.join(import.meta.dirname, '../works');
+const SOURCE_DIRECTORY = path.join(import.meta.dirname, '..');
+const AUTHORS_FILE_NAME = 'authors.txt';
 const COVERS_DIRECTORY = path.join(
   import.meta.dirname,
   '../../app/assets/covers',
@@ -18,40 +23,49 @@ export async function ensureStarterCatalogue(): Promise<string> {
   return BUILT_CATALOGUE_PATH;
 }
 
-/** Returns the works of every list in `directory`, best-known first. */
+/** Returns the works in `directory`'s works/ and authors.txt, best-known first. */
 export async function readStarterWorks(
-  directory: string = WORKS_DIRECTORY,
+  directory: string = SOURCE_DIRECTORY,
 ): Promise<CatalogueWork[]> {
-  const works = await readWorkLists(directory);
+  const works = await readWorkLists(path.join(directory, 'works'));
+  const otherNamesByName = parseAuthorList(
+    await readFile(path.join(directory, AUTHORS_FILE_NAME), 'utf8'),
+    AUTHORS_FILE_NAME,
+    new Set(works.flatMap((work) => work.authors)),
+  );
   const coverFiles = await readdir(COVERS_DIRECTORY);
   const coverFileByKey = new Map(
     coverFiles.map((fileName) => [path.parse(fileName).name, fileName]),
   );
   return works
     .toSorted((a, b) => a.tier - b.tier || a.year - b.year)
-    .map(({ workKey, title, alternativeTitles, authors, year, isbns }) => ({
-      workKey,
-      title,
-      alternativeTitles,
-      authors,
-      year,
-      isbns,
-      coverFile: coverFileByKey.get(workKey) ?? null,
+    .map(({ tier: _tier, ...work }) => ({
+      ...work,
+      alternativeAuthors: work.authors.flatMap(
+        (name) => otherNamesByName.get(name) ?? [],
+      ),
+      coverFile: coverFileByKey.get(work.workKey) ?? null,
+      coverId: null,
     }));
 }
 
-async function readWorkLists(directory: string): Promise<ListedWork[]> {
+type WorkWithGenre = ListedWork & { genre: string };
+
+async function readWorkLists(directory: string): Promise<WorkWithGenre[]> {
   const fileNames = (await readdir(directory)).filter((name) =>
     name.endsWith('.txt'),
   );
-  const workByKey = new Map<string, ListedWork>();
+  const workByKey = new Map<string, WorkWithGenre>();
   for (const fileName of fileNames.toSorted()) {
     const text = await readFile(path.join(directory, fileName), 'utf8');
     for (const work of parseWorkList(text, fileName)) {
       if (workByKey.has(work.workKey)) {
         throw new Error(`${fileName}: duplicate workKey "${work.workKey}"`);
       }
-      workByKey.set(work.workKey, work);
+      workByKey.set(work.workKey, {
+        ...work,
+        genre: path.parse(fileName).name,
+      });
     }
   }
   return [...workByKey.values()];

@@ -20,7 +20,12 @@ export function createWork(
     authors: ['Vera Quill'],
     year: null,
     isbns: [],
+    alternativeAuthors: [],
+    series: null,
+    seriesNumber: null,
+    genre: null,
     coverFile: null,
+    coverId: null,
     ...fields,
   };
 }

@@ -36,7 +36,12 @@ export async function readDumpWorks(
       authors: [...authors].slice(0, MAX_AUTHOR_COUNT),
       year: editions.estimateFirstYear(work.year),
       isbns: editions.listIsbns(),
+      alternativeAuthors: [],
+      series: null,
+      seriesNumber: null,
+      genre: null,
       coverFile: null,
+      coverId: null,
     };
   });
 }

@@ -9,6 +9,9 @@ const LABEL = /^ISBN(?:[ -]?1[03](?=[:\s]))?\s*:?/;
 const SEPARATORS = /[\s\u2010-\u2015-]/g;
 const ISBN_10 = /^\d{9}[\dX]$/;
 const ISBN_13 = /^97[89]\d{10}$/;
+/** An ISBN-13 with an optional 2- or 5-digit add-on, or an ISBN-10. */
+const ISBN_IN_TEXT =
+  /(?<!\d)(?:97[89](?:[ \u2010-\u2015-]?\d){10}(?:\d{5}|\d{2})?|(?<!97[89]\D)\d(?:[\u2010-\u2015-]?\d){8}[\u2010-\u2015-]?[\dx])(?!\d)/g;
 
 /**
  * Parses an ISBN-10 or ISBN-13, with or without hyphens, spaces and an "ISBN"
@@ -40,6 +43,18 @@ export function parseIsbn(text: string): ParsedIsbn {
 export function toIsbn13(text: string): string | null {
   const isbn = parseIsbn(text);
   return isbn.status === 'valid' ? isbn.isbn13 : null;
+}
+
+/**
+ * Returns the first valid ISBN anywhere in `text`, as an ISBN-13. It may have a
+ * barcode's price digits after it, or be part of a line copied from a shop.
+ */
+export function findIsbn13(text: string): string | null {
+  const candidates = foldText(text).match(ISBN_IN_TEXT) ?? [];
+  const isbns = candidates.map((candidate) =>
+    toIsbn13(candidate.replace(SEPARATORS, '').slice(0, 13)),
+  );
+  return isbns.find((isbn13) => isbn13 !== null) ?? toIsbn13(text);
 }
 
 function appendIsbn13CheckDigit(body: string): string {

@@ -2,7 +2,7 @@ import type { ApiClient } from '../api/api-client';
 import type { Catalogue } from './catalogue';
 
 /** The server's table, which also holds the books that members have added. */
-export function createServerCatalogue({ books }: ApiClient): Catalogue {
+export function createServerCatalogue({ catalogue }: ApiClient): Catalogue {
   return {
     searchBooks: (query) => catalogue.searchBooks.query({ query }),
     findBookByIsbn: (isbn13) => catalogue.findBookByIsbn.query({ isbn13 }),
