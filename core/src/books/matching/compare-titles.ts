@@ -8,7 +8,7 @@ import { SERIES_WORDS } from './title-vocabulary';
 const FIRST_VOLUME = '1';
 
 export function isSameTitle(left: ParsedTitle, right: ParsedTitle): boolean {
-  if (left.format !== right.format) {
+  if (left.format !== right.format || left.insertions !== right.insertions) {
     return false;
   }
   if (isPrefixedWithSeries(left, right) || isPrefixedWithSeries(right, left)) {

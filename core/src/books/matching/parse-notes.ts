@@ -15,6 +15,10 @@ export interface TitleNotes {
   remarks: string;
 }
 
+export const BRACKETED_NOTE = /[([【（][^()[\]【】（）]*[)\]】）]/g;
+const WORD_END = /\p{L} ?$/u;
+const WORD_START = /^ ?\p{L}/u;
+const VOLUME_START = new RegExp(`^ ?${VOLUME_LABEL}`, 'i');
 /** "volume 2", "7", "1/2" or "#1-3". */
 const VOLUME_NOTE = new RegExp(
   `^${VOLUME_LABEL}?(${NUMBERING})${NUMBERING_TOTAL}(?:$|[,:])`,
@@ -27,6 +31,23 @@ const NUMBER_IN_NOTE = /\b\d+\b/;
 const SERIES_NOTE = new RegExp(
   `^(.+?),? ?(?:# ?(${NUMBERING})| ${VOLUME_LABEL}?(${NUMBERING})$)`,
 );
+
+/**
+ * Whether the bracketed `note` at `offset` is a part of `title` itself, as in
+ * "The (Former) Teaser" and "(Un)arranged", and not a remark about it.
+ */
+export function isInsertion(
+  title: string,
+  note: string,
+  offset: number,
+): boolean {
+  const followingText = title.slice(offset + note.length);
+  return (
+    WORD_START.test(followingText) &&
+    !VOLUME_START.test(followingText) &&
+    (!followingText.startsWith(' ') || WORD_END.test(title.slice(0, offset)))
+  );
+}
 
 export function parseNotes(notes: string[]): TitleNotes {
   const result: TitleNotes = { volumes: [], series: null, remarks: '' };

@@ -5,7 +5,12 @@ import {
   NUMBERING_TOTAL,
   replaceNumberWords,
 } from './numbers';
-import { parseNotes, type TitleNotes } from './parse-notes';
+import {
+  BRACKETED_NOTE,
+  isInsertion,
+  parseNotes,
+  type TitleNotes,
+} from './parse-notes';
 import { type Phrase, toPhrase } from './phrase';
 import { parseSubtitle, type Subtitle } from './subtitles';
 import {
@@ -24,6 +29,8 @@ export interface ParsedTitle extends Omit<TitleNotes, 'volumes'> {
   volume: string | null;
   /** A key of `VOLUME_UNITS`; empty for any other label or none. */
   volumeUnit: string;
+  /** The keys of the bracketed words inside the title; see `isInsertion`. */
+  insertions: string;
   /** The matching keys of `DERIVATIVE_FORMATS`, joined; empty for the work itself. */
   format: string;
 }
@@ -35,7 +42,6 @@ interface TitleBody {
   volumeUnit: string;
 }
 
-const BRACKETED_NOTE = /[([【][^()[\]【】]*[)\]】]/g;
 /** Other semicolons separate the titles in an omnibus. */
 const SUBTITLE_SEPARATOR =
   / ?(?:[:—]|--| [-–] |[,;](?= or\b)|;(?= an? )| (?=or,)) ?/g;
@@ -50,8 +56,9 @@ const VOLUME = new RegExp(`[ ,.](?:${LABELLED_VOLUME}|${BARE_VOLUME})`);
 /** Splits a title into the parts that decide which work it names. */
 export function parseTitle(title: string): ParsedTitle {
   const text = normalizeTitle(title).replace(SERIES_SUBTITLE, ' ($2, #$1)');
+  const noteMatches = [...text.matchAll(BRACKETED_NOTE)];
   const notes = parseNotes(
-    (text.match(BRACKETED_NOTE) ?? []).map((note) => note.slice(1, -1).trim()),
+    noteMatches.map(([note]) => note.slice(1, -1).trim()),
   );
   const body = splitBody(
     (text.replace(BRACKETED_NOTE, '').trim() || text)
@@ -67,6 +74,10 @@ export function parseTitle(title: string): ParsedTitle {
     volumeUnit: body.volumeUnit,
     series: notes.series,
     remarks: notes.remarks,
+    insertions: noteMatches
+      .filter((match) => isInsertion(text, match[0], match.index))
+      .map(([note]) => toPhrase(note).key)
+      .join(''),
     format: joinMatchingKeys(DERIVATIVE_FORMATS, text),
   };
 }

@@ -108,6 +108,14 @@ export const DERIVATIVE_FORMATS: Record<string, RegExp> = {
   extra: /\b(?:bonus|sampler|preview|excerpts?|selections|epilogue)\b/,
 };
 
+/** A note that only names a format, such as "graphic novel". */
+export const FORMAT_NOTE = new RegExp(
+  `^(?:an? |the )?${joinAlternatives(
+    '(?:graphic|light) novel(?: adaptation)?|manga|webtoon|comics?',
+    'box(?:ed)? ?set|omnibus|workbook|study guide|screenplay|picture book',
+  )}$`,
+);
+
 const GENRE_NOUN = joinAlternatives(
   'novel|memoirs?|(?:auto)?biography|stories|essays|poems|thriller|romance',
   'mystery|roman|novela',

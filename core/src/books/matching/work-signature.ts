@@ -12,8 +12,9 @@ import {
   isSeriesFormOf,
 } from './compare-titles';
 import { type ParsedTitle, parseTitle } from './parse-title';
+import { joinTitle, type TitleParts } from './title-wording';
 
-export interface TitleAndAuthors {
+export interface TitleAndAuthors extends Partial<TitleParts> {
   title: string;
   authors: readonly string[];
 }
@@ -28,12 +29,12 @@ export interface WorkSignature {
   exactKey: string;
 }
 
-export function toExactKey({ title, authors }: TitleAndAuthors): string {
-  return JSON.stringify([title, authors]);
+export function toExactKey(book: TitleAndAuthors): string {
+  return JSON.stringify([joinTitle(book), book.authors]);
 }
 
 export function createWorkSignature(book: TitleAndAuthors): WorkSignature {
-  const title = parseTitle(book.title);
+  const title = parseTitle(joinTitle(book));
   return {
     title,
     authors: parseAuthorNames(book.authors),
