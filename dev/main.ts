@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { ensureStarterCatalogue } from '@book-lovers/catalogue/starter-catalogue';
 import { createServer } from '../server/src/create-server';
 import { createWorker } from '../server/src/create-worker';
-import { openContext } from '../server/src/platform/context';
+import { closeContext, openContext } from '../server/src/platform/context';
 import { createConsoleLogger } from './console-logger';
 import { DEMO_MEMBERS } from './demo/demo-members';
 import { hasMembers, seedDemoCommunity } from './demo/seed-demo-community';
@@ -77,7 +77,7 @@ async function runDevEnvironment(isLan: boolean): Promise<void> {
 
   await once(expo, 'exit');
   await Promise.all([api.close(), worker.close(), mailbox.close()]);
-  await context.database.destroy();
+  await closeContext(context);
   process.exitCode = expo.exitCode ?? 0;
 }
 

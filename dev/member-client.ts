@@ -1,7 +1,11 @@
+import { createRequestHeaders } from '@book-lovers/core/protocol-version';
 import { createTRPCClient, httpLink, type TRPCClient } from '@trpc/client';
 import { createAccount } from '../server/src/features/auth/accounts';
 import { createSession } from '../server/src/features/auth/sessions';
-import { updateProfile } from '../server/src/features/members/profile';
+import {
+  acceptTerms,
+  updateProfile,
+} from '../server/src/features/members/profile';
 import type { ServerContext } from '../server/src/platform/context';
 import type { AppRouter } from '../server/src/router';
 
@@ -22,7 +26,7 @@ export function createHttpClient(
       httpLink({
         url: `${serverUrl}/trpc`,
         methodOverride: 'POST',
-        headers: token ? { authorization: `Bearer ${token}` } : {},
+        headers: createRequestHeaders(token ?? null),
       }),
     ],
   });
@@ -36,6 +40,7 @@ export async function createMemberClient(
 ): Promise<MemberClient> {
   const id = await createAccount(context, { email, inviterId: null });
   await updateProfile(context, id, { displayName, bio: '' });
+  await acceptTerms(context, id);
   const token = await createSession(context, id);
   return {
     id,

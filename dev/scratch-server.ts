@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { createServer } from '../server/src/create-server';
 import type { ServerConfig } from '../server/src/platform/config';
 import {
+  closeContext,
   openContext,
   type ServerContext,
   type ServerDependencies,
@@ -81,7 +82,7 @@ export async function startScratchServer(
     async close() {
       app.server.closeAllConnections();
       await app.close();
-      await context.database.destroy();
+      await closeContext(context);
       await scratchDatabase.drop();
     },
   };

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { createConnectionOptions } from '../../server/src/platform/database/database';
+import { createConnectionOptions } from '../../server/src/platform/database/pool';
 import { getSiblingDatabaseUrl } from './database-url';
 
 /** Runs one statement on its own connection, by default to `postgres`. */

@@ -1,18 +1,16 @@
-import { z } from 'zod';
-import { digestPreferencesSchema } from './digest-preferences';
-
-export const currentMemberSchema = z.object({
-  id: z.string(),
-  email: z.string(),
-  /** Null until the member has chosen a name. */
-  displayName: z.string().nullable(),
-  bio: z.string(),
-  inviteCode: z.string(),
-  inviteLink: z.string(),
-  digest: digestPreferencesSchema,
-  allowsNewConversations: z.boolean(),
-  isAdmin: z.boolean(),
-});
+import type { DigestPreferences } from './digest-preferences';
+import type { PrivacySettings } from './profile';
 
 /** A member's own account. It is never sent to another member. */
-export type CurrentMember = z.infer<typeof currentMemberSchema>;
+export interface CurrentMember extends PrivacySettings {
+  id: string;
+  email: string;
+  /** Null until the member has chosen a name. */
+  displayName: string | null;
+  bio: string;
+  inviteCode: string;
+  inviteLink: string;
+  digest: DigestPreferences;
+  hasAcceptedTerms: boolean;
+  isAdmin: boolean;
+}

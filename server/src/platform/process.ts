@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { systemClock } from './clock';
-import { openContext, type ServerContext } from './context';
+import { closeContext, openContext, type ServerContext } from './context';
 import { parseEnvironment, type Environment } from './environment';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtp-mailer';
@@ -54,7 +54,7 @@ export async function runEntryPoint(
 
 /** On SIGTERM or SIGINT, drains `service` and then closes the database. */
 export function registerShutdownHandler(
-  { database, logger }: ServerContext,
+  context: ServerContext,
   service: { close(): PromiseLike<unknown> },
 ): void {
   let isShuttingDown = false;
@@ -65,10 +65,10 @@ export function registerShutdownHandler(
       return;
     }
     isShuttingDown = true;
-    logger.info('Shutting down');
+    context.logger.info('Shutting down');
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
     await service.close();
-    await database.destroy();
+    await closeContext(context);
   }
 
   process.on('SIGTERM', () => void shutDown());

@@ -4,7 +4,10 @@ import { createScratchDatabase } from '../../../dev/database/scratch-database';
 import { createLocalConfig } from '../../../dev/local-config';
 import { createMemberClient } from '../../../dev/member-client';
 import { systemClock } from '../../../server/src/platform/clock';
-import { openContext } from '../../../server/src/platform/context';
+import {
+  closeContext,
+  openContext,
+} from '../../../server/src/platform/context';
 import { createLogger } from '../../../server/src/platform/logger';
 import { startSmtpServer } from '../../support/smtp-server';
 import {
@@ -50,7 +53,7 @@ export async function startCluster() {
     mailer: smtp.mailer,
     logger: createLogger('silent'),
   });
-  onTestFinished(() => context.database.destroy());
+  onTestFinished(() => closeContext(context));
 
   return {
     servers,

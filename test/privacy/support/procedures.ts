@@ -1,3 +1,4 @@
+import { createRequestHeaders } from '@book-lovers/core/protocol-version';
 import { createAppRouter } from '../../../server/src/router';
 
 /** Every procedure of the real router, as `feature.name`. */
@@ -16,7 +17,7 @@ export async function postBody(
     method: 'POST',
     headers: {
       'content-type': 'application/json',
-      ...(token && { authorization: `Bearer ${token}` }),
+      ...createRequestHeaders(token),
     },
     body,
   });

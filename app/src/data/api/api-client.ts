@@ -1,3 +1,4 @@
+import { createRequestHeaders } from '@book-lovers/core/protocol-version';
 import type { AppRouter } from '@book-lovers/server/router';
 import {
   createTRPCClient,
@@ -9,6 +10,7 @@ import {
 } from '@trpc/client';
 import type { inferRouterOutputs } from '@trpc/server';
 import { tap } from '@trpc/server/observable';
+import { updateConnectivity } from './connectivity';
 import { fetchWithTimeout, type Transport } from './fetch-with-timeout';
 
 const LONG_RUNNING_TIMEOUT_MS = 60_000;
@@ -30,13 +32,13 @@ export interface ApiClientOptions extends Transport {
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const { serverUrl, token, onUnauthorized } = options;
+  const { serverUrl, token, connectivity, onUnauthorized } = options;
 
   function createLink(timeoutMs?: number): TRPCLink<AppRouter> {
     return httpLink({
       url: `${serverUrl}/trpc`,
       methodOverride: 'POST',
-      headers: token ? { authorization: `Bearer ${token}` } : {},
+      headers: createRequestHeaders(token),
       fetch: (url, init) =>
         fetchWithTimeout(options, url as string, {
           ...(init as RequestInit),
@@ -45,7 +47,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     });
   }
 
-  function reportUnauthorized({ data }: TRPCClientError<AppRouter>): void {
+  function handleSuccess(): void {
+    updateConnectivity(connectivity, { isUpdateRequired: false });
+  }
+
+  function handleError({ data }: TRPCClientError<AppRouter>): void {
+    if (data?.isUpdateRequired) {
+      updateConnectivity(connectivity, { isUpdateRequired: true });
+    }
     if (token && data?.code === 'UNAUTHORIZED') {
       onUnauthorized?.(data);
     }
@@ -55,7 +64,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     links: [
       () =>
         ({ op, next }) =>
-          next(op).pipe(tap({ error: reportUnauthorized })),
+          next(op).pipe(tap({ next: handleSuccess, error: handleError })),
       splitLink({
         condition: (operation) => operation.context.isLongRunning === true,
         true: createLink(LONG_RUNNING_TIMEOUT_MS),

@@ -1,4 +1,4 @@
-import type { Connectivity } from './connectivity';
+import { updateConnectivity, type Connectivity } from './connectivity';
 import { fetchWithTimeout } from './fetch-with-timeout';
 
 export interface Connection {
@@ -6,9 +6,12 @@ export interface Connection {
   connectivity: Connectivity;
 }
 
-/** Updates `connection.connectivity` by requesting `/health`. */
-export function probeServer(connection: Connection): void {
-  fetchWithTimeout(connection, `${connection.serverUrl}/health`).catch(() => {
-    // The failure is already recorded in `connectivity`.
-  });
+/** Updates `connection.connectivity` by requesting `/health`. Never rejects. */
+export async function probeServer(connection: Connection): Promise<void> {
+  const url = `${connection.serverUrl}/health`;
+  // A failure is already recorded in `connectivity`.
+  const response = await fetchWithTimeout(connection, url).catch(() => null);
+  if (response?.ok) {
+    updateConnectivity(connection.connectivity, { failingUrl: null });
+  }
 }

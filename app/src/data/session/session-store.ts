@@ -1,7 +1,4 @@
-import {
-  currentMemberSchema,
-  type CurrentMember,
-} from '@book-lovers/core/members/current-member';
+import type { CurrentMember } from '@book-lovers/core/members/current-member';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type {
@@ -13,12 +10,32 @@ import { createPrefixedStorage } from '../../devices/prefixed-storage';
 
 const SESSION_KEY = 'session';
 
+/** Requires only what every version of the app has stored. */
 const storedSessionSchema = z.object({
   token: z.string(),
-  member: currentMemberSchema,
+  member: z.looseObject({ id: z.string() }),
 });
 
-type StoredSession = z.infer<typeof storedSessionSchema>;
+/** Fills the fields that an older version did not store, until the server answers. */
+const MEMBER_DEFAULTS: Omit<CurrentMember, 'id'> = {
+  email: '',
+  displayName: null,
+  bio: '',
+  inviteCode: '',
+  inviteLink: '',
+  digest: { isEnabled: false, frequency: 'weekly' },
+  allowsNewConversations: true,
+  showsRatings: true,
+  isDiscoverable: true,
+  // Agreeing needs the server, so the wheel must open offline without it.
+  hasAcceptedTerms: true,
+  isAdmin: false,
+};
+
+interface StoredSession {
+  token: string;
+  member: CurrentMember;
+}
 
 export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
 
@@ -52,7 +69,11 @@ async function readStoredSession(
 ): Promise<StoredSession | null> {
   try {
     const json = await secrets.getSecret(SESSION_KEY);
-    return json ? storedSessionSchema.parse(JSON.parse(json)) : null;
+    if (!json) {
+      return null;
+    }
+    const { token, member } = storedSessionSchema.parse(JSON.parse(json));
+    return { token, member: { ...MEMBER_DEFAULTS, ...member } };
   } catch {
     return null;
   }

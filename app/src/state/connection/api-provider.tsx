@@ -1,9 +1,14 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  QueryClient,
+  QueryClientProvider,
+  type Query,
+} from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import {
   createApiClient,
   type UnauthorizedHandler,
 } from '../../data/api/api-client';
+import { subscribeToRecovery } from '../../data/api/connectivity';
 import { addForegroundListener } from '../../devices/foreground-listener';
 import { useConnection } from './connection-provider';
 import { TRPCProvider } from './trpc';
@@ -43,11 +48,18 @@ export function ApiProvider({
   );
 
   useEffect(() => {
-    const unsubscribe = connection.connectivity.subscribe(({ isOnline }) => {
-      if (isOnline) {
-        void queryClient.invalidateQueries({}, { cancelRefetch: false });
-      }
-    });
+    const unsubscribe = subscribeToRecovery(
+      connection.connectivity,
+      (previousStatus) => {
+        // A failing server is not asked again for what it did deliver.
+        const predicate = (query: Query): boolean =>
+          previousStatus !== 'unavailable' || query.state.status === 'error';
+        void queryClient.invalidateQueries(
+          { predicate },
+          { cancelRefetch: false },
+        );
+      },
+    );
     const removeForegroundListener = addForegroundListener(() => {
       void queryClient.invalidateQueries();
     });

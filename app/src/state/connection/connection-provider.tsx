@@ -1,11 +1,15 @@
 import { addNetworkStateListener } from 'expo-network';
 import { createContext, useEffect, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { createConnectivity } from '../../data/api/connectivity';
+import {
+  createConnectivity,
+  getConnectionStatus,
+  type ConnectionStatus,
+} from '../../data/api/connectivity';
 import { probeServer, type Connection } from '../../data/api/probe-server';
 import { useRequiredContext } from '../../ui/use-required-context';
 
-const OFFLINE_PROBE_INTERVAL_MS = 5000;
+const PROBE_INTERVAL_MS = 5000;
 
 const ConnectionContext = createContext<Connection | null>(null);
 
@@ -14,7 +18,7 @@ interface ConnectionProviderProps {
   children: ReactNode;
 }
 
-/** Tracks whether the server is reachable, and probes it while it is not. */
+/** Tracks whether the server works, and probes it while it does not. */
 export function ConnectionProvider({
   serverUrl,
   children,
@@ -23,24 +27,27 @@ export function ConnectionProvider({
     () => ({ serverUrl, connectivity: createConnectivity() }),
     [serverUrl],
   );
-  const { isOnline } = useStore(connection.connectivity);
+  const status = useStore(connection.connectivity, getConnectionStatus);
+  const shouldProbe = status === 'offline' || status === 'unavailable';
 
   useEffect(() => {
     // The system's network state is only a hint: a LAN server needs no internet.
-    const subscription = addNetworkStateListener(() => probeServer(connection));
+    const subscription = addNetworkStateListener(
+      () => void probeServer(connection),
+    );
     return () => subscription.remove();
   }, [connection]);
 
   useEffect(() => {
-    if (isOnline) {
+    if (!shouldProbe) {
       return;
     }
     const timer = setInterval(
-      () => probeServer(connection),
-      OFFLINE_PROBE_INTERVAL_MS,
+      () => void probeServer(connection),
+      PROBE_INTERVAL_MS,
     );
     return () => clearInterval(timer);
-  }, [isOnline, connection]);
+  }, [shouldProbe, connection]);
 
   return <ConnectionContext value={connection}>{children}</ConnectionContext>;
 }
@@ -51,4 +58,8 @@ export function useConnection(): Connection {
 
 export function useIsOnline(): boolean {
   return useStore(useConnection().connectivity, (state) => state.isOnline);
+}
+
+export function useConnectionStatus(): ConnectionStatus {
+  return useStore(useConnection().connectivity, getConnectionStatus);
 }

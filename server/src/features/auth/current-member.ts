@@ -24,6 +24,9 @@ export async function getCurrentMember(
     inviteLink: buildInviteLink(config.publicUrl, member.invite_code),
     digest: { isEnabled: member.digest_enabled, frequency: member.digest_freq },
     allowsNewConversations: member.allows_new_conversations,
+    showsRatings: member.shows_ratings,
+    isDiscoverable: member.is_discoverable,
+    hasAcceptedTerms: member.terms_accepted_at !== null,
     isAdmin: member.is_admin,
   };
 }

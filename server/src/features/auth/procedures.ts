@@ -1,21 +1,35 @@
 import { TRPCError } from '@trpc/server';
-import { AccountDeletedError, publicProcedure } from '../../platform/http/trpc';
+import { runBulkJob } from '../../platform/bulk-jobs';
+import { CallLimiter, type CallLimit } from '../../platform/call-limiter';
+import {
+  AccountDeletedError,
+  assertSupportedProtocol,
+  baseProcedure,
+} from '../../platform/http/trpc';
 import { findSession, isTokenOfDeletedAccount } from './sessions';
 
 export function createUnauthorizedError(): TRPCError {
   return new TRPCError({ code: 'UNAUTHORIZED', message: 'Please sign in.' });
 }
 
-/** Requires a session, and admits a member who has no display name yet. */
-export const sessionProcedure = publicProcedure.use(async ({ ctx, next }) => {
+/** Admits an outdated app, which must still be able to sign out or be wiped. */
+export const anyVersionProcedure = baseProcedure.use(async ({ ctx, next }) => {
   const session = await findSession(ctx, ctx.token);
   if (session) {
-    return next({ ctx: session });
+    const database = ctx.connectionQuota.getDatabase(session.memberId);
+    return next({ ctx: { ...session, database } });
   }
   if (await isTokenOfDeletedAccount(ctx, ctx.token)) {
     throw new AccountDeletedError();
   }
+  assertSupportedProtocol(ctx);
   throw createUnauthorizedError();
+});
+
+/** Requires a session, and admits a member who has no display name yet. */
+export const sessionProcedure = anyVersionProcedure.use(({ ctx, next }) => {
+  assertSupportedProtocol(ctx);
+  return next();
 });
 
 /** The default for every procedure. Provides `ctx.memberId`. */
@@ -35,3 +49,18 @@ export const adminProcedure = memberProcedure.use(({ ctx, next }) => {
   }
   return next();
 });
+
+/** Parses its input and runs in the bulk queue, with `ctx.database` its pool. */
+export const bulkProcedure = memberProcedure.use(({ ctx, next }) =>
+  runBulkJob(ctx, ctx.memberId, (database) => next({ ctx: { database } })),
+);
+
+/** A `memberProcedure` that refuses a member's calls beyond `limit`. */
+export function createLimitedProcedure(
+  limit: CallLimit,
+): typeof memberProcedure {
+  const limiter = new CallLimiter(limit);
+  return memberProcedure.use(({ ctx, next }) =>
+    limiter.runCall(ctx.memberId, ctx.clock.now(), () => next()),
+  );
+}

@@ -1,3 +1,4 @@
+import { createRequestHeaders } from '@book-lovers/core/protocol-version';
 import {
   millisecondsInDay,
   millisecondsInHour,
@@ -79,6 +80,7 @@ describe('accounts', () => {
       server.app
         .inject()
         .post('/trpc/auth.requestCode')
+        .headers(createRequestHeaders(null))
         .body({ email: address });
 
     const knownResponse = await requestCode(member.email);
@@ -233,6 +235,7 @@ describe('limits', () => {
       await app.inject({
         method: 'POST',
         url: '/trpc/auth.requestCode',
+        headers: createRequestHeaders(null),
         remoteAddress: `2001:db8::${index}`,
         body: { email: `visitor${index}@books.example` },
       });

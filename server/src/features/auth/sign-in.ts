@@ -6,7 +6,7 @@ import type { ServerContext } from '../../platform/context';
 import type { RequestContext } from '../../platform/http/trpc';
 import { createAccount, findAccount } from './accounts';
 import { getCurrentMember } from './current-member';
-import { findInviterId } from './invites';
+import { connectToInviter, findInviterId } from './invites';
 import {
   assertWithinRateLimit,
   consumeRateLimit,
@@ -81,7 +81,9 @@ async function resolveMemberId(
       message: 'To join, you need a current invite from a member.',
     });
   }
-  return createAccount(context, { email, inviterId });
+  const memberId = await createAccount(context, { email, inviterId });
+  await connectToInviter(context, memberId);
+  return memberId;
 }
 
 /** Returns a refusal instead of throwing it, so that the counters commit. */

@@ -1,6 +1,10 @@
 import { toNameKey } from '@book-lovers/core/members/display-name';
-import type { Profile } from '@book-lovers/core/members/profile';
+import type {
+  PrivacySettings,
+  Profile,
+} from '@book-lovers/core/members/profile';
 import { TRPCError } from '@trpc/server';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import { isUniqueViolation } from '../../platform/database/database';
 
@@ -30,14 +34,36 @@ export async function updateProfile(
   }
 }
 
-export async function setAllowsNewConversations(
+/** Changes only the settings that are given. */
+export async function updatePrivacy(
   { database }: ServerContext,
   memberId: string,
-  allowsNewConversations: boolean,
+  settings: Partial<PrivacySettings>,
 ): Promise<void> {
   await database
     .updateTable('member')
-    .set({ allows_new_conversations: allowsNewConversations })
+    .set({
+      allows_new_conversations: settings.allowsNewConversations,
+      shows_ratings: settings.showsRatings,
+      is_discoverable: settings.isDiscoverable,
+    })
+    // The People index rereads the members whose `wheel_xid` has changed.
+    .$if(settings.showsRatings !== undefined, (query) =>
+      query.set('wheel_xid', sql`pg_current_xact_id()`),
+    )
     .where('id', '=', memberId)
+    .execute();
+}
+
+/** Keeps the time of the first agreement. */
+export async function acceptTerms(
+  { database, clock }: ServerContext,
+  memberId: string,
+): Promise<void> {
+  await database
+    .updateTable('member')
+    .set({ terms_accepted_at: clock.now() })
+    .where('id', '=', memberId)
+    .where('terms_accepted_at', 'is', null)
     .execute();
 }

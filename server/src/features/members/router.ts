@@ -1,6 +1,9 @@
 import { feedbackSchema } from '@book-lovers/core/members/feedback';
 import { inviteSchema } from '@book-lovers/core/members/invite-code';
-import { profileSchema } from '@book-lovers/core/members/profile';
+import {
+  privacyChangesSchema,
+  profileSchema,
+} from '@book-lovers/core/members/profile';
 import { z } from 'zod';
 import { createRouter } from '../../platform/http/trpc';
 import { getCurrentMember } from '../auth/current-member';
@@ -9,7 +12,7 @@ import { memberProcedure, sessionProcedure } from '../auth/procedures';
 import { acceptInvite } from './accept-invite';
 import { deleteAccount } from './delete-account';
 import { saveFeedback } from './feedback';
-import { setAllowsNewConversations, updateProfile } from './profile';
+import { updatePrivacy, updateProfile } from './profile';
 
 export const membersRouter = createRouter({
   getCurrentMember: sessionProcedure.query(({ ctx }) =>
@@ -24,13 +27,9 @@ export const membersRouter = createRouter({
     }),
 
   updatePrivacy: memberProcedure
-    .input(z.object({ allowsNewConversations: z.boolean() }))
-    .mutation(async ({ ctx, input: { allowsNewConversations } }) => {
-      await setAllowsNewConversations(
-        ctx,
-        ctx.memberId,
-        allowsNewConversations,
-      );
+    .input(privacyChangesSchema)
+    .mutation(async ({ ctx, input }) => {
+      await updatePrivacy(ctx, ctx.memberId, input);
       return getCurrentMember(ctx, ctx.memberId);
     }),
 

@@ -2,7 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { createConnectionOptions, type Database } from './database';
+import type { Database } from './database';
+import { createConnectionOptions } from './pool';
 
 const RECONNECT_DELAY_MS = 500;
 

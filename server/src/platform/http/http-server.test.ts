@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createRequestHeaders } from '@book-lovers/core/protocol-version';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   startIsolatedServer,
@@ -8,9 +9,17 @@ import { createHttpServer } from './http-server';
 
 const server = await startSharedServer();
 
-async function getHealthStatus(serverUrl, forwardedFor) {
-  const headers = { 'x-forwarded-for': forwardedFor };
-  return (await fetch(`${serverUrl}/health`, { headers })).status;
+async function getApiStatus(serverUrl, forwardedFor) {
+  const response = await fetch(`${serverUrl}/trpc/auth.getPublicConfig`, {
+    method: 'POST',
+    headers: {
+      ...createRequestHeaders(null),
+      'content-type': 'application/json',
+      'x-forwarded-for': forwardedFor,
+    },
+    body: '{}',
+  });
+  return response.status;
 }
 
 test('/health answers ok while the database is reachable', async () => {
@@ -38,19 +47,19 @@ test('clients behind a trusted proxy have separate rate limits', async () => {
   const { url } = await startIsolatedServer({
     config: { maxRequestsPerMinute: 1, trustedProxies: ['127.0.0.1'] },
   });
-  await getHealthStatus(url, '192.0.2.1');
+  await getApiStatus(url, '192.0.2.1');
 
-  expect(await getHealthStatus(url, '192.0.2.1')).toBe(429);
-  expect(await getHealthStatus(url, '192.0.2.2')).toBe(200);
+  expect(await getApiStatus(url, '192.0.2.1')).toBe(429);
+  expect(await getApiStatus(url, '192.0.2.2')).toBe(200);
 });
 
 test('X-Forwarded-For is ignored when no proxy is trusted', async () => {
   const { url } = await startIsolatedServer({
     config: { maxRequestsPerMinute: 1 },
   });
-  await getHealthStatus(url, '192.0.2.1');
+  await getApiStatus(url, '192.0.2.1');
 
-  expect(await getHealthStatus(url, '192.0.2.2')).toBe(429);
+  expect(await getApiStatus(url, '192.0.2.2')).toBe(429);
 });
 
 test('a client that disconnects before a compressed response is not logged as an error', async () => {

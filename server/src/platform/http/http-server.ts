@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import { registerHealthRoute } from './health';
 import { registerRequestLog } from './request-log';
 
 const DEFAULT_BODY_LIMIT_BYTES = 512 * 1024;
@@ -29,31 +30,19 @@ function registerErrorHandler(
   app: FastifyInstance,
   { logger }: ServerContext,
 ): void {
-  app.setErrorHandler<FastifyError>((err, _request, reply) => {
+  app.setErrorHandler<FastifyError>((err, request, reply) => {
     const statusCode = err.statusCode ?? 500;
     if (statusCode < 500) {
       return reply.code(statusCode).send({ message: err.message });
     }
     const hasClientDisconnected = err.code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (!hasClientDisconnected) {
-      logger.error({ err }, 'Request failed');
+      logger.error(
+        { err, requestId: request.id, route: request.routeOptions.url },
+        'Request failed',
+      );
     }
     return reply.code(statusCode).send({ message: 'Internal server error' });
-  });
-}
-
-function registerHealthRoute(
-  app: FastifyInstance,
-  { database, logger }: ServerContext,
-): void {
-  app.get('/health', async (_request, reply) => {
-    try {
-      await sql`select 1`.execute(database);
-      return { status: 'ok' };
-    } catch (err) {
-      logger.warn({ err }, 'Health check failed');
-      return reply.code(503).send({ status: 'database unavailable' });
-    }
   });
 }
 
@@ -70,11 +59,13 @@ function registerKeepAliveDrain(app: FastifyInstance): void {
 /** The base of the API and the worker: headers, limits, logging and `/health`. */
 export async function createHttpServer(
   context: ServerContext,
+  { isReady = () => true }: { isReady?: () => boolean } = {},
 ): Promise<FastifyInstance> {
   const { config } = context;
   const app = fastify({
     // Fastify's own log lines include URLs and client addresses.
     logger: false,
+    genReqId: () => randomUUID(),
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies,
@@ -101,6 +92,6 @@ export async function createHttpServer(
   registerRequestLog(app, context.logger);
   registerErrorHandler(app, context);
   registerKeepAliveDrain(app);
-  registerHealthRoute(app, context);
+  registerHealthRoute(app, context, isReady);
   return app;
 }

@@ -2,8 +2,7 @@ import type { AnyTRPCRouter } from '@trpc/server';
 import { fetchRequestHandler } from '@trpc/server/adapters/fetch';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
-import { getBearerToken } from './bearer-token';
-import type { RequestContext } from './trpc';
+import { createRequestContext } from './request-context';
 
 type ProcedureRoute = { Body: string | undefined };
 
@@ -25,6 +24,7 @@ export async function registerTrpcRoutes(
     request: FastifyRequest<ProcedureRoute>,
     reply: FastifyReply,
   ): Promise<FastifyReply> {
+    const requestContext = createRequestContext(context, request);
     const response = await fetchRequestHandler({
       router,
       endpoint: '/trpc',
@@ -35,15 +35,18 @@ export async function registerTrpcRoutes(
       }),
       allowBatching: false,
       allowMethodOverride: true,
-      createContext: (): RequestContext => ({
-        ...context,
-        token: getBearerToken(request),
-        clientIp: request.ip,
-      }),
+      createContext({ info }) {
+        const [call] = info.calls;
+        request.procedureName = call?.procedure ? call.path : undefined;
+        return requestContext;
+      },
       onError({ error, path }) {
         if (error.code === 'INTERNAL_SERVER_ERROR') {
           const err = error.cause ?? error;
-          context.logger.error({ err, procedure: path }, 'Procedure failed');
+          requestContext.logger.error(
+            { err, procedure: path },
+            'Procedure failed',
+          );
         }
       },
     });

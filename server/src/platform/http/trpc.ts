@@ -1,11 +1,21 @@
+import {
+  isSupportedProtocolVersion,
+  UPDATE_REQUIRED_MESSAGE,
+} from '@book-lovers/core/protocol-version';
+import { describeIssue } from '@book-lovers/core/text/describe-issue';
 import { initTRPC, TRPCError } from '@trpc/server';
-import { ZodError } from 'zod';
+import { z, ZodError } from 'zod';
 import type { ServerContext } from '../context';
+import { isLockConflict } from '../database/database';
+
+z.config({ customError: describeIssue });
 
 export interface RequestContext extends ServerContext {
   /** The bearer token as sent, not yet verified. */
   token: string | null;
+  /** The client's IPv4 address, or the /64 network of its IPv6 address. */
   clientIp: string;
+  protocolVersion: number | undefined;
 }
 
 /** A 401 after which the client erases what it stores for the member. */
@@ -15,7 +25,25 @@ export class AccountDeletedError extends TRPCError {
   }
 }
 
+/** Not a 401, so every version of the app keeps its session and its queue. */
+class UpdateRequiredError extends TRPCError {
+  constructor() {
+    super({ code: 'PRECONDITION_FAILED', message: UPDATE_REQUIRED_MESSAGE });
+  }
+}
+
+export function assertSupportedProtocol({
+  protocolVersion,
+}: RequestContext): void {
+  if (!isSupportedProtocolVersion(protocolVersion)) {
+    throw new UpdateRequiredError();
+  }
+}
+
 function getPublicMessage(error: TRPCError): string {
+  if (isLockConflict(error.cause)) {
+    return "We're busy with that right now. Please try again in a moment.";
+  }
   if (error.code === 'INTERNAL_SERVER_ERROR') {
     return 'Something went wrong on our side. Please try again.';
   }
@@ -34,9 +62,18 @@ const trpc = initTRPC.context<RequestContext>().create({
     data: {
       ...shape.data,
       isAccountDeleted: error instanceof AccountDeletedError,
+      isUpdateRequired: error instanceof UpdateRequiredError,
     },
   }),
 });
 
 export const createRouter = trpc.router;
-export const publicProcedure = trpc.procedure;
+
+/** Checks nothing. Routers use `publicProcedure` or one that needs a session. */
+export const baseProcedure = trpc.procedure;
+
+export const publicProcedure = baseProcedure.use(({ ctx, next }) => {
+  assertSupportedProtocol(ctx);
+  const database = ctx.connectionQuota.getDatabase(ctx.clientIp);
+  return next({ ctx: { database } });
+});

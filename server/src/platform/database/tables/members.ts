@@ -15,6 +15,9 @@ interface MemberTable {
   digest_enabled: Generated<boolean>;
   digest_freq: Generated<DigestFrequency>;
   allows_new_conversations: Generated<boolean>;
+  /** False also keeps the ratings out of other members' lists and averages. */
+  shows_ratings: Generated<boolean>;
+  terms_accepted_at: Date | null;
   is_admin: Generated<boolean>;
   suspended_at: Date | null;
   created_at: Date;
@@ -34,6 +37,13 @@ interface SignInCodeTable {
   expires_at: Date;
 }
 
+/** A reusable sign-in code for a store reviewer's account. */
+interface ReviewerCodeTable {
+  member_id: string;
+  code_hmac: string;
+  expires_at: Date;
+}
+
 interface RateLimitCounterTable {
   /** The HMAC of the limit's name and its subject, such as an address. */
   key_hmac: string;
@@ -44,6 +54,8 @@ interface RateLimitCounterTable {
 interface FeedbackTable {
   id: Generated<number>;
   member_id: string;
+  /** Chosen by the app, so that a retry is stored once. */
+  client_id: Generated<string>;
   body: string;
   created_at: Date;
 }
@@ -53,6 +65,7 @@ export interface MemberTables {
   session: SessionTable;
   deleted_account_session: Omit<SessionTable, 'member_id'>;
   sign_in_code: SignInCodeTable;
+  reviewer_code: ReviewerCodeTable;
   rate_limit_counter: RateLimitCounterTable;
   feedback: FeedbackTable;
 }
