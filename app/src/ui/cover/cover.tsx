@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { memo, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ServerUrlContext } from '../server-url-context';
-import { COVER_SIZE } from './cover-design';
+import { COVER_SIZE, type CoverSubject } from './cover-design';
 import { getCoverSource } from './cover-source';
 import { DrawnCover } from './drawn-cover';
 
@@ -14,7 +14,7 @@ const styles = StyleSheet.create({
 });
 
 interface CoverProps {
-  book: Pick<Book, 'title' | 'authors' | 'coverUrl'>;
+  book: CoverSubject & Pick<Book, 'coverUrl'>;
   width: number;
 }
 

@@ -1,17 +1,9 @@
-import type { Book } from '@book-lovers/core/books/book';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { FONTS } from '../theme';
-import {
-  COVER_SIZE,
-  getCoverDesign,
-  HINGE_LAYERS,
-  layOutAuthor,
-  layOutTitle,
-  TEXT_CENTER_X,
-  type CoverText,
-} from './cover-design';
+import { COVER_SIZE, type CoverSubject } from './cover-design';
+import { createCoverDrawing, type CoverText } from './cover-drawing';
 import { LINE_HEIGHT_RATIO } from './fit-text';
 
 const VIEW_BOX = `0 0 ${COVER_SIZE.width} ${COVER_SIZE.height}`;
@@ -30,17 +22,16 @@ const styles = StyleSheet.create({
 
 interface LetteringProps {
   text: CoverText;
-  color: string;
   scale: number;
 }
 
-function Lettering({ text, color, scale }: LetteringProps): ReactNode {
+function Lettering({ text, scale }: LetteringProps): ReactNode {
   const fontSize = text.fontSize * scale;
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
   // The box is twice the cover's width, so the platform never rewraps a line.
   // Its padding keeps Android from clipping ascenders at this line height.
   const box = {
-    left: (TEXT_CENTER_X - COVER_SIZE.width) * scale,
+    left: (text.centerX - COVER_SIZE.width) * scale,
     width: 2 * COVER_SIZE.width * scale,
     top: text.centerY * scale - (text.lines.length * lineHeight + fontSize) / 2,
     paddingVertical: fontSize / 2,
@@ -48,7 +39,11 @@ function Lettering({ text, color, scale }: LetteringProps): ReactNode {
   return (
     <Text
       allowFontScaling={false}
-      style={[styles.lettering, box, { color, fontSize, lineHeight }]}
+      style={[
+        styles.lettering,
+        box,
+        { color: text.color, fontSize, lineHeight },
+      ]}
     >
       {text.lines.join('\n')}
     </Text>
@@ -56,12 +51,14 @@ function Lettering({ text, color, scale }: LetteringProps): ReactNode {
 }
 
 interface DrawnCoverProps {
-  book: Pick<Book, 'title' | 'authors'>;
+  book: CoverSubject;
   width: number;
 }
 
 export function DrawnCover({ book, width }: DrawnCoverProps): ReactNode {
-  const { palette, motif } = getCoverDesign(book);
+  const { shapes, texts } = createCoverDrawing(book, {
+    hasAuthor: width >= MIN_WIDTH_WITH_AUTHOR,
+  });
   const scale = width / COVER_SIZE.width;
   return (
     <>
@@ -71,22 +68,22 @@ export function DrawnCover({ book, width }: DrawnCoverProps): ReactNode {
         viewBox={VIEW_BOX}
         preserveAspectRatio="none"
       >
-        <Rect {...COVER_SIZE} fill={palette.cloth} />
-        {motif.map(([color, path], index) => (
-          <Path key={index} d={path} fill={palette[color]} />
-        ))}
-        {HINGE_LAYERS.map(({ path, color, opacity }) => (
-          <Path key={color} d={path} fill={color} fillOpacity={opacity} />
+        {shapes.map(({ path, color, opacity, placement }, index) => (
+          <Path
+            key={index}
+            d={path}
+            fill={color}
+            fillOpacity={opacity}
+            transform={
+              placement &&
+              `translate(${placement.x} ${placement.y}) scale(${placement.scale})`
+            }
+          />
         ))}
       </Svg>
-      {width >= MIN_WIDTH_WITH_AUTHOR && (
-        <Lettering
-          text={layOutAuthor(book)}
-          color={palette.ink}
-          scale={scale}
-        />
-      )}
-      <Lettering text={layOutTitle(book)} color={palette.ink} scale={scale} />
+      {texts.map((text, index) => (
+        <Lettering key={index} text={text} scale={scale} />
+      ))}
     </>
   );
 }

@@ -7,16 +7,12 @@ import {
   Skia,
   type SkCanvas,
   type SkImage,
-  type SkPaint,
 } from '@shopify/react-native-skia';
+import { COVER_SIZE } from '../../../../ui/cover/cover-design';
 import {
-  COVER_SIZE,
-  getCoverDesign,
-  HINGE_LAYERS,
-  layOutAuthor,
-  layOutTitle,
-  TEXT_CENTER_X,
-} from '../../../../ui/cover/cover-design';
+  createCoverDrawing,
+  type CoverShape,
+} from '../../../../ui/cover/cover-drawing';
 import { parseSvgPath } from '../../../../ui/parse-svg-path';
 import { FONTS } from '../../../../ui/theme';
 import { drawText, type CardCanvas } from './card-text';
@@ -27,36 +23,41 @@ export interface CardCover {
   image: SkImage | null;
 }
 
-function drawSvgPath(canvas: SkCanvas, svgPath: string, paint: SkPaint): void {
-  const path = parseSvgPath(svgPath);
-  canvas.drawPath(path, paint);
-  path.dispose();
+function drawShape(
+  canvas: SkCanvas,
+  { path, color, opacity, placement }: CoverShape,
+): void {
+  const skiaPath = parseSvgPath(path);
+  canvas.save();
+  if (placement) {
+    canvas.translate(placement.x, placement.y);
+    canvas.scale(placement.scale, placement.scale);
+  }
+  canvas.drawPath(skiaPath, createFill(color, opacity));
+  canvas.restore();
+  skiaPath.dispose();
 }
 
 function drawDesign(card: CardCanvas, book: Book, scale: number): void {
   const { canvas } = card;
-  const { palette, motif } = getCoverDesign(book);
+  const { shapes, texts } = createCoverDrawing(book, { hasAuthor: true });
   canvas.save();
   canvas.scale(scale, scale);
-  canvas.drawPaint(createFill(palette.cloth));
-  for (const [colorName, path] of motif) {
-    drawSvgPath(canvas, path, createFill(palette[colorName]));
-  }
-  for (const { path, color, opacity } of HINGE_LAYERS) {
-    drawSvgPath(canvas, path, createFill(color, opacity));
+  for (const shape of shapes) {
+    drawShape(canvas, shape);
   }
   canvas.restore();
 
-  for (const text of [layOutAuthor(book), layOutTitle(book)]) {
+  for (const text of texts) {
     drawText(
       card,
       { lines: text.lines, fontSize: text.fontSize * scale },
       {
-        x: TEXT_CENTER_X * scale,
+        x: text.centerX * scale,
         centerY: text.centerY * scale,
         align: 'center',
         fontFamily: FONTS.serifBold,
-        color: palette.ink,
+        color: text.color,
       },
     );
   }
