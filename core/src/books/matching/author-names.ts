@@ -1,12 +1,20 @@
 import { foldText, splitWords } from '../search-tokens';
 
+interface GivenName {
+  text: string;
+  /** The output of `normalizeSpelling`, like the two keys of a surname. */
+  key: string;
+}
+
 export interface AuthorName {
   words: string[];
   /** All words joined, so that "De Landa" equals "DeLanda". */
   compactName: string;
-  firstName: string;
-  middleNames: string[];
+  firstName: GivenName;
+  middleNames: GivenName[];
   surnameKey: string;
+  /** Includes the particles, so that "Le Guin" equals "LeGuin". */
+  fullSurnameKey: string;
 }
 
 /** Comparing two books is quadratic in both counts, which a client controls. */
@@ -19,6 +27,9 @@ const BRACKETED_TEXT = /\([^()]*\)/g;
 const CONTRIBUTOR_ROLE = /\((?:transl|narrat|illustr|introd|foreword|preface)/;
 const ANONYMOUS_NAME = /^(?:anon\.?|unknown|author unknown|unknown author)$/;
 const IGNORED_WORDS = new Set('the sir dr jr sr ii iii phd md'.split(' '));
+const SURNAME_PARTICLES = new Set(
+  'al da de del den der di du el la le mac mc st van von'.split(' '),
+);
 
 /** Parses the writers among `authors`. One string may hold a list of names. */
 export function parseAuthorNames(authors: readonly string[]): AuthorName[] {
@@ -36,6 +47,30 @@ export function hasCommonAuthor(
   right: readonly AuthorName[],
 ): boolean {
   return left.some((name) => right.some((other) => isSamePerson(name, other)));
+}
+
+/**
+ * Whether `names` shares an author with `fullNames` only by a surname, an initial
+ * or a short form, and so could also name somebody else.
+ */
+export function isVaguerThan(
+  names: readonly AuthorName[],
+  fullNames: readonly AuthorName[],
+): boolean {
+  const commonNames = names.flatMap((name) =>
+    fullNames
+      .filter((fullName) => isSamePerson(name, fullName))
+      .map((fullName) => ({ name, fullName })),
+  );
+  return (
+    commonNames.length > 0 &&
+    commonNames.every(
+      ({ name, fullName }) =>
+        name.compactName !== fullName.compactName &&
+        (name.words.length === 1 ||
+          isAbbreviationOf(name.firstName.text, fullName.firstName.text)),
+    )
+  );
 }
 
 /** Splits "Ann Lee, Bo Park" in two, and reorders "Lee, Ann". */
@@ -64,13 +99,25 @@ function toNameWords(name: string): string[] {
 function parseName(name: string): AuthorName {
   const [firstName = name, ...otherWords] = toNameWords(name);
   const words = [firstName, ...otherWords];
+  let surnameIndex = words.length - 1;
+  while (
+    surnameIndex > 1 &&
+    SURNAME_PARTICLES.has(words[surnameIndex - 1] ?? '')
+  ) {
+    surnameIndex -= 1;
+  }
   return {
     words,
     compactName: words.join(''),
-    firstName,
-    middleNames: otherWords.slice(0, -1),
+    firstName: toGivenName(firstName),
+    middleNames: words.slice(1, surnameIndex).map(toGivenName),
     surnameKey: normalizeSpelling(words[words.length - 1] ?? ''),
+    fullSurnameKey: normalizeSpelling(words.slice(surnameIndex).join('')),
   };
+}
+
+function toGivenName(text: string): GivenName {
+  return { text, key: normalizeSpelling(text) };
 }
 
 /**
@@ -93,7 +140,8 @@ function isSamePerson(left: AuthorName, right: AuthorName): boolean {
     left.compactName === right.compactName ||
     isShortFormOf(left, right) ||
     isShortFormOf(right, left) ||
-    (left.surnameKey === right.surnameKey &&
+    ((left.surnameKey === right.surnameKey ||
+      left.fullSurnameKey === right.fullSurnameKey) &&
       isSameGivenName(left.firstName, right.firstName) &&
       hasCompatibleMiddleNames(left.middleNames, right.middleNames))
   );
@@ -104,7 +152,10 @@ function isShortFormOf(shortName: AuthorName, fullName: AuthorName): boolean {
   return shortName.words.every((word) => fullName.words.includes(word));
 }
 
-function hasCompatibleMiddleNames(left: string[], right: string[]): boolean {
+function hasCompatibleMiddleNames(
+  left: GivenName[],
+  right: GivenName[],
+): boolean {
   return (
     left.length === 0 ||
     right.length === 0 ||
@@ -112,11 +163,11 @@ function hasCompatibleMiddleNames(left: string[], right: string[]): boolean {
   );
 }
 
-function isSameGivenName(left: string, right: string): boolean {
+function isSameGivenName(left: GivenName, right: GivenName): boolean {
   return (
-    normalizeSpelling(left) === normalizeSpelling(right) ||
-    isAbbreviationOf(left, right) ||
-    isAbbreviationOf(right, left)
+    left.key === right.key ||
+    isAbbreviationOf(left.text, right.text) ||
+    isAbbreviationOf(right.text, left.text)
   );
 }
 

@@ -141,3 +141,12 @@ export const DESCRIPTIVE_SUBTITLE = new RegExp(
     '\\b(?:memoirs?|(?:auto)?biography|essays|reflections|lessons)\\b',
   ),
 );
+
+/** A title of only these words, such as "Selected Poems", is used by many authors. */
+export const GENERIC_TITLE_WORDS = new Set(
+  [
+    'selected collected complete new early later last best essential short other',
+    'poems poetry verse prose stories tales fiction novels plays essays works',
+    'writings letters diaries journals memoirs autobiography sermons speeches',
+  ].flatMap((line) => line.split(' ')),
+);

@@ -47,3 +47,66 @@ test('the series note of another book does not prevent a match', () => {
 
   expect(findBookId(titlesByBookId, 'Tides (Tides, #1)')).toBe('first');
 });
+
+/** Resolves each author's book in turn, and returns the index of the first equal one. */
+function resolveInOrder(title: string, authors: string[]) {
+  const matcher = new WorkMatcher<number>();
+  return authors.map((author, index) => {
+    const signature = createWorkSignature({ title, authors: [author] });
+    const matchIndex = matcher.findAndRefine({ signature });
+    if (matchIndex === undefined) {
+      matcher.addTitle(signature, index);
+    }
+    return matchIndex ?? index;
+  });
+}
+
+describe('a vague author', () => {
+  test('matches no fuller name under a generic title', () => {
+    const authors = ['Thomas', 'Dylan Thomas', 'Edward Thomas', 'R. S. Thomas'];
+
+    expect(resolveInOrder('Selected Poems', authors)).toEqual([0, 1, 2, 3]);
+  });
+
+  test('matches the same name under a generic title', () => {
+    expect(resolveInOrder('Poems', ['Sappho', 'SAPPHO'])).toEqual([0, 0]);
+  });
+
+  test.each([
+    ['Lee', 'Ann Lee', 'Bo Lee'],
+    ['J. Ward', 'Jesmyn Ward', 'John Ward'],
+  ])('"%s" does not join %s to %s', (...authors) => {
+    expect(resolveInOrder('Tides', authors)).toEqual([0, 0, 2]);
+  });
+
+  test('matches neither of two authors that it fits', () => {
+    expect(resolveInOrder('Tides', ['Ann Lee', 'Bo Lee', 'Lee'])).toEqual([
+      0, 1, 2,
+    ]);
+  });
+
+  test('matches the only author that it fits', () => {
+    expect(resolveInOrder('Tides', ['Ann Lee', 'Lee'])).toEqual([0, 0]);
+  });
+});
+
+test('a surname matches with or without a space after its particle', () => {
+  const authors = ['Ursula K. Le Guin', 'Ursula LeGuin'];
+
+  expect(resolveInOrder('The Dispossessed', authors)).toEqual([0, 0]);
+});
+
+test('a bracketed word inside a title makes another book', () => {
+  expect(
+    findBookId(
+      { first: ['The Teaser, Vol. 1'] },
+      'The (Former) Teaser, Vol. 1',
+    ),
+  ).toBeUndefined();
+});
+
+test('a book past the limit of its title key is found by its exact wording', () => {
+  const authors = Array.from({ length: 300 }, (_, index) => `Ann Lee${index}`);
+
+  expect(resolveInOrder('Tides', [...authors, 'Ann Lee299']).at(-1)).toBe(299);
+});

@@ -1,15 +1,20 @@
+import { isVaguerThan } from './author-names';
 import {
   canMatchByIsbn,
+  isAmbiguousBetween,
   isSameWork,
   isSupersededBy,
   type WorkSignature,
 } from './work-signature';
 
 /**
- * Keeps a batch linear when thousands of books share a title key. A book past
- * the limit is still found by its other keys, and by its exact title and authors.
+ * Bounds the comparisons for one query when thousands of books share a title key.
+ * A book past the limit is still found by its other keys, and by its exact title
+ * and authors.
  */
-const MAX_ENTRIES_PER_TITLE_KEY = 200;
+const MAX_AUTHORS_PER_TITLE_KEY = 200;
+/** Checking one candidate for ambiguity scans its bucket again. */
+const MAX_CANDIDATE_COUNT = 4;
 
 export interface WorkQuery {
   signature: WorkSignature;
@@ -22,6 +27,11 @@ interface TitleEntry<Value> {
   signature: WorkSignature;
   value: Value;
   insertionIndex: number;
+}
+
+interface TitleBucket<Value> {
+  entries: TitleEntry<Value>[];
+  authorCount: number;
 }
 
 interface IsbnEntry<Value> {
@@ -40,7 +50,7 @@ export class WorkMatcher<Value> {
   private readonly valuesById = new Map<string, Value>();
   private readonly valuesByWorkKey = new Map<string, Value>();
   private readonly entriesByIsbn = new Map<string, IsbnEntry<Value>>();
-  private readonly entriesByTitleKey = new Map<string, TitleEntry<Value>[]>();
+  private readonly bucketsByTitleKey = new Map<string, TitleBucket<Value>>();
   private readonly entriesByExactKey = new Map<string, TitleEntry<Value>>();
 
   addId(id: string, value: Value): void {
@@ -66,9 +76,14 @@ export class WorkMatcher<Value> {
     };
     this.entriesByExactKey.set(signature.exactKey, entry);
     for (const titleKey of signature.titleKeys) {
-      const entries = this.entriesByTitleKey.get(titleKey) ?? [];
-      if (entries.length < MAX_ENTRIES_PER_TITLE_KEY) {
-        this.entriesByTitleKey.set(titleKey, [...entries, entry]);
+      const bucket = this.bucketsByTitleKey.get(titleKey) ?? {
+        entries: [],
+        authorCount: 0,
+      };
+      if (bucket.authorCount < MAX_AUTHORS_PER_TITLE_KEY) {
+        bucket.entries.push(entry);
+        bucket.authorCount += Math.max(signature.authors.length, 1);
+        this.bucketsByTitleKey.set(titleKey, bucket);
       }
     }
   }
@@ -80,9 +95,26 @@ export class WorkMatcher<Value> {
   find(query: WorkQuery): Value | undefined {
     return (
       this.findByTrustedIdentifier(query) ??
-      this.findByTitle(query.signature) ??
+      this.findTitleEntry(query.signature)?.value ??
       this.findIsbnEntry(query)?.value
     );
+  }
+
+  /**
+   * Like `find`, for the rows of a batch. Once "Ann Lee" has matched a book by
+   * "Lee", her name is one of its titles, and "Bo Lee" no longer matches it.
+   */
+  findAndRefine(query: WorkQuery): Value | undefined {
+    const { signature } = query;
+    const trustedValue = this.findByTrustedIdentifier(query);
+    if (trustedValue !== undefined) {
+      return trustedValue;
+    }
+    const entry = this.findTitleEntry(signature);
+    if (entry && isVaguerThan(entry.signature.authors, signature.authors)) {
+      this.addTitle(signature, entry.value);
+    }
+    return (entry ?? this.findIsbnEntry(query))?.value;
   }
 
   /** Matches by id, work key or verified ISBN, which no title can override. */
@@ -106,30 +138,47 @@ export class WorkMatcher<Value> {
       : undefined;
   }
 
-  private findByTitle(signature: WorkSignature): Value | undefined {
-    const matches = signature.titleKeys.flatMap(
-      (titleKey) =>
-        findTitleEntry(this.entriesByTitleKey.get(titleKey) ?? [], signature) ??
-        [],
-    );
-    matches.sort((left, right) => left.insertionIndex - right.insertionIndex);
-    return (matches[0] ?? this.entriesByExactKey.get(signature.exactKey))
-      ?.value;
+  private findTitleEntry(
+    signature: WorkSignature,
+  ): TitleEntry<Value> | undefined {
+    const entries = [
+      ...new Set(
+        signature.titleKeys.flatMap(
+          (titleKey) => this.bucketsByTitleKey.get(titleKey)?.entries ?? [],
+        ),
+      ),
+    ];
+    const candidates = entries
+      .filter((entry) => isSameWork(signature, entry.signature))
+      .sort((left, right) => left.insertionIndex - right.insertionIndex);
+    const match = candidates
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .find((entry) => !isExcludedBySibling(signature, entry, entries));
+    const isAmbiguous =
+      match !== undefined &&
+      candidates.some(
+        (other) =>
+          other.value !== match.value &&
+          isAmbiguousBetween(signature, match.signature, other.signature),
+      );
+    return match && !isAmbiguous
+      ? match
+      : this.entriesByExactKey.get(signature.exactKey);
   }
 }
 
-function findTitleEntry<Value>(
-  entries: TitleEntry<Value>[],
+/** Whether another title of `entry`'s value shows that `signature` is not that work. */
+function isExcludedBySibling<Value>(
   signature: WorkSignature,
-): TitleEntry<Value> | undefined {
-  return entries.find(
-    (entry) =>
-      isSameWork(signature, entry.signature) &&
-      !entries.some(
-        (other) =>
-          other.value === entry.value &&
-          isSupersededBy(signature, entry.signature, other.signature),
-      ),
+  entry: TitleEntry<Value>,
+  entries: TitleEntry<Value>[],
+): boolean {
+  return entries.some(
+    (sibling) =>
+      sibling !== entry &&
+      sibling.value === entry.value &&
+      (isSupersededBy(signature, entry.signature, sibling.signature) ||
+        isAmbiguousBetween(entry.signature, signature, sibling.signature)),
   );
 }
 

@@ -1,6 +1,7 @@
 import {
   type AuthorName,
   hasCommonAuthor,
+  isVaguerThan,
   parseAuthorNames,
 } from './author-names';
 import {
@@ -12,6 +13,7 @@ import {
   isSeriesFormOf,
 } from './compare-titles';
 import { type ParsedTitle, parseTitle } from './parse-title';
+import { GENERIC_TITLE_WORDS } from './title-vocabulary';
 import { joinTitle, type TitleParts } from './title-wording';
 
 export interface TitleAndAuthors extends Partial<TitleParts> {
@@ -50,7 +52,38 @@ export function isSameWork(left: WorkSignature, right: WorkSignature): boolean {
   const isSameOrigin = areBothAnonymous
     ? getFullKey(left.title) === getFullKey(right.title)
     : hasCommonAuthor(left.authors, right.authors);
-  return isSameOrigin && isSameTitle(left.title, right.title);
+  return (
+    isSameOrigin &&
+    isSameTitle(left.title, right.title) &&
+    !isTooVagueFor(left, right) &&
+    !isTooVagueFor(right, left)
+  );
+}
+
+/** "Selected Poems" by "Thomas" does not identify any one poet's book. */
+function isTooVagueFor(
+  signature: WorkSignature,
+  other: WorkSignature,
+): boolean {
+  const { words } = signature.title.main;
+  return (
+    words.length > 0 &&
+    words.every((word) => GENERIC_TITLE_WORDS.has(word)) &&
+    isVaguerThan(signature.authors, other.authors)
+  );
+}
+
+/** Whether `vague` fits the different authors of both `left` and `right`. */
+export function isAmbiguousBetween(
+  vague: WorkSignature,
+  left: WorkSignature,
+  right: WorkSignature,
+): boolean {
+  return (
+    isVaguerThan(vague.authors, left.authors) &&
+    isVaguerThan(vague.authors, right.authors) &&
+    !hasCommonAuthor(left.authors, right.authors)
+  );
 }
 
 /**
