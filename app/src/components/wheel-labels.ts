@@ -28,3 +28,18 @@ export function formatFinishDate(finishedOn: PartialDate | null): string {
 export function formatShortFinishDate(finishedOn: PartialDate | null): string {
   return finishedOn === null ? LONG_AGO : formatShortMonth(finishedOn);
 }
+
+/** Formats as "Plated Prisoner, book 2". Returns null for a book in no series. */
+export function formatSeries({
+  series,
+  seriesNumber = null,
+}: {
+  title: string;
+  series?: string | null;
+  seriesNumber?: number | null;
+}): string | null {
+  if (!series) {
+    return null;
+  }
+  return seriesNumber === null ? series : `${series}, book ${seriesNumber}`;
+}

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getCalendarPage } from './calendar-page';
+import { convertDate, getCalendarPage } from './calendar-page';
 
 test('February 2024 has 29 days and starts on a Thursday', () => {
   const page = getCalendarPage('day', '2024-02-15');
@@ -25,3 +25,17 @@ test('consecutive pages of years leave no gap', () => {
 
   expect([previousPage.title, page.title]).toEqual(['2004–2015', '2016–2027']);
 });
+
+test.each([
+  ['2025-12-11', 'month', '1900-01-01', '2026-03-20', '2025-12'],
+  ['2025-12', 'day', '1900-01-01', '2026-03-20', '2025-12-01'],
+  ['2026-03', 'day', '1900-01-01', '2026-03-20', '2026-03-20'],
+  ['2025-12', 'day', '2025-12-05', '2026-03-20', '2025-12-05'],
+  ['2026-03-20', 'day', '1900-01-01', '2019-02', '2019-02-28'],
+  ['2026-03-20', 'month', '1900-01-01', '2019-02-10', '2019-02'],
+])(
+  '%s as a %s between %s and %s is %s',
+  (date, precision, minDate, maxDate, expected) => {
+    expect(convertDate(date, precision, { minDate, maxDate })).toBe(expected);
+  },
+);

@@ -1,3 +1,10 @@
+import {
+  hasDayPrecision,
+  toFirstDay,
+  toLocalDate,
+  type DatePrecision,
+  type PartialDate,
+} from '@book-lovers/core/dates/calendar-date';
 import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
@@ -94,4 +101,32 @@ export function getCalendarPage(
   anchor: string,
 ): CalendarPage {
   return PAGE_BUILDERS[unit](parseISO(anchor));
+}
+
+/** Inclusive. A month stands for all of its days. */
+export interface DateBounds {
+  minDate: PartialDate;
+  maxDate: PartialDate;
+}
+
+/**
+ * Returns the date of `precision` within `bounds` that is nearest to `date`. A month
+ * becomes its first day, or `maxDate` if that day lies in it.
+ */
+export function convertDate(
+  date: PartialDate,
+  precision: DatePrecision,
+  { minDate, maxDate }: DateBounds,
+): PartialDate {
+  const minDay = toFirstDay(minDate);
+  const maxDay = hasDayPrecision(maxDate)
+    ? maxDate
+    : toLocalDate(endOfMonth(parseISO(maxDate)));
+  let day = toFirstDay(maxDate.startsWith(date) ? maxDate : date);
+  if (day < minDay) {
+    day = minDay;
+  } else if (day > maxDay) {
+    day = maxDay;
+  }
+  return precision === 'day' ? day : day.slice(0, 'YYYY-MM'.length);
 }

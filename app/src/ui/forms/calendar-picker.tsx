@@ -1,11 +1,13 @@
 import {
   getPrecision,
   isDateAfter,
-  MIN_YEAR,
-  type CalendarDate,
   type PartialDate,
 } from '@book-lovers/core/dates/calendar-date';
-import { getCalendarPage, type CalendarUnit } from './calendar-page';
+import {
+  getCalendarPage,
+  type CalendarUnit,
+  type DateBounds,
+} from './calendar-page';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
@@ -39,14 +41,14 @@ const useStyles = createStylesHook((colors) => ({
 interface CalendarPickerProps {
   /** Its precision decides whether a day or a month is picked. */
   value: PartialDate;
-  maxDate: CalendarDate;
+  bounds: DateBounds;
   onChange: (value: PartialDate) => void;
 }
 
 /** The system pickers on iOS and Android cannot both pick a month alone. */
 export function CalendarPicker({
   value,
-  maxDate,
+  bounds,
   onChange,
 }: CalendarPickerProps): ReactNode {
   const styles = useStyles();
@@ -56,7 +58,9 @@ export function CalendarPicker({
   const columnStyle = unit === 'day' ? styles.dayColumn : styles.wideColumn;
 
   function isOutOfRange(date: string): boolean {
-    return date < MIN_YEAR || isDateAfter(date, maxDate);
+    return (
+      isDateAfter(bounds.minDate, date) || isDateAfter(date, bounds.maxDate)
+    );
   }
 
   function selectCell(cellValue: string): void {
@@ -74,6 +78,7 @@ export function CalendarPicker({
         <IconButton
           label={`Previous ${PAGE_NAMES[unit]}`}
           icon={ChevronLeft}
+          isRepeatable
           isDisabled={isOutOfRange(page.previousAnchor)}
           onPress={() => setAnchor(page.previousAnchor)}
         />
@@ -91,6 +96,7 @@ export function CalendarPicker({
         <IconButton
           label={`Next ${PAGE_NAMES[unit]}`}
           icon={ChevronRight}
+          isRepeatable
           isDisabled={isOutOfRange(page.nextAnchor)}
           onPress={() => setAnchor(page.nextAnchor)}
         />

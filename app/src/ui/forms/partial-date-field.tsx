@@ -1,17 +1,17 @@
 import {
   getPrecision,
-  toFirstDay,
+  MIN_YEAR,
   toLocalDate,
-  type CalendarDate,
   type DatePrecision,
   type PartialDate,
 } from '@book-lovers/core/dates/calendar-date';
 import { formatPartialDate } from '@book-lovers/core/dates/format-date';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../controls/segmented-control';
 import { Text } from '../controls/text';
 import { SPACING } from '../theme';
+import { convertDate } from './calendar-page';
 import { CalendarPicker } from './calendar-picker';
 
 type DateMode = DatePrecision | 'empty';
@@ -26,21 +26,6 @@ const styles = StyleSheet.create({
   },
 });
 
-function convertDate(
-  date: PartialDate,
-  mode: DateMode,
-  today: CalendarDate,
-): PartialDate | null {
-  switch (mode) {
-    case 'day':
-      return today.startsWith(date) ? today : toFirstDay(date);
-    case 'month':
-      return date.slice(0, 'YYYY-MM'.length);
-    case 'empty':
-      return null;
-  }
-}
-
 interface PartialDateFieldProps {
   label: string;
   value: PartialDate | null;
@@ -48,6 +33,9 @@ interface PartialDateFieldProps {
   precisions?: readonly DatePrecision[];
   /** The name of the null value. */
   emptyLabel?: string;
+  minDate?: PartialDate | null;
+  /** Defaults to today. */
+  maxDate?: PartialDate | null;
 }
 
 /** Picks a past day, a past month or no date. */
@@ -57,11 +45,26 @@ export function PartialDateField({
   onChange,
   precisions = ['day', 'month'],
   emptyLabel = 'Long ago',
+  minDate,
+  maxDate,
 }: PartialDateFieldProps): ReactNode {
   const today = toLocalDate(new Date());
   const selectedMode = value === null ? 'empty' : getPrecision(value);
   const modes: DateMode[] = [...precisions, 'empty'];
   const modeLabels = { day: 'A day', month: 'A month', empty: emptyLabel };
+  const bounds = {
+    minDate: minDate ?? `${MIN_YEAR}-01-01`,
+    maxDate: maxDate ?? today,
+  };
+  // Survives a change of mode, so that returning to "A day" restores the day.
+  const [pickedDate, setPickedDate] = useState(value ?? today);
+
+  function changeMode(mode: DateMode): void {
+    const date =
+      value === null || pickedDate.startsWith(value) ? pickedDate : value;
+    setPickedDate(date);
+    onChange(mode === 'empty' ? null : convertDate(date, mode, bounds));
+  }
 
   return (
     <View style={styles.field}>
@@ -80,13 +83,13 @@ export function PartialDateField({
           label: modeLabels[mode],
         }))}
         value={selectedMode}
-        onChange={(mode) => onChange(convertDate(value ?? today, mode, today))}
+        onChange={changeMode}
       />
       {value !== null && (
         <CalendarPicker
           key={selectedMode}
           value={value}
-          maxDate={today}
+          bounds={bounds}
           onChange={onChange}
         />
       )}
