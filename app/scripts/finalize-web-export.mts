@@ -23,7 +23,9 @@ async function addServiceWorker(): Promise<void> {
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     swDest: `${OUTPUT_DIRECTORY}/service-worker.js`,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(covers|health|unsubscribe)\b/],
+    navigateFallbackDenylist: [
+      /^\/(\.well-known|child-safety|covers|delete-account|health|privacy|terms|unsubscribe)\b/,
+    ],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

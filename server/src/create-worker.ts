@@ -67,7 +67,8 @@ export async function createWorker(
 
   registerDigestAdminRoute(app, context, shutdown.signal);
   app.addHook('onReady', (done) => {
-    jobLoops = JOBS.map((job) => repeatJob(context, job, shutdown.signal));
+    const jobContext = { ...context, database: context.bulkDatabase };
+    jobLoops = JOBS.map((job) => repeatJob(jobContext, job, shutdown.signal));
     done();
   });
   app.addHook('preClose', (done) => {

@@ -4,7 +4,7 @@ import { createFakeMailer } from '../../dev/fakes/fake-mailer';
 import { createLocalConfig } from '../../dev/local-config';
 import { loadCatalogue } from '../../server/src/features/catalogue/loading/load-catalogue';
 import { systemClock } from '../../server/src/platform/clock';
-import { openContext } from '../../server/src/platform/context';
+import { closeContext, openContext } from '../../server/src/platform/context';
 import { createLogger } from '../../server/src/platform/logger';
 
 /** Migrates one database for the tests to clone. Returns the teardown. */
@@ -18,7 +18,7 @@ export default async function createTemplateDatabase() {
     logger: createLogger('error'),
   });
   await loadCatalogue(context);
-  await context.database.destroy();
+  await closeContext(context);
 
   process.env.TEST_TEMPLATE_DATABASE = template.name;
   return () => template.drop();

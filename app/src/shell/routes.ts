@@ -16,6 +16,7 @@ export type StackParams = {
   InviteLanding: { code: string };
   ScanInvite: undefined;
   ChooseName: undefined;
+  AcceptTerms: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Onboarding: undefined;
