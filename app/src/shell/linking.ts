@@ -2,21 +2,12 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import type { StackParams } from './routes';
 
-/** Each sign-in and sign-out mounts a navigator, which must not reopen the link. */
-function consumeLaunchUrl(): string | null {
-  const url = getLinkingURL();
-  clearInitialURL();
-  return url;
-}
-
-/** Ignored on the web, where React Navigation reads the address bar. */
-const PHONE_OPTIONS = {
-  prefixes: [createURL('/')],
-  getInitialURL: consumeLaunchUrl,
-};
+export type LinkRoutes = Pick<
+  LinkingOptions<StackParams>,
+  'config' | 'getStateFromPath'
+>;
 
 const UUID_PATTERN = '[0-9a-f-]{36}';
 
@@ -40,8 +31,7 @@ const getStateWithParent: typeof getStateFromPath = (path, options) => {
 
 // `initialRouteName` gives a deep-linked screen somewhere to go back to.
 
-export const VISITOR_LINKING: LinkingOptions<StackParams> = {
-  ...PHONE_OPTIONS,
+export const VISITOR_LINKING: LinkRoutes = {
   config: {
     initialRouteName: 'Welcome',
     screens: {
@@ -53,13 +43,11 @@ export const VISITOR_LINKING: LinkingOptions<StackParams> = {
   },
 };
 
-export const UNNAMED_MEMBER_LINKING: LinkingOptions<StackParams> = {
-  ...PHONE_OPTIONS,
+export const UNNAMED_MEMBER_LINKING: LinkRoutes = {
   config: { screens: { ChooseName: 'join' } },
 };
 
-export const MEMBER_LINKING: LinkingOptions<StackParams> = {
-  ...PHONE_OPTIONS,
+export const MEMBER_LINKING: LinkRoutes = {
   getStateFromPath: getStateWithParent,
   config: {
     initialRouteName: 'Tabs',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { CatalogueProvider } from '../state/catalogue/catalogue-provider';
 import { ChatProvider } from '../state/chat/chat-provider';
 import { AddBookScreen } from '../features/books/add-book/add-book-screen';
@@ -34,6 +34,7 @@ import { RecentlyRemovedScreen } from '../features/wheel/my-wheel/recently-remov
 import { ChangeEmailScreen } from '../features/account/profile/change-email-screen';
 import { MEMBER_LINKING } from './linking';
 import { NavigationRoot } from './navigation-root';
+import { clearPendingLink, getInitialMemberState } from './pending-link';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './tab-navigator';
 
@@ -42,9 +43,8 @@ export function MemberNavigator({
 }: {
   isNewMember: boolean;
 }): ReactNode {
-  const initialState = isNewMember
-    ? { routes: [{ name: 'Tabs' }, { name: 'Onboarding' }] }
-    : undefined;
+  const [initialState] = useState(() => getInitialMemberState(isNewMember));
+  useEffect(clearPendingLink, []);
 
   return (
     <NavigationRoot linking={MEMBER_LINKING} initialState={initialState}>

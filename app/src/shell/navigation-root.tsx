@@ -2,14 +2,14 @@ import {
   DefaultTheme,
   NavigationContainer,
   type InitialState,
-  type LinkingOptions,
   type Theme,
 } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { useColors, useIsDarkMode } from '../ui/theme';
 import { ToastProvider } from '../ui/overlays/toast';
-import type { StackParams } from './routes';
+import type { LinkRoutes } from './linking';
+import { usePhoneLinks } from './use-phone-links';
 
 const DOCUMENT_TITLE = { formatter: (): string => 'Book Lovers Social' };
 
@@ -30,19 +30,22 @@ function useNavigationTheme(): Theme {
 }
 
 interface NavigationRootProps {
-  linking?: LinkingOptions<StackParams>;
+  linking?: LinkRoutes;
   initialState?: InitialState;
   children: ReactNode;
 }
 
 export function NavigationRoot({
+  linking,
+  initialState,
   children,
-  ...containerProps
 }: NavigationRootProps): ReactNode {
   const theme = useNavigationTheme();
+  const phoneLinks = usePhoneLinks();
   return (
     <NavigationContainer
-      {...containerProps}
+      linking={linking && { ...phoneLinks, ...linking }}
+      initialState={initialState}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
       onReady={hideSplashScreen}
