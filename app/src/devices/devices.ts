@@ -5,6 +5,8 @@ export interface Devices {
   files: FilePicker;
   sharing: Sharing;
   openCatalogueDatabase: () => Promise<CatalogueDatabase>;
+  /** Deletes picked and shared files and cached covers, when a member signs out. */
+  clearCaches: () => Promise<void>;
   createUuid: () => string;
 }
 

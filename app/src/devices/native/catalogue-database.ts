@@ -4,11 +4,25 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { CatalogueDatabase } from '../devices';
 
+let openedDatabase: Promise<CatalogueDatabase> | undefined;
+
+/**
+ * Opens the file once for the process. On Android, two wrappers of one file
+ * share a connection, which closes when either is garbage-collected.
+ */
+export function openCatalogueDatabase(): Promise<CatalogueDatabase> {
+  openedDatabase ??= openCatalogueCopy().catch((error: unknown) => {
+    openedDatabase = undefined;
+    throw error;
+  });
+  return openedDatabase;
+}
+
 /**
  * Opens a copy of the bundled catalogue. The copy is named by the asset's
  * content hash, so an app update with a new catalogue replaces it.
  */
-export async function openCatalogueDatabase(): Promise<CatalogueDatabase> {
+async function openCatalogueCopy(): Promise<CatalogueDatabase> {
   const asset = Asset.fromModule(catalogueAsset);
   const directory = new Directory(Paths.cache, 'catalogue');
   const fileName = `${asset.hash}.db`;

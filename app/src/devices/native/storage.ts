@@ -13,6 +13,7 @@ export function createSqliteStorage(): KeyValueStorage {
   const database = openDatabaseSync('storage.db');
   database.execSync(`
     pragma journal_mode = wal;
+    pragma secure_delete = on;
     create table if not exists item (key text primary key, value text not null);
   `);
 
@@ -59,10 +60,15 @@ export function createSqliteStorage(): KeyValueStorage {
         database.withTransactionAsync(() => writeJsonItems(itemsJson)),
       );
     },
-    async deleteItems(prefix) {
-      await runInOrder(() =>
-        database.runAsync(`delete from item where ${PREFIX_CONDITION}`, prefix),
-      );
+    deleteItems(prefix) {
+      return runInOrder(async () => {
+        await database.runAsync(
+          `delete from item where ${PREFIX_CONDITION}`,
+          prefix,
+        );
+        // The write-ahead log would keep the deleted text.
+        await database.execAsync('pragma wal_checkpoint(truncate)');
+      });
     },
   };
 }

@@ -21,6 +21,8 @@ export function createWebDevices(): Devices {
     files: webFilePicker,
     sharing: webSharing,
     openCatalogueDatabase,
+    // A page keeps no copy of a picked or shared file.
+    clearCaches: () => Promise.resolve(),
     // crypto.randomUUID is undefined on a plain-HTTP origin, such as a LAN address.
     createUuid,
   };
