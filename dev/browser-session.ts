@@ -8,7 +8,8 @@ export async function openAsMember(
   path = '/',
 ): Promise<void> {
   const member = await api.members.getCurrentMember.query();
-  await page.goto('/health');
+  // Any static file gives access to the origin's storage without starting the app.
+  await page.goto('/manifest.json');
   await page.evaluate(
     (json) => localStorage.setItem('session', json),
     JSON.stringify({ token, member }),

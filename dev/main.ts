@@ -14,6 +14,7 @@ import { createDevConfig, findLanAddress } from './startup/dev-config';
 import { ensureDatabase } from './startup/ensure-database';
 import { startExpo } from './startup/expo-process';
 import { assertPortsFree, PORTS } from './startup/ports';
+import { assertNoRealMembers, recordDevAddress } from './startup/real-members';
 import { StartupError } from './startup/startup-error';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
@@ -36,10 +37,14 @@ async function runDevEnvironment(isLan: boolean): Promise<void> {
   const config = createDevConfig(hostname);
   await assertPortsFree(PORTS);
   await ensureDatabase(config.databaseUrl);
+  await assertNoRealMembers(config.databaseUrl);
   await ensureStarterCatalogue();
 
   const clock = createFakeClock();
-  const mailer = createFakeMailer(printMail);
+  const mailer = createFakeMailer(async (mail) => {
+    await recordDevAddress(config.databaseUrl, mail.to);
+    printMail(mail);
+  });
   const context = await openContext({
     config,
     clock,

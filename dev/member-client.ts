@@ -20,13 +20,14 @@ export interface MemberClient {
 export function createHttpClient(
   serverUrl: string,
   token?: string,
+  extraHeaders: Record<string, string> = {},
 ): TRPCClient<AppRouter> {
   return createTRPCClient<AppRouter>({
     links: [
       httpLink({
         url: `${serverUrl}/trpc`,
         methodOverride: 'POST',
-        headers: createRequestHeaders(token ?? null),
+        headers: { ...createRequestHeaders(token ?? null), ...extraHeaders },
       }),
     ],
   });

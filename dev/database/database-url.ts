@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
-const DEV_DATABASE_NAME = 'book_lovers_dev';
+export const DEV_DATABASE_NAME = 'book_lovers_dev';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
 
 /** `psql` has its socket directory compiled in; `pg` would default to TCP. */

@@ -6,14 +6,15 @@ export interface FakeMailer extends Mailer {
 }
 
 /** Keeps mail in memory instead of sending it. */
-export function createFakeMailer(onMail?: (mail: Mail) => void): FakeMailer {
+export function createFakeMailer(
+  onMail?: (mail: Mail) => void | Promise<void>,
+): FakeMailer {
   const sentMails: Mail[] = [];
   return {
     sentMails,
-    sendMail(mail) {
+    async sendMail(mail) {
       sentMails.push(mail);
-      onMail?.(mail);
-      return Promise.resolve();
+      await onMail?.(mail);
     },
   };
 }

@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
+import { startIsolatedServer } from '../../test/support/test-server';
 import { runMaintenanceQuery } from '../database/maintenance-query';
 import { createScratchDatabase } from '../database/scratch-database';
+import { createMemberClient } from '../member-client';
 import { ensureDatabase } from './ensure-database';
 import { assertPortsFree } from './ports';
+import { assertNoRealMembers, recordDevAddress } from './real-members';
 
 async function listenOnFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -42,4 +45,31 @@ test('a missing database is created', async () => {
   await expect(
     runMaintenanceQuery('select 1', database.url),
   ).resolves.toBeUndefined();
+});
+
+test('a database with a real member is refused and left unchanged', async () => {
+  const { context, createMember } = await startIsolatedServer();
+  await createMember();
+  const listTables = () => context.database.introspection.getTables();
+  const tablesBefore = await listTables();
+
+  await expect(assertNoRealMembers(context.config.databaseUrl)).rejects.toThrow(
+    'has 1 real member',
+  );
+
+  expect(await listTables()).toEqual(tablesBefore);
+});
+
+test('demo members and those from the dev mailbox are not real members', async () => {
+  const { context, createMember, url } = await startIsolatedServer();
+  const { databaseUrl } = context.config;
+  await assertNoRealMembers(databaseUrl);
+
+  await createMemberClient(context, url, {
+    displayName: 'Ada',
+    email: 'ada@demo.example',
+  });
+  await recordDevAddress(databaseUrl, (await createMember()).email);
+
+  await expect(assertNoRealMembers(databaseUrl)).resolves.toBeUndefined();
 });

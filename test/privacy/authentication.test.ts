@@ -26,6 +26,7 @@ const PUBLIC_PROCEDURES = [
   'auth.checkInvite',
   'auth.getPublicConfig',
   'auth.requestCode',
+  'auth.revokeSession',
   'auth.verifyCode',
 ];
 
@@ -74,6 +75,12 @@ async function getWorkerStatus(token) {
 
 test('every route is either known to be public or covered below', () => {
   const publicRoutes = [
+    'GET /.well-known/apple-app-site-association',
+    'GET /.well-known/assetlinks.json',
+    'GET /child-safety',
+    'GET /delete-account',
+    'GET /privacy',
+    'GET /terms',
     'GET /covers/:coverId',
     'GET /health',
     'GET /unsubscribe/:token',
@@ -160,6 +167,7 @@ test('a member without a name can only choose one, sign out or delete', async ()
   );
   expect(admittedNames).toEqual([
     'auth.endSession',
+    'members.acceptTerms',
     'members.deleteAccount',
     'members.getCurrentMember',
     'members.updateProfile',

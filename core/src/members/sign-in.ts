@@ -16,8 +16,7 @@ export const emailSchema = z
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 
-export const codeVerificationSchema = z.object({
-  email: emailSchema,
+export const codeConfirmationSchema = codeRequestSchema.extend({
   code: z
     .string()
     .trim()
@@ -25,6 +24,11 @@ export const codeVerificationSchema = z.object({
       new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
       `The code has ${SIGN_IN_CODE_LENGTH} digits.`,
     ),
+});
+
+export type CodeConfirmation = z.infer<typeof codeConfirmationSchema>;
+
+export const codeVerificationSchema = codeConfirmationSchema.extend({
   inviteCode: inviteCodeSchema.nullish(),
 });
 
@@ -36,4 +40,9 @@ export function extractSignInCode(text: string): string {
     .normalize('NFKC')
     .replace(/\D/g, '')
     .slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+export function describeSuspension(contactEmail: string | undefined): string {
+  const advice = contactEmail ? ` You can write to ${contactEmail}.` : '';
+  return `This account is suspended.${advice}`;
 }

@@ -11,6 +11,7 @@ test.each([
   'ｆａｇｇｏｔ',
   'the_tranny_99',
   'trannies',
+  'BigFaggot99',
   'a chink in the armour, you retard',
 ])('%s contains a slur', (text) => {
   expect(containsSlur(text)).toBe(true);

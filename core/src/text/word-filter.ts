@@ -20,18 +20,15 @@ const SLUR_PATTERNS = [
   'chink[s]',
   'dyke[s]',
   'fag[s]',
-  'faggot[s]',
   'gook[s]',
   'jig[g]aboo[s]',
   'kike[s]',
   'nigga[h][s][z]',
-  'nigger[s]',
   'paki[s]',
   'porch[ ]monkey[s]',
   'raghead[s]',
   'retard[s]',
   'retarded',
-  'sandnigger[s]',
   'shemale[s]',
   'spic[s]',
   'towelhead[s]',
@@ -40,6 +37,9 @@ const SLUR_PATTERNS = [
   'wetback[s]',
   'wog[s]',
 ];
+
+/** These count inside a longer word too, as in a name without spaces. */
+const SLUR_STEMS = ['faggot', 'nigger'];
 
 /** Idioms, names and published titles that contain one of the words. */
 const ALLOWED_PHRASES = [
@@ -54,6 +54,7 @@ const ALLOWED_PHRASES = [
   "nigger of the 'narcissus",
   'nigger of the narcissus',
   "offa's dyke",
+  'snigger',
   'spic and span',
   'spic-and-span',
   'van dyke',
@@ -75,7 +76,9 @@ function createMatcher({
 }): RegExpMatcher {
   return new RegExpMatcher({
     blacklistedTerms: assignIncrementingIds(
-      SLUR_PATTERNS.map((pattern) => parseRawPattern(`|${pattern}|`)),
+      [...SLUR_PATTERNS.map((word) => `|${word}|`), ...SLUR_STEMS].map(
+        (pattern) => parseRawPattern(pattern),
+      ),
     ),
     whitelistedTerms: ALLOWED_PHRASES,
     blacklistMatcherTransformers: [

@@ -19,6 +19,12 @@ export interface ServerConfig {
   /** Key material for session tokens and HMACs. */
   secret: string;
   contactEmail: string;
+  operatorName: string;
+  /** Holds the operator's replacements for files of `server/pages`. */
+  pagesDirectory: string | null;
+  /** `<team id>.<bundle id>` of the iOS app that HTTPS links open. */
+  appleAppId: string | null;
+  androidApp: { packageName: string; certificateFingerprints: string[] } | null;
   signUpMode: 'open' | 'invite';
   /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];

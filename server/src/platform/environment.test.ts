@@ -18,7 +18,11 @@ test('every missing variable is reported on its own line', () => {
 test('by default the server is on loopback and calls no outside catalogue', () => {
   expect(parseEnvironment(REQUIRED_VARIABLES)).toMatchObject({
     host: '127.0.0.1',
-    config: { trustedProxies: [], openLibrary: null, isbndb: null },
+    config: {
+      trustedProxies: ['127.0.0.0/8', '::1'],
+      openLibrary: null,
+      isbndb: null,
+    },
   });
 });
 
@@ -31,6 +35,11 @@ test('a trailing slash is removed from PUBLIC_URL', () => {
 test.each([
   ['SECRET', 'short'],
   ['PUBLIC_URL', 'https://books.example/app'],
+  ['PUBLIC_URL', 'books.example'],
+  ['PUBLIC_URL', 'http://books.example'],
+  ['PUBLIC_URL', 'http://127.books.example'],
+  ['APPLE_TEAM_ID', 'team'],
+  ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],
   ['PORT', 'eighty'],
   ['SIGN_UP', 'closed'],
   ['TRUSTED_PROXIES', '127.0.0.1, true'],
@@ -38,4 +47,31 @@ test.each([
   expect(() =>
     parseEnvironment({ ...REQUIRED_VARIABLES, [name]: value }),
   ).toThrow(`${name} must`);
+});
+
+test.each([
+  'http://localhost:3000',
+  'http://127.0.0.1:3000',
+  'http://[::1]:3000',
+])('%s needs no HTTPS', (url) => {
+  expect(
+    parseEnvironment({ ...REQUIRED_VARIABLES, PUBLIC_URL: url }).config
+      .publicUrl,
+  ).toBe(url);
+});
+
+test.each([
+  ['smtp://mail.example:587', true],
+  ['smtp://localhost:25', false],
+])('whether %s requires TLS is %s', (url, expected) => {
+  expect(
+    parseEnvironment({ ...REQUIRED_VARIABLES, SMTP_URL: url }).smtp
+      .isTlsRequired,
+  ).toBe(expected);
+});
+
+test('a team id without an application id is rejected', () => {
+  expect(() =>
+    parseEnvironment({ ...REQUIRED_VARIABLES, APPLE_TEAM_ID: 'ABCDE12345' }),
+  ).toThrow('APPLICATION_ID must be set');
 });

@@ -1,8 +1,10 @@
+import { isIPv4 } from 'node:net';
 import { z } from 'zod';
 import type { ServerConfig } from './config';
 import type { SmtpConfig } from './mail/smtp-mailer';
 
 const MIN_SECRET_LENGTH = 32;
+const LOOPBACK_RANGES = ['127.0.0.0/8', '::1'];
 
 type RawVariables = Record<string, string | undefined>;
 
@@ -28,6 +30,22 @@ function isOrigin(url: string): boolean {
   return URL.canParse(url) && `${new URL(url).origin}/` === new URL(url).href;
 }
 
+function isLoopbackUrl(url: string): boolean {
+  const { hostname } = new URL(url);
+  return isIPv4(hostname)
+    ? hostname.startsWith('127.')
+    : hostname === 'localhost' || hostname === '[::1]';
+}
+
+function createListSchema(
+  itemSchema: z.ZodType<string, string>,
+): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform((list) => list.split(',').map((item) => item.trim()))
+    .pipe(z.array(itemSchema));
+}
+
 const SECRET_MESSAGE = `must have ${MIN_SECRET_LENGTH} or more characters; generate it with "openssl rand -hex 32"`;
 const PUBLIC_URL_MESSAGE =
   'must be an origin with no path, such as https://books.example.org';
@@ -39,27 +57,50 @@ const proxySchema = z.union(
   'must be a comma-separated list of IP addresses or CIDR ranges',
 );
 
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(
+    /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+    'must be a comma-separated list of SHA-256 fingerprints such as 14:6D:…:E5',
+  );
 const addressSchema = z.email('must be an e-mail address');
 
 const serverVariablesSchema = z.object({
   DATABASE_URL: z
     .string(DATABASE_URL_MESSAGE)
     .regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE),
-  PUBLIC_URL: z.string(PUBLIC_URL_MESSAGE).refine(isOrigin, PUBLIC_URL_MESSAGE),
+  PUBLIC_URL: z
+    .string(PUBLIC_URL_MESSAGE)
+    .refine(isOrigin, { error: PUBLIC_URL_MESSAGE, abort: true }),
   SECRET: z.string(SECRET_MESSAGE).min(MIN_SECRET_LENGTH, SECRET_MESSAGE),
   CONTACT_EMAIL: addressSchema,
   SIGN_UP: z.enum(['open', 'invite'], 'must be open or invite').default('open'),
-  TRUSTED_PROXIES: z
+  TRUSTED_PROXIES: createListSchema(proxySchema).default(LOOPBACK_RANGES),
+  OPERATOR_NAME: z.string().optional(),
+  PAGES_DIRECTORY: z.string().optional(),
+  APPLICATION_ID: z
     .string()
-    .transform((list) => list.split(',').map((address) => address.trim()))
-    .pipe(z.array(proxySchema))
-    .default([]),
+    .regex(
+      /^[\w-]+(\.[\w-]+)+$/,
+      'must be an id such as org.example.booklovers',
+    )
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must have 10 capital letters and digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: createListSchema(fingerprintSchema).optional(),
   MAX_REQUESTS_PER_MINUTE: createIntegerSchema(1, 1_000_000).default(1200),
   OPEN_LIBRARY_CONTACT: addressSchema.optional(),
   ISBNDB_API_KEY: z.string().optional(),
 });
 
 const processVariablesSchema = serverVariablesSchema.extend({
+  PUBLIC_URL: serverVariablesSchema.shape.PUBLIC_URL.refine(
+    (url) => new URL(url).protocol === 'https:' || isLoopbackUrl(url),
+    'must start with https:// unless it is a loopback address',
+  ),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     error: 'must be a URL such as smtps://user:password@host:465',
@@ -94,6 +135,30 @@ function parseVariables<Variables>(
   return result.data;
 }
 
+function parsePhoneApps({
+  APPLICATION_ID: applicationId,
+  APPLE_TEAM_ID: teamId,
+  ANDROID_CERT_FINGERPRINTS: certificateFingerprints,
+}: z.infer<typeof serverVariablesSchema>): Pick<
+  ServerConfig,
+  'appleAppId' | 'androidApp'
+> {
+  if (!applicationId) {
+    if (teamId || certificateFingerprints) {
+      throw new Error(
+        'APPLICATION_ID must be set with APPLE_TEAM_ID or ANDROID_CERT_FINGERPRINTS.',
+      );
+    }
+    return { appleAppId: null, androidApp: null };
+  }
+  return {
+    appleAppId: teamId ? `${teamId}.${applicationId}` : null,
+    androidApp: certificateFingerprints
+      ? { packageName: applicationId, certificateFingerprints }
+      : null,
+  };
+}
+
 export function parseServerConfig(rawVariables: RawVariables): ServerConfig {
   const variables = parseVariables(serverVariablesSchema, rawVariables);
   const { OPEN_LIBRARY_CONTACT: contact, ISBNDB_API_KEY: apiKey } = variables;
@@ -103,6 +168,11 @@ export function parseServerConfig(rawVariables: RawVariables): ServerConfig {
     allowedOrigins: [],
     secret: variables.SECRET,
     contactEmail: variables.CONTACT_EMAIL,
+    operatorName:
+      variables.OPERATOR_NAME ??
+      `the owner of ${new URL(variables.PUBLIC_URL).hostname}`,
+    pagesDirectory: variables.PAGES_DIRECTORY ?? null,
+    ...parsePhoneApps(variables),
     signUpMode: variables.SIGN_UP,
     trustedProxies: variables.TRUSTED_PROXIES,
     maxRequestsPerMinute: variables.MAX_REQUESTS_PER_MINUTE,
@@ -124,6 +194,7 @@ export function parseEnvironment(rawVariables: RawVariables): Environment {
     smtp: {
       url: variables.SMTP_URL,
       fromAddress: variables.MAIL_FROM ?? variables.CONTACT_EMAIL,
+      isTlsRequired: !isLoopbackUrl(variables.SMTP_URL),
     },
     host: variables.HOST,
     port: variables.PORT,

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { systemClock } from './clock';
 import { closeContext, openContext, type ServerContext } from './context';
+import { assertNotificationsArrive } from './database/notifications';
 import { parseEnvironment, type Environment } from './environment';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/smtp-mailer';
@@ -19,6 +20,7 @@ async function openProductionContext(
   environment: Environment,
 ): Promise<ServerContext> {
   try {
+    await assertNotificationsArrive(environment.config.databaseUrl);
     return await openContext({
       config: environment.config,
       mailer: createSmtpMailer(environment.smtp),

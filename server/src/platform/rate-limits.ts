@@ -17,7 +17,7 @@ function createRateLimitError({ message }: RateLimit): TRPCError {
   return new TRPCError({ code: 'TOO_MANY_REQUESTS', message });
 }
 
-/** Counts one hit for `subject`, and throws if it exceeds `limit`. */
+/** Counts one hit for `subject`, or throws if it has none left. */
 export async function consumeRateLimit(
   { database, clock, config }: ServerContext,
   limit: RateLimit,
@@ -33,16 +33,21 @@ export async function consumeRateLimit(
       expires_at: addMilliseconds(now, limit.windowMs),
     })
     .onConflict((conflict) =>
-      conflict.column('key_hmac').doUpdateSet({
-        hit_count: sql`case when ${isExpired}
+      conflict
+        .column('key_hmac')
+        .doUpdateSet({
+          hit_count: sql`case when ${isExpired}
           then 1 else rate_limit_counter.hit_count + 1 end`,
-        expires_at: sql`case when ${isExpired}
+          expires_at: sql`case when ${isExpired}
           then excluded.expires_at else rate_limit_counter.expires_at end`,
-      }),
+        })
+        .where(
+          sql<boolean>`${isExpired} or rate_limit_counter.hit_count < ${limit.maxHitCount}`,
+        ),
     )
     .returning('hit_count')
-    .executeTakeFirstOrThrow();
-  if (counter.hit_count > limit.maxHitCount) {
+    .executeTakeFirst();
+  if (!counter) {
     throw createRateLimitError(limit);
   }
 }
@@ -62,4 +67,18 @@ export async function assertWithinRateLimit(
   if (counter && counter.hit_count >= limit.maxHitCount) {
     throw createRateLimitError(limit);
   }
+}
+
+/** Takes back one hit, for an action that did not happen. */
+export async function refundRateLimit(
+  { database, config }: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await database
+    .updateTable('rate_limit_counter')
+    .set((eb) => ({ hit_count: eb('hit_count', '-', 1) }))
+    .where('key_hmac', '=', computeHmac(config.secret, limit.name, subject))
+    .where('hit_count', '>', 0)
+    .execute();
 }

@@ -4,10 +4,12 @@ import { generateInviteCode } from './invites';
 export async function findAccount(
   { database }: ServerContext,
   email: string,
-): Promise<{ id: string; suspendedAt: Date | null } | undefined> {
+): Promise<
+  { id: string; isAdmin: boolean; suspendedAt: Date | null } | undefined
+> {
   return database
     .selectFrom('member')
-    .select(['id', 'suspended_at as suspendedAt'])
+    .select(['id', 'is_admin as isAdmin', 'suspended_at as suspendedAt'])
     .where('email', '=', email)
     .executeTakeFirst();
 }

@@ -3,28 +3,37 @@ import { runBulkJob } from '../../platform/bulk-jobs';
 import { CallLimiter, type CallLimit } from '../../platform/call-limiter';
 import {
   AccountDeletedError,
+  AccountSuspendedError,
   assertSupportedProtocol,
   baseProcedure,
 } from '../../platform/http/trpc';
-import { findSession, isTokenOfDeletedAccount } from './sessions';
+import {
+  findSession,
+  isTokenOfDeletedAccount,
+  isTokenOfSuspendedAccount,
+} from './sessions';
 
 export function createUnauthorizedError(): TRPCError {
   return new TRPCError({ code: 'UNAUTHORIZED', message: 'Please sign in.' });
 }
 
 /** Admits an outdated app, which must still be able to sign out or be wiped. */
-export const anyVersionProcedure = baseProcedure.use(async ({ ctx, next }) => {
-  const session = await findSession(ctx, ctx.token);
-  if (session) {
-    const database = ctx.connectionQuota.getDatabase(session.memberId);
-    return next({ ctx: { ...session, database } });
-  }
-  if (await isTokenOfDeletedAccount(ctx, ctx.token)) {
-    throw new AccountDeletedError();
-  }
-  assertSupportedProtocol(ctx);
-  throw createUnauthorizedError();
-});
+export const anyVersionProcedure = baseProcedure.use(
+  async ({ ctx, path, next }) => {
+    const session = await findSession(ctx, ctx.token);
+    if (session) {
+      const database = ctx.connectionQuota.getDatabase(session.memberId, path);
+      return next({ ctx: { ...session, database } });
+    }
+    if (await isTokenOfDeletedAccount(ctx, ctx.token)) {
+      throw new AccountDeletedError();
+    }
+    assertSupportedProtocol(ctx);
+    throw (await isTokenOfSuspendedAccount(ctx, ctx.token))
+      ? new AccountSuspendedError()
+      : createUnauthorizedError();
+  },
+);
 
 /** Requires a session, and admits a member who has no display name yet. */
 export const sessionProcedure = anyVersionProcedure.use(({ ctx, next }) => {

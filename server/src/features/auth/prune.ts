@@ -2,6 +2,8 @@ import type { ServerContext } from '../../platform/context';
 
 const EXPIRING_TABLES = [
   'sign_in_code',
+  'reviewer_code',
+  'email_change_notice',
   'session',
   'deleted_account_session',
   'rate_limit_counter',

@@ -1,12 +1,14 @@
+import { idSchema } from '@book-lovers/core/id-schema';
 import { inviteSchema } from '@book-lovers/core/members/invite-code';
 import {
   codeRequestSchema,
   codeVerificationSchema,
 } from '@book-lovers/core/members/sign-in';
+import { z } from 'zod';
 import { createRouter, publicProcedure } from '../../platform/http/trpc';
 import { checkInvite } from './invites';
-import { sessionProcedure } from './procedures';
-import { deleteSession } from './sessions';
+import { anyVersionProcedure, memberProcedure } from './procedures';
+import { deleteMemberSessions, deleteSession } from './sessions';
 import { requestSignInCode, verifySignInCode } from './sign-in';
 
 export const authRouter = createRouter({
@@ -27,7 +29,16 @@ export const authRouter = createRouter({
     .input(codeVerificationSchema)
     .mutation(({ ctx, input }) => verifySignInCode(ctx, input)),
 
-  endSession: sessionProcedure.mutation(({ ctx }) =>
+  endSession: anyVersionProcedure.mutation(({ ctx }) =>
     deleteSession(ctx, ctx.sessionId),
+  ),
+
+  /** For a device that signed out offline. It kept the random id, not the token. */
+  revokeSession: publicProcedure
+    .input(z.object({ sessionId: idSchema }))
+    .mutation(({ ctx, input }) => deleteSession(ctx, input.sessionId)),
+
+  endOtherSessions: memberProcedure.mutation(({ ctx }) =>
+    deleteMemberSessions(ctx, ctx.memberId, { keptSessionId: ctx.sessionId }),
   ),
 });

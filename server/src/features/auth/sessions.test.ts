@@ -92,3 +92,36 @@ test('a member with no name cannot use member procedures', async () => {
     api.members.sendFeedback.mutate({ body: 'Hello' }),
   ).rejects.toThrow('Choose a name first.');
 });
+
+test("a suspended member's token is refused with isAccountSuspended", async () => {
+  const member = await server.createMember();
+
+  await suspendMember(server.context, member.id);
+
+  await expect(fetchCurrentMember(member.token)).rejects.toMatchObject({
+    data: {
+      httpStatus: 401,
+      isAccountSuspended: true,
+      isAccountDeleted: false,
+    },
+  });
+});
+
+test("signing out other devices ends only the member's other sessions", async () => {
+  const member = await server.createMember();
+  const otherDevice = await signInByEmail(server, member.email);
+  const stranger = await server.createMember();
+
+  await member.api.auth.endOtherSessions.mutate();
+
+  const results = await Promise.allSettled(
+    [member, otherDevice, stranger].map(({ token }) =>
+      fetchCurrentMember(token),
+    ),
+  );
+  expect(results.map(({ status }) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+});

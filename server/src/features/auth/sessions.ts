@@ -1,6 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
-import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import { jwtVerify, SignJWT, type CryptoKey, type JWTPayload } from 'jose';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
 
@@ -38,8 +38,8 @@ async function getSigningKey({ config }: ServerContext): Promise<CryptoKey> {
 export async function createSession(
   context: ServerContext,
   memberId: string,
+  expiresAt = addMilliseconds(context.clock.now(), SESSION_LIFETIME_MS),
 ): Promise<string> {
-  const expiresAt = addMilliseconds(context.clock.now(), SESSION_LIFETIME_MS);
   const session = await context.database
     .insertInto('session')
     .values({ member_id: memberId, expires_at: expiresAt })
@@ -54,18 +54,22 @@ export async function createSession(
     .sign(await getSigningKey(context));
 }
 
-async function readSessionId(
+/** Returns no claims for a missing, forged or expired token. */
+async function readClaims(
   context: ServerContext,
-  token: string,
-): Promise<string | undefined> {
+  token: string | null,
+): Promise<JWTPayload> {
+  if (!token) {
+    return {};
+  }
   try {
     const { payload } = await jwtVerify(token, await getSigningKey(context), {
       algorithms: ['HS256'],
       currentDate: context.clock.now(),
     });
-    return payload.jti;
+    return payload;
   } catch {
-    return undefined;
+    return {};
   }
 }
 
@@ -74,7 +78,7 @@ export async function findSession(
   context: ServerContext,
   token: string | null,
 ): Promise<Session | undefined> {
-  const sessionId = token && (await readSessionId(context, token));
+  const { jti: sessionId } = await readClaims(context, token);
   if (!sessionId) {
     return undefined;
   }
@@ -97,6 +101,18 @@ export async function deleteSession(
   sessionId: string,
 ): Promise<void> {
   await database.deleteFrom('session').where('id', '=', sessionId).execute();
+}
+
+export async function deleteMemberSessions(
+  { database }: ServerContext,
+  memberId: string,
+  { keptSessionId = null }: { keptSessionId?: string | null } = {},
+): Promise<void> {
+  await database
+    .deleteFrom('session')
+    .where('member_id', '=', memberId)
+    .where('id', 'is distinct from', keptSessionId)
+    .execute();
 }
 
 /**
@@ -124,7 +140,7 @@ export async function isTokenOfDeletedAccount(
   context: ServerContext,
   token: string | null,
 ): Promise<boolean> {
-  const sessionId = token && (await readSessionId(context, token));
+  const { jti: sessionId } = await readClaims(context, token);
   if (!sessionId) {
     return false;
   }
@@ -134,4 +150,22 @@ export async function isTokenOfDeletedAccount(
     .where('id', '=', sessionId)
     .executeTakeFirst();
   return session !== undefined;
+}
+
+/** Suspension deletes the session rows, so this goes by the token's subject. */
+export async function isTokenOfSuspendedAccount(
+  context: ServerContext,
+  token: string | null,
+): Promise<boolean> {
+  const { sub: memberId } = await readClaims(context, token);
+  if (!memberId) {
+    return false;
+  }
+  const member = await context.database
+    .selectFrom('member')
+    .select('id')
+    .where('id', '=', memberId)
+    .where('suspended_at', 'is not', null)
+    .executeTakeFirst();
+  return member !== undefined;
 }

@@ -164,7 +164,7 @@ describe('codes', () => {
     });
 
     await expect(publicApi.auth.requestCode.mutate({ email })).rejects.toThrow(
-      "We couldn't send the code. Check the address and try again.",
+      "We couldn't send the code. Our mail isn't working right now, so please try again in a few minutes.",
     );
   });
 });
@@ -182,7 +182,7 @@ describe('limits', () => {
     const code = await failAttempts(5);
 
     await expect(auth.verifyCode.mutate({ email, code })).rejects.toThrow(
-      'That code has expired.',
+      'There were too many wrong tries for that code.',
     );
   });
 

@@ -1,71 +1,49 @@
 import type { CurrentMember } from '@book-lovers/core/members/current-member';
-import type { CodeVerification } from '@book-lovers/core/members/sign-in';
-import { normalizeIP } from '@fastify/rate-limit';
+import {
+  describeSuspension,
+  type CodeVerification,
+} from '@book-lovers/core/members/sign-in';
 import { TRPCError } from '@trpc/server';
 import type { ServerContext } from '../../platform/context';
 import type { RequestContext } from '../../platform/http/trpc';
 import { createAccount, findAccount } from './accounts';
 import { getCurrentMember } from './current-member';
 import { connectToInviter, findInviterId } from './invites';
-import {
-  assertWithinRateLimit,
-  consumeRateLimit,
-} from '../../platform/rate-limits';
+import { mailCode, redeemCode } from './mailed-codes';
+import { attemptReviewerCode, findReviewerCode } from './reviewer-codes';
 import { createSession } from './sessions';
-import {
-  attemptSignInCode,
-  deleteSignInCode,
-  issueSignInCode,
-} from './sign-in-codes';
-import {
-  FAILURES_PER_EMAIL,
-  MAILS_PER_EMAIL,
-  MAILS_PER_IP,
-} from './sign-in-limits';
-import { buildSignInMail } from './sign-in-mail';
+import { attemptStoredCode, deleteCodes } from './stored-codes';
 
 interface SignInResult {
   token: string;
   member: CurrentMember;
 }
 
-const CODE_MESSAGES = {
-  incorrect: "That code isn't right. Check the latest mail and try again.",
-  expired: 'That code has expired. Send a new code and try again.',
-};
-
-/** Never reads the member table, so known and unknown addresses behave alike. */
+/** Members' addresses and unknown ones behave alike. A reviewer needs no mail. */
 export async function requestSignInCode(
   context: RequestContext,
   email: string,
 ): Promise<void> {
-  await consumeRateLimit(context, MAILS_PER_IP, normalizeIP(context.clientIp));
-  await assertWithinRateLimit(context, FAILURES_PER_EMAIL, email);
-  await consumeRateLimit(context, MAILS_PER_EMAIL, email);
-
-  const code = await issueSignInCode(context, email);
-  try {
-    await context.mailer.sendMail(buildSignInMail(email, code));
-  } catch (err) {
-    context.logger.warn({ err }, 'Sign-in mail failed');
-    throw new TRPCError({
-      code: 'UNPROCESSABLE_CONTENT',
-      message: "We couldn't send the code. Check the address and try again.",
+  if (!(await findReviewerCode(context, email))) {
+    await mailCode(context, {
+      email,
+      subject: email,
+      codeName: 'sign-in code',
     });
   }
 }
 
-/** Returns the id of the existing or new member for `email`, or a refusal. */
+/** Returns the id of the existing or new member for `email`. */
 async function resolveMemberId(
   context: ServerContext,
   { email, inviteCode }: CodeVerification,
-): Promise<string | TRPCError> {
-  const { contactEmail, signUpMode } = context.config;
+  { isInviteRequired }: { isInviteRequired: boolean },
+): Promise<string> {
   const account = await findAccount(context, email);
   if (account?.suspendedAt) {
-    return new TRPCError({
+    throw new TRPCError({
       code: 'FORBIDDEN',
-      message: `This account is suspended. You can write to ${contactEmail}.`,
+      message: describeSuspension(context.config.contactEmail),
     });
   }
   if (account) {
@@ -75,8 +53,8 @@ async function resolveMemberId(
   const inviterId = inviteCode
     ? await findInviterId(context, inviteCode)
     : null;
-  if (signUpMode === 'invite' && !inviterId) {
-    return new TRPCError({
+  if (isInviteRequired && !inviterId) {
+    throw new TRPCError({
       code: 'PRECONDITION_FAILED',
       message: 'To join, you need a current invite from a member.',
     });
@@ -86,48 +64,28 @@ async function resolveMemberId(
   return memberId;
 }
 
-/** Returns a refusal instead of throwing it, so that the counters commit. */
-async function attemptSignIn(
-  context: ServerContext,
-  verification: CodeVerification,
-): Promise<SignInResult | TRPCError> {
-  const { email, code } = verification;
-  const status = await attemptSignInCode(context, email, code);
-  // Checked under the code's row lock, so concurrent guesses cannot exceed it.
-  await assertWithinRateLimit(context, FAILURES_PER_EMAIL, email);
-  if (status === 'incorrect') {
-    await consumeRateLimit(context, FAILURES_PER_EMAIL, email);
-  }
-  if (status !== 'correct') {
-    return new TRPCError({
-      code: 'BAD_REQUEST',
-      message: CODE_MESSAGES[status],
-    });
-  }
-
-  const memberId = await resolveMemberId(context, verification);
-  if (memberId instanceof TRPCError) {
-    return memberId;
-  }
-  await deleteSignInCode(context, email);
-  return {
-    token: await createSession(context, memberId),
-    member: await getCurrentMember(context, memberId),
-  };
-}
-
 /** Exchanges a code for a session. The first sign-in creates the account. */
 export async function verifySignInCode(
-  context: ServerContext,
+  requestContext: RequestContext,
   verification: CodeVerification,
 ): Promise<SignInResult> {
-  const result = await context.database
-    .transaction()
-    .execute((database) =>
-      attemptSignIn({ ...context, database }, verification),
-    );
-  if (result instanceof TRPCError) {
-    throw result;
-  }
-  return result;
+  const { email, code } = verification;
+  const reviewerCode = await findReviewerCode(requestContext, email);
+  const attemptCode = reviewerCode ? attemptReviewerCode : attemptStoredCode;
+
+  return redeemCode(requestContext, {
+    email,
+    attemptCode: (context) => attemptCode(context, email, code),
+    async onCorrect(context) {
+      const memberId = await resolveMemberId(context, verification, {
+        isInviteRequired:
+          context.config.signUpMode === 'invite' && !reviewerCode,
+      });
+      await deleteCodes(context, email);
+      return {
+        token: await createSession(context, memberId, reviewerCode?.expiresAt),
+        member: await getCurrentMember(context, memberId),
+      };
+    },
+  });
 }

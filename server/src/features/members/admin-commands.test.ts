@@ -65,11 +65,19 @@ test('test-mail sends a mail to the address', async () => {
   });
 });
 
+test('delete-account deletes the account of a member who cannot sign in', async () => {
+  const member = await server.createMember();
+
+  await runCommand('delete-account', member.email);
+
+  await expect(isAdmin(member)).rejects.toThrow('This account is deleted.');
+});
+
 test.each(['grant', 'grant ada', 'promote ada@books.example'])(
   'the arguments "%s" get the usage line',
   async (commandLine) => {
     await expect(runCommand(...commandLine.split(' '))).rejects.toThrow(
-      'Usage: npm run admin -- grant|revoke|test-mail EMAIL_ADDRESS',
+      'Usage: npm run admin -- grant|revoke|test-mail|reviewer-code|revoke-reviewer-code|delete-account EMAIL_ADDRESS',
     );
   },
 );

@@ -13,8 +13,14 @@ import {
   toRoomChannel,
 } from '../../../../test/support/chat-helpers';
 import { createImportRequest } from '../../../../test/support/imports-helpers';
-import { blockMember } from '../../../../test/support/people-helpers';
-import { startSharedServer } from '../../../../test/support/test-server';
+import {
+  blockMember,
+  createAdmin,
+} from '../../../../test/support/people-helpers';
+import {
+  startIsolatedServer,
+  startSharedServer,
+} from '../../../../test/support/test-server';
 import { addBook, removeEntry } from '../../../../test/support/wheel-helpers';
 import { sendDueDigests } from '../digests/send-due-digests';
 
@@ -89,6 +95,7 @@ test('after deletion, no table holds the id or the address', async () => {
     'direct_message',
     'feedback',
     'five_slot',
+    'follow',
     'import_job',
     'member',
     'report',
@@ -153,4 +160,34 @@ test('a visitor who only requests a code leaves no address or code', async () =>
 
   expect(await listTablesContaining('visitor@books.example')).toEqual([]);
   expect(await listTablesContaining(code)).not.toContain('sign_in_code');
+});
+
+test('the only admin is warned, and can then delete their account', async () => {
+  const admin = await createAdmin(await startIsolatedServer());
+  await expect(deleteAccount(admin)).rejects.toThrow("You're the only admin.");
+
+  await admin.api.members.deleteAccount.mutate({
+    shouldEraseRoomMessages: false,
+    mayLeaveNoAdmin: true,
+  });
+
+  await expect(deleteAccount(admin)).rejects.toThrow(
+    'This account is deleted.',
+  );
+});
+
+test('of two admins who delete their accounts at once, one is warned', async () => {
+  const isolatedServer = await startIsolatedServer();
+  const admins = [
+    await createAdmin(isolatedServer),
+    await createAdmin(isolatedServer),
+  ];
+
+  const results = await Promise.allSettled(
+    admins.map((admin) => deleteAccount(admin)),
+  );
+
+  expect(results.flatMap(({ reason }) => reason?.message ?? [])).toEqual([
+    expect.stringContaining("You're the only admin."),
+  ]);
 });

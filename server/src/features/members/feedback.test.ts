@@ -7,17 +7,22 @@ function sendFeedback(member, body) {
   return member.api.members.sendFeedback.mutate({ body });
 }
 
+function listFeedback(member) {
+  return server.context.database
+    .selectFrom('feedback')
+    .select('body')
+    .where('member_id', '=', member.id)
+    .execute();
+}
+
 test('feedback is stored with its author', async () => {
   const member = await server.createMember();
 
   await sendFeedback(member, 'More poetry, please.');
 
-  const rows = await server.context.database
-    .selectFrom('feedback')
-    .select('body')
-    .where('member_id', '=', member.id)
-    .execute();
-  expect(rows).toEqual([{ body: 'More poetry, please.' }]);
+  expect(await listFeedback(member)).toEqual([
+    { body: 'More poetry, please.' },
+  ]);
 });
 
 test('blank feedback is refused', async () => {
@@ -35,4 +40,14 @@ test('the 21st feedback of a day is refused', async () => {
   await expect(sendFeedback(member, 'Hello')).rejects.toThrow(
     'Please send more tomorrow.',
   );
+});
+
+test('feedback that is corrected and sent again after a lost reply is stored once', async () => {
+  const member = await server.createMember();
+  const id = crypto.randomUUID();
+
+  await member.api.members.sendFeedback.mutate({ id, body: 'More potery.' });
+  await member.api.members.sendFeedback.mutate({ id, body: 'More poetry.' });
+
+  expect(await listFeedback(member)).toEqual([{ body: 'More poetry.' }]);
 });

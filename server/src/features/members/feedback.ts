@@ -1,3 +1,4 @@
+import type { Feedback } from '@book-lovers/core/members/feedback';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ServerContext } from '../../platform/context';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limits';
@@ -12,11 +13,19 @@ const FEEDBACK_PER_MEMBER: RateLimit = {
 export async function saveFeedback(
   context: ServerContext,
   memberId: string,
-  body: string,
+  { id, body }: Feedback,
 ): Promise<void> {
   await consumeRateLimit(context, FEEDBACK_PER_MEMBER, memberId);
   await context.database
     .insertInto('feedback')
-    .values({ member_id: memberId, body, created_at: context.clock.now() })
+    .values({
+      member_id: memberId,
+      client_id: id,
+      body,
+      created_at: context.clock.now(),
+    })
+    .onConflict((conflict) =>
+      conflict.columns(['member_id', 'client_id']).doUpdateSet({ body }),
+    )
     .execute();
 }

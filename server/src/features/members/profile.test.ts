@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { createHttpClient } from '../../../../dev/member-client';
+import { signInByEmail } from '../../../../test/support/sign-in-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 
 const server = await startSharedServer();
@@ -56,4 +58,63 @@ test("a bio's length is counted in code points", async () => {
   await expect(updateProfile(member, 'Eve', '📚'.repeat(201))).rejects.toThrow(
     'Your bio can have at most 200 characters.',
   );
+});
+
+test('saving only a bio keeps the name', async () => {
+  const { api } = await server.createMember('Fay');
+
+  expect(
+    await api.members.updateProfile.mutate({ bio: 'Maps.' }),
+  ).toMatchObject({ displayName: 'Fay', bio: 'Maps.' });
+});
+
+test('saving only a name keeps the bio', async () => {
+  const member = await server.createMember();
+  await updateProfile(member, 'Gus', 'Maps.');
+
+  expect(
+    await member.api.members.updateProfile.mutate({ displayName: 'Gustav' }),
+  ).toMatchObject({ displayName: 'Gustav', bio: 'Maps.' });
+});
+
+test.each([
+  ['Tr4nny', '', 'Your name has a word'],
+  ['Hal', 'No faggots', 'Your bio has a word'],
+])('the name %j with the bio %j is refused', async (name, bio, expected) => {
+  await expect(
+    updateProfile(await server.createMember(), name, bio),
+  ).rejects.toThrow(expected);
+});
+
+test('authors and titles are allowed in a name and a bio', async () => {
+  expect(
+    await updateProfile(
+      await server.createMember(),
+      'Philip K. Dick',
+      'Moby-Dick forever',
+    ),
+  ).toMatchObject({ displayName: 'Philip K. Dick' });
+});
+
+test('joining needs agreement to the terms', async () => {
+  const { token } = await signInByEmail(server, 'ivy@books.example');
+  const member = { api: createHttpClient(server.url, token) };
+  await expect(updateProfile(member, 'Ivy')).rejects.toThrow(
+    'Please agree to the terms first.',
+  );
+
+  await member.api.members.acceptTerms.mutate();
+
+  expect((await updateProfile(member, 'Ivy')).displayName).toBe('Ivy');
+});
+
+test('one privacy switch leaves the others as they are', async () => {
+  const { updatePrivacy } = (await server.createMember()).api.members;
+  await updatePrivacy.mutate({ showsRatings: false });
+
+  expect(await updatePrivacy.mutate({ isDiscoverable: false })).toMatchObject({
+    showsRatings: false,
+    isDiscoverable: false,
+    allowsNewConversations: true,
+  });
 });

@@ -8,18 +8,22 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import { isUniqueViolation } from '../../platform/database/database';
 
+/** Changes only the fields that are given. */
 export async function updateProfile(
   { database }: ServerContext,
   memberId: string,
-  { displayName, bio }: Profile,
+  { displayName, bio }: Partial<Profile>,
 ): Promise<void> {
+  if (displayName === undefined && bio === undefined) {
+    return;
+  }
   try {
     await database
       .updateTable('member')
       .set({
         display_name: displayName,
-        name_key: toNameKey(displayName),
-        bio: bio || null,
+        name_key: displayName && toNameKey(displayName),
+        bio: bio === '' ? null : bio,
       })
       .where('id', '=', memberId)
       .execute();

@@ -7,6 +7,7 @@ import {
 import pg from 'pg';
 import type { Schema } from './schema';
 
+const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 const DEADLOCK_DETECTED = '40P01';
 const LOCK_NOT_AVAILABLE = '55P03';
@@ -32,5 +33,15 @@ export function isLockConflict(error: unknown): boolean {
   return (
     error instanceof pg.DatabaseError &&
     (error.code === LOCK_NOT_AVAILABLE || error.code === DEADLOCK_DETECTED)
+  );
+}
+
+/** A write referred to a member whose deletion committed while it was running. */
+export function isMissingMemberViolation(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.code === FOREIGN_KEY_VIOLATION &&
+    // Only `detail` names the referenced table.
+    /\bmember\b/.test(error.detail ?? '')
   );
 }

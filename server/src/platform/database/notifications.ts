@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
@@ -6,6 +8,7 @@ import type { Database } from './database';
 import { createConnectionOptions } from './pool';
 
 const RECONNECT_DELAY_MS = 500;
+const PROBE_TIMEOUT_MS = 10_000;
 
 export interface NotificationListenerOptions {
   databaseUrl: string;
@@ -14,6 +17,8 @@ export interface NotificationListenerOptions {
   handlers: Record<string, (payload: string) => void>;
   /** Notifications sent while disconnected are lost, so reread state here. */
   onReconnect: () => void;
+  /** Called as soon as the connection has ended. */
+  onDisconnect?: () => void;
 }
 
 export interface NotificationListener {
@@ -35,6 +40,7 @@ export async function startNotificationListener({
   logger,
   handlers,
   onReconnect,
+  onDisconnect,
 }: NotificationListenerOptions): Promise<NotificationListener> {
   let isClosed = false;
   let currentClient: pg.Client | undefined;
@@ -55,7 +61,10 @@ export async function startNotificationListener({
       await client.end();
       throw error;
     }
-    client.once('end', () => void reconnectClient());
+    client.once('end', () => {
+      onDisconnect?.();
+      void reconnectClient();
+    });
   }
 
   async function reconnectClient(): Promise<void> {
@@ -78,4 +87,31 @@ export async function startNotificationListener({
       await currentClient?.end();
     },
   };
+}
+
+/** A transaction pooler accepts LISTEN, and then delivers nothing. */
+export async function assertNotificationsArrive(
+  databaseUrl: string,
+): Promise<void> {
+  const listener = new pg.Client(createConnectionOptions(databaseUrl));
+  const sender = new pg.Client(createConnectionOptions(databaseUrl));
+  const channel = pg.escapeIdentifier(randomUUID());
+  try {
+    await listener.connect();
+    await sender.connect();
+    const signal = AbortSignal.timeout(PROBE_TIMEOUT_MS);
+    await Promise.all([
+      once(listener, 'notification', { signal }),
+      listener
+        .query(`listen ${channel}`)
+        .then(() => sender.query(`notify ${channel}`)),
+    ]).catch((cause: unknown) => {
+      throw new Error(
+        'LISTEN receives no notifications. Connect to the primary PostgreSQL server directly, not through a pooler.',
+        { cause },
+      );
+    });
+  } finally {
+    await Promise.all([listener.end(), sender.end()]);
+  }
 }

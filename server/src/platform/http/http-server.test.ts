@@ -23,9 +23,9 @@ async function getApiStatus(serverUrl, forwardedFor) {
 }
 
 test('/health answers ok while the database is reachable', async () => {
-  const response = await fetch(`${server.url}/health`);
+  const fetchBody = async () => (await fetch(`${server.url}/health`)).json();
 
-  expect(await response.json()).toEqual({ status: 'ok' });
+  await expect.poll(fetchBody).toEqual({ status: 'ok' });
 });
 
 test('/health answers 503 without the database', async () => {
@@ -33,6 +33,26 @@ test('/health answers 503 without the database', async () => {
   await context.database.destroy();
 
   expect((await fetch(`${url}/health`)).status).toBe(503);
+});
+
+test('/health answers 503 until the server is ready', async () => {
+  let isReady = false;
+  const app = await createHttpServer(server.context, {
+    isReady: () => isReady,
+  });
+  expect((await app.inject('/health')).statusCode).toBe(503);
+
+  isReady = true;
+
+  expect((await app.inject('/health')).statusCode).toBe(200);
+});
+
+test('/health has no rate limit', async () => {
+  const config = { ...server.context.config, maxRequestsPerMinute: 1 };
+  const app = await createHttpServer({ ...server.context, config });
+  await app.inject('/health');
+
+  expect((await app.inject('/health')).statusCode).toBe(200);
 });
 
 test('responses restrict content to their own origin', async () => {

@@ -6,7 +6,8 @@ import { describeIssue } from '@book-lovers/core/text/describe-issue';
 import { initTRPC, TRPCError } from '@trpc/server';
 import { z, ZodError } from 'zod';
 import type { ServerContext } from '../context';
-import { isLockConflict } from '../database/database';
+import { BUSY_MESSAGE } from '../database/connection-quota';
+import { isLockConflict, isMissingMemberViolation } from '../database/database';
 
 z.config({ customError: describeIssue });
 
@@ -22,6 +23,13 @@ export interface RequestContext extends ServerContext {
 export class AccountDeletedError extends TRPCError {
   constructor() {
     super({ code: 'UNAUTHORIZED', message: 'This account is deleted.' });
+  }
+}
+
+/** A 401 after which the client explains the suspension. */
+export class AccountSuspendedError extends TRPCError {
+  constructor() {
+    super({ code: 'UNAUTHORIZED', message: 'This account is suspended.' });
   }
 }
 
@@ -42,7 +50,7 @@ export function assertSupportedProtocol({
 
 function getPublicMessage(error: TRPCError): string {
   if (isLockConflict(error.cause)) {
-    return "We're busy with that right now. Please try again in a moment.";
+    return BUSY_MESSAGE;
   }
   if (error.code === 'INTERNAL_SERVER_ERROR') {
     return 'Something went wrong on our side. Please try again.';
@@ -62,6 +70,7 @@ const trpc = initTRPC.context<RequestContext>().create({
     data: {
       ...shape.data,
       isAccountDeleted: error instanceof AccountDeletedError,
+      isAccountSuspended: error instanceof AccountSuspendedError,
       isUpdateRequired: error instanceof UpdateRequiredError,
     },
   }),
@@ -70,10 +79,19 @@ const trpc = initTRPC.context<RequestContext>().create({
 export const createRouter = trpc.router;
 
 /** Checks nothing. Routers use `publicProcedure` or one that needs a session. */
-export const baseProcedure = trpc.procedure;
+export const baseProcedure = trpc.procedure.use(async ({ next }) => {
+  const result = await next();
+  if (!result.ok && isMissingMemberViolation(result.error.cause)) {
+    throw new TRPCError({
+      code: 'NOT_FOUND',
+      message: 'That member is no longer here.',
+    });
+  }
+  return result;
+});
 
-export const publicProcedure = baseProcedure.use(({ ctx, next }) => {
+export const publicProcedure = baseProcedure.use(({ ctx, path, next }) => {
   assertSupportedProtocol(ctx);
-  const database = ctx.connectionQuota.getDatabase(ctx.clientIp);
+  const database = ctx.connectionQuota.getDatabase(ctx.clientIp, path);
   return next({ ctx: { database } });
 });

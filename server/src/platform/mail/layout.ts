@@ -1,4 +1,5 @@
 import { html, type SafeHtml } from './html';
+import type { Mail } from './mailer';
 
 const SERIF_FONT = 'Literata, Georgia, serif';
 const SANS_FONT = 'system-ui, Helvetica, Arial, sans-serif';
@@ -9,6 +10,7 @@ export const STYLES = {
   column: 'max-width:480px;margin:0 auto;overflow-wrap:break-word',
   brand: `margin:0;padding-top:10px;border-top:2px solid #241F18;font:600 12px/16px ${SANS_FONT};letter-spacing:1.5px;text-transform:uppercase;color:#665D4F`,
   title: `margin:32px 0 16px;font:600 28px/34px ${SERIF_FONT}`,
+  heading: `margin:28px 0 8px;font:600 20px/26px ${SERIF_FONT}`,
   body: `margin:0 0 16px;font:16px/24px ${SANS_FONT}`,
   row: `margin:0;padding:14px 0;border-top:1px solid #DDD3BF;font:17px/26px ${SERIF_FONT}`,
   code: `margin:24px 0;padding:20px 0;border:1px solid #DDD3BF;background:#FFFDF8;font:600 34px/40px ${SANS_FONT};letter-spacing:6px;text-align:center`,
@@ -54,4 +56,10 @@ export function renderDocument(title: string, content: SafeHtml): string {
         </div>
       </body>
     </html>`.markup;
+}
+
+/** Adds the HTML version to a mail of one paragraph. */
+export function buildPlainMail(mail: Omit<Mail, 'html'>): Mail {
+  const paragraph = html`<p style="${STYLES.body}">${mail.text}</p>`;
+  return { ...mail, html: renderDocument(mail.subject, paragraph) };
 }

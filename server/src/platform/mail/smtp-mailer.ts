@@ -7,11 +7,19 @@ const IDLE_TIMEOUT_MS = 15_000;
 export interface SmtpConfig {
   url: string;
   fromAddress: string;
+  /** Refuses to send on an `smtp://` connection unless STARTTLS succeeds. */
+  isTlsRequired: boolean;
 }
 
-export function createSmtpMailer({ url, fromAddress }: SmtpConfig): Mailer {
+export function createSmtpMailer({
+  url,
+  fromAddress,
+  isTlsRequired,
+}: SmtpConfig): Mailer {
   const transport = createTransport({
     url,
+    // `false` would override a `requireTLS=true` in the URL.
+    ...(isTlsRequired && { requireTLS: true }),
     connectionTimeout: CONNECTION_TIMEOUT_MS,
     greetingTimeout: CONNECTION_TIMEOUT_MS,
     socketTimeout: IDLE_TIMEOUT_MS,

@@ -4,6 +4,8 @@ export function createAuthExamples({ email }) {
     'auth.getPublicConfig': {},
     'auth.requestCode': { email },
     'auth.verifyCode': { email, code: '12345678', inviteCode: 'ABCD2345' },
+    'auth.revokeSession': { sessionId: crypto.randomUUID() },
+    'auth.endOtherSessions': {},
     'auth.endSession': {},
   };
 }

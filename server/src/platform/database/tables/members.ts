@@ -29,18 +29,29 @@ interface SessionTable {
   expires_at: Date;
 }
 
-/** The latest code of an address. */
+/** The latest code that one network requested for an address. */
 interface SignInCodeTable {
   email_hmac: string;
+  network_hmac: string;
   code_hmac: string;
+  /** Incorrect attempts only. */
   attempt_count: number;
   expires_at: Date;
 }
 
-/** A reusable sign-in code for a store reviewer's account. */
+/** A reusable sign-in code for a store's reviewer, who may delete the account. */
 interface ReviewerCodeTable {
-  member_id: string;
+  email_hmac: string;
   code_hmac: string;
+  expires_at: Date;
+}
+
+/** A mail to a member's previous address that has not been delivered yet. */
+interface EmailChangeNoticeTable {
+  id: Generated<number>;
+  member_id: string;
+  old_email: string;
+  next_attempt_at: Date;
   expires_at: Date;
 }
 
@@ -66,6 +77,7 @@ export interface MemberTables {
   deleted_account_session: Omit<SessionTable, 'member_id'>;
   sign_in_code: SignInCodeTable;
   reviewer_code: ReviewerCodeTable;
+  email_change_notice: EmailChangeNoticeTable;
   rate_limit_counter: RateLimitCounterTable;
   feedback: FeedbackTable;
 }
