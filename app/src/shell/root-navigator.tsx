@@ -1,11 +1,30 @@
 import type { ReactNode } from 'react';
-import { useSessionState } from '../state/session/session-provider';
+import { DeleteAccountScreen } from '../features/account/profile/delete-account-screen';
+import { AcceptTermsScreen } from '../features/account/sign-in/accept-terms-screen';
 import { ChooseNameScreen } from '../features/account/sign-in/choose-name-screen';
+import { ExportScreen } from '../features/books/export/export-screen';
+import { useSessionState } from '../state/session/session-provider';
+import { WheelProvider } from '../state/wheel/wheel-provider';
 import { UNNAMED_MEMBER_LINKING } from './linking';
 import { MemberNavigator } from './member-navigator';
 import { NavigationRoot } from './navigation-root';
 import { Stack, STACK_OPTIONS } from './stack';
 import { VisitorNavigator } from './visitor-navigator';
+
+/** Has no linking, so the address that the member opened is still there afterwards. */
+function TermsNavigator(): ReactNode {
+  return (
+    <NavigationRoot>
+      <WheelProvider>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="AcceptTerms" component={AcceptTermsScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+        </Stack.Navigator>
+      </WheelProvider>
+    </NavigationRoot>
+  );
+}
 
 export function RootNavigator(): ReactNode {
   const { session, isNewMember } = useSessionState();
@@ -13,7 +32,11 @@ export function RootNavigator(): ReactNode {
     return <VisitorNavigator />;
   }
   if (session.isNamed) {
-    return <MemberNavigator isNewMember={isNewMember} />;
+    return session.hasAcceptedTerms ? (
+      <MemberNavigator isNewMember={isNewMember} />
+    ) : (
+      <TermsNavigator />
+    );
   }
   return (
     <NavigationRoot linking={UNNAMED_MEMBER_LINKING}>

@@ -27,8 +27,13 @@ export async function signIn(page: Page, server: ScratchServer, email: string) {
   await enterCode(page, await submitEmail(page, server, email));
 }
 
+export async function acceptTerms(page: Page) {
+  await page.getByRole('checkbox', { name: /^I am 16 or older/ }).check();
+}
+
 export async function chooseName(page: Page, displayName: string) {
   await page.getByRole('textbox', { name: 'Display name' }).fill(displayName);
+  await acceptTerms(page);
   await pressButton(page, 'Join');
 }
 

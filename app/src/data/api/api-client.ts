@@ -23,6 +23,7 @@ export type ApiOutputs = inferRouterOutputs<AppRouter>;
 
 export type UnauthorizedHandler = (details: {
   isAccountDeleted: boolean;
+  isAccountSuspended: boolean;
 }) => void;
 
 export interface ApiClientOptions extends Transport {

@@ -111,3 +111,16 @@ test('storage works again after the member signs back in', async () => {
 
   expect(await memberStorage.listItems('')).toEqual([['wheel', 'new']]);
 });
+
+test('a member stored without the newer fields stays signed in', async () => {
+  const devices = createDevices();
+  await devices.secrets.setSecret(
+    'session',
+    JSON.stringify({ token: 'first', member: ADA }),
+  );
+
+  expect(await restoreSession(devices)).toMatchObject({
+    token: 'first',
+    member: { ...ADA, showsRatings: true },
+  });
+});

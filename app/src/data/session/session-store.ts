@@ -37,7 +37,8 @@ interface StoredSession {
   member: CurrentMember;
 }
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
+export type SessionEndReason =
+  'signedOut' | 'expired' | 'suspended' | 'deleted';
 
 export interface SessionState {
   session: StoredSession | null;
@@ -53,7 +54,7 @@ export interface SessionStore {
   /** Replaces the offline copy of the signed-in member. */
   updateMember: (member: CurrentMember) => Promise<void>;
   /** Handles a 401. Unsent changes stay until the same member signs in again. */
-  expireSession: (token: string) => Promise<void>;
+  expireSession: (token: string, reason?: SessionEndReason) => Promise<void>;
   /** Signs out, and deletes everything that the device stores for the member. */
   endSession: (
     token: string,
@@ -118,13 +119,16 @@ export async function openSessionStore({
     }
   }
 
-  async function expireSession(token: string): Promise<void> {
+  async function expireSession(
+    token: string,
+    reason: SessionEndReason = 'expired',
+  ): Promise<void> {
     const { session, endReason } = state.getState();
     if (session?.token === token) {
       state.setState({
         session: null,
         isNewMember: false,
-        endReason: endReason ?? 'expired',
+        endReason: endReason ?? reason,
       });
     }
     if (await isTokenStored(token)) {

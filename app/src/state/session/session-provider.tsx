@@ -11,6 +11,8 @@ import {
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { UnauthorizedHandler } from '../../data/api/api-client';
+import { subscribeToRecovery } from '../../data/api/connectivity';
+import { revokeEndedSessions } from '../../data/session/ended-sessions';
 import {
   openSessionStore,
   type SessionState,
@@ -20,13 +22,15 @@ import type { KeyValueStorage } from '../../devices/devices';
 import { useDevices } from '../../devices/devices-context';
 import { useRequiredContext } from '../../ui/use-required-context';
 import { ApiProvider } from '../connection/api-provider';
-import { useTRPC } from '../connection/trpc';
+import { useConnection } from '../connection/connection-provider';
+import { useTRPC, useTRPCClient } from '../connection/trpc';
 
 interface Session {
   token: string;
   memberId: string;
   /** False until the member has chosen a display name. */
   isNamed: boolean;
+  hasAcceptedTerms: boolean;
 }
 
 const SessionStoreContext = createContext<SessionStore | null>(null);
@@ -37,6 +41,7 @@ function selectSession({ session }: SessionState): Session | null {
       token: session.token,
       memberId: session.member.id,
       isNamed: session.member.displayName !== null,
+      hasAcceptedTerms: session.member.hasAcceptedTerms,
     }
   );
 }
@@ -89,19 +94,39 @@ function CurrentMemberRefresher(): ReactNode {
   return null;
 }
 
+/** Mounts at start and after each sign-out, and tries again on each recovery. */
+function EndedSessionRevoker(): ReactNode {
+  const { storage } = useDevices();
+  const { connectivity } = useConnection();
+  const api = useTRPCClient();
+  useEffect(() => {
+    function revokeSessions(): void {
+      revokeEndedSessions(storage, api).catch(() => {
+        // The sessions stay recorded for the next attempt.
+      });
+    }
+    revokeSessions();
+    return subscribeToRecovery(connectivity, revokeSessions);
+  }, [api, connectivity, storage]);
+  return null;
+}
+
 function SessionApiProvider({ children }: PropsWithChildren): ReactNode {
   const { endSession, expireSession } = useSessionStore();
   const { session } = useSessionState();
   const token = session?.token ?? null;
   const handleUnauthorized = useCallback<UnauthorizedHandler>(
-    ({ isAccountDeleted }) => {
+    ({ isAccountDeleted, isAccountSuspended }) => {
       if (!session) {
         return;
       }
       if (isAccountDeleted) {
         void endSession(session.token, session.memberId, 'deleted');
       } else {
-        void expireSession(session.token);
+        void expireSession(
+          session.token,
+          isAccountSuspended ? 'suspended' : 'expired',
+        );
       }
     },
     [endSession, expireSession, session],
@@ -110,6 +135,7 @@ function SessionApiProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ApiProvider key={token} token={token} onUnauthorized={handleUnauthorized}>
       {token !== null && <CurrentMemberRefresher />}
+      <EndedSessionRevoker />
       {children}
     </ApiProvider>
   );

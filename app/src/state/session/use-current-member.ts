@@ -1,7 +1,8 @@
 import type { CurrentMember } from '@book-lovers/core/members/current-member';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useTRPC } from '../connection/trpc';
+import { useRefetchOnFocus } from '../connection/use-refetch-on-focus';
 import { useSessionStore } from './session-provider';
 
 type NamedMember = CurrentMember & { displayName: string };
@@ -18,6 +19,19 @@ export function useCurrentMember(): NamedMember {
     throw new Error('useCurrentMember was called without a named member.');
   }
   return member;
+}
+
+/** Rereads the member whenever the screen gains focus: another device may have changed it. */
+export function useRefreshCurrentMember(): {
+  /** True once the first request since mounting has succeeded or failed. */
+  isRefreshed: boolean;
+  refreshMember: () => Promise<unknown>;
+} {
+  const { isFetchedAfterMount, refetch } = useQuery(
+    useTRPC().members.getCurrentMember.queryOptions(),
+  );
+  useRefetchOnFocus(refetch);
+  return { isRefreshed: isFetchedAfterMount, refreshMember: refetch };
 }
 
 /** Returns the `onSuccess` of a mutation that responds with the member. */

@@ -1,15 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
-import { useTRPC } from '../connection/trpc';
+import { recordEndedSession } from '../../data/session/ended-sessions';
+import { useDevices } from '../../devices/devices-context';
+import { useSession } from './session-provider';
 import { useEndSession } from './use-end-session';
 
-/** Sign-out does not wait for the server, so it also works offline. */
+/** Works offline: `SessionProvider` tells the server as soon as it can. */
 export function useSignOut(): () => void {
-  const endServerSession = useMutation(
-    useTRPC().auth.endSession.mutationOptions(),
-  );
+  const { storage } = useDevices();
+  const { token } = useSession();
   const endSession = useEndSession('signedOut');
   return () => {
-    endServerSession.mutate();
-    void endSession();
+    void recordEndedSession(storage, token).finally(() => void endSession());
   };
 }

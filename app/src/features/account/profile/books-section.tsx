@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Star from 'lucide-react-native/icons/star';
@@ -19,6 +21,12 @@ export function BooksSection(): ReactNode {
         onPress={() => navigation.navigate('Five')}
       />
       <MenuRow
+        icon={ChartColumn}
+        label="My reading"
+        description="Your books and pages, year by year"
+        onPress={() => navigation.navigate('MyReading')}
+      />
+      <MenuRow
         icon={FileUp}
         label="Import"
         description="From Goodreads, StoryGraph and others"
@@ -29,6 +37,11 @@ export function BooksSection(): ReactNode {
         label="Export"
         description="Take your books and notes anywhere"
         onPress={() => navigation.navigate('Export')}
+      />
+      <MenuRow
+        icon={ArchiveRestore}
+        label="Recently removed"
+        onPress={() => navigation.navigate('RecentlyRemoved')}
       />
     </View>
   );

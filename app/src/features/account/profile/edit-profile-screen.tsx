@@ -4,7 +4,10 @@ import { Button } from '../../../ui/controls/button';
 import { Screen } from '../../../ui/layout/screen';
 import { UnsavedTextGuard } from '../../../ui/forms/unsaved-text-guard';
 import { OfflineNotice } from '../../../components/offline-notice';
-import { useCurrentMember } from '../../../state/session/use-current-member';
+import {
+  useCurrentMember,
+  useRefreshCurrentMember,
+} from '../../../state/session/use-current-member';
 import { ProfileFields } from './profile-fields';
 import { useProfileForm } from './use-profile-form';
 
@@ -12,6 +15,7 @@ export function EditProfileScreen({
   navigation,
 }: ScreenProps<'EditProfile'>): ReactNode {
   const { displayName, bio } = useCurrentMember();
+  useRefreshCurrentMember();
   const form = useProfileForm({ displayName, bio });
 
   // An effect, so that the guard is inactive before the screen is removed.
@@ -33,7 +37,7 @@ export function EditProfileScreen({
         />
       }
     >
-      <OfflineNotice detail="You can save when you're back online." />
+      <OfflineNotice detail="You can save later." />
       <ProfileFields form={form} />
       <UnsavedTextGuard isActive={form.isDirty && !form.isSaved} />
     </Screen>

@@ -3,9 +3,10 @@ import { feedbackSchema } from '@book-lovers/core/members/feedback';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Feather from 'lucide-react-native/icons/feather';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../../data/api/api-error';
+import { useDevices } from '../../../devices/devices-context';
 import type { ScreenProps } from '../../../shell/routes';
 import { Button } from '../../../ui/controls/button';
 import { EmptyState } from '../../../ui/layout/empty-state';
@@ -19,6 +20,7 @@ import { useTRPC } from '../../../state/connection/trpc';
 export function FeedbackScreen({
   navigation,
 }: ScreenProps<'Feedback'>): ReactNode {
+  const [id] = useState(useDevices().createUuid);
   const sendFeedback = useMutation(
     useTRPC().members.sendFeedback.mutationOptions(),
   );
@@ -26,7 +28,9 @@ export function FeedbackScreen({
     resolver: zodResolver(feedbackSchema),
     defaultValues: { body: '' },
   });
-  const submitForm = handleSubmit((feedback) => sendFeedback.mutate(feedback));
+  const submitForm = handleSubmit(({ body }) =>
+    sendFeedback.mutate({ id, body }),
+  );
 
   if (sendFeedback.isSuccess) {
     return (

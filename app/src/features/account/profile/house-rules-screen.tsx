@@ -1,11 +1,21 @@
+import { PAGE_NAMES } from '@book-lovers/core/members/terms';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Screen } from '../../../ui/layout/screen';
+import { SectionHeading } from '../../../ui/layout/section-heading';
 import { HouseRules } from './house-rules';
+import { PageRow } from './page-links';
 
 export function HouseRulesScreen(): ReactNode {
   return (
     <Screen title="House rules" isScrollable>
       <HouseRules />
+      <View>
+        <SectionHeading title="The small print" />
+        {PAGE_NAMES.map((name) => (
+          <PageRow key={name} name={name} />
+        ))}
+      </View>
     </Screen>
   );
 }

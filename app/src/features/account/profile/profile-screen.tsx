@@ -9,7 +9,10 @@ import { Text } from '../../../ui/controls/text';
 import { SPACING } from '../../../ui/theme';
 import { OfflineNotice } from '../../../components/offline-notice';
 import { InviteSection } from '../../people/invites/invite-section';
-import { useCurrentMember } from '../../../state/session/use-current-member';
+import {
+  useCurrentMember,
+  useRefreshCurrentMember,
+} from '../../../state/session/use-current-member';
 import { AccountSection } from './account-section';
 import { BooksSection } from './books-section';
 import { DigestSection } from './digest-section';
@@ -23,11 +26,13 @@ const styles = StyleSheet.create({
 export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
   const member = useCurrentMember();
+  const { refreshMember } = useRefreshCurrentMember();
 
   return (
     <Screen
       title="Profile"
       isScrollable
+      onRefresh={refreshMember}
       actions={
         <IconButton
           label="Edit profile"

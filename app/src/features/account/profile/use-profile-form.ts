@@ -15,11 +15,23 @@ export interface ProfileForm {
   saveProfile: () => void;
 }
 
-export function useProfileForm(defaultValues: Profile): ProfileForm {
+/** Leaves out unedited fields, which another device may have changed since. */
+function selectChanges(
+  savedProfile: Profile,
+  { displayName, bio }: Profile,
+): Partial<Profile> {
+  return {
+    ...(displayName !== savedProfile.displayName && { displayName }),
+    ...(bio !== savedProfile.bio && { bio }),
+  };
+}
+
+export function useProfileForm(savedProfile: Profile): ProfileForm {
   const showToast = useShowToast();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(profileSchema),
-    defaultValues,
+    values: savedProfile,
+    resetOptions: { keepDirtyValues: true },
   });
   const updateProfile = useMutation(
     useTRPC().members.updateProfile.mutationOptions({
@@ -34,11 +46,14 @@ export function useProfileForm(defaultValues: Profile): ProfileForm {
       },
     }),
   );
-  const submitForm = handleSubmit((profile) => updateProfile.mutate(profile));
+  const submitForm = handleSubmit((profile) =>
+    updateProfile.mutate(selectChanges(savedProfile, profile)),
+  );
 
   return {
     control,
-    isDirty: formState.isDirty,
+    // `keepDirtyValues` works only while `dirtyFields` is read.
+    isDirty: Object.values(formState.dirtyFields).includes(true),
     isSaving: updateProfile.isPending,
     isSaved: updateProfile.isSuccess,
     saveProfile: () => void submitForm(),

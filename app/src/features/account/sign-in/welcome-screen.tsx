@@ -1,7 +1,7 @@
+import { describeSuspension } from '@book-lovers/core/members/sign-in';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { SessionEndReason } from '../../../data/session/session-store';
 import type { ScreenProps } from '../../../shell/routes';
 import { Button } from '../../../ui/controls/button';
 import { Notice } from '../../../ui/layout/notice';
@@ -10,29 +10,53 @@ import { Text } from '../../../ui/controls/text';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/theme';
 import { useContentWidth } from '../../../ui/layout/use-content-width';
 import { useSessionStore } from '../../../state/session/session-provider';
+import { usePublicConfig } from '../../../state/session/use-public-config';
+import { TermsAndPrivacyLinks } from '../profile/page-links';
 import { WelcomeArt } from './welcome-art';
 
 /** Below this width, the full-size headline needs a third line. */
 const NARROW_WIDTH = 360;
-
-const SESSION_END_NOTICES: Record<SessionEndReason, string | null> = {
-  signedOut: null,
-  expired:
-    "You've been signed out. Sign in again to pick up where you left off.",
-  deleted: 'Your account is deleted. Thank you for reading with us.',
-};
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.lg, paddingVertical: SPACING.lg },
   section: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
 });
 
+function SuspensionNotice(): ReactNode {
+  return (
+    <Notice message={describeSuspension(usePublicConfig()?.contactEmail)} />
+  );
+}
+
+/** Says why the last session ended, or else what the app is. */
+function WelcomeMessage(): ReactNode {
+  const { endReason } = useStore(useSessionStore().state);
+  switch (endReason) {
+    case 'expired':
+      return (
+        <Notice message="You've been signed out. Sign in again to pick up where you left off." />
+      );
+    case 'suspended':
+      return <SuspensionNotice />;
+    case 'deleted':
+      return (
+        <Notice message="Your account is deleted. Thank you for reading with us." />
+      );
+    case 'signedOut':
+    case null:
+      return (
+        <Text color="textMuted" align="center">
+          No photos, no swiping. Keep your reading on one wheel, and see who
+          shares your taste.
+        </Text>
+      );
+  }
+}
+
 export function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactNode {
   const isNarrow = useContentWidth() < NARROW_WIDTH;
-  const { endReason } = useStore(useSessionStore().state);
-  const notice = endReason && SESSION_END_NOTICES[endReason];
 
   return (
     <Screen>
@@ -52,14 +76,7 @@ export function WelcomeScreen({
           >
             Meet people through the books you love
           </Text>
-          {notice ? (
-            <Notice message={notice} />
-          ) : (
-            <Text color="textMuted" align="center">
-              No photos, no swiping. Keep your reading on one wheel, and see who
-              shares your taste.
-            </Text>
-          )}
+          <WelcomeMessage />
         </View>
         <View style={styles.section}>
           <Button
@@ -71,9 +88,12 @@ export function WelcomeScreen({
             variant="secondary"
             onPress={() => navigation.navigate('ScanInvite')}
           />
-          <Text variant="caption" color="textMuted" align="center">
-            Members only. No ads, no tracking.
-          </Text>
+          <View>
+            <Text variant="caption" color="textMuted" align="center">
+              Members only. No ads, no tracking.
+            </Text>
+            <TermsAndPrivacyLinks />
+          </View>
         </View>
       </ScrollView>
     </Screen>

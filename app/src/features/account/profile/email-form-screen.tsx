@@ -1,5 +1,6 @@
 import { codeRequestSchema } from '@book-lovers/core/members/sign-in';
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../../data/api/api-error';
@@ -8,14 +9,31 @@ import { FormField } from '../../../ui/forms/form-field';
 import { Notice } from '../../../ui/layout/notice';
 import { Screen } from '../../../ui/layout/screen';
 import { StepHeading } from '../../../ui/layout/step-heading';
-import { InviteStatus } from './invite-status';
-import { useRequestCode } from './use-request-code';
 
-export function EmailStep(): ReactNode {
-  const requestCode = useRequestCode();
+interface EmailFormScreenProps {
+  title: string;
+  heading: string;
+  message: string;
+  label: string;
+  defaultEmail: string;
+  /** Takes the address. */
+  requestCode: UseMutationResult<void, Error, string>;
+  children?: ReactNode;
+}
+
+/** Asks for an address to mail a code to, at sign-in or for a change of address. */
+export function EmailFormScreen({
+  title,
+  heading,
+  message,
+  label,
+  defaultEmail,
+  requestCode,
+  children,
+}: EmailFormScreenProps): ReactNode {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(codeRequestSchema),
-    defaultValues: { email: '' },
+    defaultValues: { email: defaultEmail },
   });
 
   function submitEmail(): void {
@@ -26,7 +44,7 @@ export function EmailStep(): ReactNode {
 
   return (
     <Screen
-      title="Sign in"
+      title={title}
       isScrollable
       footer={
         <Button
@@ -36,14 +54,11 @@ export function EmailStep(): ReactNode {
         />
       }
     >
-      <StepHeading
-        title="Come on in"
-        message="New or returning, we'll mail you a code. There's no password to remember."
-      />
+      <StepHeading title={heading} message={message} />
       <FormField
         control={control}
         name="email"
-        label="E-mail address"
+        label={label}
         hint="Other members never see it."
         autoFocus
         autoCapitalize="none"
@@ -56,7 +71,7 @@ export function EmailStep(): ReactNode {
       {requestCode.error && (
         <Notice tone="error" message={getErrorMessage(requestCode.error)} />
       )}
-      <InviteStatus />
+      {children}
     </Screen>
   );
 }
