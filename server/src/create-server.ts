@@ -12,7 +12,10 @@ import { registerTrpcRoutes } from './platform/http/trpc-routes';
 import { createAppRouter } from './router';
 
 /** An import's rows are larger as JSON than as CSV, by their field names. */
-const BODY_LIMITS = { 'imports.importBooks': MAX_IMPORT_FILE_BYTES * 1.25 };
+const BODY_LIMITS = {
+  'imports.importBooks': MAX_IMPORT_FILE_BYTES * 2,
+  'imports.findBooksByIsbn': 256 * 1024,
+};
 
 /** Builds the API and the socket. The caller listens and closes. */
 export async function createServer(

@@ -3,13 +3,13 @@ import { InviteLandingScreen } from '../features/people/invites/invite-landing-s
 import { ScanInviteScreen } from '../features/people/invites/scan-invite-screen';
 import { SignInScreen } from '../features/account/sign-in/sign-in-screen';
 import { WelcomeScreen } from '../features/account/sign-in/welcome-screen';
-import { useSessionState } from '../state/session/session-provider';
+import { useSessionStore } from '../state/session/session-provider';
 import { NavigationRoot } from './navigation-root';
 import { clearPendingLink, DEFERRING_VISITOR_LINKING } from './pending-link';
 import { Stack, STACK_OPTIONS } from './stack';
 
 export function VisitorNavigator(): ReactNode {
-  const { endReason } = useSessionState();
+  const { endReason } = useSessionStore().state.getState();
 
   // When a session ends, a browser's address is the last screen, not a link.
   useEffect(() => {

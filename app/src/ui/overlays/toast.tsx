@@ -45,6 +45,7 @@ interface OutletState {
 
 const OutletContext = createContext<OutletState | null>(null);
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+const HideToastContext = createContext<((key: string) => void) | null>(null);
 
 const useStyles = createStylesHook((colors) => ({
   frame: {
@@ -162,6 +163,11 @@ export function ToastProvider({
   const closeToast = useCallback((toast: Toast) => {
     setToasts((shownToasts) => shownToasts.filter((other) => other !== toast));
   }, []);
+  const hideToast = useCallback((key: string) => {
+    setToasts((shownToasts) =>
+      shownToasts.filter((toast) => toast.key !== key),
+    );
+  }, []);
 
   const toastBars = toasts.map((toast) => (
     <ToastBar
@@ -173,7 +179,7 @@ export function ToastProvider({
   return (
     <ShowToastContext value={showToast}>
       <OutletContext value={{ toastBars, setOutletCount }}>
-        {children}
+        <HideToastContext value={hideToast}>{children}</HideToastContext>
       </OutletContext>
       {toasts.map((toast) => (
         <ToastLifetime
@@ -213,4 +219,8 @@ export function ToastOutlet(): ReactNode {
 /** An open sheet covers a toast, so use a `Notice` there. */
 export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ShowToastContext);
+}
+
+export function useHideToast(): (key: string) => void {
+  return useRequiredContext(HideToastContext);
 }
