@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseInviteCode } from './invite-code';
+import { inviteCodeSchema, parseInviteCode } from './invite-code';
 
 test.each([
   'ABCD2345',
@@ -20,4 +20,19 @@ test.each([
   'https://books.example/people/ABCD2345',
 ])('%j holds no code', (text) => {
   expect(parseInviteCode(text)).toBeNull();
+});
+
+test.each([
+  [
+    'ABCD0EFG',
+    'An invite code never has “0” in it. Check that character, or paste the whole link.',
+  ],
+  [
+    'ABCD234',
+    'An invite code has 8 letters and digits. You can also paste the whole link.',
+  ],
+])('the error for %s names its cause', (text, expectedMessage) => {
+  expect(inviteCodeSchema.safeParse(text).error?.issues).toMatchObject([
+    { message: expectedMessage },
+  ]);
 });

@@ -13,20 +13,32 @@ export function buildInviteLink(publicUrl: string, inviteCode: string): string {
   return `${publicUrl}/invite/${inviteCode}`;
 }
 
+function extractCandidate(text: string): string {
+  const candidate = INVITE_PATH.exec(text)?.[1] ?? text;
+  return candidate.replace(/[\s-]/g, '').toUpperCase();
+}
+
 /** Extracts the code from a typed code or an invite link of any origin. */
 export function parseInviteCode(text: string): string | null {
-  const candidate = INVITE_PATH.exec(text)?.[1] ?? text;
-  const code = candidate.replace(/[\s-]/g, '').toUpperCase();
+  const code = extractCandidate(text);
   return INVITE_CODE.test(code) ? code : null;
+}
+
+function describeInvalidCode(code: string): string {
+  const characters = Array.from(code);
+  const invalidCharacter = characters.find(
+    (character) => !INVITE_CODE_ALPHABET.includes(character),
+  );
+  return invalidCharacter && characters.length === INVITE_CODE_LENGTH
+    ? `An invite code never has “${invalidCharacter}” in it. Check that character, or paste the whole link.`
+    : `An invite code has ${INVITE_CODE_LENGTH} letters and digits. You can also paste the whole link.`;
 }
 
 export const inviteCodeSchema = z
   .string()
-  .transform(parseInviteCode)
-  .pipe(
-    z.string(
-      `An invite code has ${INVITE_CODE_LENGTH} letters and digits. You can also paste the whole link.`,
-    ),
-  );
+  .overwrite(extractCandidate)
+  .regex(INVITE_CODE, {
+    error: ({ input }) => describeInvalidCode(String(input)),
+  });
 
 export const inviteSchema = z.object({ inviteCode: inviteCodeSchema });

@@ -2,7 +2,6 @@ import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
 } from '@book-lovers/core/members/invite-code';
-import { normalizeIP } from '@fastify/rate-limit';
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
@@ -71,8 +70,7 @@ export async function checkInvite(
   context: RequestContext,
   inviteCode: string,
 ): Promise<{ isValid: boolean }> {
-  const network = normalizeIP(context.clientIp);
-  await consumeRateLimit(context, INVITE_CHECKS_PER_IP, network);
+  await consumeRateLimit(context, INVITE_CHECKS_PER_IP, context.clientIp);
   return { isValid: (await findInviterId(context, inviteCode)) !== null };
 }
 

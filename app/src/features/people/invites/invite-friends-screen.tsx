@@ -7,7 +7,10 @@ import { Button } from '../../../ui/controls/button';
 import { MenuRow } from '../../../ui/controls/list-row';
 import { Screen } from '../../../ui/layout/screen';
 import { Text } from '../../../ui/controls/text';
-import { useCurrentMember } from '../../../state/session/use-current-member';
+import {
+  useCurrentMember,
+  useRefreshCurrentMember,
+} from '../../../state/session/use-current-member';
 import { InviteCard } from './invite-card';
 import { InviteQrCode } from './invite-qr-code';
 import { ResetInviteSheet } from './reset-invite-sheet';
@@ -17,6 +20,7 @@ const styles = StyleSheet.create({ greeting: { alignSelf: 'stretch' } });
 
 export function InviteFriendsScreen(): ReactNode {
   const { displayName, inviteCode, inviteLink } = useCurrentMember();
+  const { isRefreshed } = useRefreshCurrentMember();
   const { shareInviteLink, copyInviteLink } = useInviteSharing();
   const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
 
@@ -25,7 +29,12 @@ export function InviteFriendsScreen(): ReactNode {
       title="Invite friends"
       isScrollable
       footer={
-        <Button label="Share link" icon={Share} onPress={shareInviteLink} />
+        <Button
+          label="Share link"
+          icon={Share}
+          isDisabled={!isRefreshed}
+          onPress={shareInviteLink}
+        />
       }
     >
       <InviteCard inviteCode={inviteCode}>
@@ -40,6 +49,7 @@ export function InviteFriendsScreen(): ReactNode {
           label="Copy link"
           description={inviteLink}
           trailing={null}
+          isDisabled={!isRefreshed}
           onPress={copyInviteLink}
         />
         <MenuRow
