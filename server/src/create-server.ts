@@ -6,6 +6,7 @@ import { loadCatalogue } from './features/catalogue/loading/load-catalogue';
 import { registerSocketRoute } from './features/chat/delivery/socket-route';
 import { registerUnsubscribeRoutes } from './features/digests/unsubscribe-routes';
 import { startPeopleIndex } from './features/discovery/people-index';
+import { registerPageRoutes } from './features/pages/page-routes';
 import type { ServerContext } from './platform/context';
 import { createHttpServer } from './platform/http/http-server';
 import { registerTrpcRoutes } from './platform/http/trpc-routes';
@@ -14,7 +15,6 @@ import { createAppRouter } from './router';
 /** An import's rows are larger as JSON than as CSV, by their field names. */
 const BODY_LIMITS = {
   'imports.importBooks': MAX_IMPORT_FILE_BYTES * 2,
-  'imports.findBooksByIsbn': 256 * 1024,
 };
 
 /** Builds the API and the socket. The caller listens and closes. */
@@ -33,6 +33,7 @@ export async function createServer(
   });
   await registerSocketRoute(app, context);
   await registerTrpcRoutes(app, context, { router, bodyLimits: BODY_LIMITS });
+  await registerPageRoutes(app, context);
   await registerUnsubscribeRoutes(app, context);
   registerCoverRoute(app, context);
   return app;

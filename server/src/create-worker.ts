@@ -4,12 +4,13 @@ import type { FastifyInstance } from 'fastify';
 import { pruneAuthRows } from './features/auth/prune';
 import { registerDigestAdminRoute } from './features/digests/admin-route';
 import { sendDueDigests } from './features/digests/send-due-digests';
+import { sendEmailChangeNotices } from './features/members/email-change-notices';
 import { pruneResolvedReports } from './features/moderation/prune';
 import { pruneSyncRecords } from './features/wheel/prune-sync-records';
 import type { ServerContext } from './platform/context';
 import { createHttpServer } from './platform/http/http-server';
 
-const DIGEST_INTERVAL_MS = 15 * millisecondsInMinute;
+const MAIL_INTERVAL_MS = 15 * millisecondsInMinute;
 const PRUNE_INTERVAL_MS = millisecondsInHour;
 
 /** Any number of workers may run the same job at the same time. */
@@ -23,8 +24,13 @@ interface ScheduledJob {
 const JOBS: ScheduledJob[] = [
   {
     name: 'send-digests',
-    intervalMs: DIGEST_INTERVAL_MS,
+    intervalMs: MAIL_INTERVAL_MS,
     run: (context, signal) => sendDueDigests(context, { signal }),
+  },
+  {
+    name: 'send-address-notices',
+    intervalMs: MAIL_INTERVAL_MS,
+    run: (context, signal) => sendEmailChangeNotices(context, { signal }),
   },
   { name: 'prune-auth', intervalMs: PRUNE_INTERVAL_MS, run: pruneAuthRows },
   {
