@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toLocalDate } from '@book-lovers/core/dates/calendar-date';
 import { addChangeMetadata } from '@book-lovers/core/wheel/parse-change';
 import {
-  MAX_CHANGES_PER_SYNC,
+  takeSyncBatch,
   type SyncReply,
   type SyncRequest,
 } from '@book-lovers/core/wheel/sync-protocol';
@@ -35,7 +35,7 @@ export async function sendChanges(
   );
   let cursor: string | null = null;
   while (queue.length > 0) {
-    const changes = queue.splice(0, MAX_CHANGES_PER_SYNC);
+    const changes = queue.splice(0, takeSyncBatch(queue).length);
     const reply = await sendSyncRequest(member, { cursor, changes });
     const refusal = reply.receipts.find((receipt) => receipt.refusal)?.refusal;
     if (refusal) {

@@ -20,6 +20,12 @@ interface EntryOptions {
   isNoteShared?: boolean;
   isPrivate?: boolean;
   isInFive?: boolean;
+  rating?: number;
+  review?: string;
+  isReviewShared?: boolean;
+  isReviewSpoiler?: boolean;
+  tags?: string[];
+  progress?: number;
   addedAt?: Date;
 }
 
@@ -36,7 +42,8 @@ function listSetupChanges(
   options: EntryOptions,
 ) {
   const { startedOn, finishedOn, note, isPrivate } = options;
-  const { isNoteShared = false } = options;
+  const { rating, review, isReviewSpoiler, tags, progress } = options;
+  const { isNoteShared = false, isReviewShared = false } = options;
   const changes: ChangeInput[] = [
     { type: 'addBook', entryId, book, state, finishedOn, isPrivate },
   ];
@@ -51,6 +58,25 @@ function listSetupChanges(
       isNoteShared,
       expectedNote: null,
     });
+  }
+  if (rating) {
+    changes.push({ type: 'setRating', entryId, rating });
+  }
+  if (review) {
+    changes.push({
+      type: 'setReview',
+      entryId,
+      review,
+      isReviewShared,
+      isReviewSpoiler,
+      expectedReview: null,
+    });
+  }
+  if (tags) {
+    changes.push({ type: 'setTags', entryId, added: tags });
+  }
+  if (progress) {
+    changes.push({ type: 'setProgress', entryId, progress });
   }
   if (options.isInFive) {
     changes.push({ type: 'addToFive', entryId });
@@ -89,7 +115,7 @@ export async function addBook(
   return ids as NonNullable<typeof ids>;
 }
 
-async function getEntry(member: WheelOwner, entryId: string) {
+export async function getEntry(member: WheelOwner, entryId: string) {
   const { entries } = await sendSyncRequest(member);
   const entry = entries.find(({ id }) => id === entryId);
   if (!entry) {

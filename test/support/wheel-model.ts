@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { applyChange } from '@book-lovers/core/wheel/apply-change';
 import { arrangeOwnWheel } from '@book-lovers/core/wheel/arrange-wheel';
 import { updateEntries } from '@book-lovers/core/wheel/change-result';
@@ -11,6 +12,15 @@ import type {
   WheelEntry,
 } from '@book-lovers/core/wheel/wheel-entry';
 
+/** What parsing would fill in. The model's ids are not UUIDs, so it cannot parse. */
+const CHANGE_DEFAULTS = {
+  previousFiveSlot: null,
+  wasShared: false,
+  isReviewSpoiler: false,
+  added: [],
+  removed: [],
+};
+
 /** An in-memory wheel for testing the rules. An entry's id is its title. */
 export function createWheelModel() {
   const entries = new Map<string, WheelEntry>();
@@ -18,8 +28,8 @@ export function createWheelModel() {
   /** Returns the refusal, or null. */
   function applyInput(input: ChangeInput, localDate = '2024-06-15') {
     const change = addChangeMetadata(
-      input,
-      'id',
+      { ...CHANGE_DEFAULTS, ...input },
+      randomUUID(),
       new Date(`${localDate}T12:00`),
     );
     const result = applyChange(entries, change as WheelChange);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from '../id-schema';
 import {
   MAX_AUTHOR_COUNT,
   MAX_AUTHOR_LENGTH,
@@ -15,6 +16,11 @@ export interface Book {
   title: string;
   authors: string[];
   year: number | null;
+  series: string | null;
+  seriesNumber: number | null;
+  pageCount: number | null;
+  /** The name of a file in catalogue/works, such as `fantasy`. */
+  genre: string | null;
   /** `bundled:<file name>`, a server-relative path, or null for a drawn cover. */
   coverUrl: string | null;
 }
@@ -24,13 +30,13 @@ export interface StoredBook extends Book {
   id: string;
 }
 
-/** What the client knows of a book. The server resolves it to one row. */
-export const bookReferenceSchema = z.object({
-  id: z.uuid().nullish(),
-  workKey: z
-    .string()
-    .regex(/^[\w:/-]{1,120}$/)
-    .nullish(),
+export const MAX_PAGE_COUNT = 100_000;
+export const MAX_SERIES_NUMBER = 9999;
+
+export const pageCountSchema = z.int().min(1).max(MAX_PAGE_COUNT);
+
+/** What a member can say about a book, and later edit. */
+export const bookFactsSchema = z.object({
   isbn13: z
     .string()
     .regex(/^\d{13}$/)
@@ -50,6 +56,24 @@ export const bookReferenceSchema = z.object({
     )
     .max(MAX_AUTHOR_COUNT),
   year: z.int().min(-3000).max(3000).nullish(),
+  series: createTextSchema({
+    label: 'The series',
+    minLength: 1,
+    maxLength: MAX_TITLE_LENGTH,
+  }).nullish(),
+  seriesNumber: z.number().min(0).max(MAX_SERIES_NUMBER).nullish(),
+  pageCount: pageCountSchema.nullish(),
+});
+
+export type BookFacts = z.infer<typeof bookFactsSchema>;
+
+/** What the client knows of a book. The server resolves it to one row. */
+export const bookReferenceSchema = bookFactsSchema.extend({
+  id: idSchema.nullish(),
+  workKey: z
+    .string()
+    .regex(/^[\w:/-]{1,120}$/)
+    .nullish(),
 });
 
 export type BookReference = z.infer<typeof bookReferenceSchema>;

@@ -7,6 +7,8 @@ export interface ArrangedWheel<Entry extends PublicEntry> {
   reading: Entry[];
   /** Newest finish first, "long ago" last. */
   shelf: Entry[];
+  /** The books that the member did not finish. They are not on the ring. */
+  stopped: Entry[];
   /** One element for each slot; null where the slot is empty. */
   five: (Entry | null)[];
 }
@@ -35,6 +37,7 @@ export function arrangeWheel<Entry extends PublicEntry>(
       .sort((a, b) =>
         compareDescending(a.finishedOn ?? '', b.finishedOn ?? ''),
       ),
+    stopped: entries.filter((entry) => entry.state === 'stopped'),
     five: listFiveSlots(entries),
   };
 }

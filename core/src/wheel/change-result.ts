@@ -1,22 +1,14 @@
+import type { RefusalCode } from './refusals';
 import type { WheelEntry } from './wheel-entry';
 
-/** Reasons for refusing a change, as the member reads them. */
-export const REFUSALS = {
-  alreadyOnWheel: 'Already on your wheel',
-  entryMissing: 'This book is no longer on your wheel.',
-  entryChanged: 'This book was changed on another device.',
-  noteChanged: 'This book has a different note from another device.',
-  futureDate: "That date hasn't come yet.",
-  finishBeforeStart: "The finish can't be before the start.",
-  fiveFull: 'Your five is already full.',
-  fiveIneligible:
-    "Your five can't hold a private book or one that's still on your pile.",
-  invalidChange: "This change couldn't be saved.",
-};
-
-/** The effect of one change. A refused change has no other effect. */
+/**
+ * The effect of one change. A refused change has no other effect, unless its
+ * code satisfies `isPrivacyOverride`.
+ */
 export interface ChangeResult {
-  refusal: string | null;
+  refusal: RefusalCode | null;
+  /** For `duplicateBook`, the entry that already has the book. */
+  duplicateEntryId?: string;
   savedEntries: WheelEntry[];
   removedEntryIds: string[];
 }
@@ -31,8 +23,12 @@ export function saveEntries(savedEntries: WheelEntry[]): ChangeResult {
   return { ...NO_EFFECT, savedEntries };
 }
 
-export function refuseChange(refusal: string): ChangeResult {
+export function refuseChange(refusal: RefusalCode): ChangeResult {
   return { ...NO_EFFECT, refusal };
+}
+
+export function refuseDuplicate(duplicateEntryId: string): ChangeResult {
+  return { ...refuseChange('duplicateBook'), duplicateEntryId };
 }
 
 /** Modifies `entries`. Removals come first, so one entry may be in both lists. */
@@ -43,3 +39,5 @@ export function updateEntries(
   removedEntryIds.forEach((entryId) => entries.delete(entryId));
   savedEntries.forEach((entry) => entries.set(entry.id, entry));
 }
+
+export { REFUSAL_MESSAGES as REFUSALS } from './refusals';

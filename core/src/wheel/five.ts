@@ -1,8 +1,11 @@
 import { FIVE_SLOT_COUNT } from '../limits';
+import { ENTRY_POLICY } from './entry-policy';
 import type { PublicEntry, WheelEntry } from './wheel-entry';
 
-export function canFillFiveSlot(entry: WheelEntry): boolean {
-  return entry.state !== 'pile' && !entry.isPrivate;
+export function canFillFiveSlot(
+  entry: Pick<WheelEntry, 'state' | 'isPrivate'>,
+): boolean {
+  return ENTRY_POLICY[entry.state].canFillFive && !entry.isPrivate;
 }
 
 /** Returns the entry in each slot, or null. Index 0 is slot 1. */

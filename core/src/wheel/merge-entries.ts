@@ -1,22 +1,34 @@
-import { MAX_NOTE_LENGTH } from '../limits';
+import { reconcileReads } from './create-entry';
+import { COMBINED_TEXT_SEPARATOR, entryFieldsSchema } from './entry-schemas';
 import { canFillFiveSlot } from './five';
-import { isFinishBeforeStart } from './reading-dates';
-import type { EntryState, WheelEntry } from './wheel-entry';
-
-const MERGED_NOTE_SEPARATOR = '\n\n';
-
-/** The longest note that an entry stores: two full notes, joined by a merge. */
-export const MAX_MERGED_NOTE_LENGTH =
-  2 * MAX_NOTE_LENGTH + MERGED_NOTE_SEPARATOR.length;
+import {
+  MAX_PROGRESS,
+  type EntryState,
+  type Read,
+  type WheelEntry,
+} from './wheel-entry';
 
 /** Of two records of one book, the state with the higher precedence wins. */
 export const STATE_PRECEDENCE: Record<EntryState, number> = {
   pile: 0,
-  shelf: 1,
-  reading: 2,
+  stopped: 1,
+  shelf: 2,
+  reading: 3,
 };
 
+const combinedFieldsSchema = entryFieldsSchema.pick({
+  note: true,
+  review: true,
+  tags: true,
+  reads: true,
+});
+
 type BookRecord = Pick<WheelEntry, 'state' | 'finishedOn'>;
+
+interface SharedText {
+  text: string | null;
+  isShared: boolean;
+}
 
 /** True in a tie. */
 export function isPreferred(entry: BookRecord, other: BookRecord): boolean {
@@ -25,9 +37,37 @@ export function isPreferred(entry: BookRecord, other: BookRecord): boolean {
     : STATE_PRECEDENCE[entry.state] > STATE_PRECEDENCE[other.state];
 }
 
+/** The result is shared only if each of its parts was. */
+function joinTexts(texts: SharedText[]): SharedText {
+  const parts = texts.filter(({ text }) => text !== null);
+  const distinctTexts = [...new Set(parts.map(({ text }) => text))];
+  return {
+    text: distinctTexts.join(COMBINED_TEXT_SEPARATOR) || null,
+    isShared: parts.length > 0 && parts.every(({ isShared }) => isShared),
+  };
+}
+
+/** Two entries that record a read with the same outcome and end record one read. */
+function joinReads(keptReads: Read[], droppedReads: Read[]): Read[] {
+  const unmatchedReads = new Set(droppedReads);
+  const reads = keptReads.map((read) => {
+    const match = [...unmatchedReads].find(
+      ({ outcome, endedOn }) =>
+        outcome === read.outcome && endedOn === read.endedOn,
+    );
+    if (!match) {
+      return read;
+    }
+    unmatchedReads.delete(match);
+    return { ...read, startedOn: read.startedOn ?? match.startedOn };
+  });
+  return [...reads, ...unmatchedReads];
+}
+
 /**
  * Combines one member's two entries for the same work. The result has the id of
- * one of them, keeps both notes, and reveals nothing that either kept private.
+ * one of them, keeps every read, tag and text, and reveals nothing that either
+ * kept private.
  */
 export function mergeEntries(
   first: WheelEntry,
@@ -36,23 +76,40 @@ export function mergeEntries(
   const [kept, dropped] = isPreferred(first, second)
     ? [first, second]
     : [second, first];
-  const notedEntries = [kept, dropped].filter((entry) => entry.note !== null);
-  const notes = new Set(notedEntries.map((entry) => entry.note));
+  const both = [kept, dropped];
+  const note = joinTexts(
+    both.map((entry) => ({ text: entry.note, isShared: entry.isNoteShared })),
+  );
+  const review = joinTexts(
+    both.map((entry) => ({
+      text: entry.review,
+      isShared: entry.isReviewShared,
+    })),
+  );
   const merged: WheelEntry = {
-    ...kept,
-    finishedOn: kept.finishedOn ?? dropped.finishedOn,
-    note: notes.size > 0 ? [...notes].join(MERGED_NOTE_SEPARATOR) : null,
-    isNoteShared:
-      notes.size > 0 && notedEntries.every((entry) => entry.isNoteShared),
+    ...reconcileReads(kept, joinReads(kept.reads, dropped.reads)),
+    note: note.text,
+    isNoteShared: note.isShared,
+    review: review.text,
+    isReviewShared: review.isShared,
+    isReviewSpoiler: kept.isReviewSpoiler || dropped.isReviewSpoiler,
+    rating: kept.rating ?? dropped.rating,
+    tags: [...new Set([...kept.tags, ...dropped.tags])],
     isPrivate: kept.isPrivate || dropped.isPrivate,
   };
-  const hasDateConflict =
-    merged.state === 'shelf' && isFinishBeforeStart(merged);
   return {
     ...merged,
-    startedOn: hasDateConflict ? dropped.startedOn : kept.startedOn,
+    ...(merged.state === 'shelf' && {
+      progress: MAX_PROGRESS,
+      progressPage: null,
+    }),
     fiveSlot: canFillFiveSlot(merged)
       ? (kept.fiveSlot ?? dropped.fiveSlot)
       : null,
   };
+}
+
+/** Whether the result of `mergeEntries` is within an entry's limits. */
+export function canStoreMergedEntry(entry: WheelEntry): boolean {
+  return combinedFieldsSchema.safeParse(entry).success;
 }

@@ -1,5 +1,5 @@
 import { toLocalDate } from '../dates/calendar-date';
-import { REFUSALS } from './change-result';
+import { createRefusal, type Refusal } from './refusals';
 import {
   wheelChangeSchema,
   type ChangeInput,
@@ -8,7 +8,7 @@ import {
 } from './wheel-change';
 
 type ParsedChange =
-  { change: WheelChange; refusal: null } | { change: null; refusal: string };
+  { change: WheelChange; refusal: null } | { change: null; refusal: Refusal };
 
 export function addChangeMetadata(
   input: ChangeInput,
@@ -28,7 +28,9 @@ export function parseChange(input: unknown): ParsedChange {
   if (result.success) {
     return { change: result.data, refusal: null };
   }
+  const refusal = createRefusal('invalidChange');
   // Only refinements have messages that are written for members.
   const issue = result.error.issues.find(({ code }) => code === 'custom');
-  return { change: null, refusal: issue?.message ?? REFUSALS.invalidChange };
+  const message = issue?.message ?? refusal.message;
+  return { change: null, refusal: { ...refusal, message } };
 }

@@ -16,6 +16,9 @@ export function listChangedEntryIds(change: WheelChange): string[] {
   if (change.type === 'keepAllOnPile') {
     return [];
   }
+  if (change.type === 'combineEntries') {
+    return [change.entryId, change.otherEntryId];
+  }
   return change.type === 'addToFive' && change.replacedEntryId
     ? [change.entryId, change.replacedEntryId]
     : [change.entryId];
@@ -37,6 +40,13 @@ export function redirectChange(
   }
   const redirectId = (id: string): string => replacements.get(id) ?? id;
   const entryId = redirectId(change.entryId);
+  if (change.type === 'combineEntries') {
+    return {
+      ...change,
+      entryId,
+      otherEntryId: redirectId(change.otherEntryId),
+    };
+  }
   return change.type === 'addToFive' && change.replacedEntryId
     ? {
         ...change,

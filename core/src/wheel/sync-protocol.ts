@@ -1,10 +1,29 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendar-date';
 import { idSchema } from '../id-schema';
+import type { RefusalCode } from './refusals';
 import type { WheelEntry } from './wheel-entry';
 
-/** Keeps a request of the largest changes under the server's body limit. */
 export const MAX_CHANGES_PER_SYNC = 20;
+
+/** Half of the server's body limit. The largest single change is also under that limit. */
+const MAX_BATCH_BYTES = 256 * 1024;
+/** UTF-8 takes at most this many bytes for each UTF-16 code unit. */
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/** Returns the first of `changes` that fit in one request, and at least one. */
+export function takeSyncBatch<Change>(changes: Change[]): Change[] {
+  const batch: Change[] = [];
+  let byteCount = 0;
+  for (const change of changes.slice(0, MAX_CHANGES_PER_SYNC)) {
+    byteCount += JSON.stringify(change).length * MAX_BYTES_PER_CODE_UNIT;
+    if (byteCount > MAX_BATCH_BYTES && batch.length > 0) {
+      break;
+    }
+    batch.push(change);
+  }
+  return batch;
+}
 
 export const syncRequestSchema = z.object({
   /** The cursor of the last stored reply. Null requests a snapshot. */
@@ -24,7 +43,9 @@ export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export interface Receipt {
   changeId: string;
   /** Null when the change was applied. */
-  refusal: string | null;
+  refusal: RefusalCode | null;
+  /** For `duplicateBook`, the entry that already has the book. */
+  duplicateEntryId?: string;
 }
 
 export interface Tombstone {
@@ -33,12 +54,19 @@ export interface Tombstone {
   replacementEntryId: string | null;
 }
 
+/** A row of "Recently removed". */
+export interface RemovedEntry {
+  entry: WheelEntry;
+  removedAt: string;
+}
+
 export interface SyncReply {
   cursor: string;
   /** True when `entries` is the whole wheel and replaces the client's cache. */
   isSnapshot: boolean;
   entries: WheelEntry[];
   tombstones: Tombstone[];
+  removedEntries: RemovedEntry[];
   receipts: Receipt[];
   daysPerBook: number;
 }

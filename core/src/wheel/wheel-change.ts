@@ -1,56 +1,34 @@
 import { z } from 'zod';
-import { bookReferenceSchema } from '../books/book';
+import {
+  bookFactsSchema,
+  bookReferenceSchema,
+  pageCountSchema,
+} from '../books/book';
 import { calendarDateSchema, partialDateSchema } from '../dates/calendar-date';
 import { idSchema } from '../id-schema';
-import { FIVE_SLOT_COUNT, MAX_NOTE_LENGTH } from '../limits';
-import { createTextSchema } from '../text/text-schema';
-import { MAX_MERGED_NOTE_LENGTH } from './merge-entries';
-import { ENTRY_STATES, MAX_PROGRESS } from './wheel-entry';
+import {
+  createNoteFormSchema,
+  entryFieldsSchema,
+  fiveSlotSchema,
+  MAX_READ_COUNT,
+  pageSchema,
+  readSchema,
+  storedNoteSchema,
+  storedReviewSchema,
+  timestampSchema,
+} from './entry-schemas';
 
-/** Leaves a 32-bit column room to grow at both ends of the pile. */
-const MAX_PILE_POSITION = 1_000_000_000;
 const MAX_COVER_URL_LENGTH = 500;
+const MAX_GENRE_LENGTH = 100;
 
-export const noteFormSchema = z.object({
-  note: createTextSchema({ label: 'Your note', maxLength: MAX_NOTE_LENGTH }),
-  isNoteShared: z.boolean(),
-});
-export type NoteForm = z.infer<typeof noteFormSchema>;
+const fields = entryFieldsSchema.shape;
+const readingDateSchema = partialDateSchema.nullable();
 
-const storedNoteSchema = createTextSchema({
-  label: 'Your note',
-  maxLength: MAX_MERGED_NOTE_LENGTH,
-});
-
-const timestampSchema = z.iso
-  .datetime({ precision: 3 })
-  .refine((timestamp) => timestamp >= '1970', "Check your device's date.");
-const fiveSlotSchema = z.int().min(1).max(FIVE_SLOT_COUNT);
-
-/** `coverUrl` is displayed while the change is pending. The server ignores it. */
+/** The two additions are displayed while the change is pending. The server ignores them. */
 const bookSchema = bookReferenceSchema.extend({
   coverUrl: z.string().max(MAX_COVER_URL_LENGTH).nullish(),
+  genre: z.string().max(MAX_GENRE_LENGTH).nullish(),
 });
-
-const entryFieldsSchema = z.object({
-  state: z.enum(ENTRY_STATES),
-  pilePosition: z
-    .int()
-    .min(-MAX_PILE_POSITION)
-    .max(MAX_PILE_POSITION)
-    .nullable(),
-  startedOn: partialDateSchema.nullable(),
-  finishedOn: partialDateSchema.nullable(),
-  fiveSlot: fiveSlotSchema.nullable(),
-  note: storedNoteSchema.nullable(),
-  isNoteShared: z.boolean(),
-  isPrivate: z.boolean(),
-  progress: z.int().min(0).max(MAX_PROGRESS),
-  addedAt: timestampSchema,
-  movedAt: timestampSchema,
-  lastPromptedAt: timestampSchema.nullable(),
-});
-const fields = entryFieldsSchema.shape;
 
 const metadataSchema = z.object({
   id: idSchema,
@@ -60,53 +38,24 @@ const metadataSchema = z.object({
 });
 const entryChangeSchema = metadataSchema.extend({ entryId: idSchema });
 
-export const wheelChangeSchema = z.discriminatedUnion('type', [
+const lifecycleChangeSchemas = [
   entryChangeSchema.extend({
     type: z.literal('addBook'),
     book: bookSchema,
     state: fields.state,
-    finishedOn: fields.finishedOn.default(null),
+    finishedOn: readingDateSchema.default(null),
     isPrivate: fields.isPrivate.default(false),
+    /** Makes a book of its own, even if the facts match another. */
+    isSeparate: z.boolean().default(false),
   }),
-  entryChangeSchema.extend({ type: z.literal('startReading') }),
-  entryChangeSchema.extend({ type: z.literal('readAgain') }),
-  entryChangeSchema.extend({
-    type: z.literal('markRead'),
-    finishedOn: fields.finishedOn,
-  }),
-  entryChangeSchema.extend({ type: z.literal('moveToPile') }),
-  entryChangeSchema.extend({
-    type: z.literal('setNote'),
-    ...noteFormSchema.shape,
-    /** The note that the member saw before editing. */
-    expectedNote: fields.note,
-  }),
-  entryChangeSchema.extend({
-    type: z.literal('setDates'),
-    startedOn: fields.startedOn.optional(),
-    finishedOn: fields.finishedOn.optional(),
-  }),
-  entryChangeSchema.extend({
-    type: z.literal('setPrivacy'),
-    isPrivate: fields.isPrivate,
-  }),
-  entryChangeSchema.extend({
-    type: z.literal('setProgress'),
-    progress: fields.progress,
-  }),
-  entryChangeSchema.extend({
-    type: z.literal('reorderPile'),
-    direction: z.enum(['front', 'earlier', 'later']),
-  }),
-  entryChangeSchema.extend({ type: z.literal('keepOnPile') }),
-  metadataSchema.extend({ type: z.literal('keepAllOnPile') }),
   entryChangeSchema.extend({
     type: z.literal('removeEntry'),
     /** The entry as the member saw it when removing it. */
-    expected: entryFieldsSchema.pick({
-      state: true,
-      note: true,
-      isPrivate: true,
+    expected: z.object({
+      state: fields.state,
+      note: fields.note,
+      review: fields.review.default(null),
+      isPrivate: fields.isPrivate,
     }),
   }),
   entryChangeSchema.extend({
@@ -114,12 +63,131 @@ export const wheelChangeSchema = z.discriminatedUnion('type', [
     book: bookSchema,
     fields: entryFieldsSchema,
   }),
+] as const;
+
+const bookChangeSchemas = [
+  entryChangeSchema.extend({
+    type: z.literal('editBook'),
+    book: bookFactsSchema,
+  }),
+  entryChangeSchema.extend({ type: z.literal('chooseBook'), book: bookSchema }),
+  entryChangeSchema.extend({ type: z.literal('separateBook') }),
+  entryChangeSchema.extend({
+    type: z.literal('combineEntries'),
+    /** The entry that remains, with its book. */
+    otherEntryId: idSchema,
+  }),
+  entryChangeSchema.extend({ type: z.literal('dismissMergeNotice') }),
+] as const;
+
+const stateChangeSchemas = [
+  entryChangeSchema.extend({ type: z.literal('startReading') }),
+  entryChangeSchema.extend({ type: z.literal('readAgain') }),
+  entryChangeSchema.extend({
+    type: z.literal('markRead'),
+    finishedOn: readingDateSchema,
+  }),
+  entryChangeSchema.extend({ type: z.literal('stopReading') }),
+  entryChangeSchema.extend({ type: z.literal('moveToPile') }),
+  entryChangeSchema.extend({
+    type: z.literal('undoMove'),
+    /** The state that the move produced. */
+    expectedState: fields.state,
+    previous: entryFieldsSchema.pick({
+      state: true,
+      pilePosition: true,
+      fiveSlot: true,
+      progress: true,
+      progressPage: true,
+      movedAt: true,
+      lastPromptedAt: true,
+    }),
+    /** The reads that the move changed or dropped, as they were before it. */
+    previousReads: fields.reads,
+    addedReadIds: z.array(idSchema).max(MAX_READ_COUNT),
+  }),
+] as const;
+
+const readChangeSchemas = [
+  entryChangeSchema.extend({
+    type: z.literal('setDates'),
+    startedOn: readingDateSchema.optional(),
+    finishedOn: readingDateSchema.optional(),
+  }),
+  entryChangeSchema.extend({ type: z.literal('saveRead'), read: readSchema }),
+  entryChangeSchema.extend({ type: z.literal('removeRead'), readId: idSchema }),
+  entryChangeSchema.extend({
+    type: z.literal('setProgress'),
+    progress: fields.progress,
+  }),
+  entryChangeSchema.extend({
+    type: z.literal('setPage'),
+    page: pageSchema,
+    pageCount: pageCountSchema.nullish(),
+  }),
+] as const;
+
+const fieldChangeSchemas = [
+  entryChangeSchema.extend({
+    type: z.literal('setNote'),
+    note: storedNoteSchema,
+    isNoteShared: fields.isNoteShared,
+    /** The note that the member saw before editing. */
+    expectedNote: fields.note,
+    /** Whether that note was shown to other members. */
+    wasShared: z.boolean().default(false),
+  }),
+  entryChangeSchema.extend({
+    type: z.literal('setReview'),
+    review: storedReviewSchema,
+    isReviewShared: fields.isReviewShared,
+    isReviewSpoiler: fields.isReviewSpoiler.default(false),
+    expectedReview: fields.review,
+    wasShared: z.boolean().default(false),
+  }),
+  entryChangeSchema.extend({
+    type: z.literal('setRating'),
+    rating: fields.rating,
+  }),
+  entryChangeSchema.extend({
+    type: z.literal('setTags'),
+    added: fields.tags.default([]),
+    removed: fields.tags.default([]),
+  }),
+  entryChangeSchema.extend({
+    type: z.literal('setPrivacy'),
+    isPrivate: fields.isPrivate,
+    /** For an Undo: the slot that making the book private emptied. */
+    previousFiveSlot: fields.fiveSlot.default(null),
+  }),
+] as const;
+
+const orderChangeSchemas = [
+  entryChangeSchema.extend({
+    type: z.literal('reorderPile'),
+    direction: z.enum(['front', 'earlier', 'later']),
+  }),
+  entryChangeSchema.extend({ type: z.literal('keepOnPile') }),
+  metadataSchema.extend({ type: z.literal('keepAllOnPile') }),
   entryChangeSchema.extend({
     type: z.literal('addToFive'),
     preferredSlot: fiveSlotSchema.optional(),
     replacedEntryId: idSchema.optional(),
   }),
+  entryChangeSchema.extend({
+    type: z.literal('moveInFive'),
+    slot: fiveSlotSchema,
+  }),
   entryChangeSchema.extend({ type: z.literal('removeFromFive') }),
+] as const;
+
+export const wheelChangeSchema = z.discriminatedUnion('type', [
+  ...lifecycleChangeSchemas,
+  ...bookChangeSchemas,
+  ...stateChangeSchemas,
+  ...readChangeSchemas,
+  ...fieldChangeSchemas,
+  ...orderChangeSchemas,
 ]);
 
 export type WheelChange = z.infer<typeof wheelChangeSchema>;
@@ -145,7 +213,7 @@ const NON_EDIT_TYPES = [
   'keepAllOnPile',
 ] as const;
 
-/** A change to one entry that exists both before and after it. */
+/** A change to an entry that must already be on the wheel. */
 export type EntryEdit = Exclude<
   WheelChange,
   { type: (typeof NON_EDIT_TYPES)[number] }
@@ -156,3 +224,5 @@ export function isEntryEdit(change: WheelChange): change is EntryEdit {
 }
 
 export type PileDirection = ChangeOfType<'reorderPile'>['direction'];
+
+export const noteFormSchema = createNoteFormSchema(null);

@@ -1,40 +1,48 @@
-import { applyChange } from '@book-lovers/core/wheel/apply-change';
-import { REFUSALS, updateEntries } from '@book-lovers/core/wheel/change-result';
 import {
   toReplacements,
   type EntryReplacements,
 } from '@book-lovers/core/wheel/redirect-change';
 import {
-  MAX_CHANGES_PER_SYNC,
+  createRefusal,
+  isPrivacyOverride,
+  type Refusal,
+} from '@book-lovers/core/wheel/refusals';
+import {
+  takeSyncBatch,
   type SyncReply,
   type SyncRequest,
 } from '@book-lovers/core/wheel/sync-protocol';
 import type { WheelChange } from '@book-lovers/core/wheel/wheel-change';
-import type { EntriesById } from '@book-lovers/core/wheel/wheel-entry';
 import { createStore } from 'zustand/vanilla';
 import { EntryFinder } from './entry-finder';
 import {
   getBookTitle,
   listPendingChanges,
   replayChanges,
+  tryChange,
   type QueuedChange,
+  type WheelRecords,
 } from './queued-change';
-import { createReplyBatch } from './reply-batch';
+import { applyReplyBatch, createReplyBatch } from './reply-batch';
 import type { TabCoordinator } from './tab-coordinator';
 import type { Checkpoint, StorageBatch, WheelStorage } from './wheel-storage';
 
-export interface WheelState {
+/** Its records are `serverRecords` with the pending changes replayed: what the member sees. */
+export interface WheelState extends WheelRecords {
   /** Null until the first reply has been stored or loaded. */
   checkpoint: Checkpoint | null;
-  serverEntries: EntriesById;
+  serverRecords: WheelRecords;
   queue: QueuedChange[];
-  /** `serverEntries` with the pending changes replayed: what the member sees. */
-  entries: EntriesById;
   /** Lets an open screen follow an entry that turned out to be a duplicate. */
   replacements: EntryReplacements;
 }
 
-type StoredState = Pick<WheelState, 'checkpoint' | 'serverEntries' | 'queue'>;
+type StoredState = Pick<WheelState, 'checkpoint' | 'serverRecords' | 'queue'>;
+
+const NO_RECORDS: WheelRecords = {
+  entries: new Map(),
+  removedEntries: new Map(),
+};
 
 function isSameQueue(first: QueuedChange[], second: QueuedChange[]): boolean {
   return (
@@ -54,9 +62,9 @@ function isSameQueue(first: QueuedChange[], second: QueuedChange[]): boolean {
 export class LocalWheel {
   readonly state = createStore<WheelState>(() => ({
     checkpoint: null,
-    serverEntries: new Map(),
+    ...NO_RECORDS,
+    serverRecords: NO_RECORDS,
     queue: [],
-    entries: new Map(),
     replacements: new Map(),
   }));
   readonly finder = new EntryFinder();
@@ -71,19 +79,20 @@ export class LocalWheel {
   }
 
   /** Stores `change` and then shows it. Returns the reason if it is refused. */
-  enqueueChange(change: WheelChange): Promise<string | null> {
+  enqueueChange(change: WheelChange): Promise<Refusal | null> {
     return this.tabs.runExclusive(async () => {
-      const { entries, queue } = await this.refreshState();
-      // `applyChange` compares book ids, which the server has yet to resolve.
-      if (
-        change.type === 'addBook' &&
-        this.finder.findEntry(entries, change.book)
-      ) {
-        return REFUSALS.alreadyOnWheel;
+      const { entries, removedEntries, queue } = await this.refreshState();
+      const duplicateRefusal = this.finder.findDuplicateRefusal(
+        entries,
+        change,
+      );
+      if (duplicateRefusal) {
+        return duplicateRefusal;
       }
-      const result = applyChange(entries, change);
-      if (result.refusal !== null) {
-        return result.refusal;
+      const { refusal } = tryChange(entries, change);
+      // The server reports a privacy override, once it has saved the change.
+      if (refusal !== null && !isPrivacyOverride(refusal)) {
+        return createRefusal(refusal);
       }
       const queued: QueuedChange = {
         sequence: (queue.at(-1)?.sequence ?? 0) + 1,
@@ -92,9 +101,10 @@ export class LocalWheel {
         refusal: null,
       };
       await this.writeBatch({ savedChanges: [queued] });
-      const nextEntries = new Map(entries);
-      updateEntries(nextEntries, result);
-      this.state.setState({ queue: [...queue, queued], entries: nextEntries });
+      this.state.setState({
+        ...replayChanges({ entries, removedEntries }, [change]),
+        queue: [...queue, queued],
+      });
       return null;
     });
   }
@@ -110,7 +120,7 @@ export class LocalWheel {
     const { checkpoint, queue } = await this.loadState();
     return {
       cursor: checkpoint?.cursor ?? null,
-      changes: listPendingChanges(queue).slice(0, MAX_CHANGES_PER_SYNC),
+      changes: takeSyncBatch(listPendingChanges(queue)),
       acknowledgedChangeIds: checkpoint?.settledChangeIds ?? [],
     };
   }
@@ -122,18 +132,17 @@ export class LocalWheel {
       if ((state.checkpoint?.cursor ?? null) !== requestCursor) {
         return false;
       }
-      const batch = createReplyBatch(reply, state.queue);
+      const batch = createReplyBatch(reply, state.queue, state.serverRecords);
       await this.writeBatch(batch);
 
-      let { serverEntries } = state;
-      if (reply.cursor !== requestCursor) {
-        const nextEntries = new Map(reply.isSnapshot ? [] : serverEntries);
-        updateEntries(nextEntries, batch);
-        serverEntries = nextEntries;
-      }
+      const isUnchanged =
+        reply.cursor === requestCursor && batch.obsoleteRemovalIds.length === 0;
+      const serverRecords = isUnchanged
+        ? state.serverRecords
+        : applyReplyBatch(state.serverRecords, batch);
       const queue = await this.storage.readQueue();
       this.publishState(
-        { checkpoint: batch.checkpoint, serverEntries, queue },
+        { checkpoint: batch.checkpoint, serverRecords, queue },
         toReplacements(reply.tombstones),
       );
       return true;
@@ -151,13 +160,13 @@ export class LocalWheel {
     const checkpoint = await this.storage.readCheckpoint();
     const queue = await this.storage.readQueue();
     if (checkpoint?.cursor !== state.checkpoint?.cursor) {
-      const serverEntries: EntriesById = checkpoint
-        ? await this.storage.readEntries()
-        : new Map();
-      this.publishState({ checkpoint, serverEntries, queue });
+      const serverRecords = checkpoint
+        ? await this.storage.readWheelRecords(checkpoint)
+        : NO_RECORDS;
+      this.publishState({ checkpoint, serverRecords, queue });
     } else if (!isSameQueue(queue, state.queue)) {
-      const { serverEntries } = state;
-      this.publishState({ checkpoint, serverEntries, queue });
+      const { serverRecords } = state;
+      this.publishState({ checkpoint, serverRecords, queue });
     }
     return this.state.getState();
   }
@@ -169,7 +178,7 @@ export class LocalWheel {
     const pendingChanges = listPendingChanges(stored.queue);
     this.state.setState(({ replacements }) => ({
       ...stored,
-      entries: replayChanges(stored.serverEntries, pendingChanges),
+      ...replayChanges(stored.serverRecords, pendingChanges),
       replacements: new Map([...replacements, ...newReplacements]),
     }));
   }

@@ -1,5 +1,11 @@
 import { applyChange } from '@book-lovers/core/wheel/apply-change';
-import { updateEntries } from '@book-lovers/core/wheel/change-result';
+import {
+  refuseChange,
+  updateEntries,
+  type ChangeResult,
+} from '@book-lovers/core/wheel/change-result';
+import type { RefusalCode } from '@book-lovers/core/wheel/refusals';
+import type { RemovedEntry } from '@book-lovers/core/wheel/sync-protocol';
 import type { WheelChange } from '@book-lovers/core/wheel/wheel-change';
 import type { EntriesById } from '@book-lovers/core/wheel/wheel-entry';
 
@@ -10,7 +16,15 @@ export interface QueuedChange {
   change: WheelChange;
   /** Names the book in a refusal, when its entry may be gone. */
   bookTitle: string | null;
-  refusal: string | null;
+  refusal: RefusalCode | null;
+  /** For `duplicateBook`, the entry that already has the book. */
+  duplicateEntryId?: string;
+}
+
+export interface WheelRecords {
+  entries: EntriesById;
+  /** By entry id. It may still hold an entry that has been restored. */
+  removedEntries: ReadonlyMap<string, RemovedEntry>;
 }
 
 export function listPendingChanges(queue: QueuedChange[]): WheelChange[] {
@@ -30,24 +44,54 @@ export function getBookTitle(
   return entry?.book.title ?? null;
 }
 
-/** Returns the note that would be lost if `change` were discarded. */
-export function getTypedNote(change: WheelChange): string | null {
-  if (change.type === 'restoreEntry') {
-    return change.fields.note;
+/** Returns the note or review that would be lost if `change` were discarded. */
+export function getTypedText(change: WheelChange): string | null {
+  switch (change.type) {
+    case 'setNote':
+      return change.note || null;
+    case 'setReview':
+      return change.review || null;
+    case 'restoreEntry':
+      return change.fields.note;
+    default:
+      return null;
   }
-  return change.type === 'setNote' && change.note !== '' ? change.note : null;
+}
+
+export const getTypedNote = getTypedText;
+
+/** A fault in a rule refuses its own change, and leaves the others alone. */
+export function tryChange(
+  entries: EntriesById,
+  change: WheelChange,
+): ChangeResult {
+  try {
+    return applyChange(entries, change);
+  } catch (error) {
+    console.error(`The rule for ${change.type} threw`, error);
+    return refuseChange('internalError');
+  }
 }
 
 export function replayChanges(
-  entries: EntriesById,
+  records: WheelRecords,
   changes: WheelChange[],
-): EntriesById {
+): WheelRecords {
   if (changes.length === 0) {
-    return entries;
+    return records;
   }
-  const nextEntries = new Map(entries);
+  const entries = new Map(records.entries);
+  const removals: [string, RemovedEntry][] = [];
   for (const change of changes) {
-    updateEntries(nextEntries, applyChange(nextEntries, change));
+    const entry = change.type === 'removeEntry' && entries.get(change.entryId);
+    updateEntries(entries, tryChange(entries, change));
+    if (entry && !entries.has(entry.id)) {
+      removals.push([entry.id, { entry, removedAt: change.createdAt }]);
+    }
   }
-  return nextEntries;
+  const removedEntries =
+    removals.length > 0
+      ? new Map([...records.removedEntries, ...removals])
+      : records.removedEntries;
+  return { entries, removedEntries };
 }

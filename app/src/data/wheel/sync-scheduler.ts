@@ -1,10 +1,13 @@
 import { createStore } from 'zustand/vanilla';
-import { classifyApiError } from '../api/api-error';
+import { classifyApiError, isTransientError } from '../api/api-error';
 import { getRetryDelayMs } from '../api/backoff';
 
 const REPEATED_FAILURE_COUNT = 3;
 
-/** Runs one sync at a time, and retries a failed one for as long as it takes. */
+/**
+ * Runs one sync at a time. A transient failure is retried for as long as it
+ * takes; any other waits for the next request.
+ */
 export class SyncScheduler {
   /** `error` is the failure of the latest attempt, or null. */
   readonly state = createStore<{ error: unknown }>(() => ({ error: null }));
@@ -64,7 +67,7 @@ export class SyncScheduler {
     if (classifyApiError(error) === 'unauthorized') {
       this.pauseSync();
     }
-    if (!this.isPaused) {
+    if (!this.isPaused && isTransientError(error)) {
       const delayMs = getRetryDelayMs(this.failureCount);
       this.retryTimer = setTimeout(() => void this.requestSync(), delayMs);
       this.failureCount += 1;

@@ -3,17 +3,24 @@ import {
   addChangeMetadata,
   parseChange,
 } from '@book-lovers/core/wheel/parse-change';
+import { createRefusal, type Refusal } from '@book-lovers/core/wheel/refusals';
 import type { ChangeInput } from '@book-lovers/core/wheel/wheel-change';
 import type { KeyValueStorage } from '../../devices/devices';
 import type { ApiClient } from '../api/api-client';
+import { StorageError } from '../api/api-error';
 import { LocalWheel } from './local-wheel';
 import { listPendingChanges } from './queued-change';
 import { SyncScheduler } from './sync-scheduler';
 import type { TabCoordinator } from './tab-coordinator';
 import { WheelStorage } from './wheel-storage';
 
-const STORAGE_REFUSAL =
-  "That couldn't be saved on this device. Is its storage full?";
+function toFailureRefusal(error: unknown): Refusal {
+  if (error instanceof StorageError) {
+    return createRefusal('storageFailed');
+  }
+  console.error('Queueing a wheel change threw', error);
+  return createRefusal('internalError');
+}
 
 interface WheelStoreOptions {
   api: ApiClient;
@@ -52,7 +59,7 @@ export class WheelStore {
   }
 
   /** Resolves once the change is stored: to null, or to why it was refused. */
-  async submitChange(input: ChangeInput): Promise<string | null> {
+  async submitChange(input: ChangeInput): Promise<Refusal | null> {
     const { change, refusal: invalidReason } = parseChange(
       addChangeMetadata(input, this.options.createUuid(), new Date()),
     );
@@ -61,18 +68,17 @@ export class WheelStore {
     }
     const refusal = await this.local
       .enqueueChange(change)
-      .catch(() => STORAGE_REFUSAL);
+      .catch(toFailureRefusal);
     if (refusal === null) {
       void this.scheduler.requestSync();
     }
     return refusal;
   }
 
-  dismissRefusal(changeId: string): Promise<string | null> {
-    return this.local.dequeueChange(changeId).then(
-      () => null,
-      () => STORAGE_REFUSAL,
-    );
+  dismissRefusal(changeId: string): Promise<Refusal | null> {
+    return this.local
+      .dequeueChange(changeId)
+      .then(() => null, toFailureRefusal);
   }
 
   private async syncOnce(): Promise<boolean> {

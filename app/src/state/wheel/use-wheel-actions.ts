@@ -2,9 +2,9 @@ import type { PartialDate } from '@book-lovers/core/dates/calendar-date';
 import type { ReadingDates } from '@book-lovers/core/wheel/reading-dates';
 import type {
   ChangeInput,
-  NoteForm,
   PileDirection,
 } from '@book-lovers/core/wheel/wheel-change';
+import type { NoteForm } from '@book-lovers/core/wheel/entry-schemas';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { useMemo } from 'react';
 import { useDevices } from '../../devices/devices-context';
@@ -50,8 +50,8 @@ export function useWheelActions(): WheelActions {
   const { createUuid } = useDevices();
 
   return useMemo(() => {
-    function submitChange(input: ChangeInput): ActionResult {
-      return store.submitChange(input);
+    async function submitChange(input: ChangeInput): ActionResult {
+      return (await store.submitChange(input))?.message ?? null;
     }
 
     async function submitMove(
@@ -103,7 +103,8 @@ export function useWheelActions(): WheelActions {
         }),
       restoreEntry: ({ id: entryId, book, ...fields }) =>
         submitMove({ type: 'restoreEntry', entryId, book, fields }),
-      dismissRefusal: (changeId) => store.dismissRefusal(changeId),
+      dismissRefusal: async (changeId) =>
+        (await store.dismissRefusal(changeId))?.message ?? null,
       syncNow: () => store.scheduler.requestSync(),
     };
   }, [store, lastMove, createUuid]);

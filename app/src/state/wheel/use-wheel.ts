@@ -4,9 +4,15 @@ import {
   type ArrangedWheel,
 } from '@book-lovers/core/wheel/arrange-wheel';
 import { listChangedEntryIds } from '@book-lovers/core/wheel/redirect-change';
+import {
+  REFUSAL_MESSAGES,
+  type Refusal,
+} from '@book-lovers/core/wheel/refusals';
+import type { RemovedEntry } from '@book-lovers/core/wheel/sync-protocol';
 import { DEFAULT_DAYS_PER_BOOK } from '@book-lovers/core/wheel/turns';
 import type {
   EntriesById,
+  MergeNotice,
   WheelEntry,
 } from '@book-lovers/core/wheel/wheel-entry';
 import { useCallback, useMemo } from 'react';
@@ -16,6 +22,7 @@ import {
   listPendingChanges,
   type QueuedChange,
 } from '../../data/wheel/queued-change';
+import { hasExpired } from '../../data/wheel/reply-batch';
 import { useWheelContext, type MovedEntry } from './wheel-provider';
 
 export interface Wheel extends ArrangedWheel<WheelEntry> {
@@ -26,6 +33,14 @@ export interface Wheel extends ArrangedWheel<WheelEntry> {
   daysPerBook: number;
   pendingEntryIds: ReadonlySet<string>;
 }
+
+const MERGE_NOTICE_DETAILS: Record<MergeNotice, string> = {
+  combined: '',
+  fiveSlotEmptied: ' That left a place in your five empty.',
+  madePrivate: ' One was private, so the book is private now.',
+  madePrivateAndLeftFive:
+    ' One was private, so the book is private now, and has left your five.',
+};
 
 const arrangedWheels = new WeakMap<EntriesById, ArrangedWheel<WheelEntry>>();
 
@@ -100,4 +115,60 @@ export function useRefusedChanges(): QueuedChange[] {
 /** The entry that the member last added or moved on this device. */
 export function useLastMovedEntry(): MovedEntry | null {
   return useStore(useWheelContext().lastMove, (state) => state.movedEntry);
+}
+
+/** Returns why the server refused a change to the entry, until that is dismissed. */
+export function useEntryRefusal(entryId: string | null): string | null {
+  return useWheelState(({ queue }) => {
+    const code = queue.findLast(
+      ({ change, refusal }) =>
+        refusal && 'entryId' in change && change.entryId === entryId,
+    )?.refusal;
+    return code ? REFUSAL_MESSAGES[code] : null;
+  });
+}
+
+export function useDismissRefusal(): (
+  changeId: string,
+) => Promise<Refusal | null> {
+  const { store } = useWheelContext();
+  return useCallback((changeId) => store.dismissRefusal(changeId), [store]);
+}
+
+/** The function resolves when the wheel is up to date or the attempt has failed. */
+export function useSyncWheel(): () => Promise<void> {
+  const { scheduler } = useWheelContext().store;
+  return useCallback(() => scheduler.requestSync(), [scheduler]);
+}
+
+/** Lists "Recently removed", newest first. */
+export function useRemovedEntries(): RemovedEntry[] {
+  const entries = useWheelState((state) => state.entries);
+  const removedEntries = useWheelState((state) => state.removedEntries);
+  return useMemo(
+    () =>
+      [...removedEntries.values()]
+        .filter(
+          (removed) => !entries.has(removed.entry.id) && !hasExpired(removed),
+        )
+        .sort((a, b) => Date.parse(b.removedAt) - Date.parse(a.removedAt)),
+    [entries, removedEntries],
+  );
+}
+
+/** Lists what merges of books did to the member's entries. */
+export function useMergeNotices(): { entryId: string; message: string }[] {
+  const entries = useWheelState((state) => state.entries);
+  return useMemo(
+    () =>
+      [...entries.values()].flatMap(({ id: entryId, book, mergeNotice }) =>
+        mergeNotice
+          ? {
+              entryId,
+              message: `You had ${book.title} twice, so the two are now one.${MERGE_NOTICE_DETAILS[mergeNotice]}`,
+            }
+          : [],
+      ),
+    [entries],
+  );
 }

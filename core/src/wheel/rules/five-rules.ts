@@ -1,6 +1,5 @@
 import {
   NO_EFFECT,
-  REFUSALS,
   refuseChange,
   saveEntries,
   type ChangeResult,
@@ -10,7 +9,7 @@ import type { ChangeOfType } from '../wheel-change';
 import type { EntriesById, WheelEntry } from '../wheel-entry';
 
 /** Returns `preferredSlot` if it is empty, else the first empty slot or null. */
-export function findEmptyFiveSlot(
+function findEmptyFiveSlot(
   entries: EntriesById,
   preferredSlot = 1,
 ): number | null {
@@ -21,6 +20,21 @@ export function findEmptyFiveSlot(
   return slots.includes(null) ? slots.indexOf(null) + 1 : null;
 }
 
+/** Returns the slot that an Undo gives back to `entry`. It evicts nothing. */
+export function reclaimFiveSlot(
+  entries: EntriesById,
+  entry: WheelEntry,
+  previousSlot: number | null,
+): number | null {
+  if (!canFillFiveSlot(entry)) {
+    return null;
+  }
+  const currentSlot = entries.get(entry.id)?.fiveSlot ?? null;
+  return currentSlot === null && previousSlot !== null
+    ? findEmptyFiveSlot(entries, previousSlot)
+    : currentSlot;
+}
+
 /** Evicts only the entry that the member chose, never a slot's new holder. */
 export function addToFive(
   entries: EntriesById,
@@ -28,7 +42,7 @@ export function addToFive(
   { preferredSlot, replacedEntryId }: ChangeOfType<'addToFive'>,
 ): ChangeResult {
   if (!canFillFiveSlot(entry)) {
-    return refuseChange(REFUSALS.fiveIneligible);
+    return refuseChange('fiveIneligible');
   }
   if (entry.fiveSlot !== null) {
     return NO_EFFECT;
@@ -42,6 +56,22 @@ export function addToFive(
   }
   const fiveSlot = findEmptyFiveSlot(entries, preferredSlot);
   return fiveSlot === null
-    ? refuseChange(REFUSALS.fiveFull)
+    ? refuseChange('fiveFull')
     : saveEntries([{ ...entry, fiveSlot }]);
+}
+
+/** Exchanges slots with the holder of `slot`, if there is one. */
+export function moveInFive(
+  entries: EntriesById,
+  entry: WheelEntry,
+  { slot }: ChangeOfType<'moveInFive'>,
+): ChangeResult {
+  if (entry.fiveSlot === null || entry.fiveSlot === slot) {
+    return NO_EFFECT;
+  }
+  const holder = listFiveSlots(entries.values())[slot - 1];
+  return saveEntries([
+    { ...entry, fiveSlot: slot },
+    ...(holder ? [{ ...holder, fiveSlot: entry.fiveSlot }] : []),
+  ]);
 }

@@ -20,17 +20,17 @@ export function getFreePilePositions(entries: EntriesById): {
   return min > max ? { front: 1, end: 1 } : { front: min - 1, end: max + 1 };
 }
 
-/** Returns `position` if it is unused, else the nearer end of the pile. */
+/** Returns the entry's position if no other entry has it, else the nearer end of the pile. */
 export function reclaimPilePosition(
   entries: EntriesById,
-  position: number | null,
+  { id, pilePosition: position }: WheelEntry,
 ): number {
   const { front, end } = getFreePilePositions(entries);
   if (position === null) {
     return end;
   }
   const isUsed = Array.from(entries.values()).some(
-    (entry) => entry.pilePosition === position,
+    (other) => other.pilePosition === position && other.id !== id,
   );
   if (!isUsed) {
     return position;

@@ -2,32 +2,59 @@ import type { StoredBook } from '@book-lovers/core/books/book';
 import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
 import { type RawBuilder, sql } from 'kysely';
 
+/** A member's ISBN is not handed on, or each copy of it would count as a vote. */
+const catalogueIsbn = sql`case when book.source <> 'manual' then book.isbn13 end`;
+
 /** A `StoredBook` from the query's `book` row: `.select(bookJson.as('book'))`. */
 export const bookJson = sql<StoredBook>`json_build_object(
   'id', book.id,
   'workKey', book.work_key,
-  'isbn13', book.isbn13,
+  'isbn13', ${catalogueIsbn},
   'title', book.title,
   'authors', book.authors,
   'year', book.year,
+  'series', book.series,
+  'seriesNumber', book.series_number,
+  'pageCount', book.page_count,
+  'genre', book.genre,
+  'coverUrl', book.cover_url
+)`;
+
+/** A catalogue fills in what the member did not give. Another member never does. */
+function selectCatalogueFact(column: string): RawBuilder<unknown> {
+  return sql`case when book.work_key is not null or book.source <> 'manual'
+    then ${sql.ref(`book.${column}`)} end`;
+}
+
+/** Like `bookJson`, in the wording of the query's `wheel_entry` row. Only for its owner. */
+export const ownBookJson = sql<StoredBook>`json_build_object(
+  'id', book.id,
+  'workKey', book.work_key,
+  'isbn13', coalesce(
+    wheel_entry.isbn13,
+    case when wheel_entry.title is null then ${catalogueIsbn} end
+  ),
+  'title', coalesce(wheel_entry.title, book.title),
+  'authors', coalesce(wheel_entry.authors, book.authors),
+  'year', coalesce(wheel_entry.year, ${selectCatalogueFact('year')}),
+  'series', coalesce(wheel_entry.series, ${selectCatalogueFact('series')}),
+  'seriesNumber', case when wheel_entry.series is null
+    then ${selectCatalogueFact('series_number')}
+    else wheel_entry.series_number end,
+  'pageCount', coalesce(wheel_entry.page_count, ${selectCatalogueFact('page_count')}),
+  'genre', book.genre,
   'coverUrl', book.cover_url
 )`;
 
 /**
  * Whether every member may see the query's `book` row. A member-made book is
- * public only while an active member has a non-private entry for it.
+ * public only while it has a visible entry.
  *
  * A scalar subquery, because the planner may run EXISTS by hashing every entry.
  */
 export const isBookPublic = sql<boolean>`(
   book.source <> 'manual' or (
-    select true
-    from wheel_entry as public_entry
-    join member as holder on holder.id = public_entry.member_id
-    where public_entry.book_id = book.id
-      and not public_entry.is_private
-      and holder.suspended_at is null
-    limit 1
+    select true from visible_entry where visible_entry.book_id = book.id limit 1
   ) is not null
 )`;
 

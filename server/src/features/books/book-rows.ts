@@ -1,10 +1,8 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
-import type { TitleAndAuthors } from '@book-lovers/core/books/matching/work-signature';
-import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
+import { listSearchTokens } from '@book-lovers/core/search/search-document';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../platform/database/database';
 import type { BookSource } from '../../platform/database/tables/books';
-import { isBookPublic } from './book-columns';
 
 // Each statement takes its rows as one JSON parameter, since a large import
 // would exceed PostgreSQL's limit of 65,535 parameters.
@@ -12,18 +10,24 @@ import { isBookPublic } from './book-columns';
 export interface BookRow extends StoredBook {
   source: BookSource;
   alternativeTitles: string[];
+  alternativeAuthors?: string[];
+  description?: string | null;
   popularityRank: number | null;
 }
 
-export interface TitleRow extends TitleAndAuthors {
+export interface TitleRow {
   bookId: string;
+  /** With its series note, as `joinTitle` writes it. */
+  title: string;
+  authors: readonly string[];
   titleKeys: string[];
+  /** True if a member's entry supplies the title. */
+  isDerived?: boolean;
 }
 
 export interface IsbnRow {
   isbn13: string;
   bookId: string;
-  isVerified: boolean;
 }
 
 export interface WorkKeyRow {
@@ -31,11 +35,7 @@ export interface WorkKeyRow {
   bookId: string;
 }
 
-/**
- * Serializes writers of the book tables until the transaction ends; readers
- * never wait. No unique index can express "the same work", and a single
- * re-entrant lock cannot deadlock. Lock any member row before this.
- */
+/** Serializes the writers of catalogue works. Members' writes never wait for it. */
 export async function lockBookTables(
   transaction: DatabaseTransaction,
 ): Promise<void> {
@@ -45,44 +45,59 @@ export async function lockBookTables(
 }
 
 /**
- * Inserts books. Any catalogue overwrites a member-made row, and the bundled
- * catalogue also overwrites any row that it has not ranked yet.
+ * Inserts catalogue works. Any catalogue overwrites a member-made row, and the
+ * bundled catalogue also overwrites any row that it has not ranked yet.
  */
 export async function upsertBooks(
   transaction: DatabaseTransaction,
   books: BookRow[],
 ): Promise<void> {
-  const rows = books.map(({ alternativeTitles, ...book }) => ({
+  const rows = books.map((book) => ({
     ...book,
-    tokens: toSearchTokens(
-      [book.title, ...alternativeTitles, ...book.authors].join(' '),
-    ),
+    tokens: listSearchTokens({ ...book, isbn13: null }),
   }));
   await sql`
-    insert into book (
-      id, work_key, isbn13, title, authors, year, cover_url, source,
-      popularity_rank, search_vector
+    with saved as (
+      insert into book (
+        id, work_key, isbn13, title, authors, year, series, series_number,
+        page_count, genre, description, cover_url, source, popularity_rank,
+        search_vector
+      )
+      select
+        id, "workKey", isbn13, title, authors, year, series, "seriesNumber",
+        "pageCount", genre, description, "coverUrl", source, "popularityRank",
+        array_to_tsvector(tokens)
+      from json_to_recordset(${JSON.stringify(rows)}) as input (
+        id uuid, "workKey" text, isbn13 text, title text, authors text[],
+        year integer, series text, "seriesNumber" real, "pageCount" integer,
+        genre text, description text, "coverUrl" text, source text,
+        "popularityRank" integer, tokens text[]
+      )
+      on conflict (id) do update set
+        work_key = excluded.work_key,
+        isbn13 = (
+          select excluded.isbn13
+          except select isbn13 from detached_isbn where book_id = book.id
+        ),
+        title = excluded.title,
+        authors = excluded.authors,
+        year = coalesce(excluded.year, book.year),
+        series = coalesce(excluded.series, book.series),
+        series_number = case when excluded.series is null
+          then book.series_number else excluded.series_number end,
+        page_count = coalesce(excluded.page_count, book.page_count),
+        genre = coalesce(excluded.genre, book.genre),
+        description = coalesce(excluded.description, book.description),
+        cover_url = coalesce(excluded.cover_url, book.cover_url),
+        source = excluded.source,
+        popularity_rank = excluded.popularity_rank,
+        search_vector = excluded.search_vector
+      where book.source = 'manual'
+        or (excluded.source = 'bundled' and book.popularity_rank is null)
+      returning id
     )
-    select
-      id, "workKey", isbn13, title, authors, year, "coverUrl", source,
-      "popularityRank", array_to_tsvector(tokens)
-    from json_to_recordset(${JSON.stringify(rows)}) as input (
-      id uuid, "workKey" text, isbn13 text, title text, authors text[],
-      year integer, "coverUrl" text, source text, "popularityRank" integer,
-      tokens text[]
-    )
-    on conflict (id) do update set
-      work_key = excluded.work_key,
-      isbn13 = coalesce(excluded.isbn13, book.isbn13),
-      title = excluded.title,
-      authors = excluded.authors,
-      year = coalesce(excluded.year, book.year),
-      cover_url = coalesce(excluded.cover_url, book.cover_url),
-      source = excluded.source,
-      popularity_rank = excluded.popularity_rank,
-      search_vector = excluded.search_vector
-    where book.source = 'manual'
-      or (excluded.source = 'bundled' and book.popularity_rank is null)
+    delete from book_title
+    where is_derived and book_id = any(array(select id from saved))
   `.execute(transaction);
 }
 
@@ -92,10 +107,11 @@ export async function insertTitles(
   rows: TitleRow[],
 ): Promise<void> {
   await sql`
-    insert into book_title (title_key, book_id, title, authors)
-    select input_key, "bookId", title, authors
+    insert into book_title (title_key, book_id, title, authors, is_derived)
+    select input_key, "bookId", title, authors, "isDerived" is true
     from json_to_recordset(${JSON.stringify(rows)}) as input (
-      "titleKeys" text[], "bookId" uuid, title text, authors text[]
+      "titleKeys" text[], "bookId" uuid, title text, authors text[],
+      "isDerived" boolean
     )
     cross join unnest("titleKeys") as input_key
     where not exists (
@@ -107,26 +123,21 @@ export async function insertTitles(
   `.execute(transaction);
 }
 
-/**
- * An ISBN stays with its first book, with two exceptions for an unverified one:
- * a catalogue corrects it, and a book that is not public cannot reserve it.
- * `rows` must not repeat an ISBN.
- */
+/** An ISBN stays with its first book, and never returns to one that it was detached from. */
 export async function upsertIsbns(
   transaction: DatabaseTransaction,
   rows: IsbnRow[],
 ): Promise<void> {
   await sql`
-    insert into book_isbn (isbn13, book_id, is_verified)
-    select * from json_to_recordset(${JSON.stringify(rows)}) as input (
-      isbn13 text, "bookId" uuid, "isVerified" boolean
+    insert into book_isbn (isbn13, book_id)
+    select isbn13, "bookId" from json_to_recordset(${JSON.stringify(rows)}) as input (
+      isbn13 text, "bookId" uuid
     )
-    on conflict (isbn13) do update
-    set book_id = excluded.book_id, is_verified = excluded.is_verified
-    where not book_isbn.is_verified and (
-      excluded.is_verified
-      or not (select ${isBookPublic} from book where id = book_isbn.book_id)
+    where not exists (
+      select from detached_isbn as detached
+      where (detached.isbn13, detached.book_id) = (input.isbn13, input."bookId")
     )
+    on conflict do nothing
   `.execute(transaction);
 }
 
@@ -136,7 +147,7 @@ export async function insertWorkKeys(
 ): Promise<void> {
   await sql`
     insert into book_work_key (work_key, book_id)
-    select * from json_to_recordset(${JSON.stringify(rows)}) as input (
+    select "workKey", "bookId" from json_to_recordset(${JSON.stringify(rows)}) as input (
       "workKey" text, "bookId" uuid
     )
     on conflict do nothing

@@ -1,11 +1,18 @@
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../platform/database/database';
+import { refreshSharedBooks } from './shared-wording';
 
-const KEY_TABLES = ['book_work_key', 'book_isbn', 'book_title'] as const;
+export { detachIsbn } from './isbns';
+
+const REFERRING_TABLES = [
+  'book_work_key',
+  'book_isbn',
+  'removed_entry',
+] as const;
 
 /**
- * Points every identifier of the source at the target, then deletes the source.
- * The caller has already moved the source's entries and room.
+ * Points every identifier of the source at the target, then replaces the source
+ * with a redirect. The caller has already moved the source's entries and room.
  */
 export async function mergeBookRows(
   transaction: DatabaseTransaction,
@@ -15,19 +22,41 @@ export async function mergeBookRows(
   if (sourceBookId === targetBookId) {
     throw new Error('sourceBookId and targetBookId must differ');
   }
-  for (const table of KEY_TABLES) {
+  for (const table of REFERRING_TABLES) {
     await transaction
       .updateTable(table)
       .set({ book_id: targetBookId })
       .where('book_id', '=', sourceBookId)
       .execute();
   }
+  // The admin has ruled that both titles name this work, whoever holds it later.
+  await transaction
+    .updateTable('book_title')
+    .set({ book_id: targetBookId, is_derived: false })
+    .where('book_id', 'in', [sourceBookId, targetBookId])
+    .execute();
+  await sql`
+    with detached as (
+      insert into detached_isbn (isbn13, book_id)
+      select isbn13, ${targetBookId} from detached_isbn
+      where book_id = ${sourceBookId}
+      on conflict do nothing
+    ), repointed as (
+      update book_redirect set target_book_id = ${targetBookId}
+      where target_book_id = ${sourceBookId}
+    )
+    insert into book_redirect (book_id, target_book_id)
+    values (${sourceBookId}, ${targetBookId})
+  `.execute(transaction);
   await sql`
     with merged as (delete from book where id = ${sourceBookId} returning *)
     update book set
       work_key = coalesce(book.work_key, merged.work_key),
       isbn13 = coalesce(book.isbn13, merged.isbn13),
       year = coalesce(book.year, merged.year),
+      page_count = coalesce(book.page_count, merged.page_count),
+      genre = coalesce(book.genre, merged.genre),
+      description = coalesce(book.description, merged.description),
       cover_url = coalesce(book.cover_url, merged.cover_url),
       source = coalesce(nullif(book.source, 'manual'), merged.source),
       popularity_rank = least(book.popularity_rank, merged.popularity_rank),
@@ -35,26 +64,5 @@ export async function mergeBookRows(
     from merged
     where book.id = ${targetBookId}
   `.execute(transaction);
-}
-
-/** Removes an ISBN from its book. Returns false if no book has it. */
-export async function detachIsbn(
-  transaction: DatabaseTransaction,
-  isbn13: string,
-): Promise<boolean> {
-  const detachedRow = await transaction
-    .deleteFrom('book_isbn')
-    .where('isbn13', '=', isbn13)
-    .returning('book_id')
-    .executeTakeFirst();
-  if (!detachedRow) {
-    return false;
-  }
-  await transaction
-    .updateTable('book')
-    .set({ isbn13: null })
-    .where('id', '=', detachedRow.book_id)
-    .where('isbn13', '=', isbn13)
-    .execute();
-  return true;
+  await refreshSharedBooks(transaction, [targetBookId]);
 }

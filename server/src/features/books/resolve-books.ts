@@ -1,132 +1,214 @@
 import { randomUUID } from 'node:crypto';
-import type { BookReference } from '@book-lovers/core/books/book';
+import type { Book, BookReference } from '@book-lovers/core/books/book';
+import { toBook } from '@book-lovers/core/books/book-wording';
 import { toIsbn13 } from '@book-lovers/core/books/isbn';
 import {
   WorkMatcher,
   type WorkQuery,
 } from '@book-lovers/core/books/matching/work-matcher';
-import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
-import type { DatabaseTransaction } from '../../platform/database/database';
 import {
-  type BookRow,
-  insertTitles,
-  type IsbnRow,
-  lockBookTables,
-  type TitleRow,
-  upsertBooks,
-  upsertIsbns,
-} from './book-rows';
-import { loadCandidates } from './load-candidates';
+  createWorkSignature,
+  toExactKey,
+} from '@book-lovers/core/books/matching/work-signature';
+import { listSearchTokens } from '@book-lovers/core/search/search-document';
+import { sql } from 'kysely';
+import type { DatabaseTransaction } from '../../platform/database/database';
+import { matchAny } from '../../platform/database/expressions';
+import {
+  loadCandidates,
+  loadTitleCandidates,
+  type CandidateOwner,
+} from './load-candidates';
+import { mapInSlices } from './map-in-slices';
+import { markBooksStale, toSharedWording, toTitleRow } from './shared-wording';
+import { lockTitleKeys } from './title-locks';
 
-type ReferenceQuery = BookReference & WorkQuery;
+export interface ResolvableReference extends BookReference {
+  /** Makes a book of its own, even if the facts match another. */
+  isSeparate?: boolean;
+  /** The entry will not be visible, so its new book is nobody else's candidate. */
+  isPrivate?: boolean;
+}
 
-interface ResolutionPlan {
-  bookIds: string[];
-  books: BookRow[];
-  titles: TitleRow[];
-  isbns: IsbnRow[];
+type ReferenceQuery = Book &
+  WorkQuery &
+  Pick<ResolvableReference, 'isSeparate' | 'isPrivate'>;
+
+interface NewBook {
+  id: string;
+  query: ReferenceQuery;
+}
+
+function toReferenceQuery(reference: ResolvableReference): ReferenceQuery {
+  const book = toBook(reference);
+  return Object.assign(book, {
+    isbn13: book.isbn13 && toIsbn13(book.isbn13),
+    signature: createWorkSignature(book),
+    isSeparate: reference.isSeparate,
+    isPrivate: reference.isPrivate,
+  });
+}
+
+/** Returns the id of the stored book that `reference` names, and creates nothing. */
+export async function findBookId(
+  transaction: DatabaseTransaction,
+  reference: BookReference,
+  owner: CandidateOwner,
+): Promise<string | undefined> {
+  const query = toReferenceQuery(reference);
+  const matcher = new WorkMatcher<string>();
+  await loadCandidates(transaction, matcher, [query], owner);
+  return matcher.find(query);
 }
 
 /**
- * Returns the book id of each reference, in order. Creates the missing books and
- * records new ISBNs as unverified; never changes a stored book.
- * May call `lockBookTables`, so lock the member's row first.
+ * Returns the book id of each reference, in order. Creates the missing books,
+ * and never changes a stored one. Lock the member's row first.
  */
 export async function resolveBooks(
   transaction: DatabaseTransaction,
-  references: readonly BookReference[],
+  references: readonly ResolvableReference[],
+  memberId?: string,
+  ignoredEntryId?: string,
 ): Promise<string[]> {
-  if (references.length === 0) {
-    return [];
-  }
-  const queries = references.map(toReferenceQuery);
+  const owner = memberId ? { memberId, ignoredEntryId } : undefined;
+  const queries = await mapInSlices(references, toReferenceQuery);
+  const matchableQueries = queries.filter((query) => !query.isSeparate);
   const matcher = new WorkMatcher<string>();
-  await loadCandidates(transaction, matcher, queries);
+  if (owner) {
+    await pointAtOwnBooks(transaction, matchableQueries, owner);
+  }
+  await loadCandidates(transaction, matcher, matchableQueries, owner);
 
-  const storedIds = queries.map((query) => matcher.find(query));
-  const hasNewIsbn = queries.some(
-    (query) => getNewIsbn(matcher, query) !== null,
+  const unmatchedQueries = (
+    await mapInSlices(matchableQueries, (query) =>
+      query.isPrivate || matcher.find(query) ? [] : query,
+    )
+  ).flat();
+  const titleKeys = unmatchedQueries.flatMap(
+    ({ signature }) => signature.titleKeys,
   );
-  if (!hasNewIsbn && storedIds.every((id) => id !== undefined)) {
-    return storedIds;
-  }
-
+  const isLocked =
+    titleKeys.length === 0 || (await lockTitleKeys(transaction, titleKeys));
   // Another transaction may have created the missing books while this one waited.
-  await lockBookTables(transaction);
-  const unmatchedQueries = queries.filter((_, index) => !storedIds[index]);
-  await loadCandidates(transaction, matcher, unmatchedQueries);
+  await loadTitleCandidates(transaction, matcher, unmatchedQueries, owner);
 
-  const plan = planResolution(matcher, queries, storedIds);
-  await upsertBooks(transaction, plan.books);
-  await insertTitles(transaction, plan.titles);
-  await upsertIsbns(transaction, plan.isbns);
-  return plan.bookIds;
-}
-
-function toReferenceQuery(reference: BookReference): ReferenceQuery {
-  return {
-    ...reference,
-    isbn13: reference.isbn13 ? toIsbn13(reference.isbn13) : null,
-    signature: createWorkSignature(reference),
-  };
-}
-
-function getNewIsbn(
-  matcher: WorkMatcher<string>,
-  { isbn13 }: WorkQuery,
-): string | null {
-  return isbn13 && !matcher.hasIsbn(isbn13) ? isbn13 : null;
-}
-
-/** Adds each planned row to `matcher`, so that later references can match it. */
-function planResolution(
-  matcher: WorkMatcher<string>,
-  queries: ReferenceQuery[],
-  storedIds: (string | undefined)[],
-): ResolutionPlan {
-  const plan: ResolutionPlan = {
-    bookIds: [],
-    books: [],
-    titles: [],
-    isbns: [],
-  };
-  for (const [index, query] of queries.entries()) {
-    const { title, authors, signature } = query;
-    const isbn13 = getNewIsbn(matcher, query);
-    const matchedId = storedIds[index] ?? matcher.find(query);
-    const bookId = matchedId ?? randomUUID();
-
-    plan.bookIds.push(bookId);
-    if (matchedId === undefined) {
-      plan.books.push(toManualBook(bookId, { ...query, isbn13 }));
-      plan.titles.push({
-        bookId,
-        title,
-        authors,
-        titleKeys: signature.titleKeys,
-      });
-      matcher.addTitle(signature, bookId);
+  const newBooks: NewBook[] = [];
+  const bookIds = await mapInSlices(queries, (query) => {
+    const matchedId = query.isSeparate
+      ? undefined
+      : matcher.findAndRefine(query);
+    const id = matchedId ?? randomUUID();
+    if (!matchedId) {
+      newBooks.push({ id, query });
     }
-    if (isbn13 !== null) {
-      plan.isbns.push({ isbn13, bookId, isVerified: false });
-      matcher.addIsbn(isbn13, { signature, value: bookId, isVerified: false });
-    }
+    offerToLaterQueries(matcher, query, id, !matchedId);
+    return id;
+  });
+  await insertNewBooks(transaction, newBooks);
+  if (!isLocked) {
+    // The stalled holder may create the same books. The worker lists such pairs.
+    await markBooksStale(
+      transaction,
+      newBooks.map(({ id }) => id),
+    );
   }
-  return plan;
+  return bookIds;
 }
 
-function toManualBook(id: string, reference: BookReference): BookRow {
-  return {
-    id,
-    // Only a catalogue assigns work keys, or a member could claim another work's.
-    workKey: null,
-    isbn13: reference.isbn13 ?? null,
-    title: reference.title,
-    alternativeTitles: [],
-    authors: reference.authors,
-    year: reference.year ?? null,
-    coverUrl: null,
-    source: 'manual',
-    popularityRank: null,
-  };
+function offerToLaterQueries(
+  matcher: WorkMatcher<string>,
+  { signature, isbn13, isSeparate }: ReferenceQuery,
+  bookId: string,
+  isNewBook: boolean,
+): void {
+  if (isSeparate) {
+    return;
+  }
+  if (isNewBook) {
+    matcher.addTitle(signature, bookId);
+  }
+  if (isbn13) {
+    matcher.addIsbn(isbn13, { signature, value: bookId, isVerified: false });
+  }
+}
+
+/**
+ * Sets the id of each query whose facts are exactly those of one of the owner's
+ * entries, so that importing a row again respects "Not this book".
+ */
+async function pointAtOwnBooks(
+  transaction: DatabaseTransaction,
+  queries: ReferenceQuery[],
+  { memberId, ignoredEntryId }: CandidateOwner,
+): Promise<void> {
+  const typedQueries = queries.filter(({ id, workKey }) => !id && !workKey);
+  if (typedQueries.length === 0) {
+    return;
+  }
+  const rows = await transaction
+    .selectFrom('wheel_entry')
+    .select(['book_id', 'title', 'authors', 'isbn13', 'series'])
+    .select('series_number as seriesNumber')
+    .where('member_id', '=', memberId)
+    .where('id', 'is distinct from', ignoredEntryId ?? null)
+    .where('title', '=', matchAny(typedQueries.map(({ title }) => title)))
+    .$narrowType<{ title: string; authors: string[] }>()
+    .execute();
+  const bookIds = new Map(
+    rows.map((row) => [`${toExactKey(row)}${row.isbn13}`, row.book_id]),
+  );
+  for (const query of typedQueries) {
+    query.id =
+      bookIds.get(`${query.signature.exactKey}${query.isbn13}`) ?? null;
+  }
+}
+
+async function insertNewBooks(
+  transaction: DatabaseTransaction,
+  newBooks: NewBook[],
+): Promise<void> {
+  if (newBooks.length === 0) {
+    return;
+  }
+  const rows = await mapInSlices(newBooks, ({ id, query }) => {
+    const wording = toSharedWording(query);
+    const { title: matchTitle, titleKeys } = toTitleRow(
+      id,
+      query,
+      query.signature,
+    );
+    const { isbn13, year, pageCount } = query;
+    const tokens = query.isPrivate ? [] : listSearchTokens(wording);
+    return JSON.stringify({
+      ...wording,
+      id,
+      isbn13,
+      year,
+      pageCount,
+      tokens,
+      matchTitle,
+      titleKeys,
+    });
+  });
+  // Only a catalogue assigns work keys, or a member could claim another work's.
+  await sql`
+    with input as (
+      select * from json_to_recordset(${`[${rows.join()}]`}) as input (
+        id uuid, title text, authors text[], series text, "seriesNumber" real,
+        isbn13 text, year integer, "pageCount" integer, tokens text[],
+        "matchTitle" text, "titleKeys" text[]
+      )
+    ), books as (
+      insert into book (
+        id, title, authors, series, series_number, isbn13, year, page_count,
+        source, search_vector
+      )
+      select id, title, authors, series, "seriesNumber", isbn13, year,
+        "pageCount", 'manual', array_to_tsvector(tokens)
+      from input
+    )
+    insert into book_title (title_key, book_id, title, authors, is_derived)
+    select unnest("titleKeys"), id, "matchTitle", authors, true from input
+  `.execute(transaction);
 }

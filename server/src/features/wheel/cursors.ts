@@ -1,25 +1,31 @@
+import { sql } from 'kysely';
 import type { WheelScope } from './wheel-write';
+
+interface StoredCursor {
+  version: number;
+  booksCheckedAt: Date;
+}
 
 /**
  * Returns null for a cursor that was pruned, or that was issued after the
  * backup from which the database has been restored.
  */
-export async function findCursorVersion(
+export async function findCursor(
   { transaction, memberId }: WheelScope,
   cursor: string | null,
-): Promise<number | null> {
+): Promise<StoredCursor | null> {
   if (cursor === null) {
     return null;
   }
   const row = await transaction
     .selectFrom('wheel_cursor')
-    .select('version')
+    .select(['version', 'books_checked_at as booksCheckedAt'])
     .where('id', '=', cursor)
     .where('member_id', '=', memberId)
     // Stops the pruning of this cursor's tombstones until they have been read.
     .forKeyShare()
     .executeTakeFirst();
-  return row?.version ?? null;
+  return row ?? null;
 }
 
 /** Returns the cursor of the wheel's current version. */
@@ -38,7 +44,7 @@ export async function issueCursor({
     .onConflict((conflict) =>
       conflict
         .columns(['member_id', 'version'])
-        .doUpdateSet({ issued_at: now }),
+        .doUpdateSet({ issued_at: now, books_checked_at: sql`now()` }),
     )
     .returning('id')
     .executeTakeFirstOrThrow();

@@ -1,8 +1,11 @@
-import { countCodePoints } from '@book-lovers/core/text/text-schema';
 import {
-  MAX_MERGED_NOTE_LENGTH,
+  canStoreMergedEntry,
   mergeEntries,
 } from '@book-lovers/core/wheel/merge-entries';
+import type {
+  MergeNotice,
+  WheelEntry,
+} from '@book-lovers/core/wheel/wheel-entry';
 import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../platform/database/database';
@@ -49,6 +52,19 @@ function listHoldersOfBoth(
     .execute();
 }
 
+function getMergeNotice(
+  entries: WheelEntry[],
+  mergedEntry: WheelEntry,
+): MergeNotice {
+  const hasEmptiedSlot = entries.some(
+    ({ fiveSlot }) => fiveSlot !== null && fiveSlot !== mergedEntry.fiveSlot,
+  );
+  if (entries.some(({ isPrivate }) => isPrivate !== mergedEntry.isPrivate)) {
+    return hasEmptiedSlot ? 'madePrivateAndLeftFive' : 'madePrivate';
+  }
+  return hasEmptiedSlot ? 'fiveSlotEmptied' : 'combined';
+}
+
 async function combineMemberEntries(
   write: WheelWrite,
   { sourceBookId, targetBookId }: BookMerge,
@@ -59,7 +75,7 @@ async function combineMemberEntries(
     sql`book_id in (${sourceBookId}, ${targetBookId})`,
   );
   const mergedEntry = entries.reduce(mergeEntries);
-  if (countCodePoints(mergedEntry.note ?? '') > MAX_MERGED_NOTE_LENGTH) {
+  if (!canStoreMergedEntry(mergedEntry)) {
     throw new TRPCError({
       code: 'CONFLICT',
       message:
@@ -70,13 +86,8 @@ async function combineMemberEntries(
     .map((entry) => entry.id)
     .filter((id) => id !== mergedEntry.id);
   await deleteEntries(write, droppedIds, mergedEntry.id);
-  await writeEntries(write, [mergedEntry]);
-  await write.transaction
-    .updateTable('wheel_tombstone')
-    .set({ replacement_entry_id: mergedEntry.id })
-    .where('member_id', '=', write.memberId)
-    .where('replacement_entry_id', 'in', droppedIds)
-    .execute();
+  const mergeNotice = getMergeNotice(entries, mergedEntry);
+  await writeEntries(write, [{ ...mergedEntry, mergeNotice }]);
 }
 
 async function moveShelfEvents(

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { pruneRemovedEntries } from './removed-entries';
 
 const RETENTION_MS = 30 * millisecondsInDay;
 
@@ -42,4 +43,5 @@ export async function pruneSyncRecords(
   await pruneReceipts(database, cutoff);
   await pruneCursors(database, cutoff);
   await pruneTombstones(database);
+  await pruneRemovedEntries(database, now);
 }

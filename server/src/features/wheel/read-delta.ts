@@ -8,9 +8,13 @@ import type {
 } from '@book-lovers/core/wheel/sync-protocol';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { listWheelEntries } from './read-entries';
+import { listRemovedEntries } from './removed-entries';
 import type { WheelScope } from './wheel-write';
 
-type ReplyContents = Pick<SyncReply, 'isSnapshot' | 'entries' | 'tombstones'>;
+type ReplyContents = Pick<
+  SyncReply,
+  'isSnapshot' | 'entries' | 'tombstones' | 'removedEntries'
+>;
 
 function listTombstones(
   { transaction, memberId }: WheelScope,
@@ -44,6 +48,7 @@ export async function readSnapshot(scope: WheelScope): Promise<ReplyContents> {
       scope,
       sql`replacement_entry_id is not null`,
     ),
+    removedEntries: await listRemovedEntries(scope),
   };
 }
 
@@ -52,9 +57,13 @@ export async function readDelta(
   sinceVersion: number,
 ): Promise<ReplyContents> {
   const isNewer = sql<SqlBool>`version > ${sinceVersion}`;
+  const tombstones = await listTombstones(scope, isNewer);
   return {
     isSnapshot: false,
     entries: await listWheelEntries(scope.transaction, scope.memberId, isNewer),
-    tombstones: await listTombstones(scope, isNewer),
+    tombstones,
+    // Every removal leaves a tombstone.
+    removedEntries:
+      tombstones.length > 0 ? await listRemovedEntries(scope, isNewer) : [],
   };
 }

@@ -6,23 +6,25 @@ import type {
 import {
   sql,
   type Expression,
+  type RawBuilder,
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { formatTimestamp } from '../../platform/database/expressions';
 import type { Schema } from '../../platform/database/schema';
-import { bookJson } from '../books/book-columns';
+import { bookJson, ownBookJson } from '../books/book-columns';
 
-/** The fields that are the same for the owner and for other members. */
-interface CommonFields extends Omit<PublicEntry, 'note'> {
-  book: StoredBook;
-}
+type CommonFields = Pick<
+  PublicEntry,
+  'id' | 'state' | 'pilePosition' | 'finishedOn' | 'fiveSlot'
+> & { book: StoredBook };
 
 /** Selects private entries too: a caller that serves other members filters them. */
-export function selectEntries(
+export function selectWheelRows(
   database: Database,
   memberId: string,
+  book: RawBuilder<StoredBook> = bookJson,
 ): SelectQueryBuilder<Schema, 'wheel_entry' | 'book', CommonFields> {
   const finishedOn = sql<string | null>`
     format_partial_date(finished_on, finished_precision)
@@ -37,7 +39,7 @@ export function selectEntries(
     )
     .select([
       'wheel_entry.id',
-      bookJson.as('book'),
+      book.as('book'),
       'state',
       'pile_position as pilePosition',
       finishedOn.as('finishedOn'),
@@ -45,6 +47,8 @@ export function selectEntries(
     ])
     .where('wheel_entry.member_id', '=', memberId);
 }
+
+export { selectWheelRows as selectEntries };
 
 /** Returns a member's own entries, private fields included, in no order. */
 export function listWheelEntries(
@@ -55,12 +59,21 @@ export function listWheelEntries(
   const startedOn = sql<string | null>`
     format_partial_date(started_at, started_precision)
   `;
-  return selectEntries(database, memberId)
+  return selectWheelRows(database, memberId, ownBookJson)
     .select([
       'note',
       'is_note_shared as isNoteShared',
+      'rating',
+      'review',
+      'is_review_shared as isReviewShared',
+      'is_review_spoiler as isReviewSpoiler',
+      'tags',
       'is_private as isPrivate',
+      'is_book_pinned as isBookPinned',
+      'reads',
       'progress',
+      'progress_page as progressPage',
+      'merge_notice as mergeNotice',
       startedOn.as('startedOn'),
       formatTimestamp<string>('added_at').as('addedAt'),
       formatTimestamp<string>('moved_at').as('movedAt'),

@@ -8,22 +8,28 @@ export async function listReceipts(
   if (changeIds.length === 0) {
     return [];
   }
-  return transaction
+  const rows = await transaction
     .selectFrom('wheel_receipt')
-    .select(['change_id as changeId', 'refusal'])
+    .select(['change_id', 'refusal', 'duplicate_entry_id'])
     .where('member_id', '=', memberId)
     .where('change_id', 'in', changeIds)
     .execute();
+  return rows.map((row) => ({
+    changeId: row.change_id,
+    refusal: row.refusal,
+    duplicateEntryId: row.duplicate_entry_id ?? undefined,
+  }));
 }
 
 export async function insertReceipts(
   { transaction, memberId }: WheelScope,
   receipts: Receipt[],
 ): Promise<void> {
-  const rows = receipts.map(({ changeId, refusal }) => ({
+  const rows = receipts.map(({ changeId, refusal, duplicateEntryId }) => ({
     member_id: memberId,
     change_id: changeId,
     refusal,
+    duplicate_entry_id: duplicateEntryId ?? null,
   }));
   await transaction.insertInto('wheel_receipt').values(rows).execute();
 }

@@ -1,3 +1,8 @@
+import {
+  REFUSAL_MESSAGES,
+  type RefusalCode,
+} from '@book-lovers/core/wheel/refusals';
+import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../platform/database/database';
 import { createUnauthorizedError } from '../auth/procedures';
@@ -49,4 +54,12 @@ export async function beginWheelWrite(
     .returning('wheel_version')
     .executeTakeFirstOrThrow(createUnauthorizedError);
   return { transaction, memberId, version: member.wheel_version, now };
+}
+
+/** For a write that a procedure makes directly, and that so has no receipt. */
+export function createRefusalError(code: RefusalCode): TRPCError {
+  return new TRPCError({
+    code: 'BAD_REQUEST',
+    message: REFUSAL_MESSAGES[code],
+  });
 }

@@ -36,6 +36,15 @@ function listIdQueries(memberId: string, change: WheelChange): SqlFragment[] {
         selectIds(sql`book_id = ${change.book.id}`),
         selectFirstOnPile(sql`pile_position = ${change.fields.pilePosition}`),
       ];
+    case 'undoMove':
+      return [
+        target,
+        five,
+        ...pileEnds,
+        selectFirstOnPile(sql`pile_position = ${change.previous.pilePosition}`),
+      ];
+    case 'combineEntries':
+      return [target, sql`(select ${change.otherEntryId}::uuid)`];
     case 'moveToPile':
       return [target, ...pileEnds];
     case 'reorderPile': {
@@ -51,8 +60,29 @@ function listIdQueries(memberId: string, change: WheelChange): SqlFragment[] {
       ];
     }
     case 'addToFive':
+    case 'moveInFive':
+    case 'setPrivacy':
       return [target, five];
-    default:
+    case 'chooseBook':
+    case 'dismissMergeNotice':
+    case 'editBook':
+    case 'keepOnPile':
+    case 'markRead':
+    case 'readAgain':
+    case 'removeEntry':
+    case 'removeFromFive':
+    case 'removeRead':
+    case 'saveRead':
+    case 'separateBook':
+    case 'setDates':
+    case 'setNote':
+    case 'setPage':
+    case 'setProgress':
+    case 'setRating':
+    case 'setReview':
+    case 'setTags':
+    case 'startReading':
+    case 'stopReading':
       return [target];
   }
 }

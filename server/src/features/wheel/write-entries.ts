@@ -1,92 +1,45 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
-  getPrecision,
-  toFirstDay,
-} from '@book-lovers/core/dates/calendar-date';
-import type { EntryFields } from '@book-lovers/core/wheel/create-entry';
-import { sql, type Selectable } from 'kysely';
+  isEntryVisible,
+  listStatesWith,
+} from '@book-lovers/core/wheel/entry-policy';
+import type {
+  EntriesById,
+  WheelEntry,
+} from '@book-lovers/core/wheel/wheel-entry';
+import { sql } from 'kysely';
 import { matchAny } from '../../platform/database/expressions';
-import type { WheelEntryTable } from '../../platform/database/tables/wheel';
-import type { WheelWrite } from './wheel-write';
+import { refreshSharedBooks } from '../books/shared-wording';
+import { getBookId, insertEntryRows, upsertEntryRows } from './entry-rows';
+import { measureEntries, reserveWheelCapacity } from './wheel-capacity';
+import { createRefusalError, type WheelWrite } from './wheel-write';
 
-export interface WritableEntry extends EntryFields {
-  id: string;
-  book: { id: string | null };
+interface WriteOptions {
+  /** The stored entries, if the caller has them. What is unchanged is then skipped. */
+  previousEntries?: EntriesById;
+  /** The entries that the member edited, as opposed to their neighbours. By default, all. */
+  editedEntryIds?: string[];
 }
 
-function toEntryRow(
-  write: WheelWrite,
-  entry: WritableEntry,
-  importJobId: string | null,
-): Selectable<WheelEntryTable> {
-  if (entry.book.id === null) {
-    throw new Error(`Entry ${entry.id} has an unresolved book.id`);
-  }
-  return {
-    member_id: write.memberId,
-    id: entry.id,
-    book_id: entry.book.id,
-    state: entry.state,
-    pile_position: entry.pilePosition,
-    note: entry.note,
-    is_note_shared: entry.isNoteShared,
-    is_private: entry.isPrivate,
-    progress: entry.progress,
-    added_at: new Date(entry.addedAt),
-    moved_at: new Date(entry.movedAt),
-    started_at: entry.startedOn && toFirstDay(entry.startedOn),
-    started_precision: entry.startedOn ? getPrecision(entry.startedOn) : 'day',
-    finished_on: entry.finishedOn && toFirstDay(entry.finishedOn),
-    finished_precision: entry.finishedOn
-      ? getPrecision(entry.finishedOn)
-      : 'day',
-    last_prompted_at: entry.lastPromptedAt
-      ? new Date(entry.lastPromptedAt)
-      : null,
-    imported: importJobId !== null,
-    import_job_id: importJobId,
-    version: write.version,
-  };
-}
-
-async function upsertEntryRows(
-  write: WheelWrite,
-  rows: Selectable<WheelEntryTable>[],
-): Promise<void> {
-  // One JSON parameter, because an import's rows exceed the parameter limit.
-  await sql`
-    insert into wheel_entry
-    select * from json_populate_recordset(
-      null::wheel_entry, ${JSON.stringify(rows)}
-    )
-    on conflict (member_id, id) do update set
-      state = excluded.state,
-      pile_position = excluded.pile_position,
-      note = excluded.note,
-      is_note_shared = excluded.is_note_shared,
-      is_private = excluded.is_private,
-      progress = excluded.progress,
-      moved_at = excluded.moved_at,
-      started_at = excluded.started_at,
-      started_precision = excluded.started_precision,
-      finished_on = excluded.finished_on,
-      finished_precision = excluded.finished_precision,
-      last_prompted_at = excluded.last_prompted_at,
-      import_job_id = excluded.import_job_id,
-      version = excluded.version
-  `.execute(write.transaction);
-}
-
-async function replaceFiveSlots(
+async function clearFiveSlots(
   { transaction, memberId }: WheelWrite,
-  entries: WritableEntry[],
+  entries: WheelEntry[],
 ): Promise<void> {
+  if (entries.length === 0) {
+    return;
+  }
   const entryIds = entries.map((entry) => entry.id);
   await transaction
     .deleteFrom('five_slot')
     .where('member_id', '=', memberId)
     .where('entry_id', '=', matchAny(entryIds))
     .execute();
+}
 
+async function insertFiveSlots(
+  { transaction, memberId }: WheelWrite,
+  entries: WheelEntry[],
+): Promise<void> {
   const slots = entries.flatMap(({ id, fiveSlot }) =>
     fiveSlot === null
       ? []
@@ -99,7 +52,7 @@ async function replaceFiveSlots(
 
 async function recordShelfEvents(
   { transaction, memberId, now }: WheelWrite,
-  entries: WritableEntry[],
+  entries: WheelEntry[],
 ): Promise<void> {
   const bookIds = entries
     .filter((entry) => entry.state === 'shelf')
@@ -113,19 +66,90 @@ async function recordShelfEvents(
   }
 }
 
-/** Inserts or updates `entries`, with their five slots and shelf events. */
+/** Lists the books that gain or lose facts when `before` becomes `after`. */
+function listAffectedBookIds(
+  before: WheelEntry | undefined,
+  after: WheelEntry,
+): string[] {
+  const visibleEntries = (before ? [before, after] : [after]).filter(
+    isEntryVisible,
+  );
+  const [first, second] = visibleEntries;
+  const isUnchanged =
+    first?.isBookPinned === second?.isBookPinned &&
+    isDeepStrictEqual(first?.book, second?.book);
+  return isUnchanged ? [] : visibleEntries.map(getBookId);
+}
+
+/** Inserts or updates `entries`, with their five slots, shelf events and shared books. */
 export async function writeEntries(
   write: WheelWrite,
-  entries: WritableEntry[],
-  importJobId: string | null = null,
+  entries: WheelEntry[],
+  {
+    previousEntries,
+    editedEntryIds = entries.map(({ id }) => id),
+  }: WriteOptions = {},
 ): Promise<void> {
   if (entries.length === 0) {
     return;
   }
-  const rows = entries.map((entry) => toEntryRow(write, entry, importJobId));
-  await upsertEntryRows(write, rows);
-  await replaceFiveSlots(write, entries);
+  const filterChanged = (field: 'fiveSlot' | 'state'): WheelEntry[] =>
+    entries.filter(
+      (entry) => previousEntries?.get(entry.id)?.[field] !== entry[field],
+    );
+  await upsertEntryRows(write, entries, editedEntryIds);
+  await clearFiveSlots(write, filterChanged('fiveSlot'));
+  await insertFiveSlots(write, filterChanged('fiveSlot'));
+  await recordShelfEvents(write, filterChanged('state'));
+  await refreshSharedBooks(
+    write.transaction,
+    entries.flatMap((entry) =>
+      previousEntries
+        ? listAffectedBookIds(previousEntries.get(entry.id), entry)
+        : getBookId(entry),
+    ),
+  );
+}
+
+/** Lists the member-made books that may disagree with the entries just inserted. */
+async function listOutdatedBookIds({
+  transaction,
+  memberId,
+  version,
+}: WheelWrite): Promise<string[]> {
+  const { rows } = await sql<{ book_id: string }>`
+    select book_id from wheel_entry as entry
+    where member_id = ${memberId} and version = ${version} and (
+      select case when entry.is_private or entry.state <> all(${listStatesWith('isVisibleToOthers')})
+        then book.search_vector <> ''
+        else book.search_vector = ''
+          or (book.title, book.authors) <> (entry.title, entry.authors)
+          or entry.series is not null and book.series is distinct from entry.series
+          or book.created_at = now() and (book.isbn13, book.year, book.series, book.page_count)
+            is distinct from (entry.isbn13, entry.year, entry.series, entry.page_count)
+          or book.year is null and entry.year is not null
+          or book.page_count is null and entry.page_count is not null
+        end
+      from book where book.id = book_id and book.source = 'manual'
+    )
+  `.execute(transaction);
+  return rows.map((row) => row.book_id);
+}
+
+/** The bulk path, for entries and books that the wheel lacks. Throws if they do not fit. */
+export async function insertEntries(
+  write: WheelWrite,
+  entries: WheelEntry[],
+  importJobId: string | null = null,
+): Promise<void> {
+  const refusal = await reserveWheelCapacity(write, measureEntries(entries));
+  if (refusal) {
+    throw createRefusalError(refusal);
+  }
+  await insertEntryRows(write, entries, importJobId);
+  await insertFiveSlots(write, entries);
   await recordShelfEvents(write, entries);
+  await refreshSharedBooks(write.transaction, await listOutdatedBookIds(write));
 }
 
 /** Deletes entries and leaves the tombstones that tell clients of it. */
@@ -137,11 +161,24 @@ export async function deleteEntries(
   if (entryIds.length === 0) {
     return;
   }
-  await transaction
+  const deletedRows = await transaction
     .deleteFrom('wheel_entry')
     .where('member_id', '=', memberId)
     .where('id', '=', matchAny(entryIds))
+    .returning(['book_id', 'state', 'is_private as isPrivate'])
     .execute();
+  await refreshSharedBooks(
+    transaction,
+    deletedRows.filter(isEntryVisible).map((row) => row.book_id),
+  );
+  if (replacementEntryId !== null) {
+    await transaction
+      .updateTable('wheel_tombstone')
+      .set({ replacement_entry_id: replacementEntryId })
+      .where('member_id', '=', memberId)
+      .where('replacement_entry_id', '=', matchAny(entryIds))
+      .execute();
+  }
   await sql`
     insert into wheel_tombstone
       (member_id, entry_id, replacement_entry_id, version)

@@ -1,0 +1,82 @@
+import type { ChangeInput } from './wheel-change';
+import type { Read, WheelEntry } from './wheel-entry';
+
+const OPPOSITE_DIRECTIONS = { earlier: 'later', later: 'earlier' } as const;
+
+export function createRestoreInput(entry: WheelEntry): ChangeInput {
+  return {
+    type: 'restoreEntry',
+    entryId: entry.id,
+    book: entry.book,
+    fields: entry,
+  };
+}
+
+function isSameRead(first: Read, second: Read): boolean {
+  return (
+    first.id === second.id &&
+    first.startedOn === second.startedOn &&
+    first.endedOn === second.endedOn &&
+    first.outcome === second.outcome
+  );
+}
+
+function createUndoMoveInput(
+  before: WheelEntry,
+  after: WheelEntry,
+): ChangeInput {
+  return {
+    type: 'undoMove',
+    entryId: before.id,
+    expectedState: after.state,
+    previous: before,
+    previousReads: before.reads.filter(
+      (read) => !after.reads.some((other) => isSameRead(read, other)),
+    ),
+    addedReadIds: after.reads
+      .map((read) => read.id)
+      .filter((id) => !before.reads.some((read) => read.id === id)),
+  };
+}
+
+/**
+ * Returns the change that reverts `input`, given its entry before and
+ * after it. Returns null for a change that has no Undo.
+ */
+export function createUndoInput(
+  input: ChangeInput,
+  before: WheelEntry,
+  after: WheelEntry = before,
+): ChangeInput | null {
+  const { id: entryId, isPrivate, fiveSlot } = before;
+  switch (input.type) {
+    case 'removeEntry':
+      return createRestoreInput(before);
+    case 'startReading':
+    case 'readAgain':
+    case 'markRead':
+    case 'stopReading':
+    case 'moveToPile':
+    case 'keepOnPile':
+      return createUndoMoveInput(before, after);
+    case 'reorderPile':
+      return input.direction === 'front'
+        ? createUndoMoveInput(before, after)
+        : { ...input, direction: OPPOSITE_DIRECTIONS[input.direction] };
+    case 'setPrivacy':
+      return {
+        type: 'setPrivacy',
+        entryId,
+        isPrivate,
+        previousFiveSlot: fiveSlot,
+      };
+    case 'removeFromFive':
+      return {
+        type: 'addToFive',
+        entryId,
+        preferredSlot: fiveSlot ?? undefined,
+      };
+    default:
+      return null;
+  }
+}
