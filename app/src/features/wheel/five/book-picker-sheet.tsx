@@ -1,16 +1,16 @@
+import type { Book } from '@book-lovers/core/books/book';
 import { canFillFiveSlot } from '@book-lovers/core/wheel/five';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BookRow } from '../../../components/book-row';
 import { Button } from '../../../ui/controls/button';
 import { SearchField } from '../../../ui/forms/search-field';
-import { SectionHeading } from '../../../ui/layout/section-heading';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { Text } from '../../../ui/controls/text';
 import { useWheel } from '../../../state/wheel/use-wheel';
-import { buildListItems } from '../view/list/list-items';
+import { useBookMatches } from '../../../state/catalogue/use-book-matches';
 
 const MAX_ITEM_COUNT = 30;
 
@@ -18,36 +18,45 @@ function isCandidate(entry: WheelEntry): boolean {
   return entry.fiveSlot === null && canFillFiveSlot(entry);
 }
 
+function getEntryBook(entry: WheelEntry): Book {
+  return entry.book;
+}
+
 interface BookPickerSheetProps {
   title: string;
+  /** The slot that a newly added book takes. */
+  slot: number | undefined;
   footer: ReactNode;
   onPick: (entryId: string) => void;
   onClose: () => void;
 }
 
-/** Lists the member's books that can join the five. */
+/** Lists the member's books that can join the five, best rated first. */
 export function BookPickerSheet({
+  slot,
   onPick,
   ...sheetProps
 }: BookPickerSheetProps): ReactNode {
   const navigation = useNavigation();
-  const wheel = useWheel();
+  const { reading, shelf } = useWheel();
   const [query, setQuery] = useState('');
-  const reading = wheel.reading.filter(isCandidate);
-  const shelf = wheel.shelf.filter(isCandidate);
-  const items = buildListItems(
-    { ...wheel, reading, shelf, pile: [], five: [] },
-    query,
+  const candidates = useMemo(
+    () =>
+      [...reading, ...shelf]
+        .filter(isCandidate)
+        .sort((first, second) => (second.rating ?? 0) - (first.rating ?? 0)),
+    [reading, shelf],
   );
+  const items = useBookMatches(candidates, query, getEntryBook);
 
   function openAddBook(): void {
     sheetProps.onClose();
-    navigation.navigate('AddBook', { target: 'shelf' });
+    navigation.navigate('AddBook', { target: 'shelf', fiveSlot: slot });
   }
 
   return (
     <Sheet {...sheetProps}>
-      {reading.length + shelf.length > 0 && (
+      {candidates.length > 0 && (
         <SearchField
           label="Search your books"
           value={query}
@@ -68,19 +77,9 @@ export function BookPickerSheet({
         </>
       )}
       <View>
-        {items
-          .slice(0, MAX_ITEM_COUNT)
-          .map((item) =>
-            item.type === 'heading' ? (
-              <SectionHeading key={item.key} title={item.title} />
-            ) : (
-              <BookRow
-                key={item.key}
-                book={item.entry.book}
-                onPress={() => onPick(item.entry.id)}
-              />
-            ),
-          )}
+        {items.slice(0, MAX_ITEM_COUNT).map(({ id, book }) => (
+          <BookRow key={id} book={book} onPress={() => onPick(id)} />
+        ))}
       </View>
       {items.length > MAX_ITEM_COUNT && (
         <Text variant="caption" color="textMuted" align="center">

@@ -9,8 +9,7 @@ import { Text } from '../../../ui/controls/text';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/theme';
 import { useContentWidth } from '../../../ui/layout/use-content-width';
 import { QueryFallback } from '../../../components/query-fallback';
-import { useWheel } from '../../../state/wheel/use-wheel';
-import { useWheelActions } from '../../../state/wheel/use-wheel-actions';
+import { useSyncWheel, useWheel } from '../../../state/wheel/use-wheel';
 import { FiveSlot } from './five-slot';
 import { SlotSheet } from './slot-sheet';
 
@@ -37,7 +36,7 @@ const styles = StyleSheet.create({
 
 export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
   const { five, status, error, pendingEntryIds } = useWheel();
-  const { syncNow } = useWheelActions();
+  const syncWheel = useSyncWheel();
   const [openSheet, setOpenSheet] = useState<{ slot?: number } | null>(null);
   const rowWidth = useContentWidth() - 2 * SCREEN_MARGIN + COLUMN_GAP;
   const slotWidth = Math.min(
@@ -50,7 +49,7 @@ export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
   if (status !== 'ready') {
     return (
       <Screen title="My five">
-        <QueryFallback query={{ error, refetch: syncNow }} />
+        <QueryFallback query={{ error, refetch: syncWheel }} />
       </Screen>
     );
   }
@@ -96,7 +95,8 @@ export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
         align="center"
         style={styles.hint}
       >
-        Members see these framed in gold on your wheel.
+        Members see these framed in gold on your wheel.{'\n'}Tap one to move or
+        replace it.
       </Text>
       {openSheet && (
         <SlotSheet slot={openSheet.slot} onClose={() => setOpenSheet(null)} />

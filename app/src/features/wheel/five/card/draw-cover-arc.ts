@@ -13,9 +13,14 @@ const COVER_WIDTH_STEP = 53;
 const COVER_GAP = 47;
 const FRAME_INSET = 8;
 
-function drawRing({ canvas }: CardCanvas): void {
-  const { surfaceMuted, gold } = LIGHT_COLORS;
-  canvas.drawCircle(0, 0, RING_RADIUS, createStroke(gold, RING_THICKNESS + 4));
+function drawRing({ canvas }: CardCanvas, edgeColor: string): void {
+  const { surfaceMuted } = LIGHT_COLORS;
+  canvas.drawCircle(
+    0,
+    0,
+    RING_RADIUS,
+    createStroke(edgeColor, RING_THICKNESS + 4),
+  );
   canvas.drawCircle(
     0,
     0,
@@ -24,11 +29,12 @@ function drawRing({ canvas }: CardCanvas): void {
   );
 }
 
-/** Draws a cover in a gold frame, centred on the origin. */
+/** Draws a cover in a frame, centred on the origin. */
 function drawFramedCover(
   card: CardCanvas,
   cover: CardCover,
   width: number,
+  frameColor: string,
 ): void {
   const { canvas } = card;
   const height = (width * COVER_SIZE.height) / COVER_SIZE.width;
@@ -46,7 +52,7 @@ function drawFramedCover(
   canvas.translate(-width / 2, -height / 2);
   canvas.drawRect(Skia.XYWHRect(0, 22, width, height), shadowPaint);
   canvas.drawRect(frame, createFill(LIGHT_COLORS.surface));
-  canvas.drawRect(frame, createStroke(LIGHT_COLORS.gold, 5));
+  canvas.drawRect(frame, createStroke(frameColor, 5));
   drawCover(card, cover, width);
 }
 
@@ -55,11 +61,12 @@ export function drawCoverArc(
   card: CardCanvas,
   covers: CardCover[],
   apex: { x: number; y: number },
+  frameColor: string,
 ): void {
   const { canvas } = card;
   canvas.save();
   canvas.translate(apex.x, apex.y + RING_RADIUS);
-  drawRing(card);
+  drawRing(card, frameColor);
   covers.forEach((cover, index) => {
     const position = index - (covers.length - 1) / 2;
     const width = CENTER_COVER_WIDTH - COVER_WIDTH_STEP * Math.abs(position);
@@ -68,7 +75,7 @@ export function drawCoverArc(
     canvas.save();
     canvas.rotate((angleRadians * 180) / Math.PI, 0, 0);
     canvas.translate(0, -RING_RADIUS);
-    drawFramedCover(card, cover, width);
+    drawFramedCover(card, cover, width, frameColor);
     canvas.restore();
   });
   canvas.restore();

@@ -1,6 +1,6 @@
-import type { SharedFive } from '@book-lovers/core/wheel/shared-five';
 import { Skia } from '@shopify/react-native-skia';
-import { CARD_SIZE, drawCard } from './draw-card';
+import { CARD_SIZE } from './card-lines';
+import { drawCard, type CardContent } from './draw-card';
 import { createLinePainter } from './line-painter';
 import { loadCoverImage } from './load-cover-image';
 
@@ -11,12 +11,12 @@ interface RenderedCard {
 
 /** Draws on a CPU surface, so it also works in a browser without WebGL. */
 export async function renderCard(
-  five: SharedFive,
+  content: CardContent,
   serverUrl: string,
 ): Promise<RenderedCard> {
   const paintLine = await createLinePainter();
   const covers = await Promise.all(
-    five.books.map(async (book) => ({
+    content.books.map(async (book) => ({
       book,
       image: await loadCoverImage(book.coverUrl, serverUrl),
     })),
@@ -25,7 +25,7 @@ export async function renderCard(
   if (!surface) {
     throw new Error('Skia could not allocate the surface of the card.');
   }
-  drawCard({ canvas: surface.getCanvas(), paintLine }, five, covers);
+  drawCard({ canvas: surface.getCanvas(), paintLine }, content, covers);
 
   const snapshot = surface.makeImageSnapshot();
   const base64 = snapshot.encodeToBase64();
