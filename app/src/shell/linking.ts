@@ -82,6 +82,10 @@ export const MEMBER_LINKING: LinkRoutes = {
         parse: { inviteeIds: (ids: string) => ids.split(',') },
       },
       MyReading: 'profile/reading',
+      ShareYear: {
+        path: 'profile/reading/:year([0-9]{4})',
+        parse: { year: Number },
+      },
       RecentlyRemoved: 'profile/removed',
       ChangeEmail: 'profile/email',
       EditProfile: 'profile/edit',

@@ -30,6 +30,7 @@ import { ChooseFiveScreen } from '../features/account/onboarding/choose-five-scr
 import { GroupScreen } from '../features/chat/groups/group-screen';
 import { NewGroupScreen } from '../features/chat/groups/new-group-screen';
 import { MyReadingScreen } from '../features/wheel/statistics/my-reading-screen';
+import { ShareYearScreen } from '../features/wheel/statistics/share-year-screen';
 import { RecentlyRemovedScreen } from '../features/wheel/my-wheel/recently-removed-screen';
 import { ChangeEmailScreen } from '../features/account/profile/change-email-screen';
 import { MEMBER_LINKING } from './linking';
@@ -84,6 +85,7 @@ export function MemberNavigator({
               <Stack.Screen name="Group" component={GroupScreen} />
               <Stack.Screen name="NewGroup" component={NewGroupScreen} />
               <Stack.Screen name="MyReading" component={MyReadingScreen} />
+              <Stack.Screen name="ShareYear" component={ShareYearScreen} />
               <Stack.Screen
                 name="RecentlyRemoved"
                 component={RecentlyRemovedScreen}

@@ -38,6 +38,7 @@ export type StackParams = {
   Group: { groupId: string; messageId?: string };
   NewGroup: { bookId?: string; inviteeIds?: string[] } | undefined;
   MyReading: undefined;
+  ShareYear: { year: number };
   RecentlyRemoved: undefined;
   ChangeEmail: undefined;
   EditProfile: undefined;

@@ -7,7 +7,7 @@ import { QueryFallback } from '../../../../components/query-fallback';
 import { getErrorMessage } from '../../../../data/api/api-error';
 import { useDevices } from '../../../../devices/devices-context';
 import { useConnection } from '../../../../state/connection/connection-provider';
-import { useTRPC } from '../../../../state/connection/trpc';
+import { useRefreshCurrentMember } from '../../../../state/session/use-current-member';
 import { Button } from '../../../../ui/controls/button';
 import { Text } from '../../../../ui/controls/text';
 import { Screen } from '../../../../ui/layout/screen';
@@ -53,16 +53,11 @@ export function CardScreen({
   const { serverUrl } = useConnection();
   const showToast = useShowToast();
   // Another device may have reset the invite link that the card carries.
-  const { isFetchedAfterMount: isInviteChecked } = useQuery(
-    useTRPC().members.getCurrentMember.queryOptions(undefined, {
-      refetchOnMount: 'always',
-      retry: false,
-    }),
-  );
+  const { isRefreshed } = useRefreshCurrentMember();
   const cardQuery = useQuery({
     queryKey: ['card', text, serverUrl],
     queryFn: () => renderCard(content, serverUrl),
-    enabled: isInviteChecked,
+    enabled: isRefreshed,
     staleTime: 'static',
     gcTime: 0,
   });
