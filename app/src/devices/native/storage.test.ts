@@ -1,30 +1,35 @@
-import initSqlJs from 'sql.js';
-import { expect, test, vi } from 'vitest';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sqlite from 'node-sqlite3-wasm';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { wrapSqliteDatabase } from '../../../../test/support/sqlite-database';
 import { createSqliteStorage } from './storage';
 
-const sqlite = await initSqlJs();
+let directory;
+let database;
 
-/** expo-sqlite runs only on a phone. This runs the same SQL on sql.js. */
-function openFakeDatabase() {
-  const database = new sqlite.Database();
-  async function getAllAsync(sql, ...parameters) {
-    const [result] = database.exec(sql, parameters);
-    return (result?.values ?? []).map(([key, value]) => ({ key, value }));
-  }
-  return {
-    execSync: (sql) => database.exec(sql),
-    getAllAsync,
-    runAsync: getAllAsync,
-    getFirstAsync: async (...query) => (await getAllAsync(...query))[0] ?? null,
-    async withTransactionAsync(task) {
-      database.exec('begin');
-      await task();
-      database.exec('commit');
-    },
+vi.mock('expo-sqlite', () => ({
+  openDatabaseSync(name) {
+    database = new sqlite.Database(join(directory, name));
+    return wrapSqliteDatabase(database);
+  },
+}));
+
+beforeEach(() => {
+  directory = mkdtempSync(join(tmpdir(), 'book-lovers-storage-'));
+  return () => {
+    database.close();
+    rmSync(directory, { recursive: true });
   };
-}
+});
 
-vi.mock('expo-sqlite', () => ({ openDatabaseSync: () => openFakeDatabase() }));
+function readStoredBytes() {
+  return readdirSync(directory, { withFileTypes: true })
+    .filter((item) => item.isFile())
+    .map(({ name }) => readFileSync(join(directory, name), 'latin1'))
+    .join();
+}
 
 test('a value that is itself JSON is returned unchanged', async () => {
   const storage = createSqliteStorage();
@@ -68,4 +73,37 @@ test('concurrent writes are applied in call order', async () => {
   ]);
 
   expect(await storage.getItem('a')).toBe('last');
+});
+
+test('items are there after a restart', async () => {
+  await createSqliteStorage().writeItems([['a', '1']]);
+  database.close();
+
+  expect(await createSqliteStorage().listItems('')).toEqual([['a', '1']]);
+});
+
+test('a write that fails halfway is rolled back whole', async () => {
+  const storage = createSqliteStorage();
+  await storage.writeItems([['a', '1']]);
+  database.exec(
+    `create trigger fail_deletion before delete on item begin select raise(abort, 'disk is full'); end`,
+  );
+
+  const write = storage.writeItems([
+    ['b', '2'],
+    ['a', null],
+  ]);
+
+  await expect(write).rejects.toThrow('disk is full');
+  expect(await storage.listItems('')).toEqual([['a', '1']]);
+});
+
+test('deleted text is no longer in the files', async () => {
+  const storage = createSqliteStorage();
+  await storage.writeItems([['member/note', 'qzxnote']]);
+  expect(readStoredBytes()).toContain('qzxnote');
+
+  await storage.deleteItems('member/');
+
+  expect(readStoredBytes()).not.toContain('qzxnote');
 });
