@@ -55,6 +55,7 @@ export async function seedDemoWheel(
             note,
             isNoteShared: true,
             expectedNote: null,
+            wasShared: false,
           },
         ]
       : [];

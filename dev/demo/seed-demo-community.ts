@@ -12,6 +12,7 @@ import {
   type DemoMessage,
 } from './demo-messages';
 import { addOverduePileBook, seedDemoWheel } from './demo-wheel';
+import { seedDemoOpinions } from './seed-demo-opinions';
 
 const MESSAGE_INTERVAL_MS = 11 * millisecondsInMinute;
 
@@ -97,6 +98,7 @@ export async function seedDemoCommunity(
     community.getMember('ada'),
     community.getBook('Great Expectations'),
   );
+  await seedDemoOpinions(community.getMember);
   await runAdminCommand(server.context, ['grant', DEMO_MEMBERS[0].email]);
   await seedMessages(server, community);
   return community;
