@@ -123,3 +123,29 @@ test('"Copy as text" copies the books and the invite link', async ({
     ].join('\n\n'),
   );
 });
+
+test('the editor moves a book to another slot', async ({ page, server }) => {
+  const member = await createMemberWithFullFive(server);
+  await openAsMember(page, member, '/five');
+
+  await pressButton(page, 'Slot 5: Elm');
+  await page.getByRole('radio', { name: '1' }).click();
+
+  await expect
+    .poll(async () => listTitles((await fetchWheel(member)).five))
+    .toEqual(['Elm', 'Birch', 'Cedar', 'Dock', 'Ash']);
+});
+
+test('a card carries the invite link that another device has reset', async ({
+  page,
+  server,
+}) => {
+  const member = await createMemberWithFullFive(server);
+  await openAsMember(page, member, '/five');
+  await expectSlot(page, 'Slot 1: Ash');
+  const { inviteLink } = await member.api.members.resetInviteCode.mutate();
+
+  await pressButton(page, 'Share');
+
+  await expect(page.getByRole('img', { name: inviteLink })).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton } from './support/navigation';
-import { openAsMember } from './support/session';
+import { openAsMember, signIn } from './support/session';
 
 test('each tab has its own address', async ({ page, server }) => {
   await openAsMember(page, await server.createMember());
@@ -58,4 +58,47 @@ test('an address with a malformed id opens its tab', async ({
   await openAsMember(page, await server.createMember(), '/rooms/xyz');
 
   await expect(page).toHaveURL('/rooms');
+});
+
+test('a link opened while signed out opens after signing in', async ({
+  page,
+  server,
+}) => {
+  const { email } = await server.createMember();
+  await page.goto('/profile/edit');
+
+  await signIn(page, server, email);
+
+  await expect(page).toHaveURL('/profile/edit');
+});
+
+test('signing in again after signing out starts on the wheel', async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await openAsMember(page, member, '/profile');
+  await pressButton(page, 'Sign out');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+
+  await signIn(page, server, member.email);
+
+  await expect(
+    page.getByRole('tab', { name: 'My wheel', selected: true }),
+  ).toBeVisible();
+});
+
+test('dragging a sheet down closes it', async ({ page, server }) => {
+  await openAsMember(page, await server.createMember(), '/profile');
+  await pressButton(page, 'Sign out');
+
+  await page.getByRole('heading', { name: 'Sign out?' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
