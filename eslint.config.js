@@ -14,8 +14,18 @@ const IMPORT_ZONES = [
   { target: './server/src/platform', from: './server/src/features' },
   {
     target: ['./app/src/data', './app/src/devices', './app/src/ui'],
-    from: ['./app/src/features', './app/src/shell'],
+    from: [
+      './app/src/components',
+      './app/src/features',
+      './app/src/shell',
+      './app/src/state',
+    ],
   },
+  {
+    target: ['./app/src/components', './app/src/state'],
+    from: './app/src/features',
+  },
+  { target: './app/src/state', from: './app/src/components' },
   { target: './app/src/ui', from: './app/src/data' },
 ];
 

@@ -8,8 +8,9 @@ const SOURCE_FILE = /(?<!\.test)\.tsx?$/;
 
 type ImportGraph = Map<string, Set<string>>;
 
+/** A domain's subdirectory, such as `wheel/five`, or a domain's own files. */
 function getFeatureName(relativePath: string): string {
-  return relativePath.split(sep)[0] ?? '';
+  return dirname(relativePath).split(sep).slice(0, 2).join('/');
 }
 
 function readImportGraph(rootDirectory: string): ImportGraph {
@@ -23,9 +24,8 @@ function readImportGraph(rootDirectory: string): ImportGraph {
     const source = readFileSync(join(rootDirectory, path), 'utf8');
     const importedFeatures = ts
       .preProcessFile(source)
-      .importedFiles.map(({ fileName }) =>
-        getFeatureName(join(dirname(path), fileName)),
-      )
+      .importedFiles.filter(({ fileName }) => fileName.startsWith('.'))
+      .map(({ fileName }) => getFeatureName(join(dirname(path), fileName)))
       .filter((name) => name !== feature);
     graph.set(
       feature,
@@ -35,24 +35,32 @@ function readImportGraph(rootDirectory: string): ImportGraph {
   return graph;
 }
 
-function findCycle(
-  graph: ImportGraph,
-  feature: string,
-  ancestors: string[] = [],
-): string[] | undefined {
-  if (ancestors.includes(feature)) {
-    return [...ancestors.slice(ancestors.indexOf(feature)), feature];
+function findCycle(graph: ImportGraph): string[] | undefined {
+  const visitedFeatures = new Set<string>();
+
+  function visitFeature(
+    feature: string,
+    ancestors: string[],
+  ): string[] | undefined {
+    if (ancestors.includes(feature)) {
+      return [...ancestors.slice(ancestors.indexOf(feature)), feature];
+    }
+    if (visitedFeatures.has(feature)) {
+      return undefined;
+    }
+    visitedFeatures.add(feature);
+    return [...(graph.get(feature) ?? [])]
+      .map((dependency) => visitFeature(dependency, [...ancestors, feature]))
+      .find(Boolean);
   }
-  return [...(graph.get(feature) ?? [])]
-    .map((dependency) => findCycle(graph, dependency, [...ancestors, feature]))
+
+  return [...graph.keys()]
+    .map((feature) => visitFeature(feature, []))
     .find(Boolean);
 }
 
 for (const rootDirectory of FEATURE_ROOTS) {
-  const graph = readImportGraph(rootDirectory);
-  const cycle = [...graph.keys()]
-    .map((feature) => findCycle(graph, feature))
-    .find(Boolean);
+  const cycle = findCycle(readImportGraph(rootDirectory));
   if (cycle) {
     console.error(`Import cycle in ${rootDirectory}: ${cycle.join(' -> ')}`);
     process.exitCode = 1;
