@@ -9,9 +9,12 @@ import {
   type TurnInput,
 } from '@book-lovers/core/wheel/turns';
 import {
+  countSectionEntries,
   getEntryMarks,
+  getPileStartIndex,
   getRimEntry,
   type DisplayedEntry,
+  type RimSection,
   type WheelContents,
 } from './wheel-contents';
 
@@ -20,13 +23,22 @@ function toTurnInput(contents: WheelContents, pileIndex: number): TurnInput {
   return { pileIndex, readingCount: reading.length, daysPerBook };
 }
 
+export function formatPileTurn(
+  contents: WheelContents,
+  pileIndex: number,
+): string {
+  return formatTurn(toTurnInput(contents, pileIndex));
+}
+
 /** Formats as "in 6 wk" or "Mar 2026". */
 export function formatShortRimDate(
   contents: WheelContents,
   rimIndex: number,
 ): string {
   return rimIndex >= 0
-    ? formatShortTurn(toTurnInput(contents, rimIndex))
+    ? formatShortTurn(
+        toTurnInput(contents, rimIndex - getPileStartIndex(contents)),
+      )
     : formatShortFinishDate(
         getRimEntry(contents, rimIndex)?.finishedOn ?? null,
       );
@@ -38,18 +50,31 @@ export function formatRimDate(
   rimIndex: number,
 ): string {
   return rimIndex >= 0
-    ? formatTurn(toTurnInput(contents, rimIndex))
+    ? formatPileTurn(contents, rimIndex - getPileStartIndex(contents))
     : `read ${formatShortRimDate(contents, rimIndex)}`;
 }
 
-/** Formats as "pile 2 of 40" or "shelf 1 of 1,200". */
+function formatRank(
+  contents: WheelContents,
+  section: RimSection,
+  rank: number,
+): string {
+  const entryCount = countSectionEntries(contents, section);
+  return `${section} ${formatNumber(rank)} of ${formatNumber(entryCount)}`;
+}
+
+/** Formats as "pile 2 of 40", "shelf 1 of 1,200" or, in the Now slot, "reading now". */
 export function formatRimRank(
   contents: WheelContents,
   rimIndex: number,
 ): string {
-  const state = rimIndex >= 0 ? 'pile' : 'shelf';
-  const rank = rimIndex >= 0 ? rimIndex + 1 : -rimIndex;
-  return `${state} ${formatNumber(rank)} of ${formatNumber(contents[state].length)}`;
+  if (rimIndex < 0) {
+    return formatRank(contents, 'shelf', -rimIndex);
+  }
+  const pileIndex = rimIndex - getPileStartIndex(contents);
+  return pileIndex < 0
+    ? 'reading now'
+    : formatRank(contents, 'pile', pileIndex + 1);
 }
 
 /** `pileIndex` is read only for an entry on the pile. */
@@ -60,7 +85,7 @@ export function formatEntryStatus(
 ): string {
   switch (entry.state) {
     case 'pile':
-      return `${formatRimRank(contents, pileIndex)}, ${formatRimDate(contents, pileIndex)}`;
+      return `${formatRank(contents, 'pile', pileIndex + 1)}, ${formatPileTurn(contents, pileIndex)}`;
     case 'reading':
       return 'reading now';
     case 'shelf':

@@ -7,6 +7,7 @@ import {
   countRimEntries,
   findRimIndex,
   getRimRange,
+  hasNowSlot,
   type WheelContents,
 } from './wheel-contents';
 import type { RimState } from './wheel-types';
@@ -17,6 +18,10 @@ export function useRimState(
   revealedEntry: { entryId: string } | null,
 ): RimState {
   const range = useMemo(() => getRimRange(contents), [contents]);
+  const layout = useMemo(
+    () => selectRimLayout(countRimEntries(contents), hasNowSlot(contents)),
+    [contents],
+  );
   const nowIndex = clampNumber(0, range.min, range.max);
   const motion = useWheelMotion(range, nowIndex);
   const focusIndex = useFocusIndex(motion.position, nowIndex);
@@ -34,7 +39,7 @@ export function useRimState(
     contents,
     range,
     motion,
-    layout: selectRimLayout(countRimEntries(contents)),
+    layout,
     focusIndex: clampNumber(focusIndex, range.min, range.max),
   };
 }

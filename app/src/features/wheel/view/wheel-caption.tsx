@@ -4,7 +4,7 @@ import { shortenTitle } from '../../../ui/cover/cover-design';
 import { Text } from '../../../ui/controls/text';
 import { SPACING } from '../../../ui/theme';
 import { formatRimRank } from './entry-labels';
-import { getRimEntry } from './wheel-contents';
+import { countEntries, getFocusedEntry } from './wheel-contents';
 import type { RimState } from './wheel-types';
 
 /** One line each, so that turning the wheel never changes the layout. */
@@ -27,15 +27,15 @@ interface WheelCaptionProps {
   isCompact: boolean;
 }
 
-/** Names the book at the top of the wheel. */
+/** Names the book at the top of the wheel or, at Now, the current read. */
 export function WheelCaption({
   rim,
   emptyMessage,
   isCompact,
 }: WheelCaptionProps): ReactNode {
   const { contents, focusIndex } = rim;
-  const book = getRimEntry(contents, focusIndex)?.book;
-  if (!book) {
+  const book = getFocusedEntry(contents, focusIndex)?.book;
+  if (countEntries(contents) === 0) {
     return (
       <View style={styles.caption}>
         <Text variant="name" align="center">
@@ -45,13 +45,13 @@ export function WheelCaption({
     );
   }
   const details = [
-    ...book.authors.slice(0, 1),
+    book?.authors[0],
     formatRimRank(contents, focusIndex),
-  ];
+  ].filter(Boolean);
   return (
     <View role="group" aria-label="Top book" style={styles.caption}>
       <Text variant={isCompact ? 'name' : 'heading'} {...LINE_PROPS}>
-        {shortenTitle(book.title)}
+        {book ? shortenTitle(book.title) : 'Loading…'}
       </Text>
       {!isCompact && (
         <Text variant="caption" color="textMuted" {...LINE_PROPS}>

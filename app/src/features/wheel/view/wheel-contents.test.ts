@@ -3,7 +3,12 @@ import {
   createContents,
   createDisplayedEntry,
 } from '../../../../../test/support/wheel-contents';
-import { findRimIndex, getRimRange, listRimWindow } from './wheel-contents';
+import {
+  findRimIndex,
+  getFocusedEntry,
+  getRimRange,
+  listRimWindow,
+} from './wheel-contents';
 
 const CONTENTS = createContents([
   createDisplayedEntry('Older', 'shelf', { finishedOn: '2020-01' }),
@@ -20,8 +25,8 @@ describe('listRimWindow', () => {
     expect(items.map(({ rimIndex, entry }) => [rimIndex, entry.id])).toEqual([
       [-2, 'Older'],
       [-1, 'Newer'],
-      [0, 'First'],
-      [1, 'Second'],
+      [1, 'First'],
+      [2, 'Second'],
     ]);
   });
 
@@ -36,9 +41,28 @@ describe('listRimWindow', () => {
   });
 });
 
+describe('getFocusedEntry', () => {
+  it('is the current read at rest', () => {
+    expect(getFocusedEntry(CONTENTS, 0)?.id).toBe('Current');
+  });
+
+  it('is the front of the pile at rest when nothing is being read', () => {
+    expect(getFocusedEntry({ ...CONTENTS, reading: [] }, 0)?.id).toBe('First');
+  });
+});
+
 describe('getRimRange', () => {
+  it('includes the entries that are still loading', () => {
+    const unloadedCounts = { pile: 100, shelf: 4000 };
+
+    expect(getRimRange({ ...CONTENTS, unloadedCounts })).toEqual({
+      min: -4002,
+      max: 102,
+    });
+  });
+
   it('ends at the newest finish when the pile is empty', () => {
-    expect(getRimRange({ ...CONTENTS, pile: [] })).toEqual({
+    expect(getRimRange({ ...CONTENTS, pile: [], reading: [] })).toEqual({
       min: -2,
       max: -1,
     });
@@ -51,7 +75,7 @@ describe('getRimRange', () => {
 
 describe('findRimIndex', () => {
   it.each([
-    ['Second', 1],
+    ['Second', 2],
     ['Older', -2],
     ['Current', null],
   ])('finds %s at %s', (entryId, expected) => {

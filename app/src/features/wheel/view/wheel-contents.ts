@@ -8,15 +8,20 @@ import type {
 export type DisplayedEntry = PublicEntry &
   Partial<Pick<WheelEntry, 'isPrivate' | 'progress'>>;
 
+export type RimSection = 'pile' | 'shelf';
+
 export interface WheelContents extends ArrangedWheel<DisplayedEntry> {
   daysPerBook: number;
   pendingEntryIds?: ReadonlySet<string>;
   sharedBookIds?: ReadonlySet<string>;
+  /** How many entries follow those in `pile` and `shelf`, and are still loading. */
+  unloadedCounts?: Record<RimSection, number>;
 }
 
 /**
- * Inclusive bounds of the rim's indexes. Index 0 is the front of the pile and -1
- * the newest finish, so a lookup needs no concatenated array.
+ * Inclusive bounds of the rim's indexes. Index -1 is the newest finish, so a lookup
+ * needs no concatenated array. Index 0 is the Now slot while a book is being read,
+ * and otherwise the front of the pile.
  */
 export interface RimRange {
   min: number;
@@ -29,19 +34,43 @@ export interface EntryMarks {
   isShared: boolean;
 }
 
-export function countRimEntries({ pile, shelf }: WheelContents): number {
-  return pile.length + shelf.length;
+export function countSectionEntries(
+  contents: WheelContents,
+  section: RimSection,
+): number {
+  return contents[section].length + (contents.unloadedCounts?.[section] ?? 0);
+}
+
+export function countRimEntries(contents: WheelContents): number {
+  return (
+    countSectionEntries(contents, 'pile') +
+    countSectionEntries(contents, 'shelf')
+  );
 }
 
 export function countEntries(contents: WheelContents): number {
   return countRimEntries(contents) + contents.reading.length;
 }
 
+export function hasNowSlot(contents: WheelContents): boolean {
+  return contents.reading.length > 0;
+}
+
+/** The rim index of the front of the pile. */
+export function getPileStartIndex(contents: WheelContents): number {
+  return hasNowSlot(contents) ? 1 : 0;
+}
+
 /** An empty rim has the single index 0, which holds no entry. */
 export function getRimRange(contents: WheelContents): RimRange {
-  return countRimEntries(contents) === 0
-    ? { min: 0, max: 0 }
-    : { min: 0 - contents.shelf.length, max: contents.pile.length - 1 };
+  if (countRimEntries(contents) === 0) {
+    return { min: 0, max: 0 };
+  }
+  return {
+    min: 0 - countSectionEntries(contents, 'shelf'),
+    max:
+      getPileStartIndex(contents) + countSectionEntries(contents, 'pile') - 1,
+  };
 }
 
 export function getRimEntry(
@@ -49,8 +78,18 @@ export function getRimEntry(
   rimIndex: number,
 ): DisplayedEntry | undefined {
   return rimIndex >= 0
-    ? contents.pile[rimIndex]
+    ? contents.pile[rimIndex - getPileStartIndex(contents)]
     : contents.shelf[-1 - rimIndex];
+}
+
+/** The entry that the caption names. In the Now slot, it is the first current read. */
+export function getFocusedEntry(
+  contents: WheelContents,
+  focusIndex: number,
+): DisplayedEntry | undefined {
+  return focusIndex === 0 && hasNowSlot(contents)
+    ? contents.reading[0]
+    : getRimEntry(contents, focusIndex);
 }
 
 /** Returns null for an entry that is being read or is not on the wheel. */
@@ -60,7 +99,7 @@ export function findRimIndex(
 ): number | null {
   const pileIndex = contents.pile.findIndex(({ id }) => id === entryId);
   if (pileIndex >= 0) {
-    return pileIndex;
+    return pileIndex + getPileStartIndex(contents);
   }
   const shelfIndex = contents.shelf.findIndex(({ id }) => id === entryId);
   return shelfIndex >= 0 ? -1 - shelfIndex : null;

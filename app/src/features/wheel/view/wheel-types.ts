@@ -17,6 +17,7 @@ export interface OwnerActions {
   onAddBook: (target: EntryState) => void;
   onEditFive: () => void;
   onStartReading: (entryId: string) => void;
+  onEditProgress: (entryId: string) => void;
 }
 
 /** The state that the stage and the controls share. */

@@ -7,10 +7,8 @@ import { WheelControls } from './controls/wheel-controls';
 import { getStageScale, STAGE } from './geometry/stage-geometry';
 import { WheelStage } from './stage/wheel-stage';
 import { useLayoutSize } from './use-layout-size';
-import { useRimState } from './use-rim-state';
 import { WheelCaption } from './wheel-caption';
-import type { WheelContents } from './wheel-contents';
-import type { OwnerActions, SelectEntry } from './wheel-types';
+import type { OwnerActions, RimState, SelectEntry } from './wheel-types';
 
 /** Below this height, the caption and the controls yield a row each to the stage. */
 const MIN_REGULAR_HEIGHT = 520;
@@ -26,11 +24,9 @@ const styles = StyleSheet.create({
 });
 
 interface WheelProps {
-  contents: WheelContents;
-  /** Shown above the wheel when its rim holds no book. */
+  rim: RimState;
+  /** Shown above the wheel when it holds no book. */
   emptyMessage: string;
-  /** The wheel turns to this entry whenever the object changes. */
-  revealedEntry?: { entryId: string } | null;
   /** Omitted for a read-only wheel. */
   ownerActions?: OwnerActions;
   /** Controls at the trailing end of the toolbar. */
@@ -39,14 +35,12 @@ interface WheelProps {
 }
 
 export function Wheel({
-  contents,
+  rim,
   emptyMessage,
-  revealedEntry = null,
   ownerActions,
   accessory,
   onSelectEntry,
 }: WheelProps): ReactNode {
-  const rim = useRimState(contents, revealedEntry);
   const [size, handleLayout] = useLayoutSize();
   const [stageArea, handleStageAreaLayout] = useLayoutSize();
   const contentWidth = useContentWidth();

@@ -12,6 +12,7 @@ import type { Colors } from '../../../../ui/theme';
 import {
   getAngleAtOffset,
   getBookPose,
+  getLayoutAtPosition,
   MAX_SPINE_OFFSET,
   SPINE_SIZE,
   type BookPose,
@@ -186,7 +187,9 @@ function drawStud(
 /** Records one frame of the rim's moving parts, in stage units. */
 export function recordRimPicture(scene: RimScene, position: number): SkPicture {
   'worklet';
-  const { layout, range } = scene;
+  const { range } = scene;
+  const layout = getLayoutAtPosition(scene.layout, position);
+  const posedScene = { ...scene, layout };
   const recorder = Skia.PictureRecorder();
 
   const painter = {
@@ -201,8 +204,10 @@ export function recordRimPicture(scene: RimScene, position: number): SkPicture {
     if (Math.abs(angle) < MAX_STUD_ANGLE) {
       drawStud(painter, scene.colors.surface, angle);
     }
-    if (layout.hasSpines && rimIndex >= range.min && rimIndex <= range.max) {
-      drawBook(painter, scene, rimIndex, position);
+    const isInRange = rimIndex >= range.min && rimIndex <= range.max;
+    const isNowSlot = layout.hasNowSlot && rimIndex === 0;
+    if (layout.hasSpines && isInRange && !isNowSlot) {
+      drawBook(painter, posedScene, rimIndex, position);
     }
   }
 

@@ -4,7 +4,6 @@ import {
   Skia,
   TileMode,
   type SkCanvas,
-  type SkFont,
   type SkImage,
   type SkPaint,
   type SkRect,
@@ -14,13 +13,16 @@ import {
   shortenTitle,
 } from '../../../../ui/cover/cover-design';
 import { fitText } from '../../../../ui/cover/fit-text';
+import { FONTS } from '../../../../ui/theme';
 import { SPINE_SIZE } from '../geometry/rim-geometry';
 import { getSpineBands, getSpineHeightRatio } from './spine-design';
+import type { SpineFonts } from './use-spine-fonts';
 
 /** A transparent border in stage units, which antialiases the rotated edges. */
 export const SPINE_IMAGE_MARGIN = 1;
 
 const PIXELS_PER_UNIT = 4;
+const MISSING_GLYPH_ID = 0;
 const TITLE_INSET = 6.5;
 const TITLE_LINE_HEIGHT = 1.05;
 /** From the middle of a line to its baseline, in em. */
@@ -34,17 +36,13 @@ const SHADING_COLORS = [
 ];
 const SHADING_STOPS = [0, 0.22, 0.55, 0.7, 1];
 
-/** Draws nothing for a script that `font` lacks, rather than missing-glyph boxes. */
 function drawTitle(
   canvas: SkCanvas,
   paint: SkPaint,
   bounds: SkRect,
-  title: string,
-  font: SkFont,
+  { title, color }: { title: string; color: string },
+  { font, paintLine }: SpineFonts,
 ): void {
-  if (font.getGlyphIDs(title).includes(0)) {
-    return;
-  }
   const { lines, fontSize } = fitText(title, {
     width: bounds.height - 2 * TITLE_INSET,
     height: bounds.width - 1,
@@ -52,14 +50,27 @@ function drawTitle(
     minFontSize: 3.8,
   });
   const em = font.getSize();
+  paint.setColor(Skia.Color(color));
   canvas.save();
   canvas.translate(bounds.width / 2, bounds.height / 2);
   canvas.rotate(90, 0, 0);
   canvas.scale(fontSize / em, fontSize / em);
-  lines.forEach((line, index) => {
-    const lineOffset = (index - (lines.length - 1) / 2) * TITLE_LINE_HEIGHT;
-    const x = -font.getTextWidth(line) / 2;
-    canvas.drawText(line, x, (lineOffset + BASELINE_OFFSET) * em, paint, font);
+  lines.forEach((text, index) => {
+    const centerY = (index - (lines.length - 1) / 2) * TITLE_LINE_HEIGHT * em;
+    if (font.getGlyphIDs(text).includes(MISSING_GLYPH_ID)) {
+      paintLine(canvas, {
+        text,
+        x: 0,
+        centerY,
+        align: 'center',
+        fontFamily: FONTS.serifBold,
+        fontSize: em,
+        color,
+      });
+    } else {
+      const x = -font.getTextWidth(text) / 2;
+      canvas.drawText(text, x, centerY + BASELINE_OFFSET * em, paint, font);
+    }
   });
   canvas.restore();
 }
@@ -83,7 +94,7 @@ function drawShading(canvas: SkCanvas, paint: SkPaint, bounds: SkRect): void {
  */
 export function renderSpineImage(
   book: Book,
-  font: SkFont | null,
+  fonts: SpineFonts | null,
 ): SkImage | null {
   const { width } = SPINE_SIZE;
   const height = Math.round(SPINE_SIZE.height * getSpineHeightRatio(book));
@@ -110,9 +121,9 @@ export function renderSpineImage(
       canvas.drawRect({ x: 0, y, width, height: band.height }, paint);
     }
   }
-  if (font) {
-    paint.setColor(Skia.Color(palette.ink));
-    drawTitle(canvas, paint, bounds, shortenTitle(book.title), font);
+  if (fonts) {
+    const lettering = { title: shortenTitle(book.title), color: palette.ink };
+    drawTitle(canvas, paint, bounds, lettering, fonts);
   }
   drawShading(canvas, paint, bounds);
 

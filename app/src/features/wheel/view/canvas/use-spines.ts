@@ -1,5 +1,5 @@
 import type { Book } from '@book-lovers/core/books/book';
-import type { SkFont, SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { getCoverDesign } from '../../../../ui/cover/cover-design';
 import { MAX_SPINE_OFFSET } from '../geometry/rim-geometry';
@@ -11,7 +11,7 @@ import {
 } from '../wheel-contents';
 import { getSpineHeightRatio } from './spine-design';
 import { renderSpineImage } from './spine-image';
-import { useSpineFont } from './use-spine-font';
+import { useSpineFonts, type SpineFonts } from './use-spine-fonts';
 
 /** The margin covers the books that a fling passes between two renders. */
 const WINDOW_RADIUS = MAX_SPINE_OFFSET + 10;
@@ -26,11 +26,13 @@ interface SpineArtwork {
 export type Spine = SpineArtwork & EntryMarks;
 
 /** A least-recently-used cache. The garbage collector frees evicted images. */
-function createArtworkCache(font: SkFont | null): (book: Book) => SpineArtwork {
+function createArtworkCache(
+  fonts: SpineFonts | null,
+): (book: Book) => SpineArtwork {
   const cache = new Map<Book, SpineArtwork>();
   return (book) => {
     const artwork = cache.get(book) ?? {
-      image: renderSpineImage(book, font),
+      image: renderSpineImage(book, fonts),
       clothColor: getCoverDesign(book).palette.cloth,
       heightRatio: getSpineHeightRatio(book),
     };
@@ -49,8 +51,8 @@ export function useSpines(
   contents: WheelContents,
   focusIndex: number,
 ): Record<number, Spine> {
-  const font = useSpineFont();
-  const getArtwork = useMemo(() => createArtworkCache(font), [font]);
+  const fonts = useSpineFonts();
+  const getArtwork = useMemo(() => createArtworkCache(fonts), [fonts]);
   return useMemo(
     () =>
       Object.fromEntries(

@@ -58,6 +58,10 @@ const BOOKEND_PATH = createSector(
 const RIBBON_PATH = parseSvgPath(
   `M-4.5 ${-RIM_RADIUS - 1}h9v27l-4.5 -5l-4.5 5z`,
 );
+/** In the Now slot, the ribbon stands between the books like a bookmark. */
+const STANDING_RIBBON_PATH = parseSvgPath(
+  `M-5.5 ${1 - FACE_RADIUS}h11v-72l-5.5 7l-5.5 -7z`,
+);
 
 interface BodyProps {
   /** A prop, because React context does not reach into a Skia canvas. */
@@ -103,7 +107,11 @@ export function Sectors({ colors, nowAngle }: BodyProps): ReactNode {
 }
 
 /** The dial inside the ring, with the gold ring of the five and the Now ribbon. */
-export function Face({ colors, nowAngle }: BodyProps): ReactNode {
+export function Face({
+  colors,
+  nowAngle,
+  hasNowSlot,
+}: BodyProps & { hasNowSlot: boolean }): ReactNode {
   const ribbonTransform = useDerivedValue(() => [
     { rotate: (nowAngle.get() * Math.PI) / 180 },
   ]);
@@ -142,7 +150,10 @@ export function Face({ colors, nowAngle }: BodyProps): ReactNode {
         <Circle c={ORIGIN} r={FIVE_RING_RADIUS + 4} strokeWidth={0.6} />
       </Group>
       <Group transform={ribbonTransform} opacity={ribbonOpacity}>
-        <Path path={RIBBON_PATH} color={colors.danger} />
+        <Path
+          path={hasNowSlot ? STANDING_RIBBON_PATH : RIBBON_PATH}
+          color={colors.danger}
+        />
       </Group>
     </>
   );

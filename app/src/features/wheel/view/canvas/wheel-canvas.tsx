@@ -47,7 +47,11 @@ export function WheelCanvas({ rim, scale }: WheelCanvasProps): ReactNode {
         ]}
       >
         <Sectors colors={colors} nowAngle={nowAngle} />
-        <Face colors={colors} nowAngle={nowAngle} />
+        <Face
+          colors={colors}
+          nowAngle={nowAngle}
+          hasNowSlot={layout.hasNowSlot}
+        />
         <Picture picture={rimPicture} />
         {layout.hasSpines && <Bookend colors={colors} />}
       </Group>

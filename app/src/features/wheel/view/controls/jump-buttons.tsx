@@ -10,7 +10,11 @@ import {
   type ColorName,
 } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/touchable';
-import { getRimRange, type WheelContents } from '../wheel-contents';
+import {
+  countSectionEntries,
+  getRimRange,
+  type WheelContents,
+} from '../wheel-contents';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -99,7 +103,7 @@ export const JumpButtons = memo(function JumpButtons({
         label="Shelf"
         hint="Turns to the oldest book on the shelf"
         color="shelf"
-        bookCount={contents.shelf.length}
+        bookCount={countSectionEntries(contents, 'shelf')}
         onPress={() => onJump(min)}
       />
       <View style={styles.divider} />
@@ -114,7 +118,7 @@ export const JumpButtons = memo(function JumpButtons({
         label="Pile"
         hint="Turns to the last book on the pile"
         color="pile"
-        bookCount={contents.pile.length}
+        bookCount={countSectionEntries(contents, 'pile')}
         onPress={() => onJump(max)}
       />
     </View>

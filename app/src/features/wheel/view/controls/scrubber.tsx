@@ -16,6 +16,7 @@ import {
   getScrubberPosition,
 } from '../geometry/motion-geometry';
 import { SHADOW_COLOR } from '../lighting';
+import { getRimEntry } from '../wheel-contents';
 import type { RimState } from '../wheel-types';
 
 const THUMB_SIZE = 22;
@@ -105,9 +106,9 @@ export function Scrubber({ rim }: { rim: RimState }): ReactNode {
     ],
   }));
   const valueText =
-    focusIndex >= 0
-      ? formatRimRank(contents, focusIndex)
-      : formatShortRimDate(contents, focusIndex);
+    getRimEntry(contents, focusIndex)?.state === 'shelf'
+      ? formatShortRimDate(contents, focusIndex)
+      : formatRimRank(contents, focusIndex);
 
   return (
     <GestureDetector gesture={gesture}>

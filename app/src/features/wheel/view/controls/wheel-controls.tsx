@@ -29,6 +29,7 @@ function TurnControls({ rim }: { rim: RimState }): ReactNode {
       <IconButton
         label="Previous book"
         icon={ChevronLeft}
+        isRepeatable
         isDisabled={focusIndex <= range.min}
         onPress={() => motion.turnByCount(-1)}
       />
@@ -36,6 +37,7 @@ function TurnControls({ rim }: { rim: RimState }): ReactNode {
       <IconButton
         label="Next book"
         icon={ChevronRight}
+        isRepeatable
         isDisabled={focusIndex >= range.max}
         onPress={() => motion.turnByCount(1)}
       />

@@ -4,6 +4,7 @@ import {
   getAngleAtOffset,
   getBookPose,
   getDatePose,
+  getLayoutAtPosition,
   getNowAngle,
   getOffsetAtAngle,
   selectRimLayout,
@@ -102,7 +103,61 @@ describe.each([
   });
 });
 
+describe.each([9, 10])('a rim of %d books with a Now slot', (entryCount) => {
+  const layout = selectRimLayout(entryCount, true);
+  const poseLists = listOffsets(1).map((position) =>
+    [-4, -3, -2, -1, 1, 2, 3, 4].map((rimIndex) =>
+      getBookPose(
+        getLayoutAtPosition(layout, position),
+        rimIndex - position,
+        1,
+      ),
+    ),
+  );
+
+  it('rests with the front of the pile beside the ribbon', () => {
+    expect(getBookPose(getLayoutAtPosition(layout, 0), 1, 1)).toEqual({
+      angle: 20,
+      coverWidth: 60,
+      spineWidth: 0,
+      height: 90,
+    });
+  });
+
+  it('gives the front of the pile its full size at the top', () => {
+    expect(getBookPose(getLayoutAtPosition(layout, 1), 0, 1).coverWidth).toBe(
+      88,
+    );
+  });
+
+  it('keeps neighbours apart while it turns through Now', () => {
+    const gaps = poseLists.flatMap((poses) =>
+      poses
+        .slice(1)
+        .map(
+          (right, index) =>
+            right.angle -
+            poses[index].angle -
+            getHalfAngle(poses[index]) -
+            getHalfAngle(right),
+        ),
+    );
+
+    expect(Math.min(...gaps)).toBeGreaterThan(0);
+  });
+
+  it('keeps every book on the stage while it turns through Now', () => {
+    const corners = poseLists.flat().flatMap(listHeadCorners);
+
+    expect(corners.filter(({ x }) => x < 0 || x > STAGE.width)).toEqual([]);
+  });
+});
+
 describe('getNowAngle', () => {
+  it('is at the top while the wheel rests on the Now slot', () => {
+    expect(getNowAngle(selectRimLayout(10, true), 0)).toBe(0);
+  });
+
   it('lies between the newest finish and the front of the pile', () => {
     expect(getNowAngle(DENSE, 0)).toBe(-16.5);
   });

@@ -28,26 +28,44 @@ const GAP_DATE_RADIUS = 172;
 const GAP_APEX_RADIUS = 115;
 /** In points. Nearer to the apex, the gap is too narrow for the smallest text. */
 const MIN_APEX_DISTANCE = 46;
+const DATE_OFFSETS = [0, 0.5, 1, 1.5, 2];
 /** The centre of a full date, which stays clear of the covers and the stage's edge. */
 const DATE_PATH = {
-  offsets: [0, 0.5, 1, 1.5, 2],
-  xs: [0, 76, 140, 168, 171],
-  ys: [-283, -262, -218, -181, -150],
+  dateXs: [0, 76, 140, 168, 171],
+  dateYs: [-283, -262, -218, -181, -150],
+};
+/**
+ * The leading keyframes while the Now slot is at the top. The covers close up to
+ * the ribbon, and each is smaller than the current read in the centre.
+ */
+const NOW_KEYFRAMES = {
+  angles: [0, 20, 51],
+  coverWidths: [60, 60, 50],
+  heights: [90, 90, 75],
+  dateXs: [0, 56, 112, 142, 168],
+  dateYs: [-252, -248, -234, -206, -177],
 };
 
 /** Keyframes by a book's offset from the top. The left side mirrors them. */
 export interface RimLayout {
   hasSpines: boolean;
+  /** True when rim index 0 holds the Now ribbon instead of a book. */
+  hasNowSlot: boolean;
   maxFaceOutOffset: number;
   offsets: number[];
   angles: number[];
   coverWidths: number[];
   spineWidths: number[];
   heights: number[];
+  /** By `DATE_OFFSETS`. */
+  dateXs: number[];
+  dateYs: number[];
 }
 
 const DENSE_LAYOUT: RimLayout = {
+  ...DATE_PATH,
   hasSpines: true,
+  hasNowSlot: false,
   maxFaceOutOffset: 2,
   offsets: [0, 1, 2, 3, 22],
   angles: [0, 33, 57, 71, 181.2],
@@ -63,8 +81,10 @@ const DENSE_LAYOUT: RimLayout = {
 };
 
 const SPARSE_LAYOUT: RimLayout = {
+  ...DATE_PATH,
   hasSpines: false,
-  maxFaceOutOffset: MAX_SPARSE_ENTRY_COUNT,
+  hasNowSlot: false,
+  maxFaceOutOffset: MAX_SPARSE_ENTRY_COUNT + 1,
   offsets: [0, 1, 2, 3, 10],
   angles: [0, 33, 57, 76, 195],
   coverWidths: [TOP_COVER_SIZE.width, 60, 44, 34, 34],
@@ -80,8 +100,37 @@ export interface BookPose {
   height: number;
 }
 
-export function selectRimLayout(rimEntryCount: number): RimLayout {
-  return rimEntryCount > MAX_SPARSE_ENTRY_COUNT ? DENSE_LAYOUT : SPARSE_LAYOUT;
+export function selectRimLayout(
+  rimEntryCount: number,
+  hasNowSlot = false,
+): RimLayout {
+  const isDense = rimEntryCount > MAX_SPARSE_ENTRY_COUNT;
+  return { ...(isDense ? DENSE_LAYOUT : SPARSE_LAYOUT), hasNowSlot };
+}
+
+/** Blends `layout` into `NOW_KEYFRAMES` as the Now slot nears the top. */
+export function getLayoutAtPosition(
+  layout: RimLayout,
+  position: number,
+): RimLayout {
+  'worklet';
+  const weight = 1 - Math.abs(position);
+  if (!layout.hasNowSlot || weight <= 0) {
+    return layout;
+  }
+  const blendKeyframes = (name: keyof typeof NOW_KEYFRAMES): number[] =>
+    layout[name].map(
+      (value, index) =>
+        value + ((NOW_KEYFRAMES[name][index] ?? value) - value) * weight,
+    );
+  return {
+    ...layout,
+    angles: blendKeyframes('angles'),
+    coverWidths: blendKeyframes('coverWidths'),
+    heights: blendKeyframes('heights'),
+    dateXs: blendKeyframes('dateXs'),
+    dateYs: blendKeyframes('dateYs'),
+  };
 }
 
 /** Covers are mounted before they turn face out, since renders lag the animation. */
@@ -149,7 +198,11 @@ export function getBookPose(
 /** The angle of the boundary between the shelf and the pile. */
 export function getNowAngle(layout: RimLayout, position: number): number {
   'worklet';
-  return getAngleAtOffset(layout, -0.5 - position);
+  const nowPosition = layout.hasNowSlot ? 0 : -0.5;
+  return getAngleAtOffset(
+    getLayoutAtPosition(layout, position),
+    nowPosition - position,
+  );
 }
 
 /** A date fades out halfway between the offsets at which its format changes. */
@@ -177,8 +230,7 @@ export function getDatePose(
   }
   const spread =
     1 + (Math.max(0, MIN_TEXT_SCALE - scale) * OUTWARD_SHIFT_RATIO) / scale;
-  const x =
-    interpolateLinear(distance, DATE_PATH.offsets, DATE_PATH.xs) * spread;
-  const y = interpolateLinear(distance, DATE_PATH.offsets, DATE_PATH.ys);
+  const x = interpolateLinear(distance, DATE_OFFSETS, layout.dateXs) * spread;
+  const y = interpolateLinear(distance, DATE_OFFSETS, layout.dateYs);
   return { x: offset < 0 ? -x : x, y, rotation: 0, opacity };
 }

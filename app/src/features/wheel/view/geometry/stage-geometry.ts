@@ -4,7 +4,7 @@
  */
 export const STAGE = { width: 400, height: 494, centerX: 200, centerY: 294 };
 
-export const FIVE_RING_RADIUS = 95;
+export const FIVE_RING_RADIUS = 100;
 export const FACE_RADIUS = 130;
 /** The outer edge of the ring, on which the books stand. */
 export const RIM_RADIUS = 138;

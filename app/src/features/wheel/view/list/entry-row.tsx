@@ -1,4 +1,4 @@
-import Star from 'lucide-react-native/icons/star';
+import Award from 'lucide-react-native/icons/award';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,7 +43,7 @@ export const EntryRow = memo(function EntryRow({
         <View style={styles.marks}>
           {isPending && <PendingBadge fontSize={12} />}
           {entry.isPrivate && <Icon glyph={Lock} size={17} color="textMuted" />}
-          {isInFive && <Icon glyph={Star} size={19} color="gold" />}
+          {isInFive && <Icon glyph={Award} size={19} color="gold" />}
           {isShared && <SharedBadge size={22} />}
         </View>
       }

@@ -1,5 +1,5 @@
 import { FIVE_SLOT_COUNT } from '@book-lovers/core/limits';
-import Star from 'lucide-react-native/icons/star';
+import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../../ui/controls/icon';
@@ -13,7 +13,7 @@ import { StageButton } from './stage-button';
 import { StageAnchor, StageLayer } from './stage-layout';
 import { StageText } from './stage-text';
 
-const COVER_WIDTH = 32;
+const COVER_WIDTH = 29;
 const PLATE_CENTER = getPolarPoint(180, FIVE_RING_RADIUS + 2);
 
 const useStyles = createStylesHook((colors) => ({
@@ -76,7 +76,7 @@ export function FiveRing({
               width={width}
               onPress={onEditFive}
             >
-              <Icon glyph={Star} size={14 * scale} color="gold" />
+              <Icon glyph={Award} size={15 * scale} color="gold" />
             </EmptySlot>
           )}
         </StageAnchor>

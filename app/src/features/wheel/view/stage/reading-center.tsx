@@ -1,5 +1,4 @@
 import { formatCount } from '@book-lovers/core/text/format-count';
-import { MAX_PROGRESS } from '@book-lovers/core/wheel/wheel-entry';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,17 +15,28 @@ import { StageButton } from './stage-button';
 import { StageAnchor, StageLayer } from './stage-layout';
 import { StageText } from './stage-text';
 
-/** The cover width for one, two and three tiles. */
-const COVER_WIDTHS = [64, 54, 40] as const;
-const MAX_TILE_COUNT = COVER_WIDTHS.length;
-const TILES_CENTER = { x: 0, y: -6 };
+/** The tiles for one, two and three books. The first is the largest, and in front. */
+const TILE_LAYOUTS = [
+  [{ x: 0, width: 86 }],
+  [
+    { x: -33, width: 80 },
+    { x: 43, width: 60 },
+  ],
+  [
+    { x: 0, width: 76 },
+    { x: -52, width: 52 },
+    { x: 52, width: 52 },
+  ],
+];
+const MAX_TILE_COUNT = TILE_LAYOUTS.length;
+const TILE_CENTER_Y = -5;
+const MORE_TILE = { x: 60, width: 36 };
+const EMPTY_SLOT_WIDTH = 64;
 /** Below this scale, the caption's minimum font size overlaps the five. */
 const MIN_CAPTION_SCALE = 0.65;
-const CAPTION_CENTER = { x: 0, y: 61 };
+const CAPTION_CENTER = { x: 0, y: 73 };
 
 const useStyles = createStylesHook((colors) => ({
-  tiles: { flexDirection: 'row', alignItems: 'center' },
-  tile: { alignItems: 'center' },
   moreTile: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -34,18 +44,6 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
-  },
-  progressTrack: {
-    position: 'absolute',
-    bottom: -7,
-    height: 3,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
-  },
-  progressBar: {
-    height: 3,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.text,
   },
 }));
 
@@ -70,32 +68,37 @@ function ReadingTiles({
       ? reading.slice(0, MAX_TILE_COUNT - 1)
       : reading;
   const hiddenCount = reading.length - visibleEntries.length;
-  const width = (COVER_WIDTHS[reading.length - 1] ?? COVER_WIDTHS[2]) * scale;
+  const tiles =
+    TILE_LAYOUTS[Math.min(reading.length, MAX_TILE_COUNT) - 1] ?? [];
+  const moreTileWidth = MORE_TILE.width * scale;
 
   return (
-    <View style={[styles.tiles, { gap: 6 * scale }]}>
-      {visibleEntries.map((entry) => (
-        <View key={entry.id} style={[styles.tile, { width }]}>
-          <CoverButton
-            contents={contents}
-            entry={entry}
-            width={width}
-            onSelect={onSelectEntry}
-          />
-          {entry.progress ? (
-            <View style={[styles.progressTrack, { width }]}>
-              <View
-                style={[
-                  styles.progressBar,
-                  { width: (width * entry.progress) / MAX_PROGRESS },
-                ]}
+    <>
+      {tiles.map(({ x, width }, index) => {
+        const entry = visibleEntries[index];
+        return (
+          entry && (
+            <StageAnchor
+              key={entry.id}
+              center={{ x, y: TILE_CENTER_Y }}
+              scale={scale}
+              zIndex={MAX_TILE_COUNT - index}
+            >
+              <CoverButton
+                contents={contents}
+                entry={entry}
+                width={width * scale}
+                onSelect={onSelectEntry}
               />
-            </View>
-          ) : null}
-        </View>
-      ))}
+            </StageAnchor>
+          )
+        );
+      })}
       {hiddenCount > 0 && (
-        <View style={[styles.tile, { width }]}>
+        <StageAnchor
+          center={{ x: MORE_TILE.x, y: TILE_CENTER_Y }}
+          scale={scale}
+        >
           <StageButton
             aria-label={`Show ${formatCount(hiddenCount, 'more book')}`}
             onPress={onShowAll}
@@ -103,7 +106,7 @@ function ReadingTiles({
             <View
               style={[
                 styles.moreTile,
-                { width, height: width / COVER_ASPECT_RATIO },
+                { width: moreTileWidth, aspectRatio: COVER_ASPECT_RATIO },
               ]}
             >
               <StageText variant="name" size={15 * scale}>
@@ -111,9 +114,9 @@ function ReadingTiles({
               </StageText>
             </View>
           </StageButton>
-        </View>
+        </StageAnchor>
       )}
-    </View>
+    </>
   );
 }
 
@@ -132,7 +135,7 @@ function EmptyCenter({
       <EmptySlot
         label="Choose what you are reading now"
         color="outline"
-        width={COVER_WIDTHS[0] * scale}
+        width={EMPTY_SLOT_WIDTH * scale}
         onPress={() => ownerActions.onAddBook('reading')}
       >
         <StageText variant="quote" color="textMuted" size={12 * scale}>
@@ -181,9 +184,7 @@ export function ReadingCenter(props: ReadingCenterProps): ReactNode {
               </StageText>
             </StageAnchor>
           )}
-          <StageAnchor center={TILES_CENTER} scale={scale}>
-            <ReadingTiles {...props} />
-          </StageAnchor>
+          <ReadingTiles {...props} />
         </>
       )}
     </StageLayer>

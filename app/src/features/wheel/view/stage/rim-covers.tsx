@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getSpineHeightRatio } from '../canvas/spine-design';
 import {
   getBookPose,
+  getLayoutAtPosition,
   getMountRadius,
   TOP_COVER_SIZE,
 } from '../geometry/rim-geometry';
@@ -13,7 +14,7 @@ import {
   RIM_RADIUS,
   scaleSize,
 } from '../geometry/stage-geometry';
-import { listRimWindow } from '../wheel-contents';
+import { getPileStartIndex, listRimWindow } from '../wheel-contents';
 import type { OwnerActions, RimState, SelectEntry } from '../wheel-types';
 import { CoverButton } from './cover-button';
 import { EmptySlot } from './empty-slot';
@@ -54,7 +55,11 @@ function RimItem({
   const { layout } = rim;
   const { position } = rim.motion;
   const poseStyle = useAnimatedStyle(() => {
-    const pose = getBookPose(layout, rimIndex - position.get(), heightRatio);
+    const pose = getBookPose(
+      getLayoutAtPosition(layout, position.get()),
+      rimIndex - position.get(),
+      heightRatio,
+    );
     return {
       opacity: pose.coverWidth > 0 ? 1 : 0,
       transform: [
@@ -98,6 +103,7 @@ export function RimCovers({
 }: RimCoversProps): ReactNode {
   const { contents, focusIndex, layout } = rim;
   const coverWidth = TOP_COVER_SIZE.width * scale;
+  const pileStartIndex = getPileStartIndex(contents);
   const mountedItems = listRimWindow(
     contents,
     focusIndex,
@@ -112,7 +118,7 @@ export function RimCovers({
     {
       state: 'pile',
       caption: 'a book\nto read',
-      rimIndex: contents.pile.length,
+      rimIndex: pileStartIndex + contents.pile.length,
     },
   ] as const;
 
@@ -129,7 +135,7 @@ export function RimCovers({
           <CoverButton
             contents={contents}
             entry={entry}
-            pileIndex={rimIndex}
+            pileIndex={rimIndex - pileStartIndex}
             width={coverWidth}
             isFocusable={isFaceOut(rim, rimIndex)}
             onSelect={onSelectEntry}

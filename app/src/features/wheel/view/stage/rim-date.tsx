@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { formatRimDate, formatShortRimDate } from '../entry-labels';
 import {
   getDatePose,
+  getLayoutAtPosition,
   MAX_FULL_DATE_OFFSET,
   MIN_TEXT_SCALE,
 } from '../geometry/rim-geometry';
@@ -60,7 +61,7 @@ export function RimDate(props: RimDateProps): ReactNode {
   const { position } = rim.motion;
   const poseStyle = useAnimatedStyle(() => {
     const { x, y, rotation, opacity } = getDatePose(
-      layout,
+      getLayoutAtPosition(layout, position.get()),
       rimIndex - position.get(),
       scale,
     );

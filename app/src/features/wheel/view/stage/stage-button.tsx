@@ -1,11 +1,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, type PressableProps, type ViewStyle } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
+import { GuardedPressable } from '../../../../ui/controls/touchable';
 import { MIN_TOUCH_SIZE } from '../../../../ui/theme';
 
 export const IsDraggingContext = createContext<SharedValue<boolean> | null>(
@@ -43,7 +39,7 @@ export function StageButton({
   }
 
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       {...props}
       onPress={handlePress}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCenteredFrame, type Point } from '../geometry/stage-geometry';
 
 /** Larger than any child, since Android drops touches outside a view's parent. */
-const ANCHOR_SIZE = { width: 180, height: 130 };
+const ANCHOR_SIZE = { width: 180, height: 140 };
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
@@ -31,6 +31,7 @@ export function StageLayer({ label, children }: StageLayerProps): ReactNode {
 interface StageAnchorProps {
   center: Point;
   scale: number;
+  zIndex?: number;
   children: ReactNode;
 }
 
@@ -38,10 +39,17 @@ interface StageAnchorProps {
 export function StageAnchor({
   center,
   scale,
+  zIndex,
   children,
 }: StageAnchorProps): ReactNode {
   return (
-    <View style={[styles.anchor, getCenteredFrame(center, ANCHOR_SIZE, scale)]}>
+    <View
+      style={[
+        styles.anchor,
+        getCenteredFrame(center, ANCHOR_SIZE, scale),
+        { zIndex },
+      ]}
+    >
       {children}
     </View>
   );

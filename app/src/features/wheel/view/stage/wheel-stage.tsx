@@ -8,6 +8,7 @@ import { useDesktopInput } from '../motion/use-desktop-input';
 import { useStageGesture } from '../motion/use-stage-gesture';
 import type { OwnerActions, RimState, SelectEntry } from '../wheel-types';
 import { FiveRing } from './five-ring';
+import { NowProgress } from './now-progress';
 import { PanelLabels } from './panel-labels';
 import { ReadingCenter } from './reading-center';
 import { ReadingGrid } from './reading-grid';
@@ -58,6 +59,13 @@ export function WheelStage({
               onSelectEntry={onSelectEntry}
               onAddBook={ownerActions?.onAddBook}
             />
+            {ownerActions && (
+              <NowProgress
+                rim={rim}
+                scale={scale}
+                onPress={ownerActions.onEditProgress}
+              />
+            )}
             {!isGridOpen && (
               <>
                 <FiveRing
