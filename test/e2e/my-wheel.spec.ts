@@ -42,6 +42,62 @@ test('acceptance 8: after reads of 14, 21 and 28 days, with one book in reading,
   await expectAccessible(page);
 });
 
+test.describe('with a current read', () => {
+  test.beforeEach(async ({ page, server }) => {
+    const ada = await server.createMember('Ada');
+    await addBook(ada, 'Beloved', 'reading');
+    await addBooks(ada, ['Circe', 'Emma'], 'pile');
+    await openAsMember(page, ada);
+    await expectTopBook(page, 'Beloved');
+  });
+
+  test('it has the largest cover at rest', async ({ page }) => {
+    const currentBox = await getBook(page, 'Beloved').boundingBox();
+
+    await expect
+      .poll(async () => (await getBook(page, 'Circe').boundingBox()).height)
+      .toBeLessThan(currentBox.height);
+  });
+
+  test('one tap opens its progress', async ({ page }) => {
+    await pressButton(page, 'Progress: mark your place');
+    await page.getByRole('radio', { name: 'By page' }).click();
+    await page.getByLabel('Page', { exact: true }).fill('120');
+    await page.getByLabel('Out of').fill('324');
+    await expectAccessible(page);
+
+    await pressButton(page, 'Save my place');
+
+    await expect(getWheel(page)).toContainText('page 120 of 324');
+  });
+
+  test('the front of the pile is one step away', async ({ page }) => {
+    await pressButton(page, 'Next book');
+
+    await expectTopBook(page, 'pile 1 of 2');
+  });
+});
+
+test('a long pile can be thinned out from the back of a distant book', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  const titles = Array.from({ length: 30 }, (_, index) => `Unread ${index}`);
+  await addBooks(ada, titles, 'pile');
+  await openAsMember(page, ada);
+  await pressButton(page, 'Pile, 30 books');
+  await openBook(page, 'Unread 29');
+  await pressButton(page, 'Help with a long pile');
+  await expectAccessible(page);
+
+  await pressButton(page, 'Thin it out');
+  await pressButton(page, 'Off the pile');
+  await pressButton(page, 'Later');
+
+  await expectTopBook(page, 'of 29');
+});
+
 test('an empty centre offers to start the front of the pile', async ({
   page,
   server,
@@ -157,6 +213,7 @@ test.describe('the list view', () => {
     await addBook(ada, 'Circe', 'shelf', {
       isInFive: true,
       note: 'Bought in Athens',
+      rating: 4.25,
     });
     await addBook(ada, 'Emma', 'pile');
     await openAsMember(page, ada);
@@ -192,8 +249,41 @@ test.describe('the list view', () => {
 
     await page.keyboard.type('athen');
 
-    await expect(page.getByRole('heading')).toHaveText(['My wheel', 'Shelf']);
+    await expect(page.getByRole('heading')).toHaveText([
+      'My wheel',
+      'In notes and tags',
+    ]);
     await expect(getBook(page, 'Circe')).toContainText('Bought in Athens');
+  });
+
+  test('forgives a slip in a title', async ({ page }) => {
+    await showList(page);
+
+    await page.getByRole('searchbox').fill('belovde');
+
+    await expect(getBook(page, 'Emma')).toBeHidden();
+    await expect(getBook(page, 'Beloved')).toBeVisible();
+  });
+
+  test('jumps to a section', async ({ page }) => {
+    await showList(page);
+
+    await page.getByRole('radio', { name: 'Shelf' }).click();
+
+    await expect(page.getByRole('heading')).toHaveText(['My wheel', 'Shelf']);
+  });
+
+  test('filters by rating until the filter is cleared', async ({ page }) => {
+    await showList(page);
+    await pressButton(page, 'Sort and filter');
+    await page.getByRole('checkbox', { name: '4 stars' }).click();
+    await expectAccessible(page);
+
+    await pressButton(page, 'Show 1 book');
+    await expect(page.getByRole('heading')).toHaveText(['My wheel', 'Shelf']);
+
+    await pressButton(page, 'Clear 4 stars');
+    await expect(getBook(page, 'Emma')).toBeVisible();
   });
 
   test('says when no book matches a search', async ({ page }) => {

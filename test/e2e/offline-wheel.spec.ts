@@ -3,10 +3,16 @@ import { addBook, fetchWheel, listTitles } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { getSearchResult, searchBooks, submitBook } from './support/add-book';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/navigation';
+import { openTab, pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
 import { setPageVisibility } from './support/visibility';
-import { getBook, openAddBook, openBook } from './support/wheel';
+import {
+  getBook,
+  openAddBook,
+  openBook,
+  pressMoreAction,
+  showList,
+} from './support/wheel';
 
 test.describe('with the service worker installed', () => {
   test.use({ serviceWorkers: 'allow' });
@@ -93,6 +99,73 @@ test("returning to the app shows another device's changes", async ({
   await setPageVisibility(page, 'visible');
 
   await expect(getBook(page, 'Ash')).toBeVisible();
+});
+
+test("returning to the tab shows another device's changes", async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await openAsMember(page, member);
+  await expect(page.getByText('Your wheel is empty')).toBeVisible();
+  await openTab(page, 'Rooms');
+  await addBook(member, 'Ash');
+
+  await openTab(page, 'My wheel');
+
+  await expect(getBook(page, 'Ash')).toBeVisible();
+});
+
+test("Refresh shows another device's changes", async ({ page, server }) => {
+  const member = await server.createMember();
+  await openAsMember(page, member);
+  await showList(page);
+  await pressButton(page, 'List menu');
+  await addBook(member, 'Ash');
+
+  await pressButton(page, 'Refresh');
+  await expect(page.getByText('Your wheel is up to date.')).toBeVisible();
+  await pressButton(page, 'Close');
+
+  await expect(getBook(page, 'Ash')).toBeVisible();
+});
+
+test('two reviews written on two devices can both be kept', async ({
+  page,
+  server,
+  setOffline,
+}) => {
+  const member = await server.createMember();
+  const { entryId } = await addBook(member, 'Ash');
+  await openAsMember(page, member);
+  await openBook(page, 'Ash');
+  await setOffline(page, true);
+  await pressMoreAction(page, 'Write a review');
+  await page.getByLabel('Your review').fill('On the train');
+  await pressButton(page, 'Save review');
+  await expect(page.getByText('Only you see this')).toBeVisible();
+  await pressButton(page, 'Close');
+  await sendChanges(member, [
+    {
+      type: 'setReview',
+      entryId,
+      review: 'At home',
+      isReviewShared: true,
+      isReviewSpoiler: false,
+      expectedReview: null,
+      wasShared: false,
+    },
+  ]);
+  await setOffline(page, false);
+
+  await pressButton(page, 'Review');
+  await pressButton(page, 'Keep both');
+
+  await expect
+    .poll(() => fetchWheel(member))
+    .toMatchObject({
+      shelf: [{ review: 'At home\n\nOn the train', isReviewShared: false }],
+    });
 });
 
 test('a note refused for a conflict can still be used', async ({

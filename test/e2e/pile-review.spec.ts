@@ -1,11 +1,17 @@
+import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
-import { addBooks, fetchWheel, listTitles } from '../support/wheel-helpers';
+import {
+  addBook,
+  addBooks,
+  fetchWheel,
+  listTitles,
+} from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
 import { setPageVisibility } from './support/visibility';
-import { getBook } from './support/wheel';
+import { getBook, openBook } from './support/wheel';
 
 const FIVE_TITLES = ['Ash', 'Birch', 'Cedar', 'Dock', 'Elm'];
 
@@ -79,6 +85,42 @@ test('"Off the pile" can be undone from the next prompt', async ({
   await pressButton(page, 'Later');
 
   await expect(getBook(page, 'Ash')).toHaveAccessibleName(/pile 1 of 2/);
+});
+
+test('"Off the pile" can be undone after "Later"', async ({ page, server }) => {
+  await openWithOldPile(page, server, ['Ash', 'Birch']);
+  await answerPrompt(page, 'Ash', 'Off the pile');
+  await answerPrompt(page, 'Birch', 'Later');
+  await expect(getPrompt(page)).toBeHidden();
+
+  await pressButton(page, 'Undo');
+
+  await expect(getBook(page, 'Ash')).toHaveAccessibleName(/pile 1 of 2/);
+});
+
+test('a book that was read before says so, and "Already read" keeps its date', async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await addBook(member, 'Ash', 'shelf', {
+    finishedOn: '2019-03',
+    note: 'From Mum',
+  });
+  await openAsMember(page, member);
+  await openBook(page, 'Ash');
+  await pressButton(page, 'Move to pile');
+  await expect(getBook(page, 'Ash')).toHaveAccessibleName(/up next$/);
+  await setPageVisibility(page, 'hidden');
+  await page.clock.setSystemTime(addDays(new Date(), 61));
+  await setPageVisibility(page, 'visible');
+  await expect(getPrompt(page)).toContainText(
+    '“Off the pile” removes it, with that read and your note.',
+  );
+
+  await answerPrompt(page, 'Ash', 'Already read');
+
+  await expect(getBook(page, 'Ash')).toHaveAccessibleName(/read March 2019$/);
 });
 
 test('after "Later", a return 30 minutes on prompts again', async ({

@@ -10,7 +10,7 @@ import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
-import { expectTopBook, getBook, getWheel } from './support/wheel';
+import { expectTopBook, getBook, getWheel, showList } from './support/wheel';
 
 function listTitles(prefix: string, count: number) {
   return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
@@ -156,6 +156,25 @@ test('the wheel keeps its position behind another tab', async ({ page }) => {
   await pressButton(page, 'Next book');
 
   await expectTopBook(page, 'pile 3 of 60');
+});
+
+test('the wheel keeps its position behind the list', async ({ page }) => {
+  await pressButton(page, 'Pile, 60 books');
+  await expectTopBook(page, 'pile 60 of 60');
+
+  await showList(page);
+  await pressButton(page, 'Show as wheel');
+
+  await expectTopBook(page, 'pile 60 of 60');
+});
+
+test('a second tap on the tab returns the wheel to Now', async ({ page }) => {
+  await pressButton(page, 'Pile, 60 books');
+  await expectTopBook(page, 'pile 60 of 60');
+
+  await openTab(page, 'My wheel');
+
+  await expectTopBook(page, 'pile 1 of 60');
 });
 
 test.describe('with reduced motion', () => {

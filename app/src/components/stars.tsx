@@ -4,6 +4,9 @@ import Svg, { Path } from 'react-native-svg';
 import { playHapticTick } from '../devices/haptics';
 import { Touchable } from '../ui/controls/touchable';
 import { MIN_TOUCH_SIZE, useColors } from '../ui/theme';
+import { formatRating } from './wheel-labels';
+
+export { formatRating };
 
 const STAR_NUMBERS = [1, 2, 3, 4, 5];
 /** In a 24 by 24 view box. */
@@ -22,11 +25,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
 });
-
-/** Formats as "1 star" or "4.25 stars". */
-export function formatRating(rating: number): string {
-  return rating === 1 ? '1 star' : `${Number(rating.toFixed(2))} stars`;
-}
 
 interface StarProps {
   /** Clamped to the range from 0 to 1. */

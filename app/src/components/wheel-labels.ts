@@ -3,7 +3,15 @@ import {
   formatPartialDate,
   formatShortMonth,
 } from '@book-lovers/core/dates/format-date';
-import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
+import { formatNumber } from '@book-lovers/core/text/format-count';
+import { getProgressPercent } from '@book-lovers/core/wheel/progress';
+import {
+  MAX_PROGRESS,
+  type EntryState,
+  type Read,
+  type WheelEntry,
+} from '@book-lovers/core/wheel/wheel-entry';
+import type { ColorName } from '../ui/theme';
 
 const LONG_AGO = 'long ago';
 
@@ -11,12 +19,21 @@ export const STATE_LABELS: Record<EntryState, string> = {
   pile: 'On your pile',
   reading: 'Reading now',
   shelf: 'On your shelf',
+  stopped: "Didn't finish",
 };
 
 export const SHORT_STATE_LABELS: Record<EntryState, string> = {
   pile: 'Pile',
   reading: 'Reading',
   shelf: 'Shelf',
+  stopped: "Didn't finish",
+};
+
+export const STATE_COLORS: Record<EntryState, ColorName> = {
+  pile: 'pile',
+  reading: 'danger',
+  shelf: 'shelf',
+  stopped: 'textMuted',
 };
 
 /** Formats as "12 March 2026", "March 2026" or "long ago". */
@@ -42,4 +59,49 @@ export function formatSeries({
     return null;
   }
   return seriesNumber === null ? series : `${series}, book ${seriesNumber}`;
+}
+
+/** Formats as "3 March 2026 to 12 March 2026", "from 3 March 2026" or "long ago". */
+export function formatReadDates({
+  startedOn,
+  endedOn,
+}: Pick<Read, 'startedOn' | 'endedOn'>): string {
+  if (startedOn === null || startedOn === endedOn) {
+    return formatFinishDate(endedOn);
+  }
+  const start = formatPartialDate(startedOn);
+  return endedOn === null
+    ? `from ${start}`
+    : `${start} to ${formatPartialDate(endedOn)}`;
+}
+
+type EntryProgress = Pick<WheelEntry, 'book'> &
+  Partial<Pick<WheelEntry, 'progress' | 'progressPage'>>;
+
+/** Formats as "page 120 of 288" or "42% read". Returns null if no progress is set. */
+export function formatProgress({
+  book,
+  progress,
+  progressPage,
+}: EntryProgress): string | null {
+  if (!progressPage) {
+    return progress ? `${progress}% read` : null;
+  }
+  const page = `page ${formatNumber(progressPage)}`;
+  return book.pageCount === null
+    ? page
+    : `${page} of ${formatNumber(book.pageCount)}`;
+}
+
+export function getProgressFraction({
+  book,
+  progress = 0,
+  progressPage = null,
+}: EntryProgress): number {
+  return getProgressPercent({ book, progress, progressPage }) / MAX_PROGRESS;
+}
+
+/** Formats as "1 star" or "4.25 stars". */
+export function formatRating(rating: number): string {
+  return rating === 1 ? '1 star' : `${Number(rating.toFixed(2))} stars`;
 }

@@ -14,14 +14,14 @@ function getTopBookCaption(page: Page) {
 function getBookButtons(scope: Page | Locator, title: string) {
   const escapedTitle = title.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
   return scope.getByRole('button', {
-    name: new RegExp(`^${escapedTitle}( by .+)?, (pile|read)`),
+    name: new RegExp(`^${escapedTitle}( by .+)?, (pile|read|didn't finish)`),
   });
 }
 
 /**
  * A face-out cover, or a row of the list view. Its accessible name reads
  * "Emma by Jane Austen, pile 2 of 5, in about 6 weeks" (or "reading now", or
- * "read March 2026"), then any of "in the five", "shared", "private", "pending".
+ * "read March 2026"), then any of "4 stars", "in the five", "shared", "private", "pending".
  */
 export function getBook(page: Page, title: string, section?: WheelSection) {
   const scope = section
@@ -34,6 +34,12 @@ export function getBook(page: Page, title: string, section?: WheelSection) {
 export async function openBook(page: Page, title: string) {
   await getBook(page, title).click();
   return page.getByRole('dialog');
+}
+
+/** Presses an action that is under "More" on the open back of a book. */
+export async function pressMoreAction(page: Page, name: string) {
+  await pressButton(page, 'More');
+  await pressButton(page, name);
 }
 
 export async function showList(page: Page) {

@@ -1,34 +1,54 @@
 import { formatCount } from '@book-lovers/core/text/format-count';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import type { ApiOutputs } from '../../../data/api/api-client';
+import { useIsOnline } from '../../../state/connection/connection-provider';
+import { useTRPC } from '../../../state/connection/trpc';
 import { Avatar } from '../../../ui/controls/avatar';
 import { Text } from '../../../ui/controls/text';
-import { createStylesHook, MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/controls/touchable';
-import { useIsOnline } from '../../../state/connection/connection-provider';
-import { useBookReaders } from './use-book-readers';
+import { createStylesHook, MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
+
+type Readers = ApiOutputs['people']['listReaders'];
+
+const MAX_AVATAR_COUNT = 5;
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    minHeight: MIN_TOUCH_SIZE + SPACING.sm,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    paddingTop: SPACING.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
+  rule: {
+    alignSelf: 'center',
+    width: 48,
+    height: 1,
+    marginTop: SPACING.xs,
+    backgroundColor: colors.outline,
   },
+  // As tall when loading as when loaded, so that no button moves under a finger.
+  readers: { minHeight: 80, justifyContent: 'center' },
+  avatars: { flexDirection: 'row', justifyContent: 'center' },
   avatar: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
     justifyContent: 'center',
   },
-  summary: { flexGrow: 1, flexBasis: 120 },
 }));
 
-function describeReaders(readingCount: number): string {
+/** `bookId` is null for a book that the server has not resolved yet. */
+export function useBookReaders(
+  bookId: string | null,
+): UseQueryResult<Readers, unknown> {
+  const trpc = useTRPC();
+  return useQuery(
+    trpc.people.listReaders.queryOptions(bookId ? { bookId } : skipToken),
+  );
+}
+
+function describeReaders({ readingCount }: Readers): string {
   return readingCount === 0
     ? 'No one else is reading this right now.'
     : `${formatCount(readingCount, 'member is', 'members are')} reading this`;
@@ -51,7 +71,7 @@ export function BookReaders({
 
   function getSummary(): string {
     if (data) {
-      return describeReaders(data.readingCount);
+      return describeReaders(data);
     }
     if (!isOnline) {
       return "You'll see who else is reading this when you're back online.";
@@ -67,20 +87,25 @@ export function BookReaders({
   }
 
   return (
-    <View style={styles.row}>
-      {data?.readers.map((reader) => (
-        <Touchable
-          key={reader.id}
-          aria-label={`Open ${reader.displayName}'s wheel`}
-          onPress={() => openMemberWheel(reader.id)}
-          style={styles.avatar}
-        >
-          <Avatar member={reader} size={38} />
-        </Touchable>
-      ))}
-      <Text variant="caption" color="textMuted" style={styles.summary}>
-        {getSummary()}
-      </Text>
-    </View>
+    <>
+      <View style={styles.rule} />
+      <View style={styles.readers}>
+        <View style={styles.avatars}>
+          {data?.readers.slice(0, MAX_AVATAR_COUNT).map((reader) => (
+            <Touchable
+              key={reader.id}
+              aria-label={`Open ${reader.displayName}'s wheel`}
+              onPress={() => openMemberWheel(reader.id)}
+              style={styles.avatar}
+            >
+              <Avatar member={reader} size={36} />
+            </Touchable>
+          ))}
+        </View>
+        <Text variant="caption" color="textMuted" align="center">
+          {getSummary()}
+        </Text>
+      </View>
+    </>
   );
 }

@@ -1,43 +1,75 @@
+import type { ChangeInput } from '@book-lovers/core/wheel/wheel-change';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import type { LayoutRectangle } from 'react-native';
+import { ProgressSheet } from '../../../components/progress-sheet';
+import { useWheelEntry } from '../../../state/wheel/use-wheel';
 import { Button } from '../../../ui/controls/button';
 import { Notice } from '../../../ui/layout/notice';
 import { SwapSheet } from '../five/swap-sheet';
-import { useActionRunner } from '../../../state/wheel/use-action-runner';
-import { useWheel, useWheelEntry } from '../../../state/wheel/use-wheel';
-import { ActionGrid } from './action-grid';
 import { BookReaders } from './book-readers';
 import { DatesSheet } from './dates-sheet';
-import { listEntryActions } from './entry-actions';
-import { EntryNote } from './entry-note';
+import { DetailsSheet } from './details-sheet';
+import { EntryRecord } from './entry-record';
 import { EntryStatus } from './entry-status';
+import { FinishSheet } from './finish-sheet';
 import { FlipCard } from './flip-card';
+import { HistorySheet } from './history-sheet';
+import { MoreSheet } from './more-sheet';
 import { NoteSheet } from './note-sheet';
-import { useEntryCommands, type EntrySheetName } from './use-entry-commands';
+import { OtherBookSheet } from './other-book-sheet';
+import { ReviewSheet } from './review-sheet';
+import type { EntrySheetName, EntrySheetProps } from './sheet-props';
+import { TagsSheet } from './tags-sheet';
+import { useEntryActions } from './use-entry-actions';
 
-const SHEETS = { note: NoteSheet, dates: DatesSheet, swap: SwapSheet };
+const SHEETS: Record<EntrySheetName, ComponentType<EntrySheetProps>> = {
+  more: MoreSheet,
+  note: NoteSheet,
+  review: ReviewSheet,
+  tags: TagsSheet,
+  progress: ProgressSheet,
+  dates: DatesSheet,
+  history: HistorySheet,
+  details: DetailsSheet,
+  otherBook: OtherBookSheet,
+  swap: SwapSheet,
+};
 
 interface CardProps {
   /** The tapped cover, in window coordinates. */
   originRect?: LayoutRectangle;
+  /** Given for a pile book whose turn is far off. */
+  onHelpWithPile?: () => void;
   onClose: () => void;
 }
 
 function LoadedEntryCard({
   entry,
   originRect,
+  onHelpWithPile,
   onClose,
 }: CardProps & { entry: WheelEntry }): ReactNode {
-  const { pile } = useWheel();
   const [sheetName, setSheetName] = useState<EntrySheetName | null>(null);
-  const runner = useActionRunner();
-  const commands = useEntryCommands(entry, runner, {
+  const [finish, setFinish] = useState<{
+    undoInput: ChangeInput | null;
+  } | null>(null);
+  const { actions, errorMessage } = useEntryActions(entry, {
     onClose,
     onOpenSheet: setSheetName,
+    onFinish: (undoInput) => setFinish({ undoInput }),
   });
-  const [mainAction, ...otherActions] = listEntryActions(entry, pile, commands);
-  const isNoteVisible = entry.isNoteShared && !entry.isPrivate;
+  if (finish) {
+    return (
+      <FinishSheet
+        entry={entry}
+        undoInput={finish.undoInput}
+        onClose={onClose}
+      />
+    );
+  }
+  const [mainAction, ...otherActions] = actions;
+  const bookId = entry.book.id;
   const OpenSheet = sheetName && SHEETS[sheetName];
 
   return (
@@ -46,24 +78,36 @@ function LoadedEntryCard({
         book={entry.book}
         originRect={originRect}
         isCovered={sheetName !== null}
+        actions={otherActions}
+        onShowMore={() => setSheetName('more')}
         onClose={onClose}
       >
         <EntryStatus entry={entry} />
-        {entry.note !== null && (
-          <EntryNote
-            note={entry.note}
-            caption={isNoteVisible ? 'Shown to members' : 'Only you see this'}
+        {onHelpWithPile && (
+          <Button
+            label="Help with a long pile"
+            variant="plain"
+            isCompact
+            onPress={onHelpWithPile}
           />
         )}
-        <BookReaders bookId={entry.book.id} onNavigate={onClose} />
+        <EntryRecord
+          entry={entry}
+          onEditProgress={() => setSheetName('progress')}
+        />
+        <BookReaders bookId={bookId} onNavigate={onClose} />
         <Button {...mainAction} />
-        {runner.refusal !== null && (
-          <Notice tone="error" message={runner.refusal} />
+        {errorMessage !== null && (
+          <Notice tone="error" message={errorMessage} />
         )}
-        <ActionGrid actions={otherActions} />
       </FlipCard>
       {OpenSheet && (
-        <OpenSheet entry={entry} onClose={() => setSheetName(null)} />
+        <OpenSheet
+          entry={entry}
+          onOpenSheet={setSheetName}
+          onClose={() => setSheetName(null)}
+          onCloseCard={onClose}
+        />
       )}
     </>
   );

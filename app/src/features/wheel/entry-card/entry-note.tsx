@@ -1,23 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/controls/button';
 import { Text } from '../../../ui/controls/text';
-import { createStylesHook, SPACING } from '../../../ui/theme';
 
-const COLLAPSED_LINE_COUNT = 4;
-/** A longer note starts collapsed, so that the book's actions stay in view. */
-const MAX_SHORT_NOTE_LENGTH = 200;
+const COLLAPSED_LINE_COUNT = 3;
+/** A longer text starts collapsed, so that the book's actions stay in view. */
+const MAX_SHORT_NOTE_LENGTH = 140;
 
-const useStyles = createStylesHook((colors) => ({
-  note: {
-    gap: 2,
-    paddingLeft: SPACING.md,
-    borderLeftWidth: 2,
-    borderLeftColor: colors.border,
-  },
+const styles = StyleSheet.create({
+  note: { gap: 2 },
   footer: { flexDirection: 'row', alignItems: 'center' },
   caption: { flex: 1, minWidth: 0 },
-}));
+});
 
 function isLongNote(note: string): boolean {
   return (
@@ -28,26 +22,33 @@ function isLongNote(note: string): boolean {
 
 interface EntryNoteProps {
   note: string;
-  /** Says who wrote the note, or who can see it. */
+  /** Says who wrote the text, or who can see it. */
   caption: string;
 }
 
+/** A note or a review. A short one is centred like a blurb. */
 export function EntryNote({ note, caption }: EntryNoteProps): ReactNode {
-  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = isLongNote(note);
   const isCollapsed = isCollapsible && !isExpanded;
+  const align = isCollapsible ? undefined : 'center';
   return (
     <View style={styles.note}>
       <Text
         variant="quote"
+        align={align}
         selectable={!isCollapsed}
         numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
       >
         {note}
       </Text>
       <View style={styles.footer}>
-        <Text variant="caption" color="textMuted" style={styles.caption}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          align={align}
+          style={styles.caption}
+        >
           {caption}
         </Text>
         {isCollapsible && (

@@ -1,44 +1,19 @@
 import { formatPartialDate } from '@book-lovers/core/dates/format-date';
 import { formatNumber } from '@book-lovers/core/text/format-count';
-import {
-  formatFinishDate,
-  STATE_LABELS,
-} from '../../../components/wheel-labels';
+import { listFinishedReads } from '@book-lovers/core/wheel/reads';
 import { formatTurn } from '@book-lovers/core/wheel/turns';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Text } from '../../../ui/controls/text';
-import { createStylesHook, RADIUS, SPACING } from '../../../ui/theme';
-import { useAnnouncement } from '../../../ui/use-announcement';
+import {
+  formatFinishDate,
+  STATE_COLORS,
+  STATE_LABELS,
+} from '../../../components/wheel-labels';
 import { useWheel, type Wheel } from '../../../state/wheel/use-wheel';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { CardStatus } from './card-status';
 
-const STATE_COLORS = {
-  pile: 'pile',
-  reading: 'danger',
-  shelf: 'shelf',
-} as const;
-
-const useStyles = createStylesHook((colors) => ({
-  labels: {
-    minHeight: SPACING.xl,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    gap: SPACING.xs,
-  },
-  state: { flexGrow: 1 },
-  badge: {
-    paddingHorizontal: SPACING.sm,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADIUS.pill,
-  },
-}));
-
-function describeEntry(entry: WheelEntry, wheel: Wheel): string {
-  const { startedOn, finishedOn } = entry;
+function describeEntry(entry: WheelEntry, wheel: Wheel): string | null {
   switch (entry.state) {
     case 'pile': {
       const { pile, reading, daysPerBook } = wheel;
@@ -48,51 +23,46 @@ function describeEntry(entry: WheelEntry, wheel: Wheel): string {
         readingCount: reading.length,
         daysPerBook,
       });
-      return pileIndex < 0 ? '' : `No. ${formatNumber(pileIndex + 1)}, ${turn}`;
+      return pileIndex < 0
+        ? null
+        : `No. ${formatNumber(pileIndex + 1)}, ${turn}`;
     }
     case 'reading':
-      return [
-        startedOn && `Started ${formatPartialDate(startedOn)}`,
-        finishedOn && `Last read ${formatPartialDate(finishedOn)}`,
-      ]
-        .filter(Boolean)
-        .join('\n');
+      return entry.startedOn && `Started ${formatPartialDate(entry.startedOn)}`;
     case 'shelf':
-      return `Finished ${formatFinishDate(finishedOn)}`;
+      return `Finished ${formatFinishDate(entry.finishedOn)}`;
+    case 'stopped': {
+      const stoppedOn = entry.reads.at(-1)?.endedOn;
+      return stoppedOn ? `Stopped ${formatPartialDate(stoppedOn)}` : null;
+    }
   }
 }
 
-/** Where the book is on the wheel, its turn or date, and its badges. */
+function describeEarlierReads(entry: WheelEntry): string | false {
+  const readCount = listFinishedReads(entry).length;
+  return entry.state === 'shelf'
+    ? readCount > 1 && `read ${readCount} times`
+    : readCount > 0 && `last read ${formatFinishDate(entry.finishedOn)}`;
+}
+
+/** Where the book is on the wheel, its turn or date, and its marks. */
 export function EntryStatus({ entry }: { entry: WheelEntry }): ReactNode {
-  const styles = useStyles();
   const wheel = useWheel();
   const description = describeEntry(entry, wheel);
   useAnnouncement(description);
-  const badges = [
+  const details = [
+    describeEarlierReads(entry),
     entry.fiveSlot !== null && 'in your five',
     entry.isPrivate && 'private',
     wheel.pendingEntryIds.has(entry.id) && 'pending',
-  ].filter((badge) => badge !== false);
+  ].filter((detail) => detail !== false);
 
   return (
-    <View>
-      <View style={styles.labels}>
-        <Text
-          variant="overline"
-          color={STATE_COLORS[entry.state]}
-          style={styles.state}
-        >
-          {STATE_LABELS[entry.state]}
-        </Text>
-        {badges.map((badge) => (
-          <View key={badge} style={styles.badge}>
-            <Text variant="caption" color="textMuted">
-              {badge}
-            </Text>
-          </View>
-        ))}
-      </View>
-      {description !== '' && <Text variant="prose">{description}</Text>}
-    </View>
+    <CardStatus
+      label={STATE_LABELS[entry.state]}
+      color={STATE_COLORS[entry.state]}
+      lines={description ? [description] : []}
+      details={details}
+    />
   );
 }

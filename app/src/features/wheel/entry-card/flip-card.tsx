@@ -1,17 +1,16 @@
-import type { Book } from '@book-lovers/core/books/book';
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type LayoutRectangle,
-} from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  hasBookPage,
+  useOpenBookPage,
+} from '../../../components/use-open-book-page';
+import { GuardedPressable } from '../../../ui/controls/touchable';
 import { Cover } from '../../../ui/cover/cover';
 import { Overlay } from '../../../ui/overlays/overlay';
 import { createStylesHook, SPACING } from '../../../ui/theme';
-import { BackCover } from './back-cover';
+import { BackCover, type BackCoverProps } from './back-cover';
 import { useFlipAnimation } from './use-flip-animation';
 
 const useStyles = createStylesHook((colors) => ({
@@ -26,14 +25,11 @@ const useStyles = createStylesHook((colors) => ({
   front: { position: 'absolute', pointerEvents: 'none' },
 }));
 
-interface FlipCardProps {
-  book: Book;
+interface FlipCardProps extends Omit<BackCoverProps, 'onOpenBookPage'> {
   /** The tapped cover, in window coordinates. */
   originRect?: LayoutRectangle;
   /** True while a sheet is open over the card. */
   isCovered?: boolean;
-  onClose: () => void;
-  children: ReactNode;
 }
 
 /** Turns a cover round into its back, which shows `children`. Open while mounted. */
@@ -42,10 +38,11 @@ export function FlipCard({
   originRect,
   isCovered,
   onClose,
-  children,
+  ...backCoverProps
 }: FlipCardProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const openBookPage = useOpenBookPage();
   const { coverRect, closeCard, ...flip } = useFlipAnimation(
     originRect,
     onClose,
@@ -56,6 +53,11 @@ export function FlipCard({
   };
   const coverPosition = { left: coverRect.x, top: coverRect.y };
 
+  function leaveForBookPage(): void {
+    onClose();
+    openBookPage(book);
+  }
+
   return (
     <Overlay
       label={book.title}
@@ -64,7 +66,7 @@ export function FlipCard({
     >
       <View style={[styles.container, safeAreaStyle]}>
         <Animated.View style={[StyleSheet.absoluteFill, flip.backdropStyle]}>
-          <Pressable
+          <GuardedPressable
             aria-hidden
             tabIndex={-1}
             onPress={closeCard}
@@ -75,9 +77,12 @@ export function FlipCard({
           onLayout={flip.handleCardLayout}
           style={[styles.card, flip.backStyle]}
         >
-          <BackCover book={book} onClose={closeCard}>
-            {children}
-          </BackCover>
+          <BackCover
+            {...backCoverProps}
+            book={book}
+            onOpenBookPage={hasBookPage(book) ? leaveForBookPage : undefined}
+            onClose={closeCard}
+          />
         </Animated.View>
         <Animated.View style={[styles.front, coverPosition, flip.frontStyle]}>
           <Cover book={book} width={coverRect.width} />

@@ -1,40 +1,37 @@
 import { MAX_NOTE_LENGTH } from '@book-lovers/core/limits';
-import { noteFormSchema } from '@book-lovers/core/wheel/wheel-change';
-import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
+import { createNoteFormSchema } from '@book-lovers/core/wheel/entry-schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import {
+  InlineRefusal,
+  useInlineSubmit,
+} from '../../../components/inline-refusal';
 import { Button } from '../../../ui/controls/button';
 import { FormField } from '../../../ui/forms/form-field';
 import { FormSheet } from '../../../ui/forms/form-sheet';
-import { Notice } from '../../../ui/layout/notice';
-import { SwitchRow } from '../../../ui/controls/switch-row';
-import { useActionRunner } from '../../../state/wheel/use-action-runner';
-import { useWheelActions } from '../../../state/wheel/use-wheel-actions';
-import { EntryNote } from './entry-note';
+import type { EditorProps } from './sheet-props';
+import { ConcurrentEdit, SharingSwitch } from './text-fields';
 
-interface NoteSheetProps {
-  entry: WheelEntry;
-  onClose: () => void;
-}
-
-export function NoteSheet({ entry, onClose }: NoteSheetProps): ReactNode {
-  const { setNote } = useWheelActions();
-  const { refusal, runAction } = useActionRunner();
-  const [initialNote] = useState(entry.note);
+export function NoteSheet({ entry, onClose }: EditorProps): ReactNode {
+  const { submitChange, refusal } = useInlineSubmit();
+  const [wasShared] = useState(entry.isNoteShared);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(noteFormSchema),
-    defaultValues: {
-      note: initialNote ?? '',
-      isNoteShared: entry.isNoteShared,
-    },
+    resolver: zodResolver(createNoteFormSchema(entry.note)),
+    defaultValues: { note: entry.note ?? '', isNoteShared: wasShared },
   });
-  const { field: sharingField } = useController({
-    control,
-    name: 'isNoteShared',
-  });
+  const { field: sharing } = useController({ control, name: 'isNoteShared' });
   const saveNote = handleSubmit((form) =>
-    runAction(setNote(entry, form), onClose),
+    submitChange(
+      {
+        type: 'setNote',
+        entryId: entry.id,
+        ...form,
+        expectedNote: entry.note,
+        wasShared,
+      },
+      { onSaved: onClose },
+    ),
   );
 
   return (
@@ -44,19 +41,12 @@ export function NoteSheet({ entry, onClose }: NoteSheetProps): ReactNode {
       onClose={onClose}
       footer={
         <>
-          {refusal !== null && <Notice tone="error" message={refusal} />}
+          <InlineRefusal refusal={refusal} />
           <Button label="Save note" onPress={() => void saveNote()} />
         </>
       }
     >
-      {entry.note !== null &&
-        entry.note !== initialNote &&
-        !formState.isSubmitted && (
-          <EntryNote
-            note={entry.note}
-            caption="Just written on another device. Saving replaces it."
-          />
-        )}
+      {!formState.isSubmitting && <ConcurrentEdit text={entry.note} />}
       <FormField
         control={control}
         name="note"
@@ -66,15 +56,10 @@ export function NoteSheet({ entry, onClose }: NoteSheetProps): ReactNode {
         multiline
         autoFocus
       />
-      <SwitchRow
-        label="Show to members"
-        description={
-          entry.isPrivate
-            ? 'No one sees it while this book is private.'
-            : 'They see it when they turn this book round on your wheel.'
-        }
-        value={sharingField.value}
-        onValueChange={sharingField.onChange}
+      <SharingSwitch
+        entry={entry}
+        value={sharing.value}
+        onChange={sharing.onChange}
       />
     </FormSheet>
   );

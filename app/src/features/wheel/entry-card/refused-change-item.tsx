@@ -1,45 +1,69 @@
-import type { WheelChange } from '@book-lovers/core/wheel/wheel-change';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
-  getTypedNote,
+  createRefusal,
+  isPrivacyOverride,
+  type Refusal,
+} from '@book-lovers/core/wheel/refusals';
+import type { WheelChange } from '@book-lovers/core/wheel/wheel-change';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { InlineRefusal } from '../../../components/inline-refusal';
+import {
+  getTypedText,
   type QueuedChange,
 } from '../../../data/wheel/queued-change';
-import { useDevices } from '../../../devices/devices-context';
+import {
+  useDismissRefusal,
+  useWheelEntry,
+} from '../../../state/wheel/use-wheel';
 import { Button } from '../../../ui/controls/button';
 import { ListRow } from '../../../ui/controls/list-row';
-import { Notice } from '../../../ui/layout/notice';
 import { Text } from '../../../ui/controls/text';
 import { SPACING } from '../../../ui/theme';
-import { useActionRunner } from '../../../state/wheel/use-action-runner';
-import { useWheelEntry } from '../../../state/wheel/use-wheel';
-import { useWheelActions } from '../../../state/wheel/use-wheel-actions';
-import { EntryNote } from './entry-note';
+import { RefusalWithCombine } from './combine-offer';
+import { UnsavedText } from './unsaved-text';
 
 const CHANGE_LABELS: Record<WheelChange['type'], string> = {
   addBook: 'Add book',
+  editBook: 'Edit title and details',
+  chooseBook: 'Not this book',
+  separateBook: 'Not this book',
+  combineEntries: 'Combine the two',
+  dismissMergeNotice: 'Dismiss a notice',
   startReading: 'Start reading',
   readAgain: 'Read again',
   markRead: 'Mark read',
+  stopReading: "Didn't finish",
   moveToPile: 'Move to pile',
+  undoMove: 'Undo',
   setNote: 'Edit note',
+  setReview: 'Edit review',
+  setRating: 'Give stars',
+  setTags: 'Edit tags',
   setDates: 'Edit dates',
+  saveRead: 'Save a read',
+  removeRead: 'Remove a read',
   setPrivacy: 'Change privacy',
   setProgress: 'Set your place',
+  setPage: 'Set your place',
   reorderPile: 'Reorder the pile',
   keepOnPile: 'Keep',
   keepAllOnPile: 'Keep all the rest',
   removeEntry: 'Remove',
-  restoreEntry: 'Undo',
+  restoreEntry: 'Put back',
   addToFive: 'Add to five',
+  moveInFive: 'Reorder the five',
   removeFromFive: 'Take out of five',
 };
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  dismissButton: { alignSelf: 'flex-start' },
 });
+
+/** True if the change took effect, but privately. */
+export function wasKeptPrivate({ refusal }: QueuedChange): boolean {
+  return refusal !== null && isPrivacyOverride(refusal);
+}
 
 export function RefusedChangeItem({
   queued,
@@ -47,26 +71,18 @@ export function RefusedChangeItem({
   queued: QueuedChange;
 }): ReactNode {
   const { change } = queued;
-  const { sharing } = useDevices();
-  const { setNote, dismissRefusal } = useWheelActions();
-  const { refusal, setRefusal, runAction } = useActionRunner();
+  const dismissRefusal = useDismissRefusal();
+  const [dismissalError, setDismissalError] = useState<Refusal | null>(null);
   const entry = useWheelEntry('entryId' in change ? change.entryId : null);
-  const note = getTypedNote(change);
-  const copyNote = useMutation({
-    mutationFn: (text: string) => sharing.copyText(text),
-    onError: () =>
-      setRefusal("That couldn't be copied. Select the text instead."),
-  });
+  const refusal = createRefusal(
+    queued.refusal ?? 'invalidChange',
+    queued.duplicateEntryId,
+  );
+  const isSaved = wasKeptPrivate(queued);
+  const unsavedText = isSaved ? null : getTypedText(change);
 
   function dismissChange(): void {
-    runAction(dismissRefusal(change.id));
-  }
-
-  function saveNote(): void {
-    if (entry && note !== null) {
-      const isNoteShared = change.type === 'setNote' && change.isNoteShared;
-      runAction(setNote(entry, { note, isNoteShared }), dismissChange);
-    }
+    void dismissRefusal(change.id).then(setDismissalError);
   }
 
   return (
@@ -78,36 +94,34 @@ export function RefusedChangeItem({
         {queued.bookTitle ?? 'Your pile'}
       </Text>
       <View style={styles.details}>
-        <Text color="danger">{queued.refusal}</Text>
-        {note !== null && <EntryNote note={note} caption="Your unsaved note" />}
-        {note !== null && entry?.note ? (
-          <EntryNote note={entry.note} caption="On the book now" />
-        ) : null}
-        {refusal !== null && <Notice tone="error" message={refusal} />}
-        <View style={styles.buttons}>
-          {note !== null && entry && (
-            <Button
-              label="Use the unsaved note"
-              variant="secondary"
-              isCompact
-              onPress={saveNote}
-            />
-          )}
-          {note !== null && (
-            <Button
-              label={copyNote.isSuccess ? 'Copied' : 'Copy it'}
-              variant="secondary"
-              isCompact
-              onPress={() => copyNote.mutate(note)}
-            />
-          )}
+        {entry && refusal.duplicateEntryId !== null ? (
+          <RefusalWithCombine
+            entry={entry}
+            refusal={refusal}
+            onCombined={dismissChange}
+          />
+        ) : (
+          <Text color={isSaved ? 'textMuted' : 'danger'}>
+            {refusal.message}
+          </Text>
+        )}
+        {unsavedText === null ? (
           <Button
-            label={note === null ? 'Dismiss' : 'Discard it'}
-            variant={note === null ? 'secondary' : 'danger'}
+            label="Dismiss"
+            variant="secondary"
             isCompact
             onPress={dismissChange}
+            style={styles.dismissButton}
           />
-        </View>
+        ) : (
+          <UnsavedText
+            change={change}
+            text={unsavedText}
+            entry={entry}
+            onResolved={dismissChange}
+          />
+        )}
+        <InlineRefusal refusal={dismissalError} />
       </View>
     </ListRow>
   );

@@ -5,15 +5,23 @@ import { Button } from '../../../ui/controls/button';
 import { Notice } from '../../../ui/layout/notice';
 import { Sheet } from '../../../ui/overlays/sheet';
 import { useRefusedChanges } from '../../../state/wheel/use-wheel';
-import { RefusedChangeItem } from './refused-change-item';
+import { RefusedChangeItem, wasKeptPrivate } from './refused-change-item';
 
 function RefusalNotice({ changes }: { changes: QueuedChange[] }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const unsavedCount = changes.filter(
+    (queued) => !wasKeptPrivate(queued),
+  ).length;
+  const hasUnsaved = unsavedCount > 0;
   return (
     <>
       <Notice
-        tone="error"
-        message={`${formatCount(changes.length, 'change')} couldn't be saved.`}
+        tone={hasUnsaved ? 'error' : 'info'}
+        message={
+          hasUnsaved
+            ? `${formatCount(unsavedCount, 'change')} couldn't be saved.`
+            : `${formatCount(changes.length, 'change was', 'changes were')} kept private.`
+        }
         action={
           <Button
             label="Review"
@@ -24,7 +32,10 @@ function RefusalNotice({ changes }: { changes: QueuedChange[] }): ReactNode {
         }
       />
       {isSheetOpen && (
-        <Sheet title="Not saved" onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          title={hasUnsaved ? 'Not saved' : 'Kept private'}
+          onClose={() => setIsSheetOpen(false)}
+        >
           {changes.map((queued) => (
             <RefusedChangeItem key={queued.change.id} queued={queued} />
           ))}

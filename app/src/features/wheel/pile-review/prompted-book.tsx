@@ -3,6 +3,7 @@ import { formatPartialDate } from '@book-lovers/core/dates/format-date';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatSeries } from '../../../components/wheel-labels';
 import { Cover } from '../../../ui/cover/cover';
 import { Text } from '../../../ui/controls/text';
 import { SPACING } from '../../../ui/theme';
@@ -25,6 +26,7 @@ export function PromptedBook({
   promptCount,
 }: PromptedBookProps): ReactNode {
   const { book } = entry;
+  const series = formatSeries(book);
   const pileDate = formatPartialDate(toLocalDate(new Date(entry.movedAt)));
   useAnnouncement(book.title);
 
@@ -40,6 +42,11 @@ export function PromptedBook({
         <Text variant="name" numberOfLines={3}>
           {book.title}
         </Text>
+        {series !== null && (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {series}
+          </Text>
+        )}
         <Text color="textMuted" numberOfLines={2}>
           {book.authors.join(', ')}
         </Text>

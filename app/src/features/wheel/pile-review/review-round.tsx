@@ -1,144 +1,193 @@
-import {
-  isPromptDue,
-  MAX_PROMPTS_PER_OPEN,
-} from '@book-lovers/core/wheel/prompts';
+import { listChangedEntryIds } from '@book-lovers/core/wheel/redirect-change';
+import type { ChangeInput } from '@book-lovers/core/wheel/wheel-change';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
-import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import {
+  InlineRefusal,
+  useInlineSubmit,
+} from '../../../components/inline-refusal';
+import { useSubmitChange } from '../../../state/wheel/use-submit-change';
+import { useRefusedChanges } from '../../../state/wheel/use-wheel';
 import { Button } from '../../../ui/controls/button';
-import { DOUBLE_TAP_MS } from '../../../ui/controls/double-tap-guard';
 import { Notice } from '../../../ui/layout/notice';
 import { Sheet } from '../../../ui/overlays/sheet';
+import { useShowToast } from '../../../ui/overlays/toast';
 import { SPACING } from '../../../ui/theme';
-import { useDebouncedValue } from '../../../ui/forms/use-debounced-value';
-import { useShowUndoToast } from '../entry-card/use-undo-toast';
-import { useActionRunner } from '../../../state/wheel/use-action-runner';
-import { useWheel } from '../../../state/wheel/use-wheel';
 import {
-  useWheelActions,
-  type ActionResult,
-} from '../../../state/wheel/use-wheel-actions';
+  formatConfirmation,
+  type ConfirmedChange,
+} from '../entry-card/confirmations';
+import { formatEarlierReadWarning } from './earlier-read-warning';
 import { PromptedBook } from './prompted-book';
+
+const MAX_UNDO_COUNT = 3;
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: SPACING.sm },
 });
 
-/** Asks about the due books at the front of the pile, one at a time. */
-export function ReviewRound({ openedAt }: { openedAt: Date }): ReactNode {
-  const { pile } = useWheel();
-  const actions = useWheelActions();
-  const showUndoToast = useShowUndoToast();
-  const { refusal, runAction } = useActionRunner();
-  const [answeredIds, setAnsweredIds] = useState<string[]>([]);
-  const [removedEntry, setRemovedEntry] = useState<WheelEntry | null>(null);
-  const [isDismissed, setIsDismissed] = useState(false);
-  // The second tap of a double tap must not answer the next prompt.
-  const isPromptNew =
-    useDebouncedValue(answeredIds, DOUBLE_TAP_MS) !== answeredIds;
+interface Move {
+  entryId: string;
+  message: string;
+  undoInput: ChangeInput;
+}
 
-  const dueEntries = useMemo(() => {
-    const isOver = isDismissed || answeredIds.length >= MAX_PROMPTS_PER_OPEN;
-    return isOver
-      ? []
-      : pile.filter(
-          (entry) =>
-            isPromptDue(entry, openedAt) && !answeredIds.includes(entry.id),
-        );
-  }, [pile, openedAt, answeredIds, isDismissed]);
-  const [entry] = dueEntries;
+interface ReviewRoundProps {
+  entries: readonly WheelEntry[];
+  maxPromptCount: number;
+  canKeepAll?: boolean;
+  onEnd: () => void;
+}
+
+/**
+ * Asks about `entries`, one at a time. The sheet would cover a toast, so it shows
+ * each move's Undo itself, and hands them to toasts when the round ends.
+ */
+export function ReviewRound({
+  entries,
+  maxPromptCount,
+  canKeepAll,
+  onEnd,
+}: ReviewRoundProps): ReactNode {
+  const showToast = useShowToast();
+  const submitUndo = useSubmitChange();
+  const { submitChange, refusal } = useInlineSubmit();
+  const refusedIds = useRefusedChanges().flatMap(({ change }) =>
+    listChangedEntryIds(change),
+  );
+  const [answeredIds, setAnsweredIds] = useState<string[]>([]);
+  const [submittedMoves, setSubmittedMoves] = useState<Move[]>([]);
+
+  const remainingEntries = entries.filter(
+    ({ id }) => !answeredIds.includes(id),
+  );
+  const [entry] = remainingEntries;
   if (!entry) {
     return null;
   }
-  const dueCount = answeredIds.length + dueEntries.length;
-  const promptCount = Math.min(dueCount, MAX_PROMPTS_PER_OPEN);
+  const entryId = entry.id;
+  const moves = submittedMoves.filter(
+    (move) => !refusedIds.includes(move.entryId),
+  );
+  const entryCount = answeredIds.length + remainingEntries.length;
+  const promptCount = Math.min(entryCount, maxPromptCount);
   const promptNumber = answeredIds.length + 1;
+  const warning = formatEarlierReadWarning(entry);
 
-  const answerPrompt = (result: ActionResult, onSuccess?: () => void): void =>
-    runAction(result, () => {
-      setAnsweredIds([...answeredIds, entry.id]);
-      setRemovedEntry(null);
-      onSuccess?.();
+  const endRound = (undoableMoves: Move[]): void => {
+    onEnd();
+    for (const { entryId: key, message, undoInput } of undoableMoves) {
+      const action = {
+        label: 'Undo',
+        onPress: () => void submitUndo(undoInput),
+      };
+      showToast({ key, message, action, shouldSurviveNavigation: true });
+    }
+  };
+  const advanceRound = (undoableMoves: Move[]): void => {
+    setAnsweredIds([...answeredIds, entryId]);
+    setSubmittedMoves(undoableMoves);
+    if (promptNumber === promptCount) {
+      endRound(undoableMoves);
+    }
+  };
+  const moveEntry = (input: ConfirmedChange): void => {
+    const message = formatConfirmation(input, entry);
+    void submitChange(input, {
+      onSaved: (undoInput) =>
+        advanceRound(
+          undoInput ? [...moves, { entryId, message, undoInput }] : moves,
+        ),
     });
-  // The next prompt would cover a toast, so it shows Undo itself.
-  const offerUndo = (): void =>
-    promptNumber < promptCount ? setRemovedEntry(entry) : showUndoToast(entry);
-  const endRound = (): void => setIsDismissed(true);
+  };
+  const undoMove = (move: Move): void => {
+    void submitChange(move.undoInput, {
+      onSaved: () => setSubmittedMoves(moves.filter((other) => other !== move)),
+    });
+  };
 
   const answers: ComponentProps<typeof Button>[] = [
     {
       label: 'Keep',
-      onPress: () => answerPrompt(actions.keepOnPile(entry.id)),
+      onPress: () =>
+        void submitChange(
+          { type: 'keepOnPile', entryId },
+          { onSaved: () => advanceRound(moves) },
+        ),
     },
     {
       label: 'Read now',
       variant: 'secondary',
-      onPress: () => answerPrompt(actions.startReading(entry.id)),
+      onPress: () => moveEntry({ type: 'startReading', entryId }),
     },
     {
       label: 'Already read',
       variant: 'secondary',
-      onPress: () => answerPrompt(actions.markRead(entry.id, null)),
+      onPress: () => moveEntry({ type: 'markRead', entryId, finishedOn: null }),
     },
     {
       label: 'Off the pile',
       variant: 'danger',
-      onPress: () => answerPrompt(actions.removeEntry(entry), offerUndo),
+      onPress: () =>
+        moveEntry({ type: 'removeEntry', entryId, expected: entry }),
     },
   ];
   const buttons = (
     <View style={styles.buttons}>
       {answers.map((answer) => (
-        <Button
-          key={answer.label}
-          {...answer}
-          isDisabled={isPromptNew}
-          style={styles.button}
-        />
+        <Button key={answer.label} {...answer} style={styles.button} />
       ))}
-      {dueCount > promptCount && (
+      {canKeepAll && entryCount > promptCount && (
         <Button
           label="Keep all the rest"
           variant="plain"
           style={styles.button}
-          onPress={() => runAction(actions.keepAllOnPile(), endRound)}
+          onPress={() =>
+            void submitChange(
+              { type: 'keepAllOnPile' },
+              { onSaved: () => endRound(moves) },
+            )
+          }
         />
       )}
       <Button
         label="Later"
         variant="plain"
         style={styles.button}
-        onPress={endRound}
+        onPress={() => endRound(moves)}
       />
     </View>
   );
 
   return (
-    <Sheet title="Still want to read it?" onClose={endRound} footer={buttons}>
-      {removedEntry && (
+    <Sheet
+      title="Still want to read it?"
+      onClose={() => endRound(moves)}
+      footer={buttons}
+    >
+      {moves.slice(-MAX_UNDO_COUNT).map((move) => (
         <Notice
-          message={`Removed ${removedEntry.book.title}`}
+          key={move.entryId}
+          message={move.message}
           action={
             <Button
               label="Undo"
               variant="plain"
               isCompact
-              onPress={() =>
-                runAction(actions.restoreEntry(removedEntry), () =>
-                  setRemovedEntry(null),
-                )
-              }
+              onPress={() => undoMove(move)}
             />
           }
         />
-      )}
+      ))}
       <PromptedBook
         entry={entry}
         promptNumber={promptNumber}
         promptCount={promptCount}
       />
-      {refusal !== null && <Notice tone="error" message={refusal} />}
+      {warning !== null && <Notice message={warning} />}
+      <InlineRefusal refusal={refusal} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { formatNumber } from '@book-lovers/core/text/format-count';
 import {
   formatFinishDate,
+  formatRating,
   formatShortFinishDate,
 } from '../../../components/wheel-labels';
 import {
@@ -90,6 +91,8 @@ export function formatEntryStatus(
       return 'reading now';
     case 'shelf':
       return `read ${formatFinishDate(entry.finishedOn)}`;
+    case 'stopped':
+      return "didn't finish";
   }
 }
 
@@ -104,6 +107,7 @@ export function formatEntryLabel(
   return [
     authors.length > 0 ? `${title} by ${authors.join(' and ')}` : title,
     formatEntryStatus(contents, entry, pileIndex),
+    entry.rating !== null && formatRating(entry.rating),
     marks.isInFive && 'in the five',
     marks.isShared && 'shared',
     entry.isPrivate && 'private',

@@ -6,7 +6,12 @@ import type {
 
 /** An entry of any member's wheel. Only the viewer's own have the optional fields. */
 export type DisplayedEntry = PublicEntry &
-  Partial<Pick<WheelEntry, 'isPrivate' | 'progress'>>;
+  Partial<
+    Pick<
+      WheelEntry,
+      'isPrivate' | 'progress' | 'progressPage' | 'reads' | 'tags'
+    >
+  >;
 
 export type RimSection = 'pile' | 'shelf';
 
@@ -50,6 +55,16 @@ export function countRimEntries(contents: WheelContents): number {
 
 export function countEntries(contents: WheelContents): number {
   return countRimEntries(contents) + contents.reading.length;
+}
+
+/** Every loaded entry, also those that are off the ring. */
+export function listEntries({
+  reading,
+  pile,
+  shelf,
+  stopped,
+}: WheelContents): DisplayedEntry[] {
+  return [...reading, ...pile, ...shelf, ...stopped];
 }
 
 export function hasNowSlot(contents: WheelContents): boolean {
@@ -129,4 +144,10 @@ export function getEntryMarks(
     isPending: contents.pendingEntryIds?.has(entry.id) ?? false,
     isShared: contents.sharedBookIds?.has(entry.book.id ?? '') ?? false,
   };
+}
+
+export function hasUnloadedEntries(contents: WheelContents): boolean {
+  return (
+    countRimEntries(contents) > contents.pile.length + contents.shelf.length
+  );
 }

@@ -3,6 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookRow } from '../../../../components/book-row';
+import { Stars } from '../../../../components/stars';
+import {
+  formatProgress,
+  STATE_COLORS,
+} from '../../../../components/wheel-labels';
 import { Icon } from '../../../../ui/controls/icon';
 import { Text } from '../../../../ui/controls/text';
 import { SPACING } from '../../../../ui/theme';
@@ -17,6 +22,12 @@ import type { SelectEntry } from '../wheel-types';
 
 const styles = StyleSheet.create({
   marks: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   note: { fontSize: 14, lineHeight: 20 },
 });
 
@@ -34,6 +45,7 @@ export const EntryRow = memo(function EntryRow({
   onSelect,
 }: EntryRowProps): ReactNode {
   const { isInFive, isPending, isShared } = getEntryMarks(contents, entry);
+  const progressText = entry.state === 'reading' ? formatProgress(entry) : null;
   return (
     <BookRow
       book={entry.book}
@@ -48,12 +60,12 @@ export const EntryRow = memo(function EntryRow({
         </View>
       }
     >
-      <Text
-        variant="caption"
-        color={entry.state === 'reading' ? 'text' : entry.state}
-      >
-        {formatEntryStatus(contents, entry, pileIndex)}
-      </Text>
+      <View style={styles.status}>
+        <Text variant="caption" color={STATE_COLORS[entry.state]}>
+          {progressText ?? formatEntryStatus(contents, entry, pileIndex)}
+        </Text>
+        {entry.rating !== null && <Stars rating={entry.rating} size={12} />}
+      </View>
       {entry.note ? (
         <Text
           variant="quote"

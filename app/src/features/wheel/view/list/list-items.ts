@@ -1,12 +1,20 @@
-import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
+import {
+  listSearchTokens,
+  type SearchDocument,
+} from '@book-lovers/core/search/search-document';
+import { searchItems } from '@book-lovers/core/search/search-items';
 import type { DisplayedEntry, WheelContents } from '../wheel-contents';
+import { applyListOptions, type ListOptions } from './list-options';
 
-export type SectionTitle = 'Reading' | 'Five' | 'Pile' | 'Shelf';
+export interface ListSection {
+  title: string;
+  entries: readonly DisplayedEntry[];
+}
 
 interface HeadingItem {
   type: 'heading';
   key: string;
-  title: SectionTitle;
+  title: string;
   entryCount: number;
 }
 
@@ -14,51 +22,81 @@ interface EntryItem {
   type: 'entry';
   key: string;
   entry: DisplayedEntry;
-  /** The index in the unfiltered section, from which a pile book's turn follows. */
-  sectionIndex: number;
+  /** The index in the whole pile, from which a pile book's turn follows. */
+  pileIndex: number;
 }
 
 export type ListItem = HeadingItem | EntryItem;
 
+export const FIVE_TITLE = 'Five';
+export const PILE_TITLE = 'Pile';
+export const SHELF_TITLE = 'Shelf';
+
+/** The sections of the wheel that have any entry. */
+export function listSections(contents: WheelContents): ListSection[] {
+  return [
+    { title: 'Reading', entries: contents.reading },
+    {
+      title: FIVE_TITLE,
+      entries: contents.five.filter((entry) => entry !== null),
+    },
+    { title: PILE_TITLE, entries: contents.pile },
+    { title: SHELF_TITLE, entries: contents.shelf },
+    { title: "Didn't finish", entries: contents.stopped },
+  ].filter(({ entries }) => entries.length > 0);
+}
+
 /** Entries are immutable, so each is tokenized once, at the first search. */
-const tokensByEntry = new WeakMap<DisplayedEntry, string[]>();
+const documentsByEntry = new WeakMap<DisplayedEntry, SearchDocument>();
 
-function getEntryTokens(entry: DisplayedEntry): string[] {
-  let tokens = tokensByEntry.get(entry);
-  if (!tokens) {
-    const { book, note } = entry;
-    tokens = toSearchTokens([book.title, ...book.authors, note].join(' '));
-    tokensByEntry.set(entry, tokens);
+/** Includes the title and authors, so that a query can mix them with a note's words. */
+function getNoteDocument(entry: DisplayedEntry): SearchDocument {
+  let document = documentsByEntry.get(entry);
+  if (!document) {
+    const { book, note, tags = [] } = entry;
+    const alternativeTitles = note === null ? tags : [note, ...tags];
+    document = { tokens: listSearchTokens({ ...book, alternativeTitles }) };
+    documentsByEntry.set(entry, document);
   }
-  return tokens;
+  return document;
 }
 
-function isMatch(entry: DisplayedEntry, queryTokens: string[]): boolean {
-  return queryTokens.every((queryToken) =>
-    getEntryTokens(entry).some((token) => token.startsWith(queryToken)),
-  );
-}
-
-/**
- * Lists the entries whose title, authors or note match `query`, under headings.
- * A search omits the Five section, whose books also appear in another.
- */
-export function buildListItems(
-  contents: WheelContents,
+/** `bookMatches` in their order, then the other `entries` whose note or tags match `query`. */
+export function listSearchSections(
+  entries: readonly DisplayedEntry[],
+  bookMatches: readonly DisplayedEntry[],
   query: string,
-): ListItem[] {
-  const queryTokens = toSearchTokens(query);
-  const sections: [SectionTitle, (DisplayedEntry | null)[]][] = [
-    ['Reading', contents.reading],
-    ['Five', queryTokens.length === 0 ? contents.five : []],
-    ['Pile', contents.pile],
-    ['Shelf', contents.shelf],
+): ListSection[] {
+  const matchedEntries = new Set(bookMatches);
+  const annotatedEntries = entries.filter(
+    (entry) =>
+      !matchedEntries.has(entry) &&
+      (entry.note !== null || Boolean(entry.tags?.length)),
+  );
+  return [
+    { title: 'Best matches', entries: bookMatches },
+    {
+      title: 'In notes and tags',
+      entries: searchItems(annotatedEntries, query, getNoteDocument),
+    },
   ];
-  return sections.flatMap(([title, entries]): ListItem[] => {
-    const items = entries.flatMap((entry, sectionIndex): EntryItem[] =>
-      entry && isMatch(entry, queryTokens)
-        ? [{ type: 'entry', key: `${title}/${entry.id}`, entry, sectionIndex }]
-        : [],
+}
+
+/** Flattens `sections` into headings and rows, each section filtered and sorted. */
+export function buildListItems(
+  sections: ListSection[],
+  pile: readonly DisplayedEntry[],
+  options: ListOptions,
+): ListItem[] {
+  const pileIndexes = new Map(pile.map(({ id }, index) => [id, index]));
+  return sections.flatMap(({ title, entries }): ListItem[] => {
+    const items = applyListOptions(entries, options).map(
+      (entry): EntryItem => ({
+        type: 'entry',
+        key: `${title}/${entry.id}`,
+        entry,
+        pileIndex: pileIndexes.get(entry.id) ?? 0,
+      }),
     );
     return items.length === 0
       ? []
