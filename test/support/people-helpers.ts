@@ -8,6 +8,12 @@ import type { ScratchServer } from '../../dev/scratch-server';
 import { runAdminCommand } from '../../server/src/features/members/admin-commands';
 import { addBooks } from './wheel-helpers';
 
+export const NO_READERS = {
+  reading: { count: 0, members: [] },
+  shelf: { count: 0, members: [] },
+  pile: { count: 0, members: [] },
+};
+
 /** Creates a member with `titles` on their shelf. */
 export async function createReader(
   server: ScratchServer,

@@ -16,8 +16,15 @@ export const matchQuerySchema = z.object({
 });
 export type MatchQuery = z.infer<typeof matchQuerySchema>;
 
-interface SharedBook {
-  book: StoredBook;
+/** What two members have in common in one book, which neither disliked. */
+export interface MatchReason {
+  kind:
+    | 'bothFives'
+    | 'bothLoved'
+    | 'bothReading'
+    | 'bothRead'
+    | 'viewerReading'
+    | 'memberReading';
   /** Members for whom the book counts as shared, including these two. */
   readerCount: number;
 }
@@ -25,8 +32,10 @@ interface SharedBook {
 export interface Match {
   member: MemberSummary;
   sharedCount: number;
-  /** Up to three, the rarest first. */
-  rarestBooks: SharedBook[];
+  /** Up to three, the best reason first. */
+  books: StoredBook[];
+  /** About the first of `books`. Null if one of the two disliked each shared book. */
+  reason: MatchReason | null;
 }
 
 export interface MatchPage {
@@ -34,15 +43,5 @@ export interface MatchPage {
   nextCursor: MatchCursor | null;
 }
 
-/** Keeps one shared book in a one-book library from being a perfect match. */
-const TASTE_DAMPING = 2;
-
-/** The cosine similarity of two libraries, damped where few books are shared. */
-export function scoreTaste(
-  sharedCount: number,
-  ownBookCount: number,
-  otherBookCount: number,
-): number {
-  const similarity = sharedCount / Math.sqrt(ownBookCount * otherBookCount);
-  return (similarity * sharedCount) / (sharedCount + TASTE_DAMPING);
-}
+/** On a server of any size, a book with no more readers than this is rare. */
+export const MAX_RARE_READER_COUNT = 10;

@@ -4,12 +4,10 @@ import type { Database } from '../../platform/database/database';
 import type { Schema } from '../../platform/database/schema';
 import { isVisibleTo } from './visibility';
 
-const AVATAR_COUNT = 5;
-
 interface ReaderFilter {
   viewerId: string;
   bookId: string;
-  states: readonly Schema['shareable_entry']['state'][];
+  states: readonly Schema['public_entry']['state'][];
 }
 
 interface BookReaders {
@@ -17,25 +15,16 @@ interface BookReaders {
   members: MemberSummary[];
 }
 
-interface ReaderSummary {
-  /** Other members who are reading the book now. */
-  readingCount: number;
-  /** The first few of them. */
-  readers: MemberSummary[];
-  /** Other members who are reading the book or have read it. */
-  roomMemberCount: number;
-}
-
 function selectReaders(
   database: Database,
   { viewerId, bookId, states }: ReaderFilter,
-): SelectQueryBuilder<Schema, 'shareable_entry', object> {
+): SelectQueryBuilder<Schema, 'public_entry', object> {
   return database
-    .selectFrom('shareable_entry')
+    .selectFrom('public_entry')
     .where('book_id', '=', bookId)
     .where('state', 'in', states)
     .where('member_id', '<>', viewerId)
-    .where(isVisibleTo(viewerId, sql.ref('shareable_entry.member_id')));
+    .where(isVisibleTo(viewerId, sql.ref('public_entry.member_id')));
 }
 
 async function countReaders(
@@ -71,25 +60,4 @@ export async function listBookReaders(
       .execute(),
   ]);
   return { count, members };
-}
-
-export async function summarizeReaders(
-  database: Database,
-  viewerId: string,
-  bookId: string,
-): Promise<ReaderSummary> {
-  const [reading, roomMemberCount] = await Promise.all([
-    listBookReaders(database, {
-      viewerId,
-      bookId,
-      states: ['reading'],
-      limit: AVATAR_COUNT,
-    }),
-    countReaders(database, { viewerId, bookId, states: ['reading', 'shelf'] }),
-  ]);
-  return {
-    readingCount: reading.count,
-    readers: reading.members,
-    roomMemberCount,
-  };
 }

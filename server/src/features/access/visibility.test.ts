@@ -4,6 +4,7 @@ import {
   blockMember,
   createAdmin,
   fetchMatchNames,
+  NO_READERS,
 } from '../../../../test/support/people-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { addBook } from '../../../../test/support/wheel-helpers';
@@ -58,11 +59,9 @@ describe.each(Object.entries(HIDING_CAUSES))(
     test("is absent from a book's readers", async () => {
       const { viewer, bookId } = await createHiddenReader();
 
-      expect(await viewer.api.people.listReaders.query({ bookId })).toEqual({
-        readingCount: 0,
-        readers: [],
-        roomMemberCount: 0,
-      });
+      expect(await viewer.api.people.listReaders.query({ bookId })).toEqual(
+        NO_READERS,
+      );
     });
 
     test('has no wheel', async () => {

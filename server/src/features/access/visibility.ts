@@ -24,6 +24,20 @@ export function isVisibleTo(
   )`;
 }
 
+/** The SQL condition that `memberId` has a name and is not suspended. */
+export function isActiveMember(memberId: MemberIdOperand): RawBuilder<boolean> {
+  return isVisibleTo(sql`null`, memberId);
+}
+
+/** A query for the members whom a block in either direction hides from `viewerId`. */
+export function selectBlockedIds(viewerId: string): RawBuilder<string> {
+  return sql`
+    select blocked from block where blocker = ${viewerId}
+    union
+    select blocker from block where blocked = ${viewerId}
+  `;
+}
+
 /** The one error for a missing member and a hidden one. */
 export function createMemberNotFoundError(): TRPCError {
   return new TRPCError({
@@ -52,6 +66,26 @@ export function getVisibleMember(
   memberId: string,
 ): Promise<PublicMember> {
   return getMemberWhere(database, memberId, isVisibleTo(viewerId, memberId));
+}
+
+/** Like `getVisibleMember`, but an admin also sees a member with an open report. */
+export function getWheelOwner(
+  database: Database,
+  viewerId: string,
+  memberId: string,
+): Promise<PublicMember> {
+  const isUnderReview = sql`
+    display_name is not null
+    and exists (select from member as viewer where id = ${viewerId} and is_admin)
+    and exists (
+      select from report where reported_id = ${memberId} and resolved_at is null
+    )
+  `;
+  return getMemberWhere(
+    database,
+    memberId,
+    sql`(${isVisibleTo(viewerId, memberId)} or (${isUnderReview}))`,
+  );
 }
 
 /** For moderation only: a hidden member can still be blocked, reported or restored. */

@@ -53,6 +53,9 @@ test('an entry has only its public fields', async () => {
       finishedOn: '2020-03',
       fiveSlot: 1,
       note: 'Better every time.',
+      rating: null,
+      review: null,
+      isReviewSpoiler: false,
     },
   ]);
 });

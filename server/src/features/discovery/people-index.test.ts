@@ -23,7 +23,7 @@ test('a new process loads the existing libraries', async () => {
 
   const index = await startSecondIndex(server).getFreshIndex();
 
-  expect(index.countBooks(ada.id)).toBe(2);
+  expect(index.getLibrary(index.members.getIndex(ada.id))).toHaveLength(2);
 });
 
 test('a write that commits after a later transaction is not missed', async () => {
@@ -57,7 +57,7 @@ test("a deleted member no longer counts among a book's readers", async () => {
     .execute();
 
   expect(await fetchAllMatches(ada)).toMatchObject([
-    { rarestBooks: [{ readerCount: 2 }] },
+    { reason: { readerCount: 2 } },
   ]);
 });
 
@@ -66,11 +66,14 @@ test('tables restored under a running server are loaded again', async () => {
   const { database } = server.context;
   const ada = await createReader(server, 'Ada', ['Emma']);
   await createReader(server, 'Ben', ['Emma']);
-  await sql`create table backup as table wheel_entry`.execute(database);
+  const columns = sql`member_id, book_id, state, added_at, moved_at`;
+  await sql`create table backup as select ${columns} from wheel_entry`.execute(
+    database,
+  );
   await createReader(server, 'Cleo', ['Emma']);
   expect(await fetchAllMatches(ada)).toHaveLength(2);
 
-  await sql`truncate wheel_entry cascade; insert into wheel_entry table backup`.execute(
+  await sql`truncate wheel_entry cascade; insert into wheel_entry (${columns}) table backup`.execute(
     database,
   );
 

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../platform/context';
 import { coalesceCalls } from './index/coalesce-calls';
 import { LibraryIndex } from './index/library-index';
 import {
+  readBooks,
   readChanges,
   readLibraries,
   readMemberIds,
@@ -10,12 +11,15 @@ import {
 
 /** Bounds the backlog that a request has to wait for. */
 const REFRESH_INTERVAL_MS = 2000;
-/** About a megabyte of JSON, which blocks the event loop for a few milliseconds. */
+/** Each batch is one short statement, and blocks the event loop for milliseconds. */
 const MEMBERS_PER_BATCH = 200;
+const BOOKS_PER_BATCH = 1000;
 
 export interface PeopleIndex {
   /** Resolves once the index holds every write committed before this call. */
   getFreshIndex(): Promise<LibraryIndex>;
+  /** False during a full load. */
+  isReady(): boolean;
   close(): Promise<void>;
 }
 
@@ -28,34 +32,49 @@ export function startPeopleIndex({
   let checkpoint: Checkpoint | undefined;
   const shutdown = new AbortController();
 
-  async function loadLibraries(memberIds: string[]): Promise<void> {
-    for (let start = 0; start < memberIds.length; start += MEMBERS_PER_BATCH) {
+  function* iterateBatches(ids: string[], size: number): Generator<string[]> {
+    for (let start = 0; start < ids.length; start += size) {
       shutdown.signal.throwIfAborted();
-      const batch = memberIds.slice(start, start + MEMBERS_PER_BATCH);
-      for (const library of await readLibraries(database, batch)) {
-        index.setLibrary(library.memberId, library.bookIds);
-      }
+      yield ids.slice(start, start + size);
+    }
+  }
+
+  async function loadBooks(bookIds: string[]): Promise<void> {
+    for (const batch of iterateBatches(bookIds, BOOKS_PER_BATCH)) {
+      index.setBooks(await readBooks(database, batch));
+    }
+  }
+
+  async function loadLibraries(memberIds: string[]): Promise<void> {
+    for (const batch of iterateBatches(memberIds, MEMBERS_PER_BATCH)) {
+      const libraries = await readLibraries(database, batch);
+      const newBookIds = libraries.flatMap(({ bookIds }) =>
+        bookIds.filter((bookId) => !index.hasBook(bookId)),
+      );
+      await loadBooks([...new Set(newBookIds)]);
+      libraries.forEach((library) => index.setLibrary(library));
     }
   }
 
   // A batch may read writes later than the new checkpoint. The next refresh
-  // reads those members again, which is harmless.
+  // reads those rows again, which is harmless.
   async function refreshIndex(): Promise<LibraryIndex> {
     shutdown.signal.throwIfAborted();
-    const { changedMemberIds, hasDeletedMembers, ...nextCheckpoint } =
-      await readChanges(database, checkpoint?.snapshot ?? null);
+    const changes = await readChanges(database, checkpoint?.snapshot ?? null);
 
-    if (nextCheckpoint.storageId === checkpoint?.storageId) {
-      await loadLibraries(changedMemberIds);
+    if (changes.storageId === checkpoint?.storageId) {
+      await loadBooks(changes.changedBookIds.filter((id) => index.hasBook(id)));
+      await loadLibraries(changes.changedMemberIds);
     } else {
       checkpoint = undefined;
       index = new LibraryIndex();
       await loadLibraries(await readMemberIds(database));
+      index.finishLoad();
     }
-    if (hasDeletedMembers) {
+    if (changes.hasDeletedMembers) {
       index.retainMembers(new Set(await readMemberIds(database)));
     }
-    checkpoint = nextCheckpoint;
+    checkpoint = { snapshot: changes.snapshot, storageId: changes.storageId };
     return index;
   }
 
@@ -73,6 +92,7 @@ export function startPeopleIndex({
   const timer = setInterval(refreshInBackground, REFRESH_INTERVAL_MS).unref();
   return {
     getFreshIndex,
+    isReady: () => checkpoint !== undefined,
     async close() {
       clearInterval(timer);
       shutdown.abort();

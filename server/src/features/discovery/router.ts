@@ -1,40 +1,107 @@
+import {
+  bookInputSchema,
+  bookKeyInputSchema,
+  opinionQuerySchema,
+} from '@book-lovers/core/discovery/book-page';
 import { matchQuerySchema } from '@book-lovers/core/people/match';
 import { memberInputSchema } from '@book-lovers/core/people/member-summary';
-import { z } from 'zod';
 import { createRouter } from '../../platform/http/trpc';
-import { memberProcedure } from '../auth/procedures';
-import { getCommonBooks } from './common-books';
-import { listMatches } from './list-matches';
-import { getMemberWheel } from './member-wheel';
+import { createLimitedProcedure, memberProcedure } from '../auth/procedures';
+import { getBookPage } from './book-page/book-page';
+import {
+  listCloseWanters,
+  listOpinions,
+  listReaders,
+} from './book-page/book-readers';
+import { getCommonBooks } from './matches/common-books';
+import { listMatches } from './matches/list-matches';
+import { listOtherReaders } from './matches/other-readers';
+import { getMemberWheel, getMemberWheelPreview } from './member-wheel';
 import type { PeopleIndex } from './people-index';
-import { summarizeReaders } from '../access/readers';
-import { waitForIndex } from './wait-for-index';
+import { listSuggestions } from './suggestions/list-suggestions';
+import { dismissSuggestion, restoreSuggestion } from './suggestions/own-books';
+import { loadViewer } from './viewer';
 
 export function createPeopleRouter(peopleIndex: PeopleIndex) {
-  return createRouter({
-    listMatches: memberProcedure
-      .input(matchQuerySchema)
-      .query(async ({ ctx: { database, memberId }, input }) => {
-        const index = await waitForIndex(peopleIndex);
-        return listMatches({ database, index, viewerId: memberId }, input);
-      }),
+  /** Provides `ctx.viewer`. */
+  const viewerProcedure = memberProcedure.use(async ({ ctx, next }) => {
+    const viewer = await loadViewer(ctx.database, peopleIndex, ctx.memberId);
+    return next({ ctx: { viewer } });
+  });
+  /** For the calls whose cost grows with a whole wheel. */
+  const expensiveProcedure = createLimitedProcedure({
+    maxConcurrentCount: 4,
+    maxCountPerMinute: 300,
+    message: "That's a lot at once. Try again in a moment.",
+  });
 
-    getMemberWheel: memberProcedure
+  return createRouter({
+    listMatches: viewerProcedure
+      .input(matchQuerySchema)
+      .query(({ ctx, input }) => listMatches(ctx.database, ctx.viewer, input)),
+
+    listOtherReaders: memberProcedure.query(({ ctx }) =>
+      listOtherReaders(ctx.database, ctx.memberId),
+    ),
+
+    getMemberWheelPreview: memberProcedure
+      .input(memberInputSchema)
+      .query(({ ctx, input }) =>
+        getMemberWheelPreview(ctx, ctx.memberId, input.memberId),
+      ),
+
+    getMemberWheel: expensiveProcedure
       .input(memberInputSchema)
       .query(({ ctx, input }) =>
         getMemberWheel(ctx, ctx.memberId, input.memberId),
       ),
 
-    getCommonBooks: memberProcedure
+    getCommonBooks: viewerProcedure
       .input(memberInputSchema)
       .query(({ ctx, input }) =>
-        getCommonBooks(ctx.database, ctx.memberId, input.memberId),
+        getCommonBooks(ctx.database, ctx.viewer, input.memberId),
       ),
 
-    listReaders: memberProcedure
-      .input(z.object({ bookId: z.uuid() }))
+    getBookPage: viewerProcedure
+      .input(bookKeyInputSchema)
       .query(({ ctx, input }) =>
-        summarizeReaders(ctx.database, ctx.memberId, input.bookId),
+        getBookPage(ctx.database, ctx.viewer, input.bookKey),
+      ),
+
+    listReaders: viewerProcedure
+      .input(bookInputSchema)
+      .query(({ ctx, input }) =>
+        listReaders(ctx.database, ctx.viewer, input.bookId),
+      ),
+
+    listOpinions: viewerProcedure
+      .input(opinionQuerySchema)
+      .query(({ ctx, input }) => listOpinions(ctx.database, ctx.viewer, input)),
+
+    listCloseWanters: viewerProcedure
+      .input(bookInputSchema)
+      .query(({ ctx, input }) =>
+        listCloseWanters(ctx.database, ctx.viewer, input.bookId),
+      ),
+
+    listSuggestions: expensiveProcedure.query(
+      async ({ ctx: { database, memberId } }) =>
+        listSuggestions(
+          database,
+          await loadViewer(database, peopleIndex, memberId),
+        ),
+    ),
+
+    dismissSuggestion: memberProcedure
+      .input(bookInputSchema)
+      .mutation(({ ctx, input }) =>
+        dismissSuggestion(ctx.database, ctx.memberId, input.bookId),
+      ),
+
+    restoreSuggestion: memberProcedure
+      .input(bookInputSchema)
+      .mutation(({ ctx, input }) =>
+        restoreSuggestion(ctx.database, ctx.memberId, input.bookId),
       ),
   });
 }

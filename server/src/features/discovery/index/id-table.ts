@@ -1,7 +1,11 @@
-/** Numbers UUIDs from zero, so that typed arrays can refer to them. */
+/** Numbers ids from zero, so that typed arrays can refer to them. */
 export class IdTable {
   readonly ids: string[] = [];
   private readonly indexesById = new Map<string, number>();
+
+  findIndex(id: string): number | undefined {
+    return this.indexesById.get(id);
+  }
 
   /** Assigns the next index if `id` is new. */
   getIndex(id: string): number {

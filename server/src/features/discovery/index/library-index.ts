@@ -1,147 +1,140 @@
+import { BookTable, type IndexedBook } from './book-table';
 import { IdTable } from './id-table';
+import { summarizeLibrary, type LibrarySummary } from './library-summary';
+import { getIndex, packEntry, replaceIndex } from './packed-entry';
 import { PackedLists } from './packed-lists';
-import { hasValue, subtractValues } from './sorted-array';
 
-interface BookRarity {
-  bookId: string;
-  readerCount: number;
+export interface Library {
+  memberId: string;
+  bookIds: string[];
+  /** Parallel to `bookIds`. Null where a rating is missing or hidden. */
+  ratings: (number | null)[];
+  readingBookIds: string[];
+  fiveBookIds: string[];
 }
 
-/** Parallel arrays with an element for every member. */
-interface Overlaps {
-  memberIds: readonly string[];
-  bookCounts: readonly number[];
-  /** Zero for the viewer. */
-  sharedCounts: Uint32Array;
+function subtractEntries(entries: Int32Array, others: Int32Array): Int32Array {
+  const otherSet = new Set(others);
+  return entries.filter((entry) => !otherSet.has(entry));
 }
 
-/** An in-memory copy of `shareable_entry`: each member's books and each book's readers. */
+/**
+ * An in-memory copy of the entries that count as shared: each member's books and
+ * each book's readers. It holds only what every member may see.
+ */
 export class LibraryIndex {
-  private readonly members = new IdTable();
-  private readonly books = new IdTable();
-  /** Each list is ascending. */
-  private readonly booksByMember = new PackedLists();
-  /** Built on the first read, when the length of each list is known. */
-  private readersByBook: PackedLists | undefined;
+  readonly members = new IdTable();
+  readonly books = new BookTable();
+  /** A column for each field, by member index: a scan of objects misses the cache. */
+  readonly summaries: Record<keyof LibrarySummary, number[]> = {
+    size: [],
+    meanRating: [],
+    meanSquareRating: [],
+  };
+  private nonEmptyLibraryCount = 0;
+  private readonly libraries = new PackedLists();
+  /** Built by `finishLoad`, when the length of each list is known. */
+  private readerLists: PackedLists | undefined;
 
-  setLibrary(memberId: string, bookIds: string[]): void {
-    const memberIndex = this.members.getIndex(memberId);
-    const newBooks = new Int32Array(
-      bookIds.map((bookId) => this.books.getIndex(bookId)),
-    ).sort();
+  hasBook(bookId: string): boolean {
+    return this.books.bookIds.findIndex(bookId) !== undefined;
+  }
 
-    if (this.readersByBook) {
-      const oldBooks = this.booksByMember.getValues(memberIndex);
-      for (const bookIndex of subtractValues(oldBooks, newBooks)) {
-        this.readersByBook.removeValue(bookIndex, memberIndex);
-      }
-      for (const bookIndex of subtractValues(newBooks, oldBooks)) {
-        this.readersByBook.addValue(bookIndex, memberIndex);
+  setBooks(books: IndexedBook[]): void {
+    const readerIndexes = new Set<number>();
+    for (const book of books) {
+      for (const reader of this.getReaders(this.books.setBook(book))) {
+        readerIndexes.add(getIndex(reader));
       }
     }
-    this.booksByMember.setValues(memberIndex, newBooks);
+    readerIndexes.forEach((memberIndex) => this.updateSummary(memberIndex));
+  }
+
+  /** Each of the library's books must have been passed to `setBooks`. */
+  setLibrary(library: Library): void {
+    const readingBookIds = new Set(library.readingBookIds);
+    const fiveBookIds = new Set(library.fiveBookIds);
+    const entries = library.bookIds.map((bookId, offset) =>
+      packEntry(this.books.bookIds.getIndex(bookId), {
+        rating: library.ratings[offset] ?? null,
+        isReading: readingBookIds.has(bookId),
+        isInFive: fiveBookIds.has(bookId),
+      }),
+    );
+    this.setEntries(
+      this.members.getIndex(library.memberId),
+      new Int32Array(entries).sort(),
+    );
   }
 
   /** Empties the library of every member who is not in `memberIds`. */
   retainMembers(memberIds: ReadonlySet<string>): void {
-    for (const memberId of this.members.ids) {
+    this.members.ids.forEach((memberId, memberIndex) => {
       if (!memberIds.has(memberId)) {
-        this.setLibrary(memberId, []);
+        this.setEntries(memberIndex, new Int32Array(0));
+      }
+    });
+  }
+
+  /** Builds the reader lists. Later writes keep them up to date. */
+  finishLoad(): void {
+    const readerCounts = this.books.bookIds.ids.map(() => 0);
+    for (const memberIndex of this.members.ids.keys()) {
+      for (const entry of this.getLibrary(memberIndex)) {
+        const bookIndex = getIndex(entry);
+        readerCounts[bookIndex] = (readerCounts[bookIndex] ?? 0) + 1;
       }
     }
-  }
-
-  countBooks(memberId: string): number {
-    return this.getLibrary(memberId).length;
-  }
-
-  countOverlaps(viewerId: string): Overlaps {
-    const viewerIndex = this.members.getIndex(viewerId);
-    const sharedCounts = new Uint32Array(this.members.ids.length);
-    for (const bookIndex of this.getLibrary(viewerId)) {
-      incrementCounts(sharedCounts, this.getReaderLists().getValues(bookIndex));
-    }
-    sharedCounts[viewerIndex] = 0;
-    return {
-      memberIds: this.members.ids,
-      bookCounts: this.booksByMember.getLengths(),
-      sharedCounts,
-    };
-  }
-
-  /** For each of `memberIds`, lists the shared books that have the fewest readers. */
-  listRarestSharedBooks(
-    viewerId: string,
-    memberIds: string[],
-    limit: number,
-  ): Map<string, BookRarity[]> {
-    const booksByRarity = Array.from(
-      this.getLibrary(viewerId),
-      (bookIndex) => ({
-        bookIndex,
-        bookId: this.books.getId(bookIndex),
-        readerCount: this.getReaderLists().getLength(bookIndex),
-      }),
-    ).sort(compareRarity);
-
-    return new Map(
-      memberIds.map((memberId) => [
-        memberId,
-        takeBooksInLibrary(booksByRarity, this.getLibrary(memberId), limit),
-      ]),
-    );
-  }
-
-  private getLibrary(memberId: string): Int32Array {
-    return this.booksByMember.getValues(this.members.getIndex(memberId));
-  }
-
-  private getReaderLists(): PackedLists {
-    return (this.readersByBook ??= this.buildReaderLists());
-  }
-
-  private buildReaderLists(): PackedLists {
-    const readerCounts = new Uint32Array(this.books.ids.length);
+    const readerLists = new PackedLists(readerCounts);
     for (const memberIndex of this.members.ids.keys()) {
-      incrementCounts(readerCounts, this.booksByMember.getValues(memberIndex));
-    }
-    const readersByBook = new PackedLists(Array.from(readerCounts));
-    for (const memberIndex of this.members.ids.keys()) {
-      for (const bookIndex of this.booksByMember.getValues(memberIndex)) {
-        readersByBook.addValue(bookIndex, memberIndex);
+      for (const entry of this.getLibrary(memberIndex)) {
+        readerLists.addValue(getIndex(entry), replaceIndex(entry, memberIndex));
       }
     }
-    return readersByBook;
+    this.readerLists = readerLists;
   }
-}
 
-function incrementCounts(counts: Uint32Array, indexes: Int32Array): void {
-  for (let offset = 0; offset < indexes.length; offset += 1) {
-    const index = indexes[offset] ?? 0;
-    counts[index] = (counts[index] ?? 0) + 1;
+  /** The number of members who have at least one book in the index. */
+  countLibraries(): number {
+    return this.nonEmptyLibraryCount;
   }
-}
 
-function compareRarity(first: BookRarity, second: BookRarity): number {
-  return (
-    first.readerCount - second.readerCount ||
-    (first.bookId < second.bookId ? -1 : 1)
-  );
-}
+  /** Packed entries by ascending book index. The next write invalidates the view. */
+  getLibrary(memberIndex: number): Int32Array {
+    return this.libraries.getValues(memberIndex);
+  }
 
-function takeBooksInLibrary(
-  books: (BookRarity & { bookIndex: number })[],
-  library: Int32Array,
-  limit: number,
-): BookRarity[] {
-  const foundBooks: BookRarity[] = [];
-  for (const book of books) {
-    if (foundBooks.length === limit) {
-      break;
+  /** Packed entries in no order. The next write invalidates the view. */
+  getReaders(bookIndex: number): Int32Array {
+    return this.readerLists?.getValues(bookIndex) ?? new Int32Array(0);
+  }
+
+  countReaders(bookIndex: number): number {
+    return this.readerLists?.getLength(bookIndex) ?? 0;
+  }
+
+  private setEntries(memberIndex: number, entries: Int32Array): void {
+    const { readerLists } = this;
+    const oldEntries = this.getLibrary(memberIndex);
+    if (readerLists) {
+      for (const entry of subtractEntries(oldEntries, entries)) {
+        const reader = replaceIndex(entry, memberIndex);
+        readerLists.removeValue(getIndex(entry), reader);
+      }
+      for (const entry of subtractEntries(entries, oldEntries)) {
+        readerLists.addValue(getIndex(entry), replaceIndex(entry, memberIndex));
+      }
     }
-    if (hasValue(library, book.bookIndex)) {
-      foundBooks.push(book);
-    }
+    this.nonEmptyLibraryCount +=
+      Number(entries.length > 0) - Number(oldEntries.length > 0);
+    this.libraries.setValues(memberIndex, entries);
+    this.updateSummary(memberIndex);
   }
-  return foundBooks;
+
+  private updateSummary(memberIndex: number): void {
+    const summary = summarizeLibrary(this.books, this.getLibrary(memberIndex));
+    this.summaries.size[memberIndex] = summary.size;
+    this.summaries.meanRating[memberIndex] = summary.meanRating;
+    this.summaries.meanSquareRating[memberIndex] = summary.meanSquareRating;
+  }
 }

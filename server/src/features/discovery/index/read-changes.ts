@@ -1,6 +1,10 @@
+import { listStatesWith } from '@book-lovers/core/wheel/entry-policy';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { matchAny } from '../../../platform/database/expressions';
+import { isActiveMember } from '../../access/visibility';
+import type { IndexedBook } from './book-table';
+import type { Library } from './library-index';
 
 /** The point in the database's history that an index has caught up with. */
 export interface Checkpoint {
@@ -12,12 +16,8 @@ export interface Checkpoint {
 
 interface Changes extends Checkpoint {
   changedMemberIds: string[];
+  changedBookIds: string[];
   hasDeletedMembers: boolean;
-}
-
-interface Library {
-  memberId: string;
-  bookIds: string[];
 }
 
 /**
@@ -56,6 +56,9 @@ export function readChanges(
       sql<string[]>`array(
         select id from member where ${isCommittedSince('wheel_xid', snapshot)}
       )`.as('changedMemberIds'),
+      sql<string[]>`array(
+        select book_id from book_change where ${isCommittedSince('xid', snapshot)}
+      )`.as('changedBookIds'),
       sql<boolean>`exists (
         select from member_deletion where ${isCommittedSince('xid', snapshot)}
       )`.as('hasDeletedMembers'),
@@ -75,19 +78,50 @@ export async function readMemberIds(database: Database): Promise<string[]> {
   return ids;
 }
 
-export function readLibraries(
+/** Lists are JSON, which is parsed natively, unlike a PostgreSQL array. */
+export async function readLibraries(
   database: Database,
   memberIds: string[],
 ): Promise<Library[]> {
+  const { rows } = await sql<Library>`
+    select
+      member.id as "memberId",
+      library.*,
+      to_json(array(
+        select book_id
+        from five_slot
+        join public_entry as entry
+          on entry.member_id = five_slot.member_id and entry.id = entry_id
+        where five_slot.member_id = member.id
+      )) as "fiveBookIds"
+    from member, lateral (
+      select
+        coalesce(json_agg(book_id), '[]') as "bookIds",
+        coalesce(json_agg(rating), '[]') as ratings,
+        coalesce(json_agg(book_id) filter (where state = 'reading'), '[]')
+          as "readingBookIds"
+      from public_entry
+      where member_id = member.id
+        and state = ${matchAny(listStatesWith('isShared'))}
+        and ${isActiveMember(sql.ref('member.id'))}
+    ) as library
+    where member.id = ${matchAny(memberIds)}
+  `.execute(database);
+  return rows;
+}
+
+export function readBooks(
+  database: Database,
+  bookIds: string[],
+): Promise<IndexedBook[]> {
   return database
-    .selectFrom('member')
+    .selectFrom('book')
     .select([
-      'id as memberId',
-      // JSON is parsed natively, and a PostgreSQL array in JavaScript.
-      sql<string[]>`to_json(array(
-        select book_id from shareable_entry where member_id = member.id
-      ))`.as('bookIds'),
+      'id',
+      'authors',
+      sql<string | null>`lower(series)`.as('seriesKey'),
+      'series_number as seriesNumber',
     ])
-    .where('id', '=', matchAny(memberIds))
+    .where('id', '=', matchAny(bookIds))
     .execute();
 }

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import type { MemberClient } from '../../../../dev/member-client';
-import { createReader } from '../../../../test/support/people-helpers';
-import { startSharedServer } from '../../../../test/support/test-server';
-import { addBook, addBooks } from '../../../../test/support/wheel-helpers';
+import type { MemberClient } from '../../../../../dev/member-client';
+import { createReader } from '../../../../../test/support/people-helpers';
+import { startSharedServer } from '../../../../../test/support/test-server';
+import { addBook, addBooks } from '../../../../../test/support/wheel-helpers';
 
 const server = await startSharedServer();
 
@@ -18,10 +18,10 @@ test('25 shared books give a count of 25 and a sample of 20', async () => {
   const ada = await createReader(server, 'Ada', titles);
   const ben = await createReader(server, 'Ben', [...titles, 'Emma']);
 
-  const { shared } = await fetchCommonBooks(ada, ben);
+  const { otherShared } = await fetchCommonBooks(ada, ben);
 
-  expect(shared.totalCount).toBe(25);
-  expect(shared.books).toHaveLength(20);
+  expect(otherShared.totalCount).toBe(25);
+  expect(otherShared.items).toHaveLength(20);
 });
 
 test("books on both piles follow the viewer's pile order", async () => {
@@ -32,9 +32,9 @@ test("books on both piles follow the viewer's pile order", async () => {
 
   const { onBothPiles } = await fetchCommonBooks(viewer, other);
 
-  expect(onBothPiles.books).toMatchObject([
-    { title: 'Kim' },
-    { title: 'Emma' },
+  expect(onBothPiles.items).toMatchObject([
+    { book: { title: 'Kim' } },
+    { book: { title: 'Emma' } },
   ]);
 });
 
@@ -46,5 +46,5 @@ test('a private pile book is not listed as on both piles', async () => {
 
   const { onBothPiles } = await fetchCommonBooks(viewer, other);
 
-  expect(onBothPiles).toEqual({ totalCount: 0, books: [] });
+  expect(onBothPiles).toEqual({ totalCount: 0, items: [] });
 });

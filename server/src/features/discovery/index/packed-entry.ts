@@ -1,0 +1,102 @@
+import {
+  MAX_DISLIKED_RATING,
+  MIN_LIKED_RATING,
+  MIN_LOVED_RATING,
+} from '@book-lovers/core/discovery/ratings';
+
+/*
+ * An entry as one 32-bit integer. The high bits hold the book's index in a
+ * library, or the member's index in a reader list. The low bits are the marks.
+ */
+const MARK_BIT_COUNT = 7;
+const MARK_MASK = 0b111_1111;
+const FIVE_BIT = 0b100_0000;
+const READING_BIT = 0b010_0000;
+/** The rating in quarter stars. Zero is unrated. */
+const RATING_MASK = 0b001_1111;
+const QUARTERS_PER_STAR = 4;
+
+export interface EntryMarks {
+  rating: number | null;
+  isReading: boolean;
+  isInFive: boolean;
+}
+
+export function packEntry(index: number, marks: EntryMarks): number {
+  return (
+    (index << MARK_BIT_COUNT) |
+    (marks.isInFive ? FIVE_BIT : 0) |
+    (marks.isReading ? READING_BIT : 0) |
+    Math.round((marks.rating ?? 0) * QUARTERS_PER_STAR)
+  );
+}
+
+/** Converts a library's entry to a reader list's. */
+export function replaceIndex(entry: number, index: number): number {
+  return (index << MARK_BIT_COUNT) | (entry & MARK_MASK);
+}
+
+export function getIndex(entry: number): number {
+  return entry >> MARK_BIT_COUNT;
+}
+
+/** In stars. Zero is unrated. */
+export function getRating(entry: number): number {
+  return (entry & RATING_MASK) / QUARTERS_PER_STAR;
+}
+
+export function isReading(entry: number): boolean {
+  return (entry & READING_BIT) !== 0;
+}
+
+export function isInFive(entry: number): boolean {
+  return (entry & FIVE_BIT) !== 0;
+}
+
+export function isDisliked(entry: number): boolean {
+  const rating = getRating(entry);
+  return rating > 0 && rating <= MAX_DISLIKED_RATING;
+}
+
+export function isLoved(entry: number): boolean {
+  return (
+    getRating(entry) >= MIN_LOVED_RATING ||
+    (isInFive(entry) && !isDisliked(entry))
+  );
+}
+
+export function isLiked(entry: number): boolean {
+  return getRating(entry) >= MIN_LIKED_RATING || isLoved(entry);
+}
+
+/** Precomputes `getValue`, which must depend on the entry's marks alone. */
+export function tabulateByMarks(
+  getValue: (entry: number) => number,
+): (entry: number) => number {
+  const values = Float64Array.from({ length: MARK_MASK + 1 }, (_, marks) =>
+    getValue(marks),
+  );
+  return (entry) => values[entry & MARK_MASK] ?? 0;
+}
+
+/** Binary search of `library`, which is sorted by book index. */
+export function findEntry(
+  library: Int32Array,
+  bookIndex: number,
+): number | undefined {
+  let low = 0;
+  let high = library.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const entry = library[middle] ?? 0;
+    if (getIndex(entry) === bookIndex) {
+      return entry;
+    }
+    if (getIndex(entry) < bookIndex) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,102 @@
+import type {
+  Suggestion,
+  Suggestions,
+} from '@book-lovers/core/discovery/suggestion';
+import type { Database } from '../../../platform/database/database';
+import { toAuthorKey } from '../index/book-table';
+import { findBooks, findVisibleMembers } from '../look-up';
+import type { Viewer } from '../viewer';
+import { suggestByKnownAuthors, suggestFromCatalogue } from './fallbacks';
+import { suggestNextInSeries } from './next-in-series';
+import { listOwnBooks, type OwnBook } from './own-books';
+import { pickBooks, type BookPick } from './pick-books';
+
+const NEW_AUTHOR_COUNT = 10;
+/** The index knows only first authors, so `takeNewAuthors` may drop some picks. */
+const PICK_LIMITS = { newAuthors: 2 * NEW_AUTHOR_COUNT, pileBets: 5 };
+const NAMED_MEMBER_COUNT = 2;
+
+async function describePicks(
+  database: Database,
+  viewerId: string,
+  picks: BookPick[],
+): Promise<Suggestion[]> {
+  const listNamedIds = ({ memberIds }: BookPick): string[] =>
+    memberIds.slice(0, NAMED_MEMBER_COUNT);
+  const [membersById, booksById] = await Promise.all([
+    findVisibleMembers(database, viewerId, picks.flatMap(listNamedIds)),
+    findBooks(database, [
+      ...picks.map(({ bookId }) => bookId),
+      ...picks.flatMap(({ sharedBookId }) => sharedBookId ?? []),
+    ]),
+  ]);
+
+  return picks.flatMap((pick) => {
+    const book = booksById.get(pick.bookId);
+    const members = listNamedIds(pick).flatMap(
+      (memberId) => membersById.get(memberId) ?? [],
+    );
+    if (!book || members.length === 0) {
+      return [];
+    }
+    return {
+      book,
+      reason: {
+        kind: 'readers',
+        endorsement: pick.endorsement,
+        members,
+        memberCount: pick.memberIds.length,
+        sharedTitle: booksById.get(pick.sharedBookId ?? '')?.title ?? null,
+      },
+    };
+  });
+}
+
+/** Takes the first candidates that share no author with `ownBooks` or each other. */
+function takeNewAuthors(
+  candidates: Suggestion[],
+  ownBooks: OwnBook[],
+): Suggestion[] {
+  const seenNames = new Set(ownBooks.flatMap(({ authors }) => authors));
+  const suggestions: Suggestion[] = [];
+  for (const candidate of candidates) {
+    const { authors } = candidate.book;
+    const names = [...authors, toAuthorKey(authors)];
+    if (!names.some((name) => seenNames.has(name))) {
+      names.forEach((name) => seenNames.add(name));
+      suggestions.push(candidate);
+    }
+    if (suggestions.length === NEW_AUTHOR_COUNT) {
+      break;
+    }
+  }
+  return suggestions;
+}
+
+export async function listSuggestions(
+  database: Database,
+  viewer: Viewer,
+): Promise<Suggestions> {
+  const ownBooks = await listOwnBooks(database, viewer.id);
+  const picks = pickBooks(viewer, ownBooks, PICK_LIMITS);
+  const [fromReaders, pileBets, nextInSeries] = await Promise.all([
+    describePicks(database, viewer.id, picks.newAuthors),
+    describePicks(database, viewer.id, picks.pileBets),
+    suggestNextInSeries(database, ownBooks),
+  ]);
+  const newAuthors = takeNewAuthors(fromReaders, ownBooks);
+  if (newAuthors.length === NEW_AUTHOR_COUNT) {
+    return { newAuthors, nextInSeries, pileBets, byKnownAuthors: [] };
+  }
+
+  const [fromCatalogue, byKnownAuthors] = await Promise.all([
+    suggestFromCatalogue(database, ownBooks),
+    suggestByKnownAuthors(database, ownBooks),
+  ]);
+  return {
+    newAuthors: takeNewAuthors([...newAuthors, ...fromCatalogue], ownBooks),
+    nextInSeries,
+    pileBets,
+    byKnownAuthors,
+  };
+}

@@ -1,0 +1,79 @@
+import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
+import { sql } from 'kysely';
+import type { Database } from '../../../platform/database/database';
+import { isBookPublic } from '../../books/book-columns';
+import { resolveBookId } from '../../books/redirects';
+
+/** A book on the viewer's wheel, private or not, or one that they dismissed. */
+export interface OwnBook {
+  bookId: string;
+  state: EntryState | 'dismissed';
+  rating: number | null;
+  isInFive: boolean;
+  title: string;
+  authors: string[];
+  seriesKey: string | null;
+  seriesNumber: number | null;
+  genre: string | null;
+}
+
+/** The most recently read first. */
+export async function listOwnBooks(
+  database: Database,
+  memberId: string,
+): Promise<OwnBook[]> {
+  const { rows } = await sql<OwnBook>`
+    select
+      book.id as "bookId", state, rating, is_in_five as "isInFive", genre,
+      coalesce(own.title, book.title) as title,
+      to_json(coalesce(case source when 'manual' then own.authors end, book.authors))
+        as authors,
+      lower(coalesce(book.series, own.series)) as "seriesKey",
+      coalesce(book.series_number, own.series_number) as "seriesNumber"
+    from (
+      select
+        book_id, state, rating, title, authors, series, series_number,
+        id in (select entry_id from five_slot where member_id = ${memberId})
+          as is_in_five,
+        case state when 'reading' then 'infinity' else finished_on end as read_on
+      from wheel_entry
+      where member_id = ${memberId}
+      union all
+      select
+        coalesce(target_book_id, book_id), 'dismissed',
+        null, null, null, null, null, false, null
+      from dismissed_suggestion left join book_redirect using (book_id)
+      where member_id = ${memberId}
+    ) as own
+    join book on book.id = own.book_id
+    order by read_on desc nulls last, book.id
+  `.execute(database);
+  return rows;
+}
+
+/** Does nothing for a missing book or a private one, which then look alike. */
+export async function dismissSuggestion(
+  database: Database,
+  memberId: string,
+  bookId: string,
+): Promise<void> {
+  await sql`
+    insert into dismissed_suggestion (member_id, book_id)
+    select ${memberId}, book.id
+    from book
+    where book.id = ${await resolveBookId(database, bookId)} and ${isBookPublic}
+    on conflict do nothing
+  `.execute(database);
+}
+
+export async function restoreSuggestion(
+  database: Database,
+  memberId: string,
+  bookId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('dismissed_suggestion')
+    .where('member_id', '=', memberId)
+    .where('book_id', 'in', [bookId, await resolveBookId(database, bookId)])
+    .execute();
+}

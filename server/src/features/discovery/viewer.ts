@@ -1,0 +1,112 @@
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/database';
+import { selectBlockedIds } from '../access/visibility';
+import type { LibraryIndex } from './index/library-index';
+import { getIndex, isInFive, isReading, packEntry } from './index/packed-entry';
+import { selectTopIndexes } from './index/select-top';
+import type { PeopleIndex } from './people-index';
+import { waitForIndex } from './wait-for-index';
+
+/** What the index lacks, because it applies to one member only. */
+interface PrivateFacts {
+  blockedIds: string[];
+  /** By book id. Null for a member who shows their ratings. */
+  hiddenRatings: Record<string, number> | null;
+}
+
+/** One member's view of the index, to which a blocked member contributes nothing. */
+export class Viewer {
+  /** The viewer's shared entries, with their hidden ratings. */
+  readonly library: Int32Array;
+  /** The number of members who have a shared entry. */
+  readonly libraryCount: number;
+  private readonly memberIndex: number;
+  private readonly blockedIndexes: Set<number>;
+  private readonly blockedReaderCounts = new Map<number, number>();
+
+  constructor(
+    readonly index: LibraryIndex,
+    readonly id: string,
+    { blockedIds, hiddenRatings }: PrivateFacts,
+  ) {
+    this.memberIndex = index.members.getIndex(id);
+    this.library = index.getLibrary(this.memberIndex).map((entry) => {
+      if (!hiddenRatings) {
+        return entry;
+      }
+      const bookIndex = getIndex(entry);
+      return packEntry(bookIndex, {
+        rating: hiddenRatings[index.books.bookIds.getId(bookIndex)] ?? null,
+        isReading: isReading(entry),
+        isInFive: isInFive(entry),
+      });
+    });
+
+    this.blockedIndexes = new Set(
+      blockedIds.map((blockedId) => index.members.getIndex(blockedId)),
+    );
+    this.libraryCount = index.countLibraries();
+    for (const blockedIndex of this.blockedIndexes) {
+      const library = index.getLibrary(blockedIndex);
+      this.libraryCount -= Number(library.length > 0);
+      for (const bookIndex of library.map(getIndex)) {
+        const count = this.blockedReaderCounts.get(bookIndex) ?? 0;
+        this.blockedReaderCounts.set(bookIndex, count + 1);
+      }
+    }
+  }
+
+  /** Includes the viewer. */
+  countReaders(bookIndex: number): number {
+    const blockedCount = this.blockedReaderCounts.get(bookIndex) ?? 0;
+    return this.index.countReaders(bookIndex) - blockedCount;
+  }
+
+  /** Packed entries, including the viewer's as others see it. */
+  listReaders(bookIndex: number): Int32Array {
+    return this.index
+      .getReaders(bookIndex)
+      .filter((reader) => !this.blockedIndexes.has(getIndex(reader)));
+  }
+
+  /** Returns the best members' indexes, after zeroing the viewer and the blocked in `scores`. */
+  selectMembers(
+    scores: Float32Array,
+    options: Parameters<typeof selectTopIndexes>[2],
+  ): number[] {
+    for (const memberIndex of [this.memberIndex, ...this.blockedIndexes]) {
+      scores[memberIndex] = 0;
+    }
+    return selectTopIndexes(scores, this.index.members.ids, options);
+  }
+}
+
+function readPrivateFacts(
+  database: Database,
+  viewerId: string,
+): Promise<PrivateFacts> {
+  return database
+    .selectNoFrom([
+      sql<string[]>`array(${selectBlockedIds(viewerId)})`.as('blockedIds'),
+      sql<PrivateFacts['hiddenRatings']>`(
+        select json_object_agg(book_id, rating)
+        from wheel_entry
+        where member_id = ${viewerId}
+          and rating is not null
+          and not (select shows_ratings from member where id = ${viewerId})
+      )`.as('hiddenRatings'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function loadViewer(
+  database: Database,
+  peopleIndex: PeopleIndex,
+  viewerId: string,
+): Promise<Viewer> {
+  const [index, privateFacts] = await Promise.all([
+    waitForIndex(peopleIndex),
+    readPrivateFacts(database, viewerId),
+  ]);
+  return new Viewer(index, viewerId, privateFacts);
+}
