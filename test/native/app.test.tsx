@@ -1,59 +1,37 @@
-import {
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
-import { clearInitialURL, getLinkingURL } from 'expo-linking';
+import { screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { PNG } from 'pngjs';
 import { Platform } from 'react-native';
-import { App } from '../../app/src/shell/app';
-import { createFakeDevices } from './support/fake-devices';
 import {
   enterText,
   layOutWheel,
   listLayoutHandlers,
+  openTab,
   pressAndroidBack,
   pressControl,
   scanBarcode,
   sendLayoutEvents,
 } from './support/interactions';
-import { startServerProcess } from './support/server-process';
+import { launchApp, launchAsMember, signUp } from './support/phone';
+import { server } from './support/server-process';
 
-let server;
-let devices;
+let ada;
+let ben;
+let bookId;
+
+// Ada and Ben have both read one book. It is in Ada's five, and Ben has posted.
 beforeAll(async () => {
-  server = await startServerProcess();
-});
-beforeEach(() => {
-  devices = createFakeDevices();
-});
-afterAll(() => server.close());
-
-function launchApp(path = '') {
-  getLinkingURL.mockReturnValue(`booklovers://${path}`);
-  clearInitialURL.mockImplementation(() => getLinkingURL.mockReturnValue(null));
-  render(<App devices={devices} serverUrl={server.url} />);
-}
-
-async function launchAsAda(path) {
-  await devices.secrets.setSecret('session', JSON.stringify(server.adaSession));
-  launchApp(path);
-}
-
-async function signUp(displayName) {
-  const email = `${displayName.toLowerCase()}@books.example`;
-  launchApp();
-  await pressControl('button', 'Sign in');
-  await enterText('E-mail address', email);
-  await pressControl('button', 'Send me a code');
-  await enterText(
-    'Sign-in code',
-    await waitFor(() => server.readSignInCode(email)),
+  ada = await server.createMember('Ada');
+  ben = await server.createMember('Ben');
+  await server.addBook(ada, 'The Salt Road', 'shelf', { isInFive: true });
+  ({ bookId } = await server.addBook(ben, 'The Salt Road'));
+  await server.sendMessage(
+    ben,
+    { kind: 'room', id: bookId },
+    'What an ending.',
   );
-  await enterText('Display name', displayName);
-  await pressControl('button', 'Join');
-}
+});
 
 test('the signed-out app shows Welcome', async () => {
   launchApp();
@@ -99,16 +77,16 @@ test("going back from onboarding's grid keeps its selection", async () => {
 });
 
 test('the other tabs render for a signed-in member', async () => {
-  await launchAsAda();
+  await launchAsMember(ada);
 
   for (const name of ['People', 'Rooms', 'Messages', 'Profile']) {
-    await userEvent.press(await screen.findByLabelText(new RegExp(`^${name}`)));
+    await openTab(name);
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   }
 });
 
 test('a switch has the label prop that native screen readers use', async () => {
-  await launchAsAda('profile');
+  await launchAsMember(ada, 'profile');
 
   expect(await screen.findByLabelText('E-mail digest')).toHaveProp(
     'accessibilityLabel',
@@ -117,7 +95,7 @@ test('a switch has the label prop that native screen readers use', async () => {
 });
 
 test('a note is written in a sheet over the back of a book', async () => {
-  await launchAsAda();
+  await launchAsMember(ada);
   await layOutWheel();
 
   await pressControl('button', /^The Salt Road/);
@@ -129,7 +107,7 @@ test('a note is written in a sheet over the back of a book', async () => {
 });
 
 test('the list view ignores a late layout event of a row that a search removed', async () => {
-  await launchAsAda();
+  await launchAsMember(ada);
   await pressControl('button', 'Search this wheel');
   await screen.findAllByRole('button', { name: /^The Salt Road/ });
   const staleHandlers = listLayoutHandlers();
@@ -142,19 +120,19 @@ test('the list view ignores a late layout event of a row that a search removed',
 });
 
 test('the five is shared as a PNG card', async () => {
-  await launchAsAda('five');
+  await launchAsMember(ada, 'five');
 
   await pressControl('button', 'Share');
   await screen.findByText('The card carries your invite link.');
   await pressControl('button', 'Share card');
 
-  const [{ content }] = devices.sharing.shareFile.mock.lastCall;
+  const content = await new File(shareAsync.mock.lastCall[0]).bytes();
   const { width, height } = PNG.sync.read(Buffer.from(content));
   expect([width, height]).toEqual([1080, 1350]);
 });
 
 test("a room shows another member's message", async () => {
-  await launchAsAda(`rooms/${server.bookId}`);
+  await launchAsMember(ada, `rooms/${bookId}`);
 
   expect(
     await screen.findByRole('button', { name: 'Ben: What an ending.' }),
@@ -162,7 +140,7 @@ test("a room shows another member's message", async () => {
 });
 
 test("a shared book on another member's wheel turns round", async () => {
-  await launchAsAda(`people/${server.benId}`);
+  await launchAsMember(ada, `people/${ben.id}`);
   await layOutWheel();
 
   await pressControl('button', /^The Salt Road.*shared$/);
@@ -170,45 +148,10 @@ test("a shared book on another member's wheel turns round", async () => {
   expect(await screen.findByText('On their shelf')).toBeOnTheScreen();
 });
 
-test('a picked CSV file is previewed and imported', async () => {
-  const bytes = Buffer.from('Title,Author,Status\nLow Tide,Ines Vale,read\n');
-  devices.files.pickFile.mockResolvedValue({
-    name: 'books.csv',
-    sizeBytes: bytes.length,
-    readBytes: async () => Uint8Array.from(bytes),
-  });
-  await launchAsAda('import');
-
-  await pressControl('button', 'Choose a CSV file');
-  await pressControl('button', 'Import selected');
-
-  expect(
-    await screen.findByRole('heading', { name: '1 book added' }),
-  ).toBeOnTheScreen();
-});
-
 test('a scanned ISBN opens its book', async () => {
-  await launchAsAda('scan');
+  await launchAsMember(ada, 'scan');
 
   await scanBarcode('9780679783268');
 
   expect(await screen.findByText('Jane Austen')).toBeOnTheScreen();
-});
-
-test('signing out does not reopen the link that launched the app', async () => {
-  await signUp('Emil');
-  await screen.findByRole('button', { name: 'Skip' });
-  screen.unmount();
-  launchApp(`invite/${server.adaSession.member.inviteCode}`);
-  await screen.findByRole('heading', { name: "You're invited" });
-  await pressControl('button', 'Back');
-
-  await userEvent.press(await screen.findByLabelText('Profile'));
-  await pressControl('button', 'Sign out');
-  await screen.findByRole('heading', { name: 'Sign out?' });
-  await pressControl('button', 'Sign out');
-
-  expect(
-    await screen.findByRole('button', { name: 'I have an invite' }),
-  ).toBeOnTheScreen();
 });

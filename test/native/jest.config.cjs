@@ -3,6 +3,7 @@ const { resolve } = require('node:path');
 /** Packages that are published as ES modules or with JSX. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
+  '@iconify-icons',
   '@react-native',
   '@react-navigation',
   '@shopify',

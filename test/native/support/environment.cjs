@@ -12,7 +12,7 @@ function acceptSandboxArrays(canvasKit) {
   return canvasKit;
 }
 
-/** Provides Skia's test backend, and Node's fetch before Expo replaces it. */
+/** Provides Skia's test backend, SQLite, and Node's fetch before Expo replaces it. */
 module.exports = class Environment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
@@ -21,5 +21,6 @@ module.exports = class Environment extends ReactNativeEnvironment {
     this.global.CanvasKit = acceptSandboxArrays(await loadCanvasKit());
     this.global.nodeFetch = globalThis.fetch;
     this.global.NodeWebSocket = require('ws');
+    this.global.SqliteDatabase = require('node-sqlite3-wasm').Database;
   }
 };

@@ -46,3 +46,17 @@ export async function scanBarcode(data) {
 export function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
+
+export async function openTab(name) {
+  await userEvent.press(
+    await screen.findByLabelText(new RegExp(`^${name}(,|$)`)),
+  );
+}
+
+export async function signOut() {
+  await openTab('Profile');
+  await pressControl('button', 'Sign out');
+  await screen.findByRole('heading', { name: 'Sign out?' });
+  await pressControl('button', 'Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+}

@@ -1,22 +1,45 @@
 // Jest cannot load the server's ES modules, so it runs in a child process.
 import { createFakeMailer } from '../../../dev/fakes/fake-mailer';
 import { startScratchServer } from '../../../dev/scratch-server';
-import { sendMessage, toRoomChannel } from '../../support/chat-helpers';
-import { addBook } from '../../support/wheel-helpers';
+import { sendDueDigests } from '../../../server/src/features/digests/send-due-digests';
+import { sendMessage } from '../../support/chat-helpers';
+import { addBook, addBooks, fetchWheel } from '../../support/wheel-helpers';
 
-/** Ada and Ben have both read one book. It is in Ada's five, and Ben has posted. */
-async function seedMembers(server) {
-  const ada = await server.createMember('Ada');
-  const ben = await server.createMember('Ben');
-  await addBook(ada, 'The Salt Road', 'shelf', { isInFive: true });
-  const { bookId } = await addBook(ben, 'The Salt Road');
-  await sendMessage(ben, toRoomChannel(bookId), 'What an ending.');
-
-  const member = await ada.api.members.getCurrentMember.query();
-  return { adaSession: { token: ada.token, member }, benId: ben.id, bookId };
-}
-
-const mailer = createFakeMailer((mail) => process.send(mail));
+const mailer = createFakeMailer();
 const server = await startScratchServer({ mailer });
+const clientsByToken = new Map();
+
+const COMMANDS = {
+  addBook,
+  addBooks,
+  fetchWheel,
+  sendMessage,
+  async createMember(displayName) {
+    const client = await server.createMember(displayName);
+    clientsByToken.set(client.token, client);
+    const member = await client.api.members.getCurrentMember.query();
+    return { ...member, token: client.token };
+  },
+  runQuery: ({ api }, router, name, input) => api[router][name].query(input),
+  runMutation: ({ api }, router, name, input) =>
+    api[router][name].mutate(input),
+  listMails: (address) => mailer.sentMails.filter(({ to }) => to === address),
+  async sendDigestsAfter(delayMs) {
+    server.clock.advanceTime(delayMs);
+    await sendDueDigests(server.context);
+    server.clock.advanceTime(-delayMs);
+  },
+};
+
+process.on('message', async ({ id, command, parameters }) => {
+  try {
+    const values = parameters.map(
+      (value) => clientsByToken.get(value?.token) ?? value,
+    );
+    process.send({ id, result: await COMMANDS[command](...values) });
+  } catch (error) {
+    process.send({ id, errorStack: error.stack });
+  }
+});
 process.on('disconnect', () => server.close());
-process.send({ url: server.url, ...(await seedMembers(server)) });
+process.send({ url: server.url, commands: Object.keys(COMMANDS) });

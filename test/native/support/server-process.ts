@@ -1,21 +1,36 @@
 import { fork } from 'node:child_process';
-import { once } from 'node:events';
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
 
-export async function startServerProcess() {
-  const child = fork(`${__dirname}/server-entry.ts`, {
+/** The real server of this test file: its `url`, and the commands of server-entry.ts. */
+export const server = {};
+
+let child;
+
+beforeAll(async () => {
+  child = fork(`${__dirname}/server-entry.ts`, {
     execArgv: ['--import', 'tsx'],
+    serialization: 'advanced',
   });
-  const [fixtures] = await once(child, 'message');
-  const mails = [];
-  child.on('message', (mail) => mails.push(mail));
+  const [{ url, commands }] = await once(child, 'message');
+  const replies = new EventEmitter();
+  child.on('message', (reply) => replies.emit(reply.id, reply));
 
-  return {
-    ...fixtures,
-    readSignInCode: (email) =>
-      mails.find(({ to }) => to === email).text.match(/\d{8}/)[0],
-    close() {
-      child.disconnect();
-      return once(child, 'exit');
-    },
-  };
-}
+  server.url = url;
+  for (const command of commands) {
+    server[command] = async (...parameters) => {
+      const id = randomUUID();
+      child.send({ id, command, parameters });
+      const [{ result, errorStack }] = await once(replies, id);
+      if (errorStack) {
+        throw new Error(errorStack);
+      }
+      return result;
+    };
+  }
+});
+
+afterAll(() => {
+  child.disconnect();
+  return once(child, 'exit');
+});

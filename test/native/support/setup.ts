@@ -3,7 +3,10 @@ import nativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 import { Skia } from '@shopify/react-native-skia';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { AppState, DeviceEventEmitter, Image } from 'react-native';
+
+// Jest lets a module factory use only variables whose names start with "mock".
+const mockEvents = DeviceEventEmitter;
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -23,11 +26,13 @@ jest.mock('expo-constants', () => ({
 }));
 
 jest.mock('expo-network', () => ({
-  addNetworkStateListener: () => ({ remove: jest.fn() }),
+  addNetworkStateListener: (listener) =>
+    mockEvents.addListener('networkState', listener),
 }));
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
+  addEventListener: (type, listener) => mockEvents.addListener(type, listener),
   getLinkingURL: jest.fn(),
   clearInitialURL: jest.fn(),
 }));
@@ -39,8 +44,24 @@ jest.mock('expo-haptics', () => ({
 
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
-  useCameraPermissions: () => [{ granted: true }],
+  useCameraPermissions: jest.fn(() => [{ granted: true }]),
 }));
+
+jest.mock(
+  'expo-secure-store',
+  () => jest.requireActual('./phone-modules').secureStoreModule,
+);
+jest.mock(
+  'expo-sqlite',
+  () => jest.requireActual('./phone-modules').sqliteModule,
+);
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+AppState.currentState = 'active';
+AppState.addEventListener = (type, listener) =>
+  mockEvents.addListener(`appState:${type}`, listener);
 
 // A cover is measured before it flips.
 nativeMethods.measureInWindow.mockImplementation((callback) =>
