@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { createHttpClient } from '../../dev/member-client';
 import { sendSyncRequest } from '../../dev/wheel-client';
 import { fetchBodies, toRoomChannel } from '../support/chat-helpers';
@@ -8,19 +8,14 @@ import {
   startUpgradedServer,
 } from './support/first-release';
 
-async function upgradeDatabase() {
-  const server = await startUpgradedServer();
-  const { token, member } = await openReleasedDevice();
-  const ada = { id: member.id, api: createHttpClient(server.url, token) };
-  const { entries } = await sendSyncRequest(ada);
-  const findEntry = (title) =>
-    entries.find(({ book }) => book.title.startsWith(title));
-  return { server, ada, findEntry };
-}
+const server = await startUpgradedServer(afterAll);
+const { token, member } = await openReleasedDevice();
+const ada = { id: member.id, api: createHttpClient(server.url, token) };
+const { entries } = await sendSyncRequest(ada);
+const findEntry = (title) =>
+  entries.find(({ book }) => book.title.startsWith(title));
 
 test('a wheel keeps its books, their order and the five', async () => {
-  const { ada } = await upgradeDatabase();
-
   const { pile, reading, shelf, five } = await fetchWheel(ada);
 
   expect([pile, reading, shelf, five].map(listTitles)).toEqual([
@@ -37,8 +32,6 @@ test('a wheel keeps its books, their order and the five', async () => {
 });
 
 test('dates become reads, and quarters become percentages', async () => {
-  const { findEntry } = await upgradeDatabase();
-
   expect(
     ['Jane Eyre', 'Stoner', 'Emma', 'Piranesi', 'Kindred'].map(findEntry),
   ).toMatchObject([
@@ -66,8 +59,6 @@ test('dates become reads, and quarters become percentages', async () => {
 });
 
 test("a sole holder keeps all of a member-made book's facts", async () => {
-  const { findEntry } = await upgradeDatabase();
-
   expect(findEntry('Low Water').book).toMatchObject({
     title: 'Low Water',
     series: 'Tides',
@@ -78,8 +69,6 @@ test("a sole holder keeps all of a member-made book's facts", async () => {
 });
 
 test('a book with several holders loses its remark', async () => {
-  const { server, findEntry } = await upgradeDatabase();
-
   const book = await server.context.database
     .selectFrom('book')
     .select(['title', 'search_vector'])
@@ -91,7 +80,6 @@ test('a book with several holders loses its remark', async () => {
 });
 
 test('a book that only a private entry holds matches nobody else', async () => {
-  const { server, findEntry } = await upgradeDatabase();
   const ben = await server.createMember('Ben');
 
   const { bookId } = await addBook(ben, {
@@ -109,8 +97,6 @@ test.each([
   ['catalogue', 'Jane Eyre', 'Charlotte Bronte'],
   ['member-made', 'Low Water', 'A. Lee'],
 ])('a public %s book still matches', async (_, title, author) => {
-  const { server, findEntry } = await upgradeDatabase();
-
   const { bookId } = await addBook(await server.createMember(), {
     title,
     authors: [author],
@@ -120,8 +106,6 @@ test.each([
 });
 
 test('a room keeps its messages', async () => {
-  const { ada, findEntry } = await upgradeDatabase();
-
   const room = toRoomChannel(findEntry('Piranesi').book.id);
 
   expect(await fetchBodies(ada, room)).toEqual([
@@ -131,8 +115,6 @@ test('a room keeps its messages', async () => {
 });
 
 test('a stored refusal becomes a code', async () => {
-  const { server } = await upgradeDatabase();
-
   const receipts = await server.context.database
     .selectFrom('wheel_receipt')
     .select('refusal')

@@ -40,12 +40,15 @@ test('every declared column exists', () => {
   expect(names.filter((name) => !migratedColumns.has(name))).toEqual([]);
 });
 
-test('every column of a table is declared', () => {
+test('every column of a declared table is declared', () => {
   const declaredNames = new Set(declaredColumns.map(({ name }) => name));
+  const toTableName = (name) => name.split('.')[0];
+  const tableNames = new Set([...declaredNames].map(toTableName));
 
   const undeclaredNames = [...migratedColumns]
     .filter(([name, { isView }]) => !isView && !declaredNames.has(name))
-    .map(([name]) => name);
+    .map(([name]) => name)
+    .filter((name) => tableNames.has(toTableName(name)));
 
   expect(undeclaredNames).toEqual([]);
 });

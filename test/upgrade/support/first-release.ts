@@ -20,7 +20,7 @@ function readFixture(fileName: string) {
 const deviceFixture = JSON.parse(readFixture('release-1-device.json'));
 
 /** Starts today's server on the first release's database, on the day that it was saved. */
-export async function startUpgradedServer() {
+export async function startUpgradedServer(registerCleanup = onTestFinished) {
   const template = await createScratchDatabase();
   try {
     await runMaintenanceQuery(
@@ -31,7 +31,7 @@ export async function startUpgradedServer() {
       templateName: template.name,
       config: { secret: FIXTURE_SECRET },
     });
-    onTestFinished(() => server.close());
+    registerCleanup(() => server.close());
     server.clock.advanceTime(Date.parse(deviceFixture.savedAt) - Date.now());
     return server;
   } finally {

@@ -24,8 +24,8 @@ test('a finished book keeps its start and gains its finish', () => {
 test.each([
   ['2024-06-15', null],
   ['2024-06', null],
-  ['2024-06-16', "That date hasn't come yet."],
-  ['2024-07', "That date hasn't come yet."],
+  ['2024-06-16', 'futureDate'],
+  ['2024-07', 'futureDate'],
 ])('on 15 June 2024, a finish of %s has the refusal %s', (date, refusal) => {
   expect(markRead(date)).toBe(refusal);
 });

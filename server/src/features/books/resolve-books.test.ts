@@ -3,6 +3,7 @@ import {
   readBookRow,
   resolveReference,
   resolveReferences,
+  shelveReferences,
 } from '../../../../test/support/books-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { addBook } from '../../../../test/support/wheel-helpers';
@@ -54,9 +55,12 @@ describe('a catalogue work', () => {
       authors: ['J.R.R. Tolkien'],
     };
 
-    expect(await resolveTitle(reference)).toBe(
-      'The Lord of the Rings (Lord of the Rings #1)',
-    );
+    const bookId = await resolveReference(server, reference);
+
+    expect(await readBookRow(server, bookId)).toMatchObject({
+      source: 'manual',
+      series_number: 1,
+    });
   });
 });
 
@@ -132,9 +136,15 @@ describe('an ISBN learned from a member', async () => {
   const title = 'The Harbour, Vol. 1';
   await addBook(member, { title, authors, isbn13 });
 
-  test('matches a translation by the same author', async () => {
+  test('matches the same title under another name', async () => {
+    const reference = { title: 'Harbour, Vol. 1', authors: ['李安'], isbn13 };
+
+    expect(await resolveTitle(reference)).toBe(title);
+  });
+
+  test('does not override another title by the same author', async () => {
     expect(await resolveTitle({ title: 'Der Hafen', authors, isbn13 })).toBe(
-      title,
+      'Der Hafen',
     );
   });
 
@@ -162,10 +172,10 @@ describe('large batches', () => {
   test('5,000 references resolve to the same books a second time', async () => {
     const references = createReferences('Almanac', 5000);
 
-    const bookIds = await resolveReferences(server, references);
+    const bookIds = await shelveReferences(server, references);
 
     expect(new Set(bookIds).size).toBe(5000);
-    expect(await resolveReferences(server, references)).toEqual(bookIds);
+    expect(await shelveReferences(server, references)).toEqual(bookIds);
   });
 
   test('concurrent batches in opposite orders create each book once', async () => {
@@ -175,7 +185,7 @@ describe('large batches', () => {
     );
 
     const results = await Promise.all(
-      batches.map((batch) => resolveReferences(server, batch)),
+      batches.map((batch) => shelveReferences(server, batch)),
     );
 
     expect(new Set(results.flat()).size).toBe(300);

@@ -38,6 +38,8 @@ interface DerivationRow {
   id: string;
   stored: SharedFacts;
   isSearchable: boolean;
+  /** The titles of the books that were merged into this one. */
+  mergedTitles: string[];
   /** Commonest first. Empty for a book that is not public. */
   variants: Variant[];
 }
@@ -114,7 +116,13 @@ function listMatchTitles(
     .map(([variant, signature]) => toTitleRow(bookId, variant, signature));
 }
 
-function deriveBook({ id, stored, isSearchable, variants }: DerivationRow): {
+function deriveBook({
+  id,
+  stored,
+  isSearchable,
+  mergedTitles,
+  variants,
+}: DerivationRow): {
   /** Null if the book's row is up to date. */
   update: (SharedFacts & { id: string; tokens: string[] }) | null;
   titles: TitleRow[];
@@ -139,11 +147,16 @@ function deriveBook({ id, stored, isSearchable, variants }: DerivationRow): {
     year: findFact('year'),
     pageCount: findFact('pageCount'),
   };
+  const alternativeTitles = mergedTitles.map(toPublicTitle);
   const isCurrent = isSearchable && isDeepStrictEqual(facts, stored);
   return {
     update: isCurrent
       ? null
-      : { ...facts, id, tokens: listSearchTokens(wording) },
+      : {
+          ...facts,
+          id,
+          tokens: listSearchTokens({ ...wording, alternativeTitles }),
+        },
     titles: listMatchTitles(id, winners, variants),
   };
 }
@@ -175,6 +188,10 @@ async function listDerivationRows(
 ): Promise<DerivationRow[]> {
   const { rows } = await sql<DerivationRow>`
     select id, search_vector <> '' as "isSearchable",
+      array(
+        select distinct title from book_title
+        where book_id = book.id and not is_derived
+      ) as "mergedTitles",
       json_build_object(
         'title', title, 'authors', authors, 'series', series,
         'seriesNumber', series_number, 'isbn13', isbn13, 'year', year,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { resolveReference } from '../../../../test/support/books-helpers';
+import { readBookRow } from '../../../../test/support/books-helpers';
 import {
   fetchBodies,
   sendMessage,
@@ -10,11 +10,7 @@ import {
   fetchMatchNames,
 } from '../../../../test/support/people-helpers';
 import { startIsolatedServer } from '../../../../test/support/test-server';
-import {
-  addBook,
-  fetchWheel,
-  listTitles,
-} from '../../../../test/support/wheel-helpers';
+import { addBook, fetchWheel } from '../../../../test/support/wheel-helpers';
 
 const SOURCE = {
   title: 'Salzwiesen',
@@ -26,9 +22,14 @@ const TARGET = { title: 'The Salt Meadows', authors: ['Mara Lind'] };
 async function createDuplicates() {
   const server = await startIsolatedServer();
   const admin = await createAdmin(server);
-  const sourceBookId = await resolveReference(server, SOURCE);
-  const targetBookId = await resolveReference(server, TARGET);
+  const { bookId: sourceBookId } = await addBook(
+    await server.createMember(),
+    SOURCE,
+    'pile',
+  );
+  const { bookId: targetBookId } = await addBook(admin, TARGET, 'pile');
   return {
+    server,
     admin,
     ada: await server.createMember('Ada'),
     ben: await server.createMember('Ben'),
@@ -64,13 +65,38 @@ test('a member who has both books keeps both notes', async () => {
 });
 
 test('the target takes the slot of the source in a five', async () => {
-  const { ada, mergeBooks } = await createDuplicates();
+  const { ada, targetBookId, mergeBooks } = await createDuplicates();
   await addBook(ada, SOURCE, 'shelf', { isInFive: true });
 
   await mergeBooks();
 
   const { five } = await fetchWheel(ada);
-  expect(listTitles(five)[0]).toBe('The Salt Meadows');
+  expect(five[0].book).toMatchObject({ id: targetBookId, title: 'Salzwiesen' });
+});
+
+test('the target keeps its wording, although more members held the source', async () => {
+  const { server, ada, targetBookId, mergeBooks } = await createDuplicates();
+  await addBook(ada, SOURCE);
+
+  await mergeBooks();
+
+  expect((await readBookRow(server, targetBookId)).title).toBe(
+    'The Salt Meadows',
+  );
+});
+
+test("a device that still has the source's id adds the target", async () => {
+  const { ada, sourceBookId, targetBookId, mergeBooks } =
+    await createDuplicates();
+  await mergeBooks();
+
+  const { bookId } = await addBook(ada, {
+    id: sourceBookId,
+    title: 'Another Title',
+    authors: [],
+  });
+
+  expect(bookId).toBe(targetBookId);
 });
 
 test("the target's room has the messages of both rooms", async () => {

@@ -27,6 +27,7 @@ import {
   resolveAddedBook,
   type Addition,
 } from './entry-books';
+import { recordEntryEvents } from './entry-events';
 import { findReplacements } from './read-delta';
 import { insertReceipts, listReceipts } from './receipts';
 import {
@@ -49,6 +50,13 @@ type Outcome = Omit<Receipt, 'changeId'>;
 const PASSIVE_CHANGE_TYPES = new Set<WheelChange['type']>([
   'keepOnPile',
   'dismissMergeNotice',
+]);
+
+/** These bring back or rearrange what happened earlier, so they are not news. */
+const UNEVENTFUL_CHANGE_TYPES = new Set<WheelChange['type']>([
+  'combineEntries',
+  'restoreEntry',
+  'undoMove',
 ]);
 
 /** Caps the dates from a device whose clock is ahead of every time zone. */
@@ -116,6 +124,9 @@ async function storeResult(
       ? []
       : listChangedEntryIds(change),
   });
+  if (!UNEVENTFUL_CHANGE_TYPES.has(change.type)) {
+    await recordEntryEvents(write, entries, savedEntries);
+  }
   if (isAddition(change) && !entries.has(change.entryId)) {
     await updateRedirect(write, entries, change);
   }

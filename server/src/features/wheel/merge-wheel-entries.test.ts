@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { sendChanges, sendSyncRequest } from '../../../../dev/wheel-client';
 import { startSharedServer } from '../../../../test/support/test-server';
-import { addBook, listTitles } from '../../../../test/support/wheel-helpers';
+import { addBook } from '../../../../test/support/wheel-helpers';
 import { mergeWheelEntries } from './merge-wheel-entries';
 
 const server = await startSharedServer();
@@ -26,7 +26,9 @@ test('a holder of the source book receives the target book in the next delta', a
   await mergeBooks(source, target);
 
   const { entries } = await sendSyncRequest(member, { cursor });
-  expect(listTitles(entries)).toEqual(['Fern']);
+  expect(entries).toMatchObject([
+    { book: { id: target.bookId, title: 'Ash' } },
+  ]);
 });
 
 test('a holder of both books keeps the further state, the five slot and both notes', async () => {
@@ -41,7 +43,7 @@ test('a holder of both books keeps the further state, the five slot and both not
 
   expect((await sendSyncRequest(member)).entries).toMatchObject([
     {
-      book: { title: 'Fern' },
+      book: { id: target.bookId },
       state: 'shelf',
       fiveSlot: 1,
       note: 'Loved it\n\nFrom Mum',
@@ -101,4 +103,52 @@ test('a member who shelved both books is left with one shelf event', async () =>
     .where('member_id', '=', member.id)
     .execute();
   expect(events).toEqual([{ book_id: target.bookId }]);
+});
+
+test.each([
+  [{}, 'combined'],
+  [{ isInFive: true }, 'fiveSlotEmptied'],
+  [{ isPrivate: true }, 'madePrivateAndLeftFive'],
+])(
+  'merging %o into a book of the five leaves the notice %s',
+  async (options, mergeNotice) => {
+    const member = await server.createMember();
+    const source = await addBook(member, 'Ash', 'shelf', options);
+    const target = await addBook(member, 'Fern', 'shelf', { isInFive: true });
+
+    await mergeBooks(source, target);
+
+    expect((await sendSyncRequest(member)).entries).toMatchObject([
+      { mergeNotice },
+    ]);
+  },
+);
+
+test('a joined note that exceeds the limit can still be hidden', async () => {
+  const member = await server.createMember();
+  const source = await addBook(member, 'Ash', 'shelf', {
+    note: 'a'.repeat(900),
+    isNoteShared: true,
+  });
+  const target = await addBook(member, 'Fern', 'shelf', {
+    note: 'b'.repeat(900),
+    isNoteShared: true,
+  });
+  await mergeBooks(source, target);
+  const [{ id: entryId, note }] = (await sendSyncRequest(member)).entries;
+
+  await sendChanges(member, [
+    {
+      type: 'setNote',
+      entryId,
+      note,
+      expectedNote: note,
+      isNoteShared: false,
+      wasShared: true,
+    },
+  ]);
+
+  expect((await sendSyncRequest(member)).entries).toMatchObject([
+    { note, isNoteShared: false },
+  ]);
 });

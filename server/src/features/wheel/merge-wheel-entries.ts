@@ -117,11 +117,18 @@ export async function mergeWheelEntries(
   for (const holder of await listHoldersOfBoth(transaction, merge)) {
     await combineMemberEntries({ transaction, now, ...holder }, merge);
   }
+  // A pinned entry has no vote, so the target keeps the wording that the admin chose.
+  const isTargetMemberMade = sql`(
+    select source = 'manual' from book where id = ${targetBookId}
+  )`;
   // An entry added since the holders were locked stays on the source book,
   // whose deletion then fails and rolls the merge back.
   await sql`
     update wheel_entry
-    set book_id = ${targetBookId}, version = member.wheel_version
+    set
+      book_id = ${targetBookId},
+      version = member.wheel_version,
+      is_book_pinned = is_book_pinned or ${isTargetMemberMade}
     from member
     where member.id = member_id
       and member.wheel_xid = pg_current_xact_id()

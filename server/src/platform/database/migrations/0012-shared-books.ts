@@ -2,9 +2,16 @@ import {
   splitTitle,
   toPublicTitle,
 } from '@book-lovers/core/books/matching/title-wording';
+import { listSearchTokens } from '@book-lovers/core/search/search-document';
 import { sql, type Kysely } from 'kysely';
 
 const BATCH_SIZE = 5000;
+
+interface MemberMadeBook {
+  id: string;
+  title: string;
+  authors: string[];
+}
 
 async function createTables(database: Kysely<unknown>): Promise<void> {
   await sql`
@@ -78,19 +85,19 @@ async function createTables(database: Kysely<unknown>): Promise<void> {
 /** A sole holder wrote the book's wording. With several, a remark may be anyone's. */
 async function copyWording(
   database: Kysely<unknown>,
-  books: { id: string; title: string }[],
+  books: MemberMadeBook[],
 ): Promise<void> {
-  const rows = books.map(({ id, title }) => ({
-    id,
-    own: splitTitle(title),
-    shared: splitTitle(toPublicTitle(title)),
-  }));
+  const rows = books.map(({ id, title, authors }) => {
+    const shared = splitTitle(toPublicTitle(title));
+    const tokens = listSearchTokens({ ...shared, authors });
+    return { id, own: splitTitle(title), shared, tokens };
+  });
   await sql`
     with input as (
-      select id, shared, is_sole, book.authors, book.year,
+      select id, shared, tokens, is_sole, book.authors, book.year,
         case when is_sole then own else shared end as copied
       from json_to_recordset(${JSON.stringify(rows)})
-        as input (id uuid, own json, shared json)
+        as input (id uuid, own json, shared json, tokens text[])
       join book using (id)
       cross join lateral (
         select count(*) = 1 as is_sole from wheel_entry where book_id = book.id
@@ -110,7 +117,10 @@ async function copyWording(
       series = shared ->> 'series',
       series_number = (shared ->> 'seriesNumber')::real,
       year = case when is_sole then book.year end,
-      isbn13 = case when is_sole then book.isbn13 end
+      isbn13 = case when is_sole then book.isbn13 end,
+      search_vector = case
+        when (select true from visible_entry where book_id = book.id limit 1)
+        then array_to_tsvector(tokens) else '' end
     from input
     where book.id = input.id
   `.execute(database);
@@ -119,11 +129,8 @@ async function copyWording(
 async function copyAllWording(database: Kysely<unknown>): Promise<void> {
   let lastId: string | undefined = '00000000-0000-0000-0000-000000000000';
   while (lastId) {
-    const { rows }: { rows: { id: string; title: string }[] } = await sql<{
-      id: string;
-      title: string;
-    }>`
-      select id, title from book
+    const { rows }: { rows: MemberMadeBook[] } = await sql<MemberMadeBook>`
+      select id, title, authors from book
       where source = 'manual' and id > ${lastId}
       order by id limit ${BATCH_SIZE}
     `.execute(database);
