@@ -1,7 +1,8 @@
 import { subDays } from 'date-fns/subDays';
 import { addBook, addBooks } from '../support/wheel-helpers';
 import { doubleTap } from './support/double-tap';
-import { expect, test as base } from './support/fixtures';
+import { test as base } from './support/entry-fixtures';
+import { expect } from './support/fixtures';
 import { openAsMember } from './support/session';
 import { getBook } from './support/wheel';
 
@@ -11,8 +12,6 @@ const PHONE_SIZES = [
 ];
 
 const test = base.extend({
-  ada: async ({ server }, use) => use(await server.createMember('Ada')),
-
   /** Asserts the types of all the changes that the app has sent, in order. */
   expectChanges: ({ page }, use) => {
     const typesById = new Map();

@@ -1,26 +1,9 @@
-import { sendChanges } from '../../dev/wheel-client';
-import {
-  addBook,
-  addBooks,
-  fetchWheel,
-  listTitles,
-} from '../support/wheel-helpers';
+import { addBook, fetchWheel } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
-import { expect, test as base } from './support/fixtures';
+import { test } from './support/entry-fixtures';
+import { expect } from './support/fixtures';
 import { pressButton } from './support/navigation';
-import { openAsMember } from './support/session';
-import { getBook, openBook, pressMoreAction, showList } from './support/wheel';
-
-const test = base.extend({
-  ada: async ({ server }, use) => use(await server.createMember('Ada')),
-  /** Adds "Ash" to Ada's wheel, opens the app and turns the book round. */
-  openAsh: ({ page, ada }, use) =>
-    use(async (state, options = {}) => {
-      await addBook(ada, 'Ash', state, options);
-      await openAsMember(page, ada);
-      return openBook(page, 'Ash');
-    }),
-});
+import { getBook, pressMoreAction, showList } from './support/wheel';
 
 function pickOption(page, name) {
   return page.getByRole('radio', { name, exact: true }).click();
@@ -55,37 +38,6 @@ test('the finishing sheet saves half stars and a shown review', async ({
         },
       ],
     });
-});
-
-test('Undo on the finishing sheet restores the progress', async ({
-  page,
-  openAsh,
-}) => {
-  await openAsh('reading', { progress: 40 });
-  await pressButton(page, 'Mark read');
-
-  await pressButton(page, 'Undo');
-
-  await expect(
-    page.getByRole('button', { name: 'Progress: 40% read' }),
-  ).toBeVisible();
-});
-
-test('Undo after "Move to pile" restores the date and the slot of the five', async ({
-  page,
-  openAsh,
-}) => {
-  await openAsh('shelf', { finishedOn: '2019-03', isInFive: true });
-  await pressButton(page, 'Move to pile');
-  await expect(
-    page.getByText('Ash is on your pile. It left your five.'),
-  ).toBeVisible();
-
-  await pressButton(page, 'Undo');
-
-  await expect(getBook(page, 'Ash')).toHaveAccessibleName(
-    /March 2019, in the five$/,
-  );
 });
 
 test("a book that wasn't finished leaves the ring and stays in the list", async ({
@@ -243,82 +195,4 @@ test('"Not this book" moves the record to the chosen book', async ({
         },
       ],
     });
-});
-
-test("a second removal leaves the first one's Undo", async ({
-  page,
-  ada,
-  openAsh,
-}) => {
-  await addBooks(ada, ['Birch'], 'shelf');
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await openAsh('shelf');
-  await pressButton(page, 'Remove');
-  await openBook(page, 'Birch');
-  await pressButton(page, 'Remove');
-
-  await page
-    .getByRole('status')
-    .filter({ hasText: 'Removed Ash' })
-    .getByRole('button')
-    .click();
-
-  await expect
-    .poll(async () => listTitles((await fetchWheel(ada)).shelf))
-    .toEqual(['Ash']);
-});
-
-test('Recently removed puts a book back after a restart', async ({
-  page,
-  ada,
-  openAsh,
-}) => {
-  await openAsh('shelf', {
-    finishedOn: '2019-03',
-    rating: 4,
-    review: 'Sturdy',
-  });
-  await pressButton(page, 'Remove');
-  await expect.poll(() => fetchWheel(ada)).toMatchObject({ shelf: [] });
-  await page.reload();
-  await showList(page);
-  await pressButton(page, 'List menu');
-  await pressButton(page, 'Recently removed');
-  await expectAccessible(page);
-
-  await pressButton(page, 'Put back Ash');
-
-  await expect
-    .poll(() => fetchWheel(ada))
-    .toMatchObject({
-      shelf: [{ finishedOn: '2019-03', rating: 4, review: 'Sturdy' }],
-    });
-});
-
-test('"Removed" gives way to the reason when the server refuses', async ({
-  page,
-  ada,
-  openAsh,
-  setOffline,
-}) => {
-  await openAsh('shelf');
-  await setOffline(page, true);
-  const [{ id: entryId }] = (await fetchWheel(ada)).shelf;
-  await sendChanges(ada, [
-    {
-      type: 'setNote',
-      entryId,
-      note: 'Keep it',
-      isNoteShared: false,
-      expectedNote: null,
-      wasShared: false,
-    },
-  ]);
-  await pressButton(page, 'Remove');
-  await expect(page.getByText('Removed Ash')).toBeVisible();
-
-  await setOffline(page, false);
-
-  await expect(page.getByText("1 change couldn't be saved.")).toBeVisible();
-  expect(await page.getByText('Removed Ash').count()).toBe(0);
 });

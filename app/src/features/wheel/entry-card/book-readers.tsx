@@ -48,10 +48,31 @@ export function useBookReaders(
   );
 }
 
-function describeReaders({ readingCount }: Readers): string {
-  return readingCount === 0
-    ? 'No one else is reading this right now.'
-    : `${formatCount(readingCount, 'member is', 'members are')} reading this`;
+/** The first line counts the members whose avatars are shown. */
+function describeReaders({ reading, shelf, pile }: Readers): string {
+  const groups = [
+    { ...reading, singular: 'is reading this', plural: 'are reading this' },
+    { ...shelf, singular: 'has read it', plural: 'have read it' },
+    { ...pile, singular: 'wants to read it', plural: 'want to read it' },
+  ].filter(({ count }) => count > 0);
+  const [first, ...others] = groups;
+  if (!first) {
+    return 'No one else here has this book yet.';
+  }
+  return [
+    formatCount(
+      first.count,
+      `member ${first.singular}`,
+      `members ${first.plural}`,
+    ),
+    others
+      .map(({ count, singular, plural }) =>
+        formatCount(count, singular, plural),
+      )
+      .join(' · '),
+  ]
+    .join('\n')
+    .trim();
 }
 
 interface BookReadersProps {
@@ -68,6 +89,9 @@ export function BookReaders({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { data, isError } = useBookReaders(bookId);
+  const shownGroup =
+    data &&
+    [data.reading, data.shelf, data.pile].find(({ count }) => count > 0);
 
   function getSummary(): string {
     if (data) {
@@ -91,7 +115,7 @@ export function BookReaders({
       <View style={styles.rule} />
       <View style={styles.readers}>
         <View style={styles.avatars}>
-          {data?.readers.slice(0, MAX_AVATAR_COUNT).map((reader) => (
+          {shownGroup?.members.slice(0, MAX_AVATAR_COUNT).map((reader) => (
             <Touchable
               key={reader.id}
               aria-label={`Open ${reader.displayName}'s wheel`}

@@ -49,7 +49,9 @@ export function FinishSheet({
   const [isEditingDates, setIsEditingDates] = useState(false);
   const bookId = entry.book.id;
   const readers = useBookReaders(bookId).data;
-  const roomMemberCount = readers?.roomMemberCount ?? 0;
+  const roomMemberCount = readers
+    ? readers.reading.count + readers.shelf.count
+    : 0;
   const dates = formatReadDates({
     startedOn: entry.startedOn,
     endedOn: entry.finishedOn,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { COVER_ASPECT_RATIO } from '../../../../ui/cover/cover';
 import { shortenTitle } from '../../../../ui/cover/cover-design';
 import { Icon } from '../../../../ui/controls/icon';
-import { createStylesHook, RADIUS } from '../../../../ui/theme';
+import { createStylesHook } from '../../../../ui/theme';
 import { ORIGIN } from '../geometry/stage-geometry';
 import type { WheelContents } from '../wheel-contents';
 import type { OwnerActions, SelectEntry } from '../wheel-types';
