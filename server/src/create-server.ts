@@ -22,9 +22,10 @@ export async function createServer(
   context: ServerContext,
 ): Promise<FastifyInstance> {
   await loadCatalogue(context);
-  const app = await createHttpServer(context);
-
   const peopleIndex = startPeopleIndex(context);
+  const app = await createHttpServer(context, {
+    isReady: () => peopleIndex.isReady(),
+  });
   app.addHook('onClose', () => peopleIndex.close());
 
   const router = createAppRouter({
