@@ -115,9 +115,5 @@ export function canMatchByIsbn(
   if (isOtherVolume(reference.title, book.title)) {
     return false;
   }
-  return (
-    isIsbnVerified ||
-    reference.title.main.key === book.title.main.key ||
-    hasCommonAuthor(reference.authors, book.authors)
-  );
+  return isIsbnVerified || reference.title.main.key === book.title.main.key;
 }
