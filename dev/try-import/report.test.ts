@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { importCsv } from '../../test/support/imports-helpers';
 import { startSharedServer } from '../../test/support/test-server';
-import { createReportFormatter, listWarnings } from './report';
+import { createBookNumbering, createReport, listWarnings } from './report';
 
 const server = await startSharedServer();
 
@@ -11,7 +11,7 @@ async function importRows(rows) {
 }
 
 test('books are numbered by first appearance across files, and unticked rows have none', async () => {
-  const formatReport = createReportFormatter(new Set());
+  const assignBookNumber = createBookNumbering();
   const results = [
     await importRows([
       'Emma,Jane Austen,read,',
@@ -23,7 +23,9 @@ test('books are numbered by first appearance across files, and unticked rows hav
   ];
 
   const bookNumbers = results.map((result) =>
-    JSON.parse(formatReport(result)).rows.map((row) => row.book),
+    createReport(result, new Set(), assignBookNumber).rows.map(
+      (row) => row.book,
+    ),
   );
 
   expect(bookNumbers).toEqual([
@@ -37,5 +39,25 @@ test('an ambiguous date gives a warning', async () => {
 
   expect(listWarnings(result)).toEqual([
     'Dates such as 3/4/2021 are ambiguous (day first or month first) and were left empty.',
+  ]);
+});
+
+test('a row reports the details that the server stored', async () => {
+  const result = await importCsv(await server.createMember(), [
+    'Title,Author,Exclusive Shelf,My Rating,My Review,Private Notes,Read Count,Bookshelves,Number of Pages',
+    'Tides,Ann Other,read,4,Good<br/>Long,Lent,2,"sea, owned",310',
+  ]);
+
+  expect(
+    createReport(result, new Set(), createBookNumbering()).rows,
+  ).toMatchObject([
+    {
+      rating: 4,
+      review: 'Good\nLong',
+      note: 'Lent',
+      readCount: 2,
+      tags: ['sea', 'owned'],
+      pageCount: 310,
+    },
   ]);
 });

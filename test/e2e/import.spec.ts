@@ -1,10 +1,8 @@
-import type { Page } from '@playwright/test';
-import type { ScratchServer } from '../../dev/scratch-server';
 import { createNumberedTitles, importCsv } from '../support/imports-helpers';
 import { addBooks, fetchWheel, listTitles } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { chooseCsvFile } from './support/imports';
+import { chooseCsvFile, importSelected, openPreview } from './support/imports';
 import { pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
 import { getBook } from './support/wheel';
@@ -14,20 +12,6 @@ const HEADER =
 
 function createPileFile(titles: string[]) {
   return [HEADER, ...titles.map((title) => `${title},Test Author,to-read,,`)];
-}
-
-async function openPreview(page: Page, server: ScratchServer, lines: string[]) {
-  const member = await server.createMember();
-  await openAsMember(page, member, '/import');
-  await chooseCsvFile(page, lines);
-  return member;
-}
-
-async function importSelected(page: Page, expectedHeading: string) {
-  await pressButton(page, 'Import selected');
-  await expect(
-    page.getByRole('heading', { name: expectedHeading }),
-  ).toBeVisible();
 }
 
 test('acceptance 9: a file of 10 rows with 2 owned books adds 8 and skips 2', async ({
@@ -203,9 +187,15 @@ test('Back asks before it discards edited choices', async ({
 });
 
 test('a refused file shows the cause', async ({ page, server }) => {
-  await openPreview(page, server, ['Name,Telephone', 'Ada,555']);
+  await openPreview(page, server, [
+    '{',
+    '"book": {',
+    '"title": "Emma"',
+    '}',
+    '}',
+  ]);
 
-  await expect(page.getByRole('alert')).toContainText('no "Title" column');
+  await expect(page.getByRole('alert')).toContainText('This is a JSON file');
   await expectAccessible(page);
 });
 

@@ -17,6 +17,12 @@ const HERMES_PATH = require.resolve(
 );
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 const TIMEOUT_MS = 50_000;
+/** A phone's Hermes has this global. The command-line VM is older. */
+const TEXT_ENCODER = `
+  function TextEncoder() {}
+  TextEncoder.prototype.encode = (text) =>
+    Uint8Array.from(unescape(encodeURIComponent(text)), (char) => char.charCodeAt(0));
+`;
 
 interface HermesOutput {
   rows: ImportRow[];
@@ -31,6 +37,7 @@ export async function buildHermesBundle(): Promise<string> {
     entryPoints: [join(import.meta.dirname, 'hermes-entry.ts')],
     bundle: true,
     write: false,
+    banner: { js: TEXT_ENCODER },
   });
   const lowered = await transformAsync(outputFiles[0]?.text ?? '', {
     filename: 'hermes-bundle.js',

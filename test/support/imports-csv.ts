@@ -8,7 +8,7 @@ export function readCsv(file: string[] | string | Uint8Array, options = {}) {
   const content = Array.isArray(file) ? file.join('\n') : file;
   const table = readTable(Buffer.from(content));
   return {
-    formatId: table.format.id,
+    formatId: table.header.format.id,
     ...readRows(table, { today: TODAY, dateOrder: null, ...options }),
   };
 }

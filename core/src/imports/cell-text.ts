@@ -12,6 +12,10 @@ export function toKeyword(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(NOT_ALPHANUMERIC, '');
 }
 
+export function toKeywords(...words: string[]): string[] {
+  return words.map(toKeyword);
+}
+
 export function splitList(text: string, separator: string | RegExp): string[] {
   return text
     .split(separator)

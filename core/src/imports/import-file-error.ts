@@ -25,6 +25,9 @@ export const FILE_ERROR_MESSAGES = {
   archive:
     'This is a ZIP or similar archive, not a CSV file. Unzip it and choose the CSV export inside.',
   workbook: `This is a spreadsheet workbook, not a CSV file. ${SAVE_AS_CSV}`,
+  json: `This is a JSON file, not a table of books. ${USE_ORIGINAL} From this app, that is "Export as CSV".`,
+  notTable: (kind: string): string =>
+    `This is ${kind}, not a table of books. ${USE_ORIGINAL}`,
   utf16: `This file was saved as UTF-16 ("Unicode text"). ${SAVE_AS_CSV}`,
   unclosedQuote: (lineNumber: number): string =>
     `Line ${formatNumber(lineNumber)} has a cell that starts with a quotation mark but doesn't end with one. Fix that line, or download the export again.`,

@@ -39,19 +39,16 @@ describe('Goodreads', () => {
     expect(readCsv(FILE).rows[1].goodreadsPosition).toBe(133);
   });
 
-  test.each([
-    'wont-finish',
-    'to-read-non-fiction',
-    'did-not-finish',
-    'constructor',
-    '',
-  ])('the status "%s" has no target, even with a finish date', (status) => {
-    const row = readGoodreadsRow({
-      'Exclusive Shelf': status,
-      'Date Read': '2024/03/02',
-    });
-    expect(row).toMatchObject({ status, target: null });
-  });
+  test.each(['wont-finish', 'to-read-non-fiction', 'constructor', ''])(
+    'the status "%s" has no target, even with a finish date',
+    (status) => {
+      const row = readGoodreadsRow({
+        'Exclusive Shelf': status,
+        'Date Read': '2024/03/02',
+      });
+      expect(row).toMatchObject({ status, target: null });
+    },
+  );
 
   test.each(['READ', ' read ', 'read.', 'ｒｅａｄ'])(
     'the status "%s" means read',
@@ -190,7 +187,7 @@ test('a BookWyrm file gives books, targets and dates', () => {
         finishedOn: '2025-03-21',
       },
       { target: 'reading' },
-      { target: null },
+      { target: 'stopped' },
     ],
   });
 });

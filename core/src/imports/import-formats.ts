@@ -1,22 +1,45 @@
 import type { EntryState } from '../wheel/wheel-entry';
-import { toKeyword } from './cell-text';
+import { toKeywords } from './cell-text';
 import type { AuthorStyle } from './parse-authors';
 
 export type ImportField =
   | 'title'
+  | 'subtitle'
+  | 'volume'
+  | 'series'
+  | 'seriesNumber'
   | 'authors'
   | 'authorGivenName'
   | 'authorSurname'
   | 'isbn'
   | 'year'
+  | 'pageCount'
   | 'bookId'
+  | 'isBookPinned'
   | 'status'
   | 'startDate'
   | 'finishDate'
+  | 'stopDate'
   | 'dateRanges'
+  | 'readCount'
   /** Never imported: it only helps to infer the file's date order. */
   | 'addedDate'
+  /** When the book joined a wheel in this app. */
+  | 'wheelDate'
   | 'pilePosition'
+  | 'fiveSlot'
+  | 'progress'
+  | 'progressPage'
+  | 'rating'
+  /** The cells of all columns are joined, as for `note` and `tags`. */
+  | 'review'
+  | 'isReviewShared'
+  | 'isReviewSpoiler'
+  /** Any text here marks the review as a spoiler. */
+  | 'contentWarning'
+  | 'note'
+  | 'isNoteShared'
+  | 'tags'
   | 'privacy'
   | 'isPrivate'
   | 'isRead'
@@ -36,12 +59,12 @@ export interface ImportFormat {
   hasStatusList?: boolean;
   /** Cells are tab-separated, and a quotation mark is ordinary text. */
   isUnquoted?: boolean;
+  /** Reviews and notes hold HTML. */
+  hasHtmlText?: boolean;
+  /** The read count includes a read that is not finished. */
+  isCurrentReadCounted?: boolean;
   /** Text cells were written by `escapeCell`. */
   hasEscapedCells?: boolean;
-}
-
-function toKeywords(...words: string[]): string[] {
-  return words.map(toKeyword);
 }
 
 const GOODREADS: ImportFormat = {
@@ -54,10 +77,17 @@ const GOODREADS: ImportFormat = {
     authors: ['Author'],
     isbn: ['ISBN13', 'ISBN'],
     year: ['Original Publication Year'],
+    pageCount: ['Number of Pages'],
     status: ['Exclusive Shelf'],
+    readCount: ['Read Count'],
     finishDate: ['Date Read'],
     addedDate: ['Date Added'],
     pilePosition: ['Bookshelves with positions'],
+    rating: ['My Rating'],
+    review: ['My Review'],
+    isReviewSpoiler: ['Spoiler'],
+    note: ['Private Notes'],
+    tags: ['Bookshelves'],
     // Only this app's export has it, but it applies even without the id column.
     privacy: ['Privacy'],
   },
@@ -65,8 +95,16 @@ const GOODREADS: ImportFormat = {
     pile: toKeywords('to-read'),
     reading: toKeywords('currently-reading'),
     shelf: toKeywords('read'),
+    stopped: toKeywords(
+      'did-not-finish',
+      'dnf',
+      'abandoned',
+      'stopped-reading',
+    ),
   },
   authorStyle: 'single',
+  hasHtmlText: true,
+  isCurrentReadCounted: true,
 };
 
 const BOOK_LOVERS: ImportFormat = {
@@ -78,11 +116,22 @@ const BOOK_LOVERS: ImportFormat = {
     ...GOODREADS.columns,
     authors: ['All Authors', 'Author'],
     bookId: ['Book Lovers Id'],
+    isBookPinned: ['Book Chosen By Me'],
+    series: ['Series'],
+    seriesNumber: ['Series Number'],
     startDate: ['Date Started'],
+    dateRanges: ['Reads'],
+    wheelDate: ['Date Added'],
+    fiveSlot: ['Five'],
+    progress: ['Percent Read'],
+    progressPage: ['Current Page'],
+    isReviewShared: ['Review Shown'],
+    isNoteShared: ['Note Shown'],
     // The rows are already in pile order.
     pilePosition: [],
   },
   authorStyle: 'semicolon-list',
+  hasHtmlText: false,
   hasEscapedCells: true,
 };
 
@@ -92,15 +141,20 @@ const STORYGRAPH: ImportFormat = {
   signature: ['Authors', 'Read Status'],
   columns: {
     title: ['Title'],
-    authors: ['Authors'],
+    authors: ['Authors', 'Author'],
     isbn: ['ISBN/UID', 'ISBN'],
     status: ['Read Status'],
     finishDate: ['Last Date Read'],
     dateRanges: ['Dates Read'],
+    readCount: ['Read Count'],
     addedDate: ['Date Added'],
+    rating: ['Star Rating'],
+    review: ['Review'],
+    tags: ['Tags'],
   },
   statuses: GOODREADS.statuses,
   authorStyle: 'comma-list',
+  hasHtmlText: true,
 };
 
 const LIBRARYTHING: ImportFormat = {
@@ -115,14 +169,21 @@ const LIBRARYTHING: ImportFormat = {
     startDate: ['Date Started'],
     finishDate: ['Date Read'],
     addedDate: ['Entry Date'],
+    pageCount: ['Page Count'],
+    rating: ['Rating'],
+    review: ['Review'],
+    note: ['Private Comment', 'Comment'],
+    tags: ['Tags'],
   },
   statuses: {
     pile: toKeywords('To read', 'Wishlist'),
     reading: toKeywords('Currently reading'),
     shelf: toKeywords('Read but unowned'),
+    stopped: GOODREADS.statuses.stopped,
   },
   authorStyle: 'surname-first',
   hasStatusList: true,
+  hasHtmlText: true,
   isUnquoted: true,
 };
 
@@ -139,11 +200,19 @@ const HARDCOVER: ImportFormat = {
     finishDate: ['Date Finished'],
     addedDate: ['Date Added'],
     privacy: ['Privacy'],
+    series: ['Series'],
+    pageCount: ['Pages'],
+    rating: ['Rating'],
+    review: ['Review'],
+    isReviewSpoiler: ['Review Contains Spoilers'],
+    note: ['Private Notes'],
+    tags: ['Tags', 'Lists'],
   },
   statuses: {
     pile: toKeywords('Want to Read'),
     reading: toKeywords('Currently Reading'),
     shelf: toKeywords('Read'),
+    stopped: toKeywords('Did Not Finish', 'Stopped'),
   },
   authorStyle: 'comma-list',
 };
@@ -159,14 +228,21 @@ const BOOKWYRM: ImportFormat = {
     status: ['shelf'],
     startDate: ['start_date'],
     finishDate: ['finish_date'],
+    stopDate: ['stopped_date'],
     addedDate: ['shelf_date'],
+    pageCount: ['pages'],
+    rating: ['rating'],
+    review: ['review_name', 'review_cw', 'review_content'],
+    contentWarning: ['review_cw'],
   },
   statuses: {
     pile: toKeywords('to-read'),
     reading: toKeywords('reading'),
     shelf: toKeywords('read'),
+    stopped: toKeywords('stopped-reading'),
   },
   authorStyle: 'comma-list',
+  hasHtmlText: true,
 };
 
 const OPENREADS: ImportFormat = {
@@ -175,17 +251,24 @@ const OPENREADS: ImportFormat = {
   signature: ['status', 'readings'],
   columns: {
     title: ['title'],
+    subtitle: ['subtitle'],
     authors: ['author'],
     isbn: ['isbn'],
     year: ['publication_year'],
     status: ['status'],
     dateRanges: ['readings'],
     isDeleted: ['deleted'],
+    pageCount: ['pages'],
+    rating: ['rating'],
+    review: ['my_review'],
+    note: ['notes'],
+    tags: ['tags'],
   },
   statuses: {
     pile: toKeywords('planned'),
     reading: toKeywords('in_progress'),
     shelf: toKeywords('finished'),
+    stopped: toKeywords('abandoned'),
   },
   authorStyle: 'free-text',
 };
@@ -195,64 +278,9 @@ export const SERVICE_FORMATS = [
   BOOK_LOVERS,
   GOODREADS,
   STORYGRAPH,
+  { ...STORYGRAPH, signature: ['Author', 'Contributors', 'Read Status'] },
   LIBRARYTHING,
   HARDCOVER,
   BOOKWYRM,
   OPENREADS,
 ];
-
-/** The format of any other file that has a title column. */
-export const PLAIN_FORMAT: ImportFormat = {
-  id: 'plain',
-  displayName: 'Spreadsheet',
-  signature: [],
-  columns: {
-    title: ['Title', 'Book Title', 'Book Name', 'Book'],
-    authors: [
-      'Author',
-      'Authors',
-      'Author Name',
-      'Book Author',
-      'Writer',
-      'Author (first, last)',
-    ],
-    authorGivenName: ['Author First Name', 'Author First', 'First Name'],
-    authorSurname: [
-      'Author Last Name',
-      'Author Last',
-      'Author Surname',
-      'Last Name',
-      'Surname',
-    ],
-    isbn: ['ISBN13', 'ISBN', 'ISBN10', 'ISBN/UID'],
-    status: ['Status', 'Read Status', 'Reading Status', 'Shelf', 'Shelves'],
-    startDate: ['Date Started', 'Start Date', 'Started'],
-    finishDate: [
-      'Date Read',
-      'Last Date Read',
-      'Date Finished',
-      'Finish Date',
-      'Finished',
-    ],
-    addedDate: ['Date Added'],
-    privacy: ['Privacy'],
-    isPrivate: ['Private'],
-    isRead: ['Read', 'Finished'],
-    isDeleted: ['Deleted'],
-  },
-  statuses: {
-    pile: toKeywords(
-      'pile',
-      'to read',
-      'want to read',
-      'to be read',
-      'tbr',
-      'not started',
-      'unread',
-      'planned',
-    ),
-    reading: toKeywords('reading', 'currently reading', 'in progress'),
-    shelf: toKeywords('shelf', 'read', 'finished', 'completed', 'done'),
-  },
-  authorStyle: 'free-text',
-};

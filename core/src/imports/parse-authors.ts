@@ -1,3 +1,4 @@
+import { parseList } from '../exports/escape-cell';
 import { MAX_AUTHOR_COUNT, MAX_AUTHOR_LENGTH } from '../limits';
 import { truncateText } from '../text/truncate-text';
 import { splitList } from './cell-text';
@@ -5,7 +6,8 @@ import { splitList } from './cell-text';
 const NAME_SUFFIX = /^(Jr|Sr|II|III|IV|Ph\.?D|M\.?D)\.?$/;
 const TRAILING_ROLE = / \(([^()]+)\)$/;
 const TRAILING_INITIAL = / [A-Z]\.?$/;
-const NAME_SEPARATOR = /[;/]| & | and /;
+const LEADING_PARTICLE = /^(?:da|de|del|di|du|la|le|st\.?|van|von) /i;
+const NAME_SEPARATOR = /[;/|]| & | and /;
 
 /** Splits at commas, except before a suffix: "King, Jr." is one part. */
 function splitAtCommas(text: string): string[] {
@@ -45,9 +47,22 @@ function isSurnameFirst(text: string): boolean {
   );
 }
 
-function parseFreeText(text: string): string[] {
+/** Whether a surname-first text could also be two names: "ONE, Yusuke Murata". */
+function couldBeNameList(text: string): boolean {
+  const parts = splitAtCommas(text);
+  return (
+    parts.some((part) => part.includes(' ')) &&
+    !parts.some((part) => TRAILING_INITIAL.test(part)) &&
+    !LEADING_PARTICLE.test(text)
+  );
+}
+
+function parseFreeText(
+  text: string,
+  isOneName: (item: string) => boolean,
+): string[] {
   const names = splitList(text, NAME_SEPARATOR).flatMap((item) =>
-    isSurnameFirst(item) ? [moveSurnameLast(item)] : splitAtCommas(item),
+    isOneName(item) ? [moveSurnameLast(item)] : splitAtCommas(item),
   );
   return selectWriters(names);
 }
@@ -56,11 +71,27 @@ const PARSERS_BY_STYLE = {
   single: (text) => [text],
   'surname-first': (text) => [moveSurnameLast(text)],
   'comma-list': (text) => selectWriters(splitAtCommas(text)),
-  'semicolon-list': (text) => splitList(text, ';'),
-  'free-text': parseFreeText,
+  'semicolon-list': (text) => parseList(text, ';'),
+  'free-text': (text) => parseFreeText(text, isSurnameFirst),
+  'given-name-first': (text) =>
+    parseFreeText(
+      text,
+      (item) => isSurnameFirst(item) && !couldBeNameList(item),
+    ),
 } satisfies Record<string, (text: string) => string[]>;
 
 export type AuthorStyle = keyof typeof PARSERS_BY_STYLE;
+
+/** Decides once for a sheet's author `cells` whether its names are "Surname, Given". */
+export function inferAuthorStyle(cells: string[]): AuthorStyle {
+  const surnameFirstCount = cells.filter(isSurnameFirst).length;
+  const givenNameFirstCount = cells.filter(
+    (cell) => cell.includes(' ') && !cell.includes(','),
+  ).length;
+  return givenNameFirstCount > surnameFirstCount
+    ? 'given-name-first'
+    : 'free-text';
+}
 
 /** Returns the writers in a cell as "Given Surname", within the book limits. */
 export function parseAuthors(text: string, style: AuthorStyle): string[] {

@@ -1,9 +1,22 @@
-import { bookReferenceSchema, type BookReference } from '../books/book';
+import {
+  bookReferenceSchema,
+  MAX_PAGE_COUNT,
+  type BookReference,
+} from '../books/book';
 import { toIsbn13 } from '../books/isbn';
+import { parseTitle } from '../books/matching/parse-title';
 import { MAX_TITLE_LENGTH } from '../limits';
 import { truncateText } from '../text/truncate-text';
-import { readCell, readCells, type ImportRecord } from './import-record';
-import { parseAuthors } from './parse-authors';
+import { toKeyword } from './cell-text';
+import type { ImportField } from './import-formats';
+import {
+  readCell,
+  readCells,
+  readInteger,
+  removeNumberFormatting,
+  type ImportRecord,
+} from './import-record';
+import { parseAuthors, type AuthorStyle } from './parse-authors';
 
 const ISBN10_LENGTH = 10;
 /** Goodreads writes `="…"`, LibraryThing `[…]`, and people type `'…`. */
@@ -15,11 +28,9 @@ const EXACT_EXPONENT = /^(\d{13})E\+?12$/i;
 const ROUNDED_ISBN = /^\d{6}0{7}$/;
 /** "0000000000" and "9999999999" have valid check digits, as do their ISBN-13s. */
 const PLACEHOLDER_ISBN = /^978(\d)\1{8}/;
-
-/** Removes a spreadsheet's ".0" and thousands separators from an integer. */
-function removeNumberFormatting(text: string): string {
-  return text.replace(/[.,]00?$/, '').replace(/[., ]/g, '');
-}
+/** "Sprawl (#2.0)" or "Sprawl, #2". Any further series is ignored. */
+const NUMBERED_SERIES = /^(.+?),? \(?#(\d+(?:\.\d+)?)(?:[),;]|$)/;
+const DECIMAL = /^#?(\d+(?:[.,]\d+)?)$/;
 
 function parseIsbnCell(cell: string): string | null {
   // Padding precedes unwrapping: a wrapped cell was text and lost no zeros.
@@ -45,20 +56,97 @@ function parseBookIdCell(cell: string): string | null {
   return bookReferenceSchema.shape.id.safeParse(cell || null).data ?? null;
 }
 
-function readAuthors(record: ImportRecord): string[] {
+function parseDecimal(text: string): number | null {
+  const digits = DECIMAL.exec(text)?.[1];
+  return digits === undefined ? null : Number(digits.replace(',', '.'));
+}
+
+function readAuthors(record: ImportRecord, style: AuthorStyle): string[] {
   const text =
     readCell(record, 'authors') ||
     `${readCell(record, 'authorGivenName')} ${readCell(record, 'authorSurname')}`;
-  return parseAuthors(text.trim(), record.header.format.authorStyle);
+  return parseAuthors(text.trim(), style);
+}
+
+/** Appends the volume and the subtitle, which tell the books of one title apart. */
+function readTitle(record: ImportRecord): string {
+  let title = readCell(record, 'title');
+  const volume = readCell(record, 'volume');
+  const subtitle = readCell(record, 'subtitle');
+  if (volume && !isVolumeOfSeries(record)) {
+    const number = parseDecimal(volume);
+    if (number === null) {
+      title += /\p{L}{2}.*\d/u.test(volume)
+        ? `, ${volume}`
+        : `, Vol. ${volume}`;
+    } else if (number > 0 && parseTitle(title).volume !== String(number)) {
+      title += `, Vol. ${number}`;
+    }
+  }
+  if (subtitle && !toKeyword(title).endsWith(toKeyword(subtitle))) {
+    title += `: ${subtitle}`;
+  }
+  return truncateText(title, MAX_TITLE_LENGTH);
+}
+
+/** Beside a series with another name, "Volume" numbers the series and not the title. */
+function isVolumeOfSeries(record: ImportRecord): boolean {
+  const series = readCell(record, 'series');
+  return (
+    series !== '' &&
+    !NUMBERED_SERIES.test(series) &&
+    readCell(record, 'seriesNumber') === '' &&
+    DECIMAL.test(readCell(record, 'volume')) &&
+    toKeyword(series) !== toKeyword(readCell(record, 'title'))
+  );
+}
+
+function readSeries(
+  record: ImportRecord,
+): Pick<BookReference, 'series' | 'seriesNumber'> {
+  const cell = readCell(record, 'series');
+  if (cell === '') {
+    return { series: null, seriesNumber: null };
+  }
+  const numberCell = readCell(
+    record,
+    isVolumeOfSeries(record) ? 'volume' : 'seriesNumber',
+  );
+  const match = record.header.format.hasEscapedCells
+    ? null
+    : NUMBERED_SERIES.exec(cell);
+  const { series, seriesNumber } = bookReferenceSchema.shape;
+  return {
+    series: series.safeParse(match?.[1] ?? cell).data ?? null,
+    seriesNumber:
+      seriesNumber.safeParse(parseDecimal(match?.[2] ?? numberCell)).data ??
+      null,
+  };
+}
+
+export function readIsbn(record: ImportRecord): string | null {
+  return readCells(record, 'isbn').map(parseIsbnCell).find(Boolean) ?? null;
+}
+
+export function readPageNumber(
+  record: ImportRecord,
+  field: ImportField,
+): number | null {
+  return readInteger(record, field, MAX_PAGE_COUNT);
 }
 
 /** Builds a reference that satisfies `bookReferenceSchema` from a titled record. */
-export function readBook(record: ImportRecord): BookReference {
+export function readBook(
+  record: ImportRecord,
+  authorStyle: AuthorStyle,
+): BookReference {
   return {
     id: parseBookIdCell(readCell(record, 'bookId')),
-    title: truncateText(readCell(record, 'title'), MAX_TITLE_LENGTH),
-    authors: readAuthors(record),
-    isbn13: readCells(record, 'isbn').map(parseIsbnCell).find(Boolean) ?? null,
+    title: readTitle(record),
+    authors: readAuthors(record, authorStyle),
+    isbn13: readIsbn(record),
     year: parseYearCell(readCell(record, 'year')),
+    pageCount: readPageNumber(record, 'pageCount') || null,
+    ...readSeries(record),
   };
 }

@@ -2,13 +2,14 @@ import type { CalendarDate, PartialDate } from '../dates/calendar-date';
 import { isFinishBeforeStart, type ReadingDates } from '../wheel/reading-dates';
 import type { EntryState } from '../wheel/wheel-entry';
 import { splitList } from './cell-text';
+import type { ImportRead } from './import-protocol';
 import { readCell, type ImportRecord } from './import-record';
 import { isDateLike, parseDate, type DateOrder } from './parse-date';
 
 /** StoryGraph: `start-finish`, joined by commas. */
 const DASH_RANGE = /^([\d/.]{4,10}) ?[-–] ?([\d/.]{4,10})?$/;
-/** Openreads: `start|finish|`, joined by semicolons. */
-const PIPE_RANGE = /^([^|]*)\|([^|]*)/;
+/** Openreads: `start|finish|`, joined by semicolons. This app adds the outcome. */
+const PIPE_RANGE = /^([^|]*)\|([^|]*)(?:\|(finished|stopped|reading)$)?/;
 /** The comma in "March 2, 2024" does not separate ranges. */
 const RANGE_SEPARATOR = /;|,(?! \d{4}$)/;
 
@@ -20,6 +21,10 @@ export interface DateOptions {
 }
 
 export interface RowDates extends ReadingDates {
+  /** The reads that the row lists, oldest first; see `listReads`. */
+  datedReads: ImportRead[];
+  /** The day on which the book joined a wheel, in this app's own export. */
+  addedOn: PartialDate | null;
   /** A date was impossible, incomplete or in the future. */
   hasDroppedDate: boolean;
   /** The text of a date whose value depends on the date order. */
@@ -33,12 +38,17 @@ interface DateCell {
   isInvalid: boolean;
 }
 
-interface DateRange {
-  start: DateCell;
-  finish: DateCell;
+interface DateRange<Cell = DateCell> {
+  start: Cell;
+  finish: Cell;
+  /** `finished`, `stopped` or `reading`, if the file states it. */
+  outcome?: string;
 }
 
 function resolveDate(text: string, options: DateOptions): DateCell {
+  if (text === '') {
+    return { text, date: null, isAmbiguous: false, isInvalid: false };
+  }
   const candidates = parseDate(text);
   const { dayFirst, monthFirst } = candidates;
   const isAmbiguous =
@@ -54,21 +64,33 @@ function resolveDate(text: string, options: DateOptions): DateCell {
   return { text, date, isAmbiguous, isInvalid: false };
 }
 
-/** Returns `[start, finish]` texts: the listed ranges, then the date columns. */
-function listRangeTexts(record: ImportRecord): [string, string][] {
-  const ranges = splitList(readCell(record, 'dateRanges'), RANGE_SEPARATOR).map(
-    (range): [string, string] => {
-      const match = PIPE_RANGE.exec(range) ?? DASH_RANGE.exec(range);
-      return match ? [match[1] ?? '', match[2] ?? ''] : ['', range];
+function listRangeTexts(record: ImportRecord): DateRange<string>[] {
+  return splitList(readCell(record, 'dateRanges'), RANGE_SEPARATOR).map(
+    (text) => {
+      const match = PIPE_RANGE.exec(text) ?? DASH_RANGE.exec(text);
+      return match
+        ? { start: match[1] ?? '', finish: match[2] ?? '', outcome: match[3] }
+        : { start: '', finish: text };
     },
   );
-  ranges.push([readCell(record, 'startDate'), readCell(record, 'finishDate')]);
-  return ranges.filter(([start, finish]) => start !== '' || finish !== '');
+}
+
+function readDateColumns(record: ImportRecord): DateRange<string> {
+  const start = readCell(record, 'startDate');
+  const finish = readCell(record, 'finishDate');
+  const stop = readCell(record, 'stopDate');
+  return stop && !finish
+    ? { start, finish: stop, outcome: 'stopped' }
+    : { start, finish };
 }
 
 /** Lists every date of a record that can indicate the file's date order. */
 export function listDateTexts(record: ImportRecord): string[] {
-  return [...listRangeTexts(record).flat(), readCell(record, 'addedDate')];
+  const ranges = [...listRangeTexts(record), readDateColumns(record)];
+  return [
+    ...ranges.flatMap(({ start, finish }) => [start, finish]),
+    readCell(record, 'addedDate'),
+  ];
 }
 
 function isStartAfterFinish({ start, finish }: DateRange): boolean {
@@ -79,52 +101,81 @@ function isStartAfterFinish({ start, finish }: DateRange): boolean {
 }
 
 /** A reread in a format with one pair of columns starts after its finish. */
-function isUnfinished(range: DateRange): boolean {
-  return range.finish.text === '' || isStartAfterFinish(range);
+function toReads(range: DateRange, isReading: boolean): ImportRead[] {
+  const startedOn = range.start.date;
+  const openRead = { startedOn, endedOn: null, outcome: null };
+  const isEnded = range.outcome
+    ? range.outcome !== 'reading'
+    : isDateLike(range.finish.text);
+  if (!isEnded) {
+    return startedOn ? [openRead] : [];
+  }
+  const isReversed = isStartAfterFinish(range);
+  const endedRead: ImportRead = {
+    startedOn: isReversed ? null : startedOn,
+    endedOn: range.finish.date,
+    outcome: range.outcome === 'stopped' ? 'stopped' : 'finished',
+  };
+  return isReversed && isReading ? [endedRead, openRead] : [endedRead];
 }
 
-function findLastFinished(ranges: DateRange[]): DateRange | undefined {
-  let latest = ranges[0];
-  for (const range of ranges) {
-    if ((range.finish.date ?? '') > (latest?.finish.date ?? '')) {
-      latest = range;
-    }
-  }
-  return latest;
+function getSortKey(read: ImportRead): string {
+  return read.endedOn ?? read.startedOn ?? '';
+}
+
+/** Orders reads by date, with the undated ones first. */
+function compareReads(left: ImportRead, right: ImportRead): number {
+  const [leftKey, rightKey] = [getSortKey(left), getSortKey(right)];
+  return Number(leftKey > rightKey) - Number(leftKey < rightKey);
 }
 
 /**
- * Reads the dates of the last finished read. A book in reading keeps that
- * finish date and takes its start date from the unfinished read.
+ * Reads every date of a record. `finishedOn` is the last finish. `startedOn`
+ * belongs to the current read of a book in reading, and otherwise to the last read.
  */
 export function readDates(
   record: ImportRecord,
   target: EntryState | null,
   options: DateOptions,
 ): RowDates {
-  const ranges = listRangeTexts(record).map(([start, finish]) => ({
-    start: resolveDate(start, options),
-    finish: resolveDate(finish, options),
-  }));
-  const lastFinished = findLastFinished(ranges);
-  const isReading = target === 'reading';
-  const start = (isReading ? ranges.find(isUnfinished) : lastFinished)?.start;
-  const finish = lastFinished?.finish;
+  const resolveRange = (range: DateRange<string>): DateRange => ({
+    start: resolveDate(range.start, options),
+    finish: resolveDate(range.finish, options),
+    outcome: range.outcome,
+  });
+  const ranges = listRangeTexts(record).map(resolveRange);
+  const columns = resolveRange(readDateColumns(record));
+  // Beside a list of ranges, the date columns repeat one of them.
+  const areColumnsListed = ranges.some(
+    ({ finish }) =>
+      columns.finish.date === null || finish.date === columns.finish.date,
+  );
+  if (!areColumnsListed) {
+    ranges.push(columns);
+  }
 
-  const isReversed =
-    !isReading &&
-    lastFinished !== undefined &&
-    isStartAfterFinish(lastFinished);
-  const usedCells = [finish, start];
-  // If this cell is invalid, `finish` belongs to an earlier read.
-  const finishColumn = ranges[ranges.length - 1]?.finish;
+  const isReading = target === 'reading';
+  const datedReads = ranges.flatMap((range) => toReads(range, isReading));
+  const sortedReads = [...datedReads].sort(compareReads);
+  const lastFinishedRead = sortedReads
+    .filter((read) => read.outcome === 'finished')
+    .pop();
+  const openRead = sortedReads.filter((read) => read.outcome === null).pop();
+  const cells = [...ranges, columns].flatMap(({ start, finish }) => [
+    finish,
+    start,
+  ]);
   return {
-    startedOn: isReversed ? null : (start?.date ?? null),
-    finishedOn: finish?.date ?? null,
+    // A file that states outcomes is in order, undated reads included.
+    datedReads: ranges[0]?.outcome ? datedReads : sortedReads,
+    startedOn:
+      (isReading ? openRead : (lastFinishedRead ?? openRead))?.startedOn ??
+      null,
+    finishedOn: lastFinishedRead?.endedOn ?? null,
+    addedOn: resolveDate(readCell(record, 'wheelDate'), options).date,
     hasDroppedDate:
-      isReversed ||
-      [...usedCells, finishColumn].some((cell) => cell?.isInvalid),
-    ambiguousDateText:
-      usedCells.find((cell) => cell?.isAmbiguous)?.text ?? null,
+      (!isReading && ranges.some(isStartAfterFinish)) ||
+      cells.some((cell) => cell.isInvalid),
+    ambiguousDateText: cells.find((cell) => cell.isAmbiguous)?.text ?? null,
   };
 }

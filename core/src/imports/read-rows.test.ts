@@ -8,8 +8,11 @@ import {
 import { bookReferenceSchema } from '../books/book';
 import { partialDateSchema } from '../dates/calendar-date';
 import { hasFutureDate } from '../wheel/reading-dates';
+import { buildImportEntries } from './build-entries';
 import { ImportFileError } from './import-file-error';
-import { PLAIN_FORMAT, SERVICE_FORMATS } from './import-formats';
+import { SERVICE_FORMATS } from './import-formats';
+import { importEntrySchema } from './import-protocol';
+import { PLAIN_FORMAT } from './plain-format';
 
 test('invalid UTF-8 is a defect in a title or an author, but not in an unused column', () => {
   const lines = [
@@ -27,17 +30,13 @@ test('invalid UTF-8 is a defect in a title or an author, but not in an unused co
 });
 
 test.each([
-  ['????? (Series, #1)', 'damagedText'],
-  ['Les MisÃ©rables', 'damagedText'],
-  ['Ã‰mile', 'damagedText'],
-  ['Ð¼Ð¸Ñ€', 'damagedText'],
-  ['Les Mis√©rables', 'damagedText'],
-  ['Wied?min', 'damagedText'],
-  ['GRANDE SERTÃO', null],
-  ['ATÉ AMANHÃ…', null],
-  ['Whose Body??', null],
-])('the title %s has the defect %s', (Title, expectedDefect) => {
-  expect(readGoodreadsRow({ Title }).defect).toBe(expectedDefect);
+  'GRANDE SERTÃO',
+  'Whose Body??',
+  '???',
+  'Why?not',
+  'Les MisÃ©rables',
+])('the title %s is valid UTF-8, and so has no defect', (Title) => {
+  expect(readGoodreadsRow({ Title }).defect).toBeNull();
 });
 
 test('an unquoted comma in a title is a defect', () => {
@@ -139,6 +138,13 @@ test('any input gives either a refusal or rows that the server accepts', () => {
             .array()
             .parse([row.startedOn, row.finishedOn]);
           expect(hasFutureDate(row, TODAY)).toBe(false);
+          const choice = {
+            isSelected: true,
+            target: row.target ?? 'shelf',
+            isPrivate: false,
+          };
+          const [entry] = buildImportEntries([row], [choice]);
+          expect(importEntrySchema.safeParse(entry).error).toBeUndefined();
           checkedRowCount += 1;
         }
       },

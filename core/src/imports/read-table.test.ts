@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { readCsv } from '../../../test/support/imports-csv';
+import { assertFileSize } from './file-kind';
 
 const HEADER = 'Title,Author,Date Read,Exclusive Shelf';
 const FIRST_ROW = 'Émile,Jean-Jacques Rousseau,2024/03/02,read';
@@ -81,7 +82,34 @@ describe('refusals', () => {
       ['Author,Shelf', 'Jane Austen,read'],
       'no "Title" column',
     ],
-    ['a web page', ['<title>', 'Sign in', '</title>'], 'no "Title" column'],
+    ['a web page', ['<title>', 'Sign in', '</title>'], 'This is a web page'],
+    [
+      "this app's JSON export",
+      JSON.stringify(
+        { wheel: [{ book: { title: 'Emma' }, note: 'Secret' }] },
+        null,
+        2,
+      ),
+      'This is a JSON file',
+    ],
+    [
+      'a PNG',
+      Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'),
+      'This is a picture',
+    ],
+    ['a PDF', '%PDF-1.7\n/Title\n(Emma)', 'This is a PDF'],
+    [
+      'a .docx document',
+      'PK\x03\x04word/document.xml',
+      'This is a Word or similar document',
+    ],
+    ['a video', '\0\0\0\x20ftypisom\0\0\x02\0isomiso2', 'This is a video'],
+    ['other binary data', '\x07\0\x01,\x02\n\x03,\0', "a program's own data"],
+    [
+      'prose',
+      ['Dear Ada,', 'Thank you for the book.', 'Ben'],
+      'no "Title" column',
+    ],
     ['wrapped rows', [`${HEADER};`, `"${FIRST_ROW}";`], 'wrapped in one cell'],
     [
       'a wrapped header',
@@ -123,4 +151,10 @@ describe('refusals', () => {
   ])('the message for %s names the cause', (_description, file, message) => {
     expect(() => readCsv(file)).toThrow(message);
   });
+});
+
+test('a video over 5 MB is named, and gets no advice to split it', () => {
+  expect(() => assertFileSize(80_000_000, 'Holiday.MOV')).toThrow(
+    'This is a video',
+  );
 });

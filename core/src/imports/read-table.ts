@@ -1,46 +1,22 @@
 import Papa from 'papaparse';
-import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from '../limits';
-import { findHeader, splitLine, type Header } from './find-header';
+import { MAX_IMPORT_ROW_COUNT } from '../limits';
+import { assertFileSize, assertTextFile } from './file-kind';
+import {
+  findHeader,
+  findUnknownHeader,
+  splitLine,
+  type Header,
+} from './find-header';
 import { FILE_ERROR_MESSAGES, ImportFileError } from './import-file-error';
-import type { ImportFormat } from './import-formats';
-import type { ImportRecord } from './import-record';
 
 /** The header is searched for in this prefix of the file. */
 const SAMPLE_LENGTH = 32_768;
 const SAMPLE_LINE_COUNT = 50;
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-const GZIP_SIGNATURE = [0x1f, 0x8b];
-const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
-/** Entry names that identify a ZIP as an Excel, OpenDocument or Numbers file. */
-const WORKBOOK_ENTRY = /xl\/workbook|opendocument\.spreadsheet|Document\.iwa/;
-
 export interface ImportTable {
-  format: ImportFormat;
-  records: ImportRecord[];
-}
-
-/** Throws an `ImportFileError` if a file of `byteCount` bytes is too large. */
-export function assertFileSize(byteCount: number): void {
-  if (byteCount > MAX_IMPORT_FILE_BYTES) {
-    throw new ImportFileError(FILE_ERROR_MESSAGES.tooLarge(byteCount));
-  }
-}
-
-function assertTextFile(bytes: Uint8Array, text: string): void {
-  const hasSignature = (signature: number[]): boolean =>
-    signature.every((byte, index) => bytes[index] === byte);
-  const isZip = hasSignature(ZIP_SIGNATURE);
-
-  if (hasSignature(XLS_SIGNATURE) || (isZip && WORKBOOK_ENTRY.test(text))) {
-    throw new ImportFileError(FILE_ERROR_MESSAGES.workbook);
-  }
-  if (isZip || hasSignature(GZIP_SIGNATURE)) {
-    throw new ImportFileError(FILE_ERROR_MESSAGES.archive);
-  }
-  if (text.trim() === '') {
-    throw new ImportFileError(FILE_ERROR_MESSAGES.empty);
-  }
+  header: Header;
+  /** The raw cells of each data row. */
+  rows: string[][];
 }
 
 /** Returns the content of each line that consists of one quoted cell. */
@@ -73,14 +49,20 @@ function readHeader(text: string): Header {
   if (hasWrappedRows(lines, header)) {
     throw new ImportFileError(FILE_ERROR_MESSAGES.wrappedRows);
   }
-  if (!header) {
-    throw new ImportFileError(FILE_ERROR_MESSAGES.noTitleColumn);
-  }
   // Decoded as UTF-8, UTF-16 text has a NUL beside each ASCII letter.
-  if (header.columnNames.some((name) => name.includes('\0'))) {
+  if (header?.columnNames.some((name) => name.includes('\0'))) {
     throw new ImportFileError(FILE_ERROR_MESSAGES.utf16);
   }
-  return header;
+  if (!header && lines.some((line) => line.includes('\0'))) {
+    throw new ImportFileError(
+      FILE_ERROR_MESSAGES.notTable("a program's own data"),
+    );
+  }
+  const tableHeader = header ?? findUnknownHeader(lines);
+  if (!tableHeader) {
+    throw new ImportFileError(FILE_ERROR_MESSAGES.noTitleColumn);
+  }
+  return tableHeader;
 }
 
 function splitQuotedRows(body: string, header: Header): string[][] {
@@ -129,21 +111,21 @@ function isDataRow(cells: string[], { columnNames }: Header): boolean {
   return !isEmpty && !isHeader;
 }
 
-/** Splits a file into records, or throws an `ImportFileError`. */
+/** Splits a file into rows, or throws an `ImportFileError`. */
 export function readTable(bytes: Uint8Array): ImportTable {
+  assertTextFile(bytes);
   assertFileSize(bytes.length);
   // papaparse takes many seconds to guess line endings under Hermes, so they
   // are normalised here and every call passes `newline`.
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
-  assertTextFile(bytes, text);
+  if (text.trim() === '') {
+    throw new ImportFileError(FILE_ERROR_MESSAGES.empty);
+  }
 
   const header = readHeader(text);
   const rows = splitRows(text, header).filter((row) => isDataRow(row, header));
   if (rows.length > MAX_IMPORT_ROW_COUNT) {
     throw new ImportFileError(FILE_ERROR_MESSAGES.tooManyRows(rows.length));
   }
-  return {
-    format: header.format,
-    records: rows.map((cells) => ({ header, cells })),
-  };
+  return { header, rows };
 }

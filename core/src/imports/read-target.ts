@@ -1,9 +1,10 @@
 import { STATE_PRECEDENCE } from '../wheel/merge-entries';
 import { ENTRY_STATES, type EntryState } from '../wheel/wheel-entry';
 import { toKeyword } from './cell-text';
-import { PLAIN_FORMAT, type ImportFormat } from './import-formats';
+import type { ImportFormat } from './import-formats';
 import { readCell, readFlag, type ImportRecord } from './import-record';
 import { isDateLike } from './parse-date';
+import { PLAIN_FORMAT } from './plain-format';
 
 const STATES_BY_PRECEDENCE = [...ENTRY_STATES].sort(
   (a, b) => STATE_PRECEDENCE[b] - STATE_PRECEDENCE[a],
@@ -27,10 +28,11 @@ export function readTarget(record: ImportRecord): EntryState | null {
   if (state) {
     return state;
   }
-  // A finish date does not override a status such as "did-not-finish".
+  // A finish date does not override a status such as "gave up".
   const hasNoStatus =
     format.hasStatusList || (format === PLAIN_FORMAT && status === '');
   const isFinished =
-    readFlag(record, 'isRead') || isDateLike(readCell(record, 'finishDate'));
-  return hasNoStatus && isFinished ? 'shelf' : null;
+    readFlag(record, 'isRead') ||
+    (hasNoStatus && isDateLike(readCell(record, 'finishDate')));
+  return isFinished ? 'shelf' : null;
 }

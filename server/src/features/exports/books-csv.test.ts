@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 import { sendChanges } from '../../../../dev/wheel-client';
-import { importCsv } from '../../../../test/support/imports-helpers';
+import {
+  exportBooks,
+  importCsv,
+} from '../../../../test/support/imports-helpers';
 import {
   startIsolatedServer,
   startSharedServer,
@@ -43,7 +46,7 @@ await addBook(
   { isPrivate: true },
 );
 
-const csv = await owner.api.exports.exportBooks.query();
+const [csv] = await exportBooks(owner);
 
 async function listPortableFields(member) {
   const { pile, reading, shelf } = await fetchWheel(member);
@@ -60,7 +63,7 @@ async function listPortableFields(member) {
 
 test("the header has Goodreads' column names, then this app's", () => {
   expect(csv.split('\r\n')[0]).toBe(
-    '\uFEFFTitle,Author,Additional Authors,ISBN13,Original Publication Year,Date Read,Date Added,Bookshelves with positions,Exclusive Shelf,Private Notes,Date Started,All Authors,Privacy,Five,Book Lovers Id',
+    '\uFEFFTitle,Author,Additional Authors,ISBN13,My Rating,Number of Pages,Original Publication Year,Date Read,Date Added,Bookshelves,Bookshelves with positions,Exclusive Shelf,My Review,Spoiler,Private Notes,Read Count,Date Started,All Authors,Series,Series Number,Reads,Percent Read,Current Page,Review Shown,Note Shown,Privacy,Five,Book Chosen By Me,Book Lovers Id',
   );
 });
 
@@ -110,4 +113,26 @@ test('importing the export into its own account adds nothing', async () => {
     addedCount: 0,
     skippedCount: 9,
   });
+});
+
+test("the first release's export imports with its note, its five and its reread", async () => {
+  const member = await server.createMember();
+
+  await importCsv(member, [
+    '\uFEFFTitle,Author,Additional Authors,ISBN13,Original Publication Year,Date Read,Date Added,Bookshelves with positions,Exclusive Shelf,Private Notes,Date Started,All Authors,Privacy,Five,Book Lovers Id',
+    "'1985,Ann Other,,979-1000000015,1978,2020/01,2026/01/05,,currently-reading,'=lent <b>,2026/02/01,Ann Other,public,2,7b0c1f0e-5d5c-4f6e-9a55-0d1f6f1f3a11",
+  ]);
+
+  expect((await fetchWheel(member)).reading).toMatchObject([
+    {
+      book: { title: '1985', isbn13: '9791000000015', year: 1978 },
+      note: '=lent <b>',
+      isNoteShared: false,
+      fiveSlot: 2,
+      reads: [
+        { endedOn: '2020-01' },
+        { startedOn: '2026-02-01', outcome: null },
+      ],
+    },
+  ]);
 });

@@ -5,9 +5,13 @@ import {
   toRoomChannel,
   toConversationChannel,
 } from '../../../../test/support/chat-helpers';
-import { createImportRequest } from '../../../../test/support/imports-helpers';
+import {
+  createImportRequest,
+  createNumberedTitles,
+  exportMemberData,
+} from '../../../../test/support/imports-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
-import { addBook } from '../../../../test/support/wheel-helpers';
+import { addBook, listTitles } from '../../../../test/support/wheel-helpers';
 
 const server = await startSharedServer();
 const ada = await createCorrespondent(server, 'Ada');
@@ -37,7 +41,7 @@ await ada.api.moderation.createReport.mutate({
 await ada.api.moderation.blockMember.mutate({ memberId: cleo.id });
 
 test('the export has every kind of data that the member created', async () => {
-  const data = JSON.parse(await ada.api.exports.exportMemberData.query());
+  const data = JSON.parse(await exportMemberData(ada));
 
   expect(data).toMatchObject({
     profile: { displayName: 'Ada', email: 'member1@books.example' },
@@ -64,7 +68,7 @@ test('the export has every kind of data that the member created', async () => {
 });
 
 test("a third member's export has none of it, not even the block or the report on them", async () => {
-  const json = await cleo.api.exports.exportMemberData.query();
+  const json = await exportMemberData(cleo);
 
   expect(json).not.toContain('Marker');
   expect(JSON.parse(json)).toMatchObject({
@@ -75,7 +79,18 @@ test("a third member's export has none of it, not even the block or the report o
 });
 
 test("a correspondent's export does not have the member's address", async () => {
-  expect(await ben.api.exports.exportMemberData.query()).not.toContain(
-    ada.email,
+  expect(await exportMemberData(ben)).not.toContain(ada.email);
+});
+
+test('a wheel of several pages is exported whole and in order', async () => {
+  const member = await server.createMember();
+  const titles = createNumberedTitles('Paged', 1001);
+  await member.api.imports.importBooks.mutate(
+    createImportRequest(titles, { state: 'shelf' }),
   );
+
+  const { wheel, shelfEvents } = JSON.parse(await exportMemberData(member));
+
+  expect(listTitles(wheel.shelf)).toEqual(titles);
+  expect(shelfEvents.map((event) => event.title)).toEqual(titles);
 });

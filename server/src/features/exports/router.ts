@@ -1,15 +1,13 @@
-import { formatBooksCsv } from '@book-lovers/core/exports/books-csv';
+import { exportCursorSchema } from '@book-lovers/core/exports/member-data';
+import { z } from 'zod';
 import { createRouter } from '../../platform/http/trpc';
-import { memberProcedure } from '../auth/procedures';
-import { listWheelEntries } from '../wheel/read-entries';
-import { exportMemberData } from './member-data';
+import { bulkProcedure } from '../auth/procedures';
+import { getExportPage } from './member-data';
 
 export const exportsRouter = createRouter({
-  exportBooks: memberProcedure.query(async ({ ctx }) =>
-    formatBooksCsv(await listWheelEntries(ctx.database, ctx.memberId)),
-  ),
-
-  exportMemberData: memberProcedure.query(({ ctx }) =>
-    exportMemberData(ctx, ctx.memberId),
-  ),
+  getExportPage: bulkProcedure
+    .input(z.object({ cursor: exportCursorSchema.nullable() }))
+    .query(({ ctx, input }) =>
+      getExportPage(ctx.database, ctx.memberId, input.cursor),
+    ),
 });

@@ -86,6 +86,27 @@ describe('matching', () => {
     });
   });
 
+  test("another member's vague record does not join three poets", async () => {
+    await addBook(await server.createMember(), {
+      title: 'Selected Poems',
+      authors: ['Thomas'],
+    });
+
+    const { result } = await importAsNewMember(
+      ['Dylan', 'Edward', 'R. S.'].map(
+        (name) => `Selected Poems,${name} Thomas,read,,,public`,
+      ),
+    );
+
+    expect(result.addedCount).toBe(3);
+  });
+
+  test("a row with only an ISBN takes the catalogue's title", async () => {
+    const { wheel } = await importAsNewMember([',,read,,9780679783268,public']);
+
+    expect(listTitles(wheel.shelf)).toEqual(['Pride and Prejudice']);
+  });
+
   test('two volumes with one ISBN are two books', async () => {
     const { wheel } = await importAsNewMember([
       '"Sky Pirates, Vol. 1",Ann Other,to-read,,9791000000022,public',
@@ -124,12 +145,25 @@ describe('duplicates', () => {
     expect(listTitles(wheel.reading)).toEqual(['Persuasion']);
   });
 
-  test('a book that was read twice has the later finish date', async () => {
+  test('a book that was read twice has both reads, and the later finish date', async () => {
     const { wheel } = await importAsNewMember([
       'Emma,Jane Austen,read,2020/01/09,,public',
       'Emma,Jane Austen,read,2024/03/02,,public',
     ]);
-    expect(wheel.shelf).toMatchObject([{ finishedOn: '2024-03-02' }]);
+    expect(wheel.shelf).toMatchObject([
+      {
+        finishedOn: '2024-03-02',
+        reads: [{ endedOn: '2020-01-09' }, { endedOn: '2024-03-02' }],
+      },
+    ]);
+  });
+
+  test('a dated and an undated row of one book are one read', async () => {
+    const { wheel } = await importAsNewMember([
+      'Emma,Jane Austen,read,,,public',
+      'Emma,Jane Austen,read,2024/03/02,,public',
+    ]);
+    expect(wheel.shelf).toMatchObject([{ reads: [{ endedOn: '2024-03-02' }] }]);
   });
 
   test('a book is private if any of its rows is', async () => {
@@ -243,6 +277,19 @@ describe('limits', () => {
     expect(result.addedCount).toBe(5000);
   });
 
+  test('the 201st import of a day is refused', async () => {
+    const member = await server.createMember();
+    await sql`
+      insert into import_job (member_id, id, file_name, rows, imported, status, book_ids, created_at)
+      select ${member.id}, gen_random_uuid(), '', 0, 0, 'done', '{}', ${server.clock.now()}
+      from generate_series(1, 200)
+    `.execute(server.context.database);
+
+    await expect(
+      sendImport(member, createImportRequest(['Emma'])),
+    ).rejects.toThrow('You can import 200 times in a day.');
+  });
+
   test.each([
     ['no entries', createImportRequest([]), 'Select at least one book.'],
     [
@@ -255,6 +302,14 @@ describe('limits', () => {
       createImportRequest(['Emma'], { finishedOn: '2999-01' }),
       "can't be in the future",
     ],
+    [
+      'a future read',
+      createImportRequest(['Emma'], {
+        reads: [{ startedOn: null, endedOn: '2999-01', outcome: 'finished' }],
+      }),
+      "can't be in the future",
+    ],
+    ['an empty title', createImportRequest([' ']), "The title can't be empty."],
   ])('a request with %s is refused', async (_description, request, message) => {
     await expect(
       sendImport(await server.createMember(), request),

@@ -1,95 +1,164 @@
-import assert from 'node:assert/strict';
 import { getMaxLocalDate } from '@book-lovers/core/dates/calendar-date';
-import type {
-  ImportEntry,
-  ImportRequest,
-  ImportResult,
-} from '@book-lovers/core/imports/import-protocol';
 import {
-  hasFutureDate,
-  isFinishBeforeStart,
-} from '@book-lovers/core/wheel/reading-dates';
+  importEntrySchema,
+  type ImportEntry,
+  type ImportRequest,
+  type ImportResult,
+} from '@book-lovers/core/imports/import-protocol';
 import { TRPCError } from '@trpc/server';
+import { subDays } from 'date-fns';
+import type { Insertable } from 'kysely';
 import type { ServerContext } from '../../platform/context';
-import type { DatabaseTransaction } from '../../platform/database/database';
 import type { ImportJobTable } from '../../platform/database/tables/imports';
-import { resolveBooks } from '../books/resolve-books';
-import { addImportedEntries } from '../wheel/import-entries';
-import { lockWheel } from '../wheel/wheel-write';
-import { mergeDuplicates, type ResolvedEntry } from './merge-duplicates';
+import { mapInSlices } from '../books/map-in-slices';
+import { getBookId } from '../wheel/entry-rows';
+import {
+  beginWheelWrite,
+  lockWheel,
+  type WheelScope,
+  type WheelWrite,
+} from '../wheel/wheel-write';
+import { replaceImports } from './past-imports';
+import { resolveEntries } from './resolve-entries';
+import { saveImportedEntries } from './save-entries';
+
+/** Each stored job holds up to 5,000 ids. */
+const MAX_IMPORTS_PER_DAY = 200;
+
+const RESULT_COLUMNS = [
+  'id',
+  'rows',
+  'imported',
+  'book_ids',
+  'skipped_indexes',
+  'filled_count',
+  'made_private_count',
+  'left_five_count',
+] as const;
+
+type JobResult = Required<
+  Pick<Insertable<ImportJobTable>, (typeof RESULT_COLUMNS)[number]>
+>;
+
+function parseEntries(entries: unknown[], now: Date): Promise<ImportEntry[]> {
+  const maxLocalDate = getMaxLocalDate(now);
+  return mapInSlices(entries, (input) => {
+    const { data: entry, error } = importEntrySchema.safeParse(input);
+    if (error) {
+      throw new TRPCError({ code: 'BAD_REQUEST', cause: error });
+    }
+    const readDates = (entry.reads ?? []).flatMap((read) => [
+      read.startedOn,
+      read.endedOn,
+    ]);
+    if (
+      [entry.startedOn, entry.finishedOn, ...readDates].some(
+        (date) => date && date > maxLocalDate,
+      )
+    ) {
+      throw new TRPCError({
+        code: 'BAD_REQUEST',
+        message:
+          "A reading date can't be in the future. Check this device's date.",
+      });
+    }
+    return entry;
+  });
+}
+
+async function assertUnderDailyLimit({
+  transaction,
+  memberId,
+  now,
+}: WheelScope): Promise<void> {
+  const { jobCount } = await transaction
+    .selectFrom('import_job')
+    .select((builder) => builder.fn.countAll<number>().as('jobCount'))
+    .where('member_id', '=', memberId)
+    .where('created_at', '>', subDays(now, 1))
+    .executeTakeFirstOrThrow();
+  if (jobCount >= MAX_IMPORTS_PER_DAY) {
+    throw new TRPCError({
+      code: 'TOO_MANY_REQUESTS',
+      message: `You can import ${MAX_IMPORTS_PER_DAY} times in a day. Please try again tomorrow.`,
+    });
+  }
+}
+
+async function runImport(
+  write: WheelWrite,
+  request: ImportRequest,
+): Promise<JobResult> {
+  const { importId, shouldFillIn = false, replacedImportIds = [] } = request;
+  await replaceImports(write, replacedImportIds);
+  const entries = await resolveEntries(write, request.entries);
+  const { skippedIndexes, updates } = await saveImportedEntries(
+    write,
+    entries,
+    { importId, shouldFillIn },
+  );
+
+  const privateUpdates = updates.filter(
+    ({ before, after }) => before.isPrivate !== after.isPrivate,
+  );
+  const job: JobResult = {
+    id: importId,
+    rows: entries.length,
+    imported: entries.length - skippedIndexes.length,
+    book_ids: entries.map(getBookId),
+    skipped_indexes: skippedIndexes,
+    filled_count: updates.filter(({ fills }) => fills.length > 0).length,
+    made_private_count: privateUpdates.length,
+    left_five_count: privateUpdates.filter(
+      ({ before }) => before.fiveSlot !== null,
+    ).length,
+  };
+  await write.transaction
+    .insertInto('import_job')
+    .values({
+      ...job,
+      member_id: write.memberId,
+      file_name: request.fileName,
+      status: 'done',
+      fills: JSON.stringify(updates.flatMap(({ fills }) => fills)),
+      created_at: write.now,
+    })
+    .execute();
+  return job;
+}
 
 /** Adds the entries in one transaction. Idempotent for each `importId`. */
 export async function importBooks(
   { database, clock }: ServerContext,
   memberId: string,
-  { importId, fileName, entries }: ImportRequest,
+  request: ImportRequest,
 ): Promise<ImportResult> {
   const now = clock.now();
-  const maxLocalDate = getMaxLocalDate(now);
-  if (entries.some((entry) => hasFutureDate(entry, maxLocalDate))) {
-    throw new TRPCError({
-      code: 'BAD_REQUEST',
-      message:
-        "A reading date can't be in the future. Check this device's date.",
-    });
-  }
-
-  return database.transaction().execute(async (transaction) => {
+  const entries = await parseEntries(request.entries, now);
+  const job = await database.transaction().execute(async (transaction) => {
     // A retry that overlaps the first attempt waits here, then finds its job.
     await lockWheel(transaction, memberId);
     const storedJob = await transaction
       .selectFrom('import_job')
-      .selectAll()
+      .select(RESULT_COLUMNS)
       .where('member_id', '=', memberId)
-      .where('id', '=', importId)
+      .where('id', '=', request.importId)
       .executeTakeFirst();
     if (storedJob) {
-      return toImportResult(storedJob);
+      return storedJob;
     }
-
-    const resolvedEntries = await resolveEntries(transaction, entries);
-    const addedBookIds = await addImportedEntries(transaction, {
-      memberId,
-      importJobId: importId,
-      now,
-      entries: mergeDuplicates(resolvedEntries),
-    });
-    const job: ImportJobTable = {
-      member_id: memberId,
-      id: importId,
-      file_name: fileName,
-      rows: entries.length,
-      imported: addedBookIds.length,
-      status: 'done',
-      book_ids: resolvedEntries.map((entry) => entry.bookId),
-      removed_count: null,
-      created_at: now,
-    };
-    await transaction.insertInto('import_job').values(job).execute();
-    return toImportResult(job);
+    const write = await beginWheelWrite(transaction, memberId, now);
+    await assertUnderDailyLimit(write);
+    return runImport(write, { ...request, entries });
   });
-}
-
-async function resolveEntries(
-  transaction: DatabaseTransaction,
-  entries: ImportEntry[],
-): Promise<ResolvedEntry[]> {
-  const references = entries.map((entry) => entry.book);
-  const bookIds = await resolveBooks(transaction, references);
-  return entries.map((entry, index) => {
-    const bookId = bookIds[index];
-    assert(bookId, `resolveBooks returned no id at index ${index}`);
-    // A reread that the member sent to the shelf starts after its last finish.
-    const isReversed = entry.state === 'shelf' && isFinishBeforeStart(entry);
-    return { ...entry, bookId, startedOn: isReversed ? null : entry.startedOn };
-  });
-}
-
-function toImportResult(job: ImportJobTable): ImportResult {
   return {
     importId: job.id,
     addedCount: job.imported,
     skippedCount: job.rows - job.imported,
+    skippedIndexes: job.skipped_indexes,
+    filledCount: job.filled_count,
+    madePrivateCount: job.made_private_count,
+    leftFiveCount: job.left_five_count,
     bookIds: job.book_ids,
   };
 }

@@ -24,7 +24,7 @@ test('undo removes only the entries of its own import', async () => {
 
   const result = await member.api.imports.undoImport.mutate(firstImport);
 
-  expect(result).toEqual({ removedCount: 1 });
+  expect(result).toEqual({ removedCount: 1, keptCount: 0 });
   expect(listTitles((await fetchWheel(member)).pile)).toEqual([
     'Owned',
     'Second',
@@ -60,6 +60,41 @@ test.each([
   },
 );
 
+test('undo removes a book that another book was only moved past', async () => {
+  const member = await server.createMember();
+  const { entryId } = await addBook(member, 'Owned', 'pile');
+  const pastImport = await importTitles(member, ['Passed']);
+  await sendChanges(member, [
+    { type: 'reorderPile', entryId, direction: 'later' },
+  ]);
+
+  await member.api.imports.undoImport.mutate(pastImport);
+
+  expect(listTitles((await fetchWheel(member)).pile)).toEqual(['Owned']);
+});
+
+test('undo keeps, and counts, a book that a later import also lists', async () => {
+  const member = await server.createMember();
+  const firstImport = await importTitles(member, ['First', 'Both']);
+  await importTitles(member, ['Both']);
+
+  const result = await member.api.imports.undoImport.mutate(firstImport);
+
+  expect(result).toEqual({ removedCount: 1, keptCount: 1 });
+  expect(listTitles((await fetchWheel(member)).pile)).toEqual(['Both']);
+});
+
+test('undoing the later import as well removes the book that both list', async () => {
+  const member = await server.createMember();
+  const firstImport = await importTitles(member, ['Both']);
+  const secondImport = await importTitles(member, ['Both']);
+
+  await member.api.imports.undoImport.mutate(firstImport);
+  await member.api.imports.undoImport.mutate(secondImport);
+
+  expect((await fetchWheel(member)).pile).toEqual([]);
+});
+
 test('a repeated undo returns the first result', async () => {
   const member = await server.createMember();
   const pastImport = await importTitles(member, ['First', 'Second']);
@@ -67,6 +102,7 @@ test('a repeated undo returns the first result', async () => {
 
   expect(await member.api.imports.undoImport.mutate(pastImport)).toEqual({
     removedCount: 2,
+    keptCount: 0,
   });
 });
 

@@ -1,11 +1,22 @@
 import { importRequestSchema } from '@book-lovers/core/imports/import-protocol';
+import { MAX_IMPORT_ROW_COUNT } from '@book-lovers/core/limits';
+import { z } from 'zod';
 import { createRouter } from '../../platform/http/trpc';
-import { memberProcedure } from '../auth/procedures';
+import { bulkProcedure, memberProcedure } from '../auth/procedures';
 import { importBooks } from './import-books';
 import { listImports, undoImport } from './past-imports';
+import { findBooksByIsbn } from './resolve-entries';
+
+const isbnListSchema = z
+  .array(z.string().regex(/^\d{13}$/))
+  .max(MAX_IMPORT_ROW_COUNT);
 
 export const importsRouter = createRouter({
-  importBooks: memberProcedure
+  findBooksByIsbn: bulkProcedure
+    .input(z.object({ isbns: isbnListSchema }))
+    .query(({ ctx, input }) => findBooksByIsbn(ctx.database, input.isbns)),
+
+  importBooks: bulkProcedure
     .input(importRequestSchema)
     .mutation(({ ctx, input }) => importBooks(ctx, ctx.memberId, input)),
 
@@ -13,7 +24,7 @@ export const importsRouter = createRouter({
     listImports(ctx.database, ctx.memberId),
   ),
 
-  undoImport: memberProcedure
+  undoImport: bulkProcedure
     .input(importRequestSchema.pick({ importId: true }))
     .mutation(({ ctx, input }) =>
       undoImport(ctx, ctx.memberId, input.importId),

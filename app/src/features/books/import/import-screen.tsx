@@ -1,49 +1,75 @@
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '../../../shell/routes';
-import { ImportSummary, type CompletedImport } from './import-summary';
+import { ImportColumns } from './columns/import-columns';
 import { ImportPreview } from './preview/import-preview';
 import { ImportStart } from './start/import-start';
-import type { ImportFile } from './use-pick-import-file';
+import { ImportSummary } from './summary/import-summary';
+import type { ImportFile, TableFile } from './use-import-file';
+import {
+  useImportAttempts,
+  type CompletedImport,
+} from './use-import-mutations';
 
 type Step =
   | { name: 'start' }
+  | { name: 'columns'; file: TableFile }
   | { name: 'preview'; file: ImportFile }
   | { name: 'summary'; completedImport: CompletedImport };
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
   const [step, setStep] = useState<Step>({ name: 'start' });
+  const attempts = useImportAttempts((completedImport) =>
+    setStep({ name: 'summary', completedImport }),
+  );
 
   function showStart(): void {
+    attempts.reset();
     setStep({ name: 'start' });
   }
 
-  /** Resets the stack, because onboarding may be beneath this screen. */
-  function showWheel(): void {
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
+  function showColumns(file: TableFile): void {
+    setStep({ name: 'columns', file });
+  }
+
+  function showPreview(file: ImportFile): void {
+    setStep({ name: 'preview', file });
   }
 
   switch (step.name) {
     case 'start':
       return (
-        <ImportStart
-          onFileRead={(file) => setStep({ name: 'preview', file })}
+        <ImportStart onFileRead={showPreview} onColumnsUnknown={showColumns} />
+      );
+    case 'columns':
+      return (
+        <ImportColumns
+          file={step.file}
+          onFileRead={showPreview}
+          onCancel={showStart}
         />
       );
     case 'preview':
       return (
         <ImportPreview
           file={step.file}
-          onImported={(completedImport) =>
-            setStep({ name: 'summary', completedImport })
-          }
+          attempts={attempts}
+          onEditColumns={() => showColumns(step.file)}
           onCancel={showStart}
         />
       );
     case 'summary':
+      // Both exits reset the stack, because onboarding may be beneath this screen.
       return (
         <ImportSummary
           completedImport={step.completedImport}
-          onDone={showWheel}
+          attempts={attempts}
+          onDone={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+          onChooseFive={() =>
+            navigation.reset({
+              index: 1,
+              routes: [{ name: 'Tabs' }, { name: 'ChooseFive' }],
+            })
+          }
           onUndone={showStart}
         />
       );

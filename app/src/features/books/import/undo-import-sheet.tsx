@@ -21,11 +21,11 @@ export function UndoImportSheet({
 
   function undoImport(): void {
     mutate(undefined, {
-      onSuccess({ removedCount }) {
+      onSuccess({ removedCount, keptCount }) {
+        const removed = `Import undone. ${formatCount(removedCount, 'book')} removed.`;
+        const kept = `We kept ${formatCount(keptCount, 'book')} that a later import also lists.`;
         onUndone();
-        showToast({
-          message: `Import undone. ${formatCount(removedCount, 'book')} removed.`,
-        });
+        showToast({ message: keptCount > 0 ? `${removed} ${kept}` : removed });
       },
     });
   }
@@ -33,7 +33,7 @@ export function UndoImportSheet({
   return (
     <ConfirmSheet
       title="Undo this import?"
-      message="The books that it added will come off your wheel. Any that you have changed since will stay."
+      message="The books that it added will come off your wheel, and so will the details that it filled in. Any that you have changed since, or that a later import also lists, will stay."
       confirmLabel="Remove the books"
       cancelLabel="Keep them"
       isBusy={isPending}

@@ -1,61 +1,98 @@
 import { listOmissions } from '@book-lovers/core/imports/import-notices';
+import { listSheetColumns } from '@book-lovers/core/imports/sheet-columns';
 import { formatCount, formatNumber } from '@book-lovers/core/text/format-count';
 import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { getErrorMessage } from '../../../../data/api/api-error';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '../../../../ui/controls/button';
+import { MenuRow } from '../../../../ui/controls/list-row';
 import { ConfirmSheet } from '../../../../ui/overlays/confirm-sheet';
 import { Notice } from '../../../../ui/layout/notice';
 import { Screen } from '../../../../ui/layout/screen';
 import { Text } from '../../../../ui/controls/text';
-import type { CompletedImport } from '../import-summary';
-import { useImportBooks } from '../use-import-mutations';
-import type { ImportFile } from '../use-pick-import-file';
+import type { ImportFile } from '../use-import-file';
+import {
+  getImportErrorMessage,
+  type ImportAttempts,
+} from '../use-import-mutations';
 import { ImportProgress } from './import-progress';
 import { PreviewList } from './preview-list';
 import { useImportDraft } from './use-import-draft';
 
 interface ImportPreviewProps {
   file: ImportFile;
-  onImported: (completedImport: CompletedImport) => void;
+  attempts: ImportAttempts;
+  onEditColumns: () => void;
   onCancel: () => void;
+}
+
+/** Names the unused columns of a member's own sheet. Renders nothing for an export. */
+function ColumnsRow({
+  file,
+  onEditColumns,
+}: Pick<ImportPreviewProps, 'file' | 'onEditColumns'>): ReactNode {
+  const columns = useMemo(() => listSheetColumns(file.table), [file]);
+  const unusedNames = columns
+    .filter(({ field }) => !field)
+    .map(({ name }) => name);
+  return (
+    columns.length > 0 && (
+      <MenuRow
+        label="Columns"
+        description={
+          unusedNames.length > 0
+            ? `Left out: ${unusedNames.join(', ')}`
+            : 'We recognised them all.'
+        }
+        onPress={onEditColumns}
+      />
+    )
+  );
 }
 
 export function ImportPreview({
   file,
-  onImported,
+  attempts,
+  onEditColumns,
   onCancel,
 }: ImportPreviewProps): ReactNode {
   const draft = useImportDraft(file);
-  const { mutation, stage } = useImportBooks();
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const { stage, error } = attempts;
+  const [pendingExit, setPendingExit] = useState<{ leave: () => void } | null>(
+    null,
+  );
   const selectedCount = draft.choices.filter(
     (choice) => choice.isSelected,
   ).length;
 
+  function confirmExit(leave: () => void): void {
+    if (draft.isEdited) {
+      setPendingExit({ leave });
+    } else {
+      leave();
+    }
+  }
+
   // Back returns to the first step instead of leaving the screen.
-  usePreventRemove(!mutation.isPending, () =>
-    draft.isEdited ? setIsDiscardOpen(true) : onCancel(),
-  );
+  usePreventRemove(stage === null, () => confirmExit(onCancel));
 
   function importSelected(): void {
-    mutation.mutate(draft.buildRequest(), {
-      onSuccess: (result) =>
-        onImported({ ...result, omissions: listOmissions(draft.contents) }),
+    attempts.submit({
+      request: draft.getRequest(),
+      omissions: listOmissions(draft.contents),
     });
   }
 
-  if (mutation.isPending) {
+  if (stage !== null) {
     return <ImportProgress stage={stage} bookCount={selectedCount} />;
   }
   return (
     <Screen
       title="Import"
-      subtitle={`${file.table.format.displayName} · ${file.name}`}
+      subtitle={`${file.table.header.format.displayName} · ${file.name}`}
       footer={
         <>
-          {mutation.error && (
-            <Notice tone="error" message={getErrorMessage(mutation.error)} />
+          {error && (
+            <Notice tone="error" message={getImportErrorMessage(error)} />
           )}
           <Text variant="caption" color="textMuted" align="center">
             {formatNumber(selectedCount)} of{' '}
@@ -69,15 +106,23 @@ export function ImportPreview({
         </>
       }
     >
-      <PreviewList draft={draft} />
-      {isDiscardOpen && (
+      <PreviewList
+        draft={draft}
+        columnsRow={
+          <ColumnsRow
+            file={file}
+            onEditColumns={() => confirmExit(onEditColumns)}
+          />
+        }
+      />
+      {pendingExit && (
         <ConfirmSheet
           title="Leave without importing?"
           message="The choices that you made for this file will be lost."
           confirmLabel="Discard"
           cancelLabel="Keep choosing"
-          onConfirm={onCancel}
-          onClose={() => setIsDiscardOpen(false)}
+          onConfirm={pendingExit.leave}
+          onClose={() => setPendingExit(null)}
         />
       )}
     </Screen>

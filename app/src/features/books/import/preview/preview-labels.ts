@@ -8,11 +8,14 @@ const TARGET_GROUP_TITLES: Record<EntryState, string> = {
   pile: 'Want to read',
   reading: 'Reading now',
   shelf: 'Read',
+  stopped: "Didn't finish",
 };
 
 const DEFECT_GROUP_TITLES: Record<RowDefect, string> = {
   damagedText: 'Damaged text',
   extraCells: 'Mixed-up rows',
+  unknownIsbn: 'Unknown ISBNs',
+  notBookList: 'Are these books?',
 };
 
 export function getGroupTitle(group: RowGroup): string {

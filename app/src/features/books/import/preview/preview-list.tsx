@@ -12,7 +12,15 @@ import { PreviewOptions } from './preview-options';
 import { PreviewRow } from './preview-row';
 import type { ImportDraft } from './use-import-draft';
 
-export function PreviewList({ draft }: { draft: ImportDraft }): ReactNode {
+interface PreviewListProps {
+  draft: ImportDraft;
+  columnsRow: ReactNode;
+}
+
+export function PreviewList({
+  draft,
+  columnsRow,
+}: PreviewListProps): ReactNode {
   const { rows } = draft.contents;
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const [editedSubject, setEditedSubject] = useState<ChoiceSubject | null>(
@@ -49,7 +57,9 @@ export function PreviewList({ draft }: { draft: ImportDraft }): ReactNode {
         keyExtractor={(item) => item.key}
         windowSize={LIST_WINDOW_SIZE}
         renderItem={renderItem}
-        ListHeaderComponent={<PreviewOptions {...choiceProps} />}
+        ListHeaderComponent={
+          <PreviewOptions columnsRow={columnsRow} {...choiceProps} />
+        }
       />
       {editedSubject && (
         <ChoiceSheet

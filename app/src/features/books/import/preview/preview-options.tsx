@@ -13,6 +13,7 @@ import { SwitchRow } from '../../../../ui/controls/switch-row';
 import { Text } from '../../../../ui/controls/text';
 import { SCREEN_MARGIN, SPACING } from '../../../../ui/theme';
 import type { ChoiceProps } from './choice-controls';
+import { PreviewDetails } from './preview-details';
 import { SelectAll } from './select-all';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
@@ -37,13 +38,25 @@ function listDateOrderOptions(
 }
 
 /** The questions and the options that apply to the whole file. */
-export function PreviewOptions({ draft, onEdit }: ChoiceProps): ReactNode {
+export function PreviewOptions({
+  draft,
+  columnsRow,
+  onEdit,
+}: ChoiceProps & { columnsRow: ReactNode }): ReactNode {
   const { contents, options, updateOptions } = draft;
   const { rows, ambiguousDateText } = contents;
   const omissions = listOmissions(contents);
   const undecidedCount = draft.choices.filter(
     (choice) => choice.target === null,
   ).length;
+  const ownEntries = [
+    ...new Set(
+      draft.ownEntries.filter(
+        (entry, rowIndex) => entry && draft.choices[rowIndex]?.isSelected,
+      ),
+    ),
+  ];
+  const publicCount = ownEntries.filter((entry) => !entry?.isPrivate).length;
   return (
     <View style={styles.options}>
       {ambiguousDateText !== null && (
@@ -65,14 +78,19 @@ export function PreviewOptions({ draft, onEdit }: ChoiceProps): ReactNode {
       )}
       {undecidedCount > 0 && (
         <Notice
-          message={`To include ${formatCount(undecidedCount, 'book')} marked "Choose" below, pick pile, reading or shelf.`}
+          message={`To include ${formatCount(undecidedCount, 'book')} marked "Choose" below, pick where they go.`}
         />
       )}
       {omissions.length > 0 && <Notice message={omissions.join(' ')} />}
       <View>
+        {columnsRow}
         <SwitchRow
           label="Keep all private"
-          description="Members can see books that aren't private."
+          description={
+            options.isAllPrivate && publicCount > 0
+              ? `This includes ${formatCount(publicCount, 'book')} that members can see on your wheel now.`
+              : "Members can see books that aren't private."
+          }
           value={options.isAllPrivate}
           onValueChange={(isAllPrivate) => updateOptions({ isAllPrivate })}
         />
@@ -86,8 +104,17 @@ export function PreviewOptions({ draft, onEdit }: ChoiceProps): ReactNode {
             }
           />
         )}
-        <SelectAll draft={draft} onEdit={onEdit} />
+        {ownEntries.length > 0 && (
+          <SwitchRow
+            label="Fill in what's missing"
+            description={`For ${formatCount(ownEntries.length, 'book')} that you already have. Nothing of yours is replaced.`}
+            value={options.shouldFillIn}
+            onValueChange={(shouldFillIn) => updateOptions({ shouldFillIn })}
+          />
+        )}
       </View>
+      <PreviewDetails draft={draft} />
+      <SelectAll draft={draft} onEdit={onEdit} />
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { formatShortFinishDate } from '../../../../components/wheel-labels';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook, SCREEN_MARGIN } from '../../../../ui/theme';
-import { useFindEntry } from '../../../../state/wheel/use-wheel';
 import { ChoiceControls, type ChoiceProps } from './choice-controls';
 
 const useStyles = createStylesHook((colors) => ({
@@ -23,7 +22,6 @@ export const PreviewRow = memo(function PreviewRow({
   onEdit,
 }: PreviewRowProps): ReactNode {
   const styles = useStyles();
-  const findEntry = useFindEntry();
   const row = draft.contents.rows[rowIndex];
   if (!row) {
     return null;
@@ -31,7 +29,7 @@ export const PreviewRow = memo(function PreviewRow({
 
   const { book, finishedOn, ambiguousDateText } = row;
   const details = [book.authors.join(', ')];
-  if (findEntry(book)) {
+  if (draft.ownEntries[rowIndex]) {
     details.push('Already on your wheel');
   } else if (draft.choices[rowIndex]?.target === 'shelf') {
     const isUndecided = ambiguousDateText !== null && finishedOn === null;

@@ -14,6 +14,7 @@ const COLORS = {
   pile: 'pile',
   reading: 'text',
   shelf: 'shelf',
+  stopped: 'text',
   mixed: 'text',
   none: 'textMuted',
 } as const;

@@ -1,4 +1,8 @@
-import type { ImportRequest } from '@book-lovers/core/imports/import-protocol';
+import {
+  buildImportEntries,
+  DEFAULT_IMPORT_OPTIONS,
+  type ImportOptions,
+} from '@book-lovers/core/imports/build-entries';
 import type { DateOrder } from '@book-lovers/core/imports/parse-date';
 import {
   readRows,
@@ -9,64 +13,80 @@ import {
   updateChoices,
   type RowChoice,
 } from '@book-lovers/core/imports/row-choices';
-import {
-  DEFAULT_IMPORT_OPTIONS,
-  selectEntries,
-  type ImportOptions,
-} from '@book-lovers/core/imports/select-entries';
-import { useMemo, useState } from 'react';
-import { useDevices } from '../../../../devices/devices-context';
-import type { ImportFile } from '../use-pick-import-file';
+import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
+import { useMemo, useRef, useState } from 'react';
+import { useFindEntry } from '../../../../state/wheel/use-wheel';
+import type { ImportFile } from '../use-import-file';
+import type { RequestContents } from '../use-import-mutations';
 
 interface DraftOptions extends ImportOptions {
   dateOrder: DateOrder | null;
+  shouldFillIn: boolean;
 }
 
 export interface ImportDraft {
   contents: ImportContents;
   choices: RowChoice[];
+  /** The member's entry for the row at the same index, if they have its book. */
+  ownEntries: (WheelEntry | undefined)[];
   options: DraftOptions;
   isEdited: boolean;
   updateRows: (rowIndexes: number[], change: Partial<RowChoice>) => void;
   updateOptions: (change: Partial<DraftOptions>) => void;
-  buildRequest: () => ImportRequest;
+  /** Returns the same object until the next edit, which marks a retry. */
+  getRequest: () => RequestContents;
 }
 
 /** Holds the member's decisions about one file. */
 export function useImportDraft(file: ImportFile): ImportDraft {
-  const { createUuid } = useDevices();
+  const findEntry = useFindEntry();
   const [choices, setChoices] = useState(() =>
     file.contents.rows.map(createDefaultChoice),
   );
   const [options, setOptions] = useState<DraftOptions>({
     ...DEFAULT_IMPORT_OPTIONS,
     dateOrder: null,
+    shouldFillIn: true,
   });
-  // A retry reuses the id. An edit replaces it, or the server would answer the
-  // new request with the result of an attempt whose response was lost.
-  const [revision, setRevision] = useState(() => ({
-    importId: createUuid(),
-    isEdited: false,
-  }));
+  const [isEdited, setIsEdited] = useState(false);
+  const request = useRef<RequestContents>(null);
+  // Not updated later: a sync may bring the books of an attempt whose reply was lost.
+  const [ownEntries] = useState(() =>
+    file.contents.rows.map((row) => findEntry(row.book)),
+  );
 
   const { dateOrder } = options;
   const contents = useMemo(
     () =>
       dateOrder
-        ? readRows(file.table, { today: file.today, dateOrder })
+        ? readRows(file.table, { ...file.readOptions, dateOrder })
         : file.contents,
     [file, dateOrder],
   );
 
   function markEdited(): void {
-    setRevision({ importId: createUuid(), isEdited: true });
+    request.current = null;
+    setIsEdited(true);
+  }
+
+  function buildRequest(): RequestContents {
+    // The server may not have received a private entry yet.
+    const safeChoices = choices.map((choice, rowIndex) =>
+      ownEntries[rowIndex]?.isPrivate ? { ...choice, isPrivate: true } : choice,
+    );
+    return {
+      fileName: file.name,
+      shouldFillIn: options.shouldFillIn,
+      entries: buildImportEntries(contents.rows, safeChoices, options),
+    };
   }
 
   return {
     contents,
     choices,
+    ownEntries,
     options,
-    isEdited: revision.isEdited,
+    isEdited,
     updateRows(rowIndexes, change) {
       setChoices((current) => updateChoices(current, rowIndexes, change));
       markEdited();
@@ -75,10 +95,6 @@ export function useImportDraft(file: ImportFile): ImportDraft {
       setOptions((current) => ({ ...current, ...change }));
       markEdited();
     },
-    buildRequest: () => ({
-      importId: revision.importId,
-      fileName: file.name,
-      entries: selectEntries(contents.rows, choices, options),
-    }),
+    getRequest: () => (request.current ??= buildRequest()),
   };
 }

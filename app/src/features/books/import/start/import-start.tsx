@@ -1,4 +1,3 @@
-import { ImportFileError } from '@book-lovers/core/imports/import-file-error';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,30 +7,27 @@ import { Screen } from '../../../../ui/layout/screen';
 import { SectionHeading } from '../../../../ui/layout/section-heading';
 import { Text } from '../../../../ui/controls/text';
 import { OfflineNotice } from '../../../../components/offline-notice';
-import { usePickImportFile, type ImportFile } from '../use-pick-import-file';
+import {
+  getFileErrorMessage,
+  usePickImportFile,
+  type FileHandlers,
+} from '../use-import-file';
+import { useLatestImportFailure } from '../use-import-mutations';
 import { ExportGuides } from './export-guides';
 import { PastImports } from './past-imports';
 
-function getFileErrorMessage(error: Error): string {
-  return error instanceof ImportFileError
-    ? error.message
-    : "That file couldn't be opened. Save it to this device and try again.";
-}
-
-interface ImportStartProps {
-  onFileRead: (file: ImportFile) => void;
-}
-
-export function ImportStart({ onFileRead }: ImportStartProps): ReactNode {
-  const { mutate: pickFile, isPending, error } = usePickImportFile(onFileRead);
+export function ImportStart(handlers: FileHandlers): ReactNode {
+  const { mutate: pickFile, isPending, error } = usePickImportFile(handlers);
+  const importFailure = useLatestImportFailure();
+  const errorMessage = error ? getFileErrorMessage(error) : importFailure;
   return (
     <Screen
       title="Import"
       isScrollable
       footer={
         <>
-          {error && (
-            <Notice tone="error" message={getFileErrorMessage(error)} />
+          {errorMessage !== null && (
+            <Notice tone="error" message={errorMessage} />
           )}
           <Button
             label="Choose a CSV file"
@@ -48,16 +44,18 @@ export function ImportStart({ onFileRead }: ImportStartProps): ReactNode {
           Bring your books
         </Text>
         <Text variant="prose" color="textMuted">
-          Export them from your old reading app, then choose which ones come
-          along.
+          Export them from your old reading app. Your ratings, reviews, tags and
+          re-reads can come too.
         </Text>
       </View>
       <ExportGuides />
       <View>
         <SectionHeading title="Who will see them" />
         <Text color="textMuted">
-          Signed-in members can see the books on your wheel, except those you
-          mark private. Your reviews, ratings and notes never leave this device.
+          Signed-in members can see the books on your wheel and your ratings,
+          except on books that you mark private. Reviews and notes from another
+          app stay private until you show them. You choose what comes along
+          before anything is saved.
         </Text>
       </View>
       <PastImports />

@@ -1,7 +1,7 @@
 import { toLocalDate } from '@book-lovers/core/dates/calendar-date';
 import { formatPartialDate } from '@book-lovers/core/dates/format-date';
 import type { PastImport } from '@book-lovers/core/imports/import-protocol';
-import { formatCount } from '@book-lovers/core/text/format-count';
+import { formatCount, formatNumber } from '@book-lovers/core/text/format-count';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,12 +17,17 @@ import { UndoImportSheet } from '../undo-import-sheet';
 function describeImport({
   createdAt,
   addedCount,
+  filledCount,
   removedCount,
 }: PastImport): string {
   const date = formatPartialDate(toLocalDate(new Date(createdAt)));
-  const outcome =
-    removedCount === null ? formatCount(addedCount, 'book') : 'Undone';
-  return `${date} · ${outcome}`;
+  if (removedCount !== null) {
+    return `${date} · Undone`;
+  }
+  const added = `${date} · ${formatCount(addedCount, 'book')}`;
+  return filledCount > 0
+    ? `${added}, ${formatNumber(filledCount)} filled in`
+    : added;
 }
 
 /** Renders nothing for a member who has never imported. */

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
-import { readCsv } from '../../../test/support/imports-csv';
+import { readCsv, readGoodreadsRow } from '../../../test/support/imports-csv';
 import { groupRows } from './group-rows';
+import { listOmissions } from './import-notices';
 import { createDefaultChoice, updateChoices } from './row-choices';
-import { DEFAULT_IMPORT_OPTIONS, selectEntries } from './select-entries';
+import { DEFAULT_IMPORT_OPTIONS, buildImportEntries } from './build-entries';
 
 const { rows } = readCsv([
   'Title,Author,Exclusive Shelf,Bookshelves with positions,My Review,Private Notes',
@@ -17,7 +18,7 @@ const { rows } = readCsv([
 const defaultChoices = rows.map(createDefaultChoice);
 
 function listTitles(choices, options) {
-  return selectEntries(rows, choices, {
+  return buildImportEntries(rows, choices, {
     ...DEFAULT_IMPORT_OPTIONS,
     ...options,
   }).map((entry) => entry.book.title);
@@ -61,7 +62,9 @@ test('one change gives a whole group its target', () => {
     target: 'reading',
   });
   expect(
-    selectEntries(rows, choices).filter((entry) => entry.state === 'reading'),
+    buildImportEntries(rows, choices).filter(
+      (entry) => entry.state === 'reading',
+    ),
   ).toMatchObject([
     { book: { title: 'Abandoned' } },
     { book: { title: 'Dropped' } },
@@ -69,8 +72,8 @@ test('one change gives a whole group its target', () => {
 });
 
 test('isAllPrivate makes every entry private', () => {
-  const entries = selectEntries(rows, defaultChoices, {
-    pileOrder: 'file',
+  const entries = buildImportEntries(rows, defaultChoices, {
+    ...DEFAULT_IMPORT_OPTIONS,
     isAllPrivate: true,
   });
   expect(entries.map((entry) => entry.isPrivate)).toEqual([
@@ -81,8 +84,49 @@ test('isAllPrivate makes every entry private', () => {
   ]);
 });
 
-test('reviews and private notes are not part of the request', () => {
-  expect(JSON.stringify(selectEntries(rows, defaultChoices))).not.toContain(
-    'secret',
-  );
+test('the kinds that the member leaves out are not part of the request', () => {
+  const options = {
+    ...DEFAULT_IMPORT_OPTIONS,
+    omittedKinds: ['reviews', 'notes'],
+  };
+
+  expect(
+    JSON.stringify(buildImportEntries(rows, defaultChoices, options)),
+  ).not.toContain('secret');
+});
+
+function buildEntry(cells, omittedKinds = []) {
+  const row = readGoodreadsRow(cells);
+  const options = { ...DEFAULT_IMPORT_OPTIONS, omittedKinds };
+  return buildImportEntries([row], [createDefaultChoice(row)], options)[0];
+}
+
+test('leaving out earlier reads keeps the latest one', () => {
+  const entry = buildEntry({ 'Read Count': '3', 'Date Read': '2024/03/02' }, [
+    'earlierReads',
+  ]);
+
+  expect(entry.reads).toEqual([
+    { startedOn: null, endedOn: '2024-03-02', outcome: 'finished' },
+  ]);
+});
+
+test('a note that is too long moves whole into the private review', () => {
+  const note = 'n'.repeat(3000);
+
+  expect(
+    buildEntry({ 'My Review': 'Sharp', 'Private Notes': note }),
+  ).toMatchObject({
+    note: null,
+    review: `Sharp\n\n${note}`,
+    isReviewShared: false,
+  });
+});
+
+test('cutting a review is reported', () => {
+  const row = readGoodreadsRow({ 'My Review': 'r'.repeat(50_000) });
+
+  expect(listOmissions({ rows: [row], untitledRowCount: 0 })).toEqual([
+    'We kept only the first 40,000 characters of a review on 1 book.',
+  ]);
 });

@@ -1,8 +1,8 @@
 import type { Book } from '@book-lovers/core/books/book';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Cover } from '../../../ui/cover/cover';
-import { SPACING } from '../../../ui/theme';
+import { Cover } from '../../../../ui/cover/cover';
+import { SPACING } from '../../../../ui/theme';
 
 const MAX_COVER_COUNT = 5;
 const COVER_WIDTH = 84;
