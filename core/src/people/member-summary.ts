@@ -8,3 +8,6 @@ export interface MemberSummary {
 }
 
 export const memberInputSchema = z.object({ memberId: idSchema });
+
+/** The preview of a member's wheel has this many pile books, and as many shelf books. */
+export const PREVIEW_ENTRY_COUNT = 30;

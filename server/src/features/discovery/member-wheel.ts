@@ -1,5 +1,6 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
 import { toLocalDate } from '@book-lovers/core/dates/calendar-date';
+import { PREVIEW_ENTRY_COUNT } from '@book-lovers/core/people/member-summary';
 import { ENTRY_POLICY } from '@book-lovers/core/wheel/entry-policy';
 import type { PublicEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { sql, type RawBuilder } from 'kysely';
@@ -9,9 +10,6 @@ import { matchAny } from '../../platform/database/expressions';
 import { getWheelOwner, type PublicMember } from '../access/visibility';
 import { bookJson } from '../books/book-columns';
 import { getDaysPerBook } from '../wheel/pace';
-
-/** Of the pile, and of the shelf. The rim shows fewer at rest. */
-const PREVIEW_ENTRY_COUNT = 30;
 
 interface StoredPublicEntry extends PublicEntry {
   book: StoredBook;
@@ -156,18 +154,12 @@ export async function getMemberWheelPreview(
     summarizeWheel(context.database, viewerId, memberId),
   ]);
 
-  function countUnloaded(state: 'pile' | 'shelf'): number {
-    const loaded = wheel.entries.filter((entry) => entry.state === state);
-    // A write can commit between the two queries.
-    return Math.max(totalCounts[state] - loaded.length, 0);
-  }
-
   return {
     ...wheel,
     hasCommonBooks,
     unloadedCounts: {
-      pile: countUnloaded('pile'),
-      shelf: countUnloaded('shelf'),
+      pile: Math.max(totalCounts.pile - PREVIEW_ENTRY_COUNT, 0),
+      shelf: Math.max(totalCounts.shelf - PREVIEW_ENTRY_COUNT, 0),
     },
   };
 }

@@ -1,106 +1,154 @@
-import type { StoredBook } from '@book-lovers/core/books/book';
-import type { BookSample } from '@book-lovers/core/people/book-sample';
-import { formatSharedCount } from './match-labels';
-import { formatNumber } from '@book-lovers/core/text/format-count';
+import type {
+  BookSample,
+  CommonBook,
+} from '@book-lovers/core/discovery/common-books';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { classifyApiError } from '../../../data/api/api-error';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BookRow } from '../../../components/book-row';
-import { Cover } from '../../../ui/cover/cover';
-import { shortenTitle } from '../../../ui/cover/cover-design';
-import { Icon } from '../../../ui/controls/icon';
-import { SectionHeading } from '../../../ui/layout/section-heading';
-import { Text } from '../../../ui/controls/text';
-import { SPACING } from '../../../ui/theme';
+import { CoverStrip, Remainder } from '../../../components/cover-strip';
 import { QueryFallback } from '../../../components/query-fallback';
+import { Stars } from '../../../components/stars';
+import { useOpenBookPage } from '../../../components/use-open-book-page';
+import { useRefetchWhenSynced } from '../../../components/use-refetch-when-synced';
+import { classifyApiError } from '../../../data/api/api-error';
 import { useTRPC } from '../../../state/connection/trpc';
-import { useRefetchOnFocus } from '../../../state/connection/use-refetch-on-focus';
+import { Button } from '../../../ui/controls/button';
+import { Text } from '../../../ui/controls/text';
+import { SectionHeading } from '../../../ui/layout/section-heading';
+import { createStylesHook, SPACING } from '../../../ui/theme';
+import { formatSharedCount } from './match-labels';
 
-const COVER_WIDTH = 72;
+const COLLAPSED_ROW_COUNT = 3;
 
-const styles = StyleSheet.create({
-  covers: {
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
+const useStyles = createStylesHook((colors) => ({
+  sections: { gap: SPACING.sm },
+  section: { gap: SPACING.xs },
+  ratings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  rating: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  pileRow: { flexDirection: 'row' },
+  pileBook: { flex: 1 },
+  pileAction: {
+    maxWidth: '40%',
+    justifyContent: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
   },
-  remainder: { padding: SPACING.sm },
-});
+}));
 
-interface CommonBooksProps {
-  memberId: string;
-  /** Receives a message draft. Omit it when the two cannot message each other. */
-  onSuggest?: (draft: string) => void;
+interface SectionProps {
+  title: string;
+  sample: BookSample;
 }
 
-function Remainder({ totalCount, books }: BookSample): ReactNode {
-  const remainingCount = totalCount - books.length;
-  if (remainingCount === 0) {
-    return null;
-  }
+function CoverSection({ title, sample }: SectionProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Text
-      variant="caption"
-      color="textMuted"
-      align="center"
-      style={styles.remainder}
-    >
-      and {formatNumber(remainingCount)} more
-    </Text>
+    sample.totalCount > 0 && (
+      <View role="group" aria-label={title} style={styles.section}>
+        <SectionHeading title={title} />
+        <CoverStrip
+          books={sample.items.map(({ book }) => book)}
+          totalCount={sample.totalCount}
+        />
+      </View>
+    )
   );
 }
 
-function SharedCovers(sample: BookSample): ReactNode {
+function RowSection({
+  title,
+  sample: { items, totalCount },
+  renderRow,
+}: SectionProps & { renderRow: (item: CommonBook) => ReactNode }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.covers}
-    >
-      {sample.books.map((book) => (
-        <View key={book.id} accessible role="img" aria-label={book.title}>
-          <Cover book={book} width={COVER_WIDTH} />
-        </View>
-      ))}
-      <Remainder {...sample} />
-    </ScrollView>
+    totalCount > 0 && (
+      <View role="group" aria-label={title}>
+        <SectionHeading title={title} />
+        {shownItems.map(renderRow)}
+        {shownItems.length < items.length ? (
+          <Button
+            label="Show more"
+            accessibilityLabel={`Show more: ${title}`}
+            variant="plain"
+            isCompact
+            onPress={() => setIsExpanded(true)}
+          />
+        ) : (
+          <Remainder count={totalCount - items.length} />
+        )}
+      </View>
+    )
   );
 }
 
-function PileBookRow({
-  book,
-  onSuggest,
-}: { book: StoredBook } & Pick<CommonBooksProps, 'onSuggest'>): ReactNode {
-  if (!onSuggest) {
-    return <BookRow book={book} />;
-  }
+function DisagreementRow({ item }: { item: CommonBook }): ReactNode {
+  const styles = useStyles();
+  const openBookPage = useOpenBookPage();
+  const ratings = { You: item.viewerRating, They: item.memberRating };
   return (
-    <BookRow
-      book={book}
-      aria-label={`Suggest reading ${book.title} together`}
-      trailing={<Icon glyph={MessageCircle} color="pile" />}
-      onPress={() =>
-        onSuggest(`Shall we read ${shortenTitle(book.title)} together?`)
-      }
-    >
-      <Text variant="caption" color="pile">
-        Suggest reading it together
-      </Text>
+    <BookRow book={item.book} onPress={() => openBookPage(item.book)}>
+      <View style={styles.ratings}>
+        {Object.entries(ratings).map(([label, rating]) => (
+          <View key={label} style={styles.rating}>
+            <Text variant="caption">{label}</Text>
+            <Stars rating={rating ?? 0} size={12} />
+          </View>
+        ))}
+      </View>
     </BookRow>
   );
 }
 
-/** The books that the signed-in member shares with another, and those on both piles. */
-export function CommonBooks({
+interface CommonBooksProps {
+  memberId: string;
+  /** Only someone whom the member may message can be invited to a group. */
+  canMessage: boolean;
+}
+
+function PileBookRow({
+  item: { book },
   memberId,
-  onSuggest,
-}: CommonBooksProps): ReactNode {
+  canMessage,
+}: CommonBooksProps & { item: CommonBook }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const openBookPage = useOpenBookPage();
+  return (
+    <View style={styles.pileRow}>
+      <View style={styles.pileBook}>
+        <BookRow book={book} onPress={() => openBookPage(book)} />
+      </View>
+      {canMessage && (
+        <View style={styles.pileAction}>
+          <Button
+            label="Read together"
+            accessibilityLabel={`Read together: ${book.title}`}
+            variant="plain"
+            isCompact
+            onPress={() =>
+              navigation.navigate('NewGroup', {
+                bookId: book.id,
+                inviteeIds: [memberId],
+              })
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** What the signed-in member and another have in common. */
+export function CommonBooks(props: CommonBooksProps): ReactNode {
+  const { memberId } = props;
+  const styles = useStyles();
   const trpc = useTRPC();
   const query = useQuery(trpc.people.getCommonBooks.queryOptions({ memberId }));
-  useRefetchOnFocus(query.refetch);
+  useRefetchWhenSynced(query.refetch);
 
   // The member is hidden or deleted, which the surrounding screen explains.
   if (query.error && classifyApiError(query.error) === 'rejected') {
@@ -109,27 +157,37 @@ export function CommonBooks({
   if (!query.data) {
     return <QueryFallback query={query} />;
   }
-  const { shared, onBothPiles } = query.data;
+  const { sharedCount, otherShared, ...samples } = query.data;
   return (
-    <View>
-      <SectionHeading
-        title={formatSharedCount(shared.totalCount)}
-        color="pile"
-      />
-      {shared.totalCount > 0 ? (
-        <SharedCovers {...shared} />
-      ) : (
+    <View style={styles.sections}>
+      <Text variant="heading">{formatSharedCount(sharedCount)}</Text>
+      {sharedCount === 0 && (
         <Text color="textMuted">
           A book is shared once you have both read it or are reading it.
         </Text>
       )}
-      {onBothPiles.totalCount > 0 && (
-        <SectionHeading title="On both your piles" color="pile" />
-      )}
-      {onBothPiles.books.map((book) => (
-        <PileBookRow key={book.id} book={book} onSuggest={onSuggest} />
-      ))}
-      <Remainder {...onBothPiles} />
+      <CoverSection title="You both loved" sample={samples.bothLoved} />
+      <CoverSection title="You are both reading" sample={samples.bothReading} />
+      <RowSection
+        title="You disagree about"
+        sample={samples.disagreements}
+        renderRow={(item) => <DisagreementRow key={item.book.id} item={item} />}
+      />
+      <RowSection
+        title="On both your piles"
+        sample={samples.onBothPiles}
+        renderRow={(item) => (
+          <PileBookRow key={item.book.id} item={item} {...props} />
+        )}
+      />
+      <CoverSection
+        title={
+          otherShared.totalCount < sharedCount
+            ? 'You also share'
+            : 'On both your wheels'
+        }
+        sample={otherShared}
+      />
     </View>
   );
 }

@@ -1,6 +1,8 @@
+import {
+  MAX_RARE_READER_COUNT,
+  type MatchReason,
+} from '@book-lovers/core/people/match';
 import { formatCount } from '@book-lovers/core/text/format-count';
-
-const MAX_RARE_READER_COUNT = 10;
 
 export function formatSharedCount(sharedCount: number): string {
   return sharedCount === 0
@@ -8,8 +10,7 @@ export function formatSharedCount(sharedCount: number): string {
     : formatCount(sharedCount, 'shared book');
 }
 
-/** The start of a People row's reason. The rarest book's title completes it. */
-export function formatReasonPrefix(readerCount: number): string {
+function describeRarity(readerCount: number): string {
   if (readerCount <= 2) {
     return 'Only you two have read';
   }
@@ -17,4 +18,22 @@ export function formatReasonPrefix(readerCount: number): string {
     return `You're two of only ${readerCount} readers of`;
   }
   return "You've both read";
+}
+
+/** The start of a People row's reason. The book's title completes it. */
+export function formatReasonPrefix({ kind, readerCount }: MatchReason): string {
+  switch (kind) {
+    case 'bothFives':
+      return 'Both your fives hold';
+    case 'bothLoved':
+      return 'You both loved';
+    case 'bothReading':
+      return 'You are both reading';
+    case 'viewerReading':
+      return "They've read what you are reading:";
+    case 'memberReading':
+      return "They are reading one you've read:";
+    case 'bothRead':
+      return describeRarity(readerCount);
+  }
 }

@@ -3,6 +3,7 @@ import { formatReasonPrefix, formatSharedCount } from './match-labels';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReasonText } from '../../../components/reason-text';
 import { Avatar } from '../../../ui/controls/avatar';
 import { ListRow } from '../../../ui/controls/list-row';
 import { Text } from '../../../ui/controls/text';
@@ -17,7 +18,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   names: { flex: 1 },
-  reason: { fontSize: 14, lineHeight: 20 },
 });
 
 export const MatchRow = memo(function MatchRow({
@@ -26,13 +26,12 @@ export const MatchRow = memo(function MatchRow({
   match: Match;
 }): ReactNode {
   const navigation = useNavigation();
-  const { member, sharedCount, rarestBooks } = match;
-  const [rarest] = rarestBooks;
+  const { member, sharedCount, books, reason } = match;
 
   return (
     <ListRow
       accessibilityHint="Opens their wheel"
-      trailing={<CoverStack books={rarestBooks.map(({ book }) => book)} />}
+      trailing={<CoverStack books={books} />}
       onPress={() =>
         navigation.navigate('MemberWheel', { memberId: member.id })
       }
@@ -48,18 +47,8 @@ export const MatchRow = memo(function MatchRow({
           </Text>
         </View>
       </View>
-      {rarest && (
-        <Text
-          variant="prose"
-          color="textMuted"
-          numberOfLines={3}
-          style={styles.reason}
-        >
-          {formatReasonPrefix(rarest.readerCount)}{' '}
-          <Text variant="quote" style={styles.reason}>
-            {rarest.book.title}
-          </Text>
-        </Text>
+      {reason && (
+        <ReasonText text={formatReasonPrefix(reason)} title={books[0]?.title} />
       )}
     </ListRow>
   );

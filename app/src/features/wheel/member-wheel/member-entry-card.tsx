@@ -1,6 +1,5 @@
 import type { Book } from '@book-lovers/core/books/book';
-import { REFUSALS } from '@book-lovers/core/wheel/change-result';
-import { formatFinishDate } from '../../../components/wheel-labels';
+import { REFUSAL_MESSAGES } from '@book-lovers/core/wheel/refusals';
 import type {
   EntryState,
   PublicEntry,
@@ -8,16 +7,27 @@ import type {
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { TextFold } from '../../../components/folded-text';
+import {
+  InlineRefusal,
+  useInlineSubmit,
+} from '../../../components/inline-refusal';
+import { Stars } from '../../../components/stars';
+import {
+  formatFinishDate,
+  STATE_COLORS,
+} from '../../../components/wheel-labels';
+import { useDevices } from '../../../devices/devices-context';
+import { useFindEntry } from '../../../state/wheel/use-wheel';
 import { Button } from '../../../ui/controls/button';
 import { Notice } from '../../../ui/layout/notice';
-import { Text } from '../../../ui/controls/text';
-import { useShowToast } from '../../../ui/overlays/toast';
 import { BookReaders } from '../entry-card/book-readers';
+import { CardStatus } from '../entry-card/card-status';
 import { EntryNote } from '../entry-card/entry-note';
 import { FlipCard } from '../entry-card/flip-card';
-import { useFindEntry } from '../../../state/wheel/use-wheel';
-import { useWheelActions } from '../../../state/wheel/use-wheel-actions';
+
+const styles = StyleSheet.create({ stars: { alignItems: 'center' } });
 
 function describeState(state: EntryState): string {
   return state === 'reading' ? 'They are reading this' : `On their ${state}`;
@@ -29,25 +39,22 @@ interface TakeButtonProps {
 }
 
 function TakeButton({ book, onTaken }: TakeButtonProps): ReactNode {
-  const { addBook } = useWheelActions();
+  const { createUuid } = useDevices();
+  const { submitChange, refusal } = useInlineSubmit();
   const findEntry = useFindEntry();
-  const showToast = useShowToast();
   const [isAdding, setIsAdding] = useState(false);
-  const [refusal, setRefusal] = useState<string | null>(null);
 
   async function takeBook(): Promise<void> {
     setIsAdding(true);
-    const result = await addBook({ book, state: 'pile' });
+    await submitChange(
+      { type: 'addBook', entryId: createUuid(), book, state: 'pile' },
+      { confirmation: 'Added to the end of your pile', onSaved: onTaken },
+    );
     setIsAdding(false);
-    setRefusal(result.refusal);
-    if (result.refusal === null) {
-      onTaken();
-      showToast({ message: 'Added to the end of your pile' });
-    }
   }
 
   if (!isAdding && findEntry(book)) {
-    return <Notice icon={Check} message={REFUSALS.alreadyOnWheel} />;
+    return <Notice icon={Check} message={REFUSAL_MESSAGES.alreadyOnWheel} />;
   }
   return (
     <>
@@ -57,7 +64,7 @@ function TakeButton({ book, onTaken }: TakeButtonProps): ReactNode {
         isBusy={isAdding}
         onPress={() => void takeBook()}
       />
-      {refusal !== null && <Notice tone="error" message={refusal} />}
+      <InlineRefusal refusal={refusal} />
     </>
   );
 }
@@ -76,23 +83,34 @@ export function MemberEntryCard({
   originRect,
   onClose,
 }: MemberEntryCardProps): ReactNode {
-  const { book, state, note } = entry;
-  const details = [
+  const { book, state, rating, note, review } = entry;
+  const lines = [
     state === 'shelf' && `Finished ${formatFinishDate(entry.finishedOn)}`,
     entry.fiveSlot !== null && 'One of their five',
-  ].filter(Boolean);
+  ].filter((line) => line !== false);
 
   return (
     <FlipCard book={book} originRect={originRect} onClose={onClose}>
-      <View>
-        <Text variant="overline" color={state === 'reading' ? 'danger' : state}>
-          {describeState(state)}
-        </Text>
-        {details.length > 0 && (
-          <Text variant="prose">{details.join('\n')}</Text>
-        )}
-      </View>
-      {note ? <EntryNote note={note} caption={`${ownerName}'s note`} /> : null}
+      <CardStatus
+        label={describeState(state)}
+        color={STATE_COLORS[state]}
+        lines={lines}
+      />
+      {rating !== null && (
+        <View style={styles.stars}>
+          <Stars rating={rating} size={20} />
+        </View>
+      )}
+      {note !== null && (
+        <TextFold book={book} text={note}>
+          <EntryNote note={note} caption={`${ownerName}'s note`} />
+        </TextFold>
+      )}
+      {review !== null && (
+        <TextFold book={book} text={review} isSpoiler={entry.isReviewSpoiler}>
+          <EntryNote note={review} caption={`${ownerName}'s review`} />
+        </TextFold>
+      )}
       <BookReaders bookId={book.id} onNavigate={onClose} />
       <TakeButton book={book} onTaken={onClose} />
     </FlipCard>

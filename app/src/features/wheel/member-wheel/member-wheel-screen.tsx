@@ -10,11 +10,13 @@ import { useTRPC } from '../../../state/connection/trpc';
 import { useRefetchOnFocus } from '../../../state/connection/use-refetch-on-focus';
 import { useSession } from '../../../state/session/session-provider';
 import { MemberWheel } from './member-wheel';
-import { useMessageAccess } from './use-message-access';
+import { useMessageAccess } from '../../../components/use-message-access';
 
 function MemberWheelLoader({ memberId }: { memberId: string }): ReactNode {
   const trpc = useTRPC();
-  const query = useQuery(trpc.people.getMemberWheel.queryOptions({ memberId }));
+  const query = useQuery(
+    trpc.people.getMemberWheelPreview.queryOptions({ memberId }),
+  );
   const messageAccess = useMessageAccess(memberId);
   useRefetchOnFocus(query.refetch);
 
@@ -34,7 +36,7 @@ function MemberWheelLoader({ memberId }: { memberId: string }): ReactNode {
       </Screen>
     );
   }
-  return <MemberWheel data={query.data} messageAccess={messageAccess} />;
+  return <MemberWheel preview={query.data} messageAccess={messageAccess} />;
 }
 
 /** A link to the member's own id leads to My wheel. */

@@ -1,26 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../ui/controls/button';
-import { Screen } from '../../../ui/layout/screen';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { MessageAccess } from '../../../components/use-message-access';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';
-import { Text } from '../../../ui/controls/text';
-import { SPACING } from '../../../ui/theme';
-import { OfflineNotice } from '../../../components/offline-notice';
+import { Screen } from '../../../ui/layout/screen';
+import { SCREEN_MARGIN, SPACING } from '../../../ui/theme';
+import { CommonBooks } from '../../people/matches/common-books';
 import { MemberMenu } from '../../people/safety/member-menu';
 import { useViewMode, ViewModeButtons } from '../view/view-mode';
-import { countEntries, type WheelContents } from '../view/wheel-contents';
-import type { EntrySelection } from '../view/wheel-types';
-import { WheelView } from '../view/wheel-view';
-import {
-  buildMemberContents,
-  type BookFilter,
-  type MemberWheelData,
-} from './member-contents';
-import { MemberEntryCard } from './member-entry-card';
-import { MemberSummaryRow } from './member-summary-row';
-import type { MessageAccess } from './use-message-access';
+import { MemberBio } from './member-bio';
+import { MemberBooks } from './member-books';
+import { MemberFooter } from './member-footer';
+import type { BookFilter, WheelPreview } from './use-member-contents';
+
+const SECTION_OPTIONS = [
+  { value: 'common', label: 'In common' },
+  { value: 'wheel', label: 'Their wheel' },
+] as const;
 
 const FILTER_OPTIONS = [
   { value: 'shared', label: 'Shared' },
@@ -28,52 +24,33 @@ const FILTER_OPTIONS = [
 ] as const;
 
 const styles = StyleSheet.create({
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
+  top: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  common: {
+    gap: SPACING.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xl,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  messageButton: { flexGrow: 1 },
 });
 
-function getEmptyMessage(contents: WheelContents, filter: BookFilter): string {
-  if (countEntries(contents) > 0) {
-    return 'Reading now';
-  }
-  return filter === 'shared'
-    ? "You don't share a book yet."
-    : 'This wheel is still empty.';
-}
-
 interface MemberWheelProps {
-  data: MemberWheelData;
+  preview: WheelPreview;
   messageAccess: MessageAccess;
 }
 
+/** Opens on what the two members have in common, or on the wheel if that is nothing. */
 export function MemberWheel({
-  data,
+  preview,
   messageAccess,
 }: MemberWheelProps): ReactNode {
-  const { member } = data;
-  const { canMessage, refusal } = messageAccess;
+  const { member, hasCommonBooks } = preview;
   const navigation = useNavigation();
   const [mode, setMode] = useViewMode();
   const [filter, setFilter] = useState<BookFilter>('all');
-  const [selection, setSelection] = useState<EntrySelection | null>(null);
-  const contents = useMemo(
-    () => buildMemberContents(data, filter),
-    [data, filter],
+  const [section, setSection] = useState<'common' | 'wheel'>(
+    hasCommonBooks ? 'common' : 'wheel',
   );
-  const selectedEntry =
-    selection && data.entries.find(({ id }) => id === selection.entryId);
-
-  function openThread(draft?: string): void {
-    navigation.navigate('Conversation', {
-      memberId: member.id,
-      ...(draft && { draft }),
-    });
-  }
+  const isWheelShown = section === 'wheel' || !hasCommonBooks;
 
   return (
     <Screen
@@ -81,58 +58,44 @@ export function MemberWheel({
       shouldAvoidKeyboard={false}
       actions={
         <>
-          <ViewModeButtons mode={mode} onChange={setMode} />
+          {isWheelShown && <ViewModeButtons mode={mode} onChange={setMode} />}
           <MemberMenu member={member} onBlocked={() => navigation.goBack()} />
         </>
       }
     >
-      <MemberSummaryRow
-        data={data}
-        onSuggest={canMessage ? openThread : undefined}
-      />
-      <WheelView
-        mode={mode}
-        contents={contents}
-        emptyMessage={getEmptyMessage(contents, filter)}
-        onSelectEntry={setSelection}
-      />
-      <View style={styles.footer}>
-        <OfflineNotice />
-        <View style={styles.actions}>
+      <View style={styles.top}>
+        {hasCommonBooks ? (
+          <SegmentedControl
+            label="Section"
+            options={SECTION_OPTIONS}
+            value={section}
+            onChange={setSection}
+          />
+        ) : (
+          <MemberBio preview={preview} />
+        )}
+      </View>
+      {isWheelShown ? (
+        <MemberBooks preview={preview} mode={mode} filter={filter} />
+      ) : (
+        <ScrollView contentContainerStyle={styles.common}>
+          <MemberBio preview={preview} />
+          <CommonBooks
+            memberId={member.id}
+            canMessage={messageAccess.canMessage}
+          />
+        </ScrollView>
+      )}
+      <MemberFooter memberId={member.id} messageAccess={messageAccess}>
+        {isWheelShown && (
           <SegmentedControl
             label="Books to show"
             options={FILTER_OPTIONS}
             value={filter}
             onChange={setFilter}
           />
-          <Button
-            label="Message"
-            icon={MessageCircle}
-            isCompact
-            isDisabled={!canMessage}
-            onPress={openThread}
-            style={styles.messageButton}
-          />
-        </View>
-        {refusal !== null && (
-          <Text
-            variant="caption"
-            color="textMuted"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-          >
-            {refusal}
-          </Text>
         )}
-      </View>
-      {selectedEntry && (
-        <MemberEntryCard
-          entry={selectedEntry}
-          ownerName={member.displayName}
-          originRect={selection.originRect}
-          onClose={() => setSelection(null)}
-        />
-      )}
+      </MemberFooter>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { getErrorMessage } from '../../../data/api/api-error';
-import { useTRPC } from '../../../state/connection/trpc';
-import { useRefetchOnFocus } from '../../../state/connection/use-refetch-on-focus';
+import { getErrorMessage } from '../data/api/api-error';
+import { useTRPC } from '../state/connection/trpc';
+import { useRefetchOnFocus } from '../state/connection/use-refetch-on-focus';
 
 export interface MessageAccess {
   isLoading: boolean;
