@@ -6,6 +6,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookRow } from '../../../components/book-row';
+import { EarlierOpinions } from '../../../components/earlier-opinions';
 import {
   InlineRefusal,
   useInlineSubmit,
@@ -127,6 +128,10 @@ export function FinishSheet({
           }
         />
       )}
+      <EarlierOpinions
+        bookId={bookId}
+        onNavigate={() => form.saveReview(onClose)}
+      />
       {isEditingDates && (
         <DatesSheet entry={entry} onClose={() => setIsEditingDates(false)} />
       )}

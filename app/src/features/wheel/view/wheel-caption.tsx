@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
   caption: {
     paddingHorizontal: SPACING.md,
   },
+  details: { paddingBottom: SPACING.sm },
 });
 
 interface WheelCaptionProps {
@@ -54,7 +55,12 @@ export function WheelCaption({
         {book ? shortenTitle(book.title) : 'Loading…'}
       </Text>
       {!isCompact && (
-        <Text variant="caption" color="textMuted" {...LINE_PROPS}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          {...LINE_PROPS}
+          style={styles.details}
+        >
           {details.join(' · ')}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../../ui/theme';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '../../../ui/theme';
 import { ToastOutlet } from '../../../ui/overlays/toast';
 import { useContentWidth } from '../../../ui/layout/use-content-width';
 import { WheelControls } from './controls/wheel-controls';
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   wheel: { flex: 1, overflow: 'hidden' },
   landscape: { flexDirection: 'row', paddingLeft: SCREEN_MARGIN },
   sidebar: { width: 216, justifyContent: 'space-evenly' },
-  display: { flex: 1, justifyContent: 'space-evenly' },
+  display: { flex: 1, justifyContent: 'center', gap: SPACING.xs },
   stageArea: { flexShrink: 1, alignItems: 'center' },
 });
 

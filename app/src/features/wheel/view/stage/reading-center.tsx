@@ -17,7 +17,7 @@ import { StageText } from './stage-text';
 
 /** The tiles for one, two and three books. The first is the largest, and in front. */
 const TILE_LAYOUTS = [
-  [{ x: 0, width: 86 }],
+  [{ x: 0, width: 82 }],
   [
     { x: -33, width: 80 },
     { x: 43, width: 60 },
@@ -29,7 +29,7 @@ const TILE_LAYOUTS = [
   ],
 ];
 const MAX_TILE_COUNT = TILE_LAYOUTS.length;
-const TILE_CENTER_Y = -5;
+const TILE_CENTER_Y = -8;
 const MORE_TILE = { x: 60, width: 36 };
 const EMPTY_SLOT_WIDTH = 64;
 /** Below this scale, the caption's minimum font size overlaps the five. */
