@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -23,8 +23,15 @@ Asset.fromModule = () => ({
   downloadAsync: async () => ({ localUri: catalogueAsset.uri }),
 });
 
+let runningApp = null;
+
+function stopApp() {
+  runningApp?.unmount();
+  runningApp = null;
+}
+
 afterEach(() => {
-  cleanup();
+  stopApp();
   deleteStore();
   keychain.clear();
   globalThis.fetch = globalThis.nodeFetch;
@@ -33,7 +40,7 @@ afterEach(() => {
 
 /** Ends any running app, and creates the phone's own devices as app/index.ts does. */
 export function restartProcess() {
-  cleanup();
+  stopApp();
   closeStore();
   return createNativeDevices();
 }
@@ -41,7 +48,7 @@ export function restartProcess() {
 export function launchApp(path = '', devices = restartProcess()) {
   getLinkingURL.mockReturnValue(`booklovers://${path}`);
   clearInitialURL.mockImplementation(() => getLinkingURL.mockReturnValue(null));
-  render(<App devices={devices} serverUrl={server.url} />);
+  runningApp = render(<App devices={devices} serverUrl={server.url} />);
   return devices;
 }
 
