@@ -1,7 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { applyChange } from '@book-lovers/core/wheel/apply-change';
 import { arrangeOwnWheel } from '@book-lovers/core/wheel/arrange-wheel';
-import { updateEntries } from '@book-lovers/core/wheel/change-result';
+import {
+  refuseDuplicate,
+  updateEntries,
+} from '@book-lovers/core/wheel/change-result';
 import { redirectChange } from '@book-lovers/core/wheel/redirect-change';
+import { createUndoInput } from '@book-lovers/core/wheel/undo';
 import fc from 'fast-check';
 import PQueue from 'p-queue';
 import { expect, test } from 'vitest';
@@ -9,7 +14,10 @@ import { sendSyncRequest } from '../../../../dev/wheel-client';
 import { pruneSyncRecords } from '../../../../server/src/features/wheel/prune-sync-records';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { startDevice } from '../../../../test/support/wheel-device';
-import { createAddInput } from '../../../../test/support/wheel-helpers';
+import {
+  createAddInput,
+  toBookReference,
+} from '../../../../test/support/wheel-helpers';
 
 const server = await startSharedServer();
 
@@ -36,7 +44,47 @@ function listEdits(entry, wheel, seed) {
       note: `Note ${seed}`,
       isNoteShared: seed % 2 === 0,
       expectedNote: entry.note,
+      wasShared: entry.isNoteShared,
     },
+    {
+      type: 'setReview',
+      review: `Review ${seed}`,
+      isReviewShared: seed % 2 === 0,
+      isReviewSpoiler: seed % 3 === 0,
+      expectedReview: entry.review,
+      wasShared: entry.isReviewShared,
+    },
+    { type: 'stopReading' },
+    { type: 'setRating', rating: pickItem([null, 0.25, 3.5, 5], seed) },
+    {
+      type: 'setTags',
+      added: [`tag ${seed % 4}`],
+      removed: [`tag ${seed % 3}`],
+    },
+    {
+      type: 'setPage',
+      page: seed % 300,
+      pageCount: pickItem([null, 250], seed),
+    },
+    {
+      type: 'saveRead',
+      read: {
+        id: pickItem([...entry.reads.map(({ id }) => id), randomUUID()], seed),
+        startedOn: pickItem([null, '2018-02-03'], seed),
+        endedOn: pickItem([null, '2018-03', '2022-01-05'], seed),
+        outcome: seed % 5 === 0 ? 'stopped' : 'finished',
+      },
+    },
+    {
+      type: 'removeRead',
+      readId: pickItem(entry.reads, seed)?.id ?? randomUUID(),
+    },
+    { type: 'editBook', book: toBookReference(pickItem(TITLES, seed)) },
+    {
+      type: 'combineEntries',
+      otherEntryId: pickItem(wheel.shelf, seed)?.id ?? entry.id,
+    },
+    { type: 'moveInFive', slot: 1 + (seed % 5) },
     {
       type: 'setDates',
       startedOn: pickItem([null, '2020-04', '2021-01-02'], seed),
@@ -57,13 +105,12 @@ function listEdits(entry, wheel, seed) {
   return edits.map((edit) => ({ ...edit, entryId: entry.id }));
 }
 
-function createInput(device, { action, seeds }, removedEntries) {
+function createInput(device, { action, seeds }, undoInputs) {
   const wheel = device.getWheel();
   const entries = [...device.getState().entries.values()].sort(compareTitles);
   const entry = pickItem(entries, seeds[0]);
-  if (action === 'undo' && removedEntries.length > 0) {
-    const { id, book, ...fields } = removedEntries.pop();
-    return { type: 'restoreEntry', entryId: id, book, fields };
+  if (action === 'undo' && undoInputs.length > 0) {
+    return undoInputs.pop();
   }
   if (action === 'add' || !entry) {
     return createAddInput(
@@ -72,7 +119,6 @@ function createInput(device, { action, seeds }, removedEntries) {
     );
   }
   if (action === 'remove') {
-    removedEntries.push(entry);
     return { type: 'removeEntry', entryId: entry.id, expected: entry };
   }
   return pickItem(listEdits(entry, wheel, seeds[1]), seeds[2]);
@@ -82,27 +128,61 @@ function compareTitles(first, second) {
   return first.book.title.localeCompare(second.book.title);
 }
 
-/** The oracle: each change once, in order of arrival, applied to a whole wheel. */
-function applyEachOnce(changes) {
+/**
+ * The oracle: each change once, in order of arrival, applied to a whole wheel.
+ * A title identifies a book. "Recently removed" is emptied before each
+ * change in `pruneIndexes`.
+ */
+function applyEachOnce(changes, pruneIndexes) {
   const entries = new Map();
+  const removedEntries = new Map();
   const replacements = new Map();
   const refusedChangeIds = [];
-  for (const sentChange of changes) {
-    const change = structuredClone(redirectChange(sentChange, replacements));
-    if (change.book && !entries.has(change.entryId)) {
-      change.book.id = change.book.title;
-      const holder = [...entries.values()].find(
-        ({ book }) => book.id === change.book.id,
-      );
-      replacements.set(change.entryId, holder?.id ?? change.entryId);
+  const findHolder = (title) =>
+    [...entries.values()].find(({ book }) => book.title === title);
+
+  for (const [index, sentChange] of changes.entries()) {
+    if (pruneIndexes.has(index)) {
+      removedEntries.clear();
     }
-    const result = applyChange(entries, change);
+    const change = structuredClone(redirectChange(sentChange, replacements));
+    const { type, entryId } = change;
+    const entry = entries.get(entryId);
+    if (type === 'restoreEntry' && removedEntries.has(entryId)) {
+      change.fields = removedEntries.get(entryId);
+      change.book = change.fields.book;
+    }
+    const holder = change.book && findHolder(change.book.title);
+    if ((type === 'addBook' || type === 'restoreEntry') && !entry) {
+      change.book.id = holder?.book.id ?? randomUUID();
+      replacements.set(entryId, holder?.id ?? entryId);
+    }
+
+    const isDuplicate = type === 'editBook' && holder && holder !== entry;
+    const result = isDuplicate
+      ? refuseDuplicate(holder.id)
+      : applyChange(entries, change);
     updateEntries(entries, result);
     if (result.refusal) {
       refusedChangeIds.push(change.id);
+    } else if (type === 'restoreEntry') {
+      removedEntries.delete(entryId);
+    } else if (type === 'removeEntry' && entry) {
+      removedEntries.set(entryId, entry);
+    } else if (type === 'combineEntries') {
+      redirectAll(replacements, entryId, change.otherEntryId);
     }
   }
   return { entries: [...entries.values()], refusedChangeIds };
+}
+
+function redirectAll(replacements, entryId, replacementId) {
+  replacements.set(entryId, entryId);
+  for (const [id, targetId] of replacements) {
+    if (targetId === entryId) {
+      replacements.set(id, replacementId);
+    }
+  }
 }
 
 function toComparable(entries) {
@@ -132,7 +212,8 @@ async function runSteps(steps) {
   ];
 
   let submittedCount = 0;
-  const removedEntries = devices.map(() => []);
+  const pruneIndexes = new Set();
+  const undoInputs = devices.map(() => []);
   for (const step of steps) {
     const device = devices[step.deviceIndex];
     device.network = step.network;
@@ -140,9 +221,16 @@ async function runSteps(steps) {
       await device.restartApp();
     } else if (step.action === 'prune') {
       await pruneSyncRecords(server.context.database, new Date('2999-01-01'));
+      pruneIndexes.add(arrivedChanges.size);
     } else {
-      const input = createInput(device, step, removedEntries[step.deviceIndex]);
+      const input = createInput(device, step, undoInputs[step.deviceIndex]);
+      const getEntry = () => device.getState().entries.get(input.entryId);
+      const entry = getEntry();
       const refusal = await device.store.submitChange(input);
+      const undoInput = entry && createUndoInput(input, entry, getEntry());
+      if (undoInput && refusal === null) {
+        undoInputs[step.deviceIndex].push(undoInput);
+      }
       submittedCount += refusal === null ? 1 : 0;
       await device.syncNow();
     }
@@ -156,6 +244,7 @@ async function runSteps(steps) {
     member,
     devices,
     submittedCount,
+    pruneIndexes,
     changes: [...arrivedChanges.values()],
   };
 }
@@ -169,7 +258,7 @@ const stepArbitrary = fc.record({
     'losing-replies',
   ),
   action: fc.oneof(
-    { weight: 5, arbitrary: fc.constant('edit') },
+    { weight: 9, arbitrary: fc.constant('edit') },
     { weight: 3, arbitrary: fc.constant('add') },
     {
       weight: 3,
@@ -189,10 +278,10 @@ test(
       size: 'max',
     });
     const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-      const { member, devices, submittedCount, changes } =
+      const { member, devices, submittedCount, pruneIndexes, changes } =
         await runSteps(steps);
       const { entries } = await sendSyncRequest(member);
-      const expected = applyEachOnce(changes);
+      const expected = applyEachOnce(changes, pruneIndexes);
       const [phone, laptop] = devices;
       const refusals = [...phone.getState().queue, ...laptop.getState().queue];
 

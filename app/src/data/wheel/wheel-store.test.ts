@@ -1,3 +1,4 @@
+import { createRestoreInput } from '@book-lovers/core/wheel/undo';
 import { describe, expect, test, vi } from 'vitest';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { startDevice } from '../../../../test/support/wheel-device';
@@ -8,6 +9,7 @@ import {
   fetchWheel,
   listTitles,
   removeEntry,
+  toBookReference,
 } from '../../../../test/support/wheel-helpers';
 
 const server = await startSharedServer();
@@ -54,6 +56,60 @@ describe('offline', () => {
     await device.restartApp();
 
     expect(listTitles((await fetchWheel(member)).pile)).toEqual(titles);
+  });
+
+  test('a queue of long reviews is sent in requests that the server accepts', async () => {
+    const titles = Array.from({ length: 12 }, (_, index) => `Essay ${index}`);
+    const { member, device } = await startWithPile(titles);
+    const review = '😀'.repeat(20_000);
+    device.network = 'losing-requests';
+    for (const { id: entryId } of device.getWheel().pile) {
+      await device.store.submitChange({
+        type: 'setReview',
+        entryId,
+        review,
+        isReviewShared: false,
+        expectedReview: null,
+      });
+    }
+
+    device.network = 'online';
+    await device.restartApp();
+
+    const { pile } = await fetchWheel(member);
+    expect(pile.filter((entry) => entry.review === review)).toHaveLength(12);
+  });
+
+  test('correcting a title to that of another entry names that entry', async () => {
+    const { device } = await startWithPile(['The Ash Tree', 'The Ahs Tree']);
+    const [original, misspelt] = device.getWheel().pile;
+    device.network = 'losing-requests';
+
+    const refusal = await device.store.submitChange({
+      type: 'editBook',
+      entryId: misspelt.id,
+      book: toBookReference('Ash Tree'),
+    });
+
+    expect(refusal).toMatchObject({
+      code: 'duplicateBook',
+      duplicateEntryId: original.id,
+    });
+  });
+
+  test('a title that was corrected away can be added again', async () => {
+    const { device } = await startWithPile();
+    const { entryId, ...input } = createAddInput('Ash');
+    device.network = 'losing-requests';
+    await device.store.submitChange({ ...input, entryId });
+    await device.store.submitChange(createAddInput('Moss'));
+    await device.store.submitChange({
+      type: 'editBook',
+      entryId,
+      book: toBookReference('Fern'),
+    });
+
+    expect(await device.store.submitChange(createAddInput('Ash'))).toBeNull();
   });
 
   test('another edition of a book on the wheel is refused at once', async () => {
@@ -145,6 +201,19 @@ describe('failures', () => {
     expect(device.getWheel().pile).toEqual([]);
   });
 
+  test('a fault in a rule is not reported as full storage', async () => {
+    const { device, entryId } = await startWithPile(['Ash']);
+    vi.spyOn(console, 'error').mockImplementationOnce(() => {});
+    device.getState().entries.get(entryId).reads = null;
+
+    const refusal = await device.store.submitChange({
+      type: 'startReading',
+      entryId,
+    });
+
+    expect(refusal.code).toBe('internalError');
+  });
+
   test('a restored database replaces the cache, even at the same version', async () => {
     const { member, device } = await startWithPile(['Lost']);
     for (const table of ['wheel_entry', 'wheel_cursor']) {
@@ -208,5 +277,53 @@ describe('storage', () => {
     await device.store.submitChange(createAddInput('Moss'));
 
     expect(listTitles(device.getWheel().pile)).toEqual(['Ash', 'Fern', 'Moss']);
+  });
+});
+
+describe('"Recently removed"', () => {
+  function listRemovedTitles(device) {
+    return listTitles(
+      [...device.getState().removedEntries.values()].map(({ entry }) => entry),
+    );
+  }
+
+  test('has an entry that was removed offline, also after a restart', async () => {
+    const { device, entryId } = await startWithPile(['Ash']);
+    device.network = 'losing-requests';
+    await device.store.submitChange({
+      type: 'removeEntry',
+      entryId,
+      expected: device.getWheel().pile[0],
+    });
+
+    await device.restartApp();
+
+    expect(listRemovedTitles(device)).toEqual(['Ash']);
+  });
+
+  test("keeps another device's removal for use offline", async () => {
+    const { member, device, entryId } = await startWithPile(['Ash']);
+    await removeEntry(member, entryId);
+    await device.syncNow();
+
+    device.network = 'losing-requests';
+    await device.restartApp();
+
+    expect(listRemovedTitles(device)).toEqual(['Ash']);
+  });
+
+  test('loses an entry once it is restored', async () => {
+    const { member, device, entryId } = await startWithPile(['Ash']);
+    await removeEntry(member, entryId);
+    await device.syncNow();
+
+    await device.store.submitChange(
+      createRestoreInput(device.getState().removedEntries.get(entryId).entry),
+    );
+    await device.syncNow();
+    await device.restartApp();
+
+    expect(listRemovedTitles(device)).toEqual([]);
+    expect(listTitles(device.getWheel().pile)).toEqual(['Ash']);
   });
 });

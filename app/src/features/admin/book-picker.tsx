@@ -1,16 +1,16 @@
-import type { StoredBook } from '@book-lovers/core/books/book';
+import type { BookSummary } from '@book-lovers/core/books/book-summary';
 import { useQuery } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BookRow } from '../../components/book-row';
 import { IconButton } from '../../ui/controls/icon-button';
 import { SearchField } from '../../ui/forms/search-field';
 import { Text } from '../../ui/controls/text';
 import { SPACING } from '../../ui/theme';
 import { useDebouncedValue } from '../../ui/forms/use-debounced-value';
 import { QueryFallback } from '../../components/query-fallback';
-import { useTRPC } from '../../state/connection/trpc';
+import { useTRPCClient } from '../../state/connection/trpc';
+import { BookSummaryRow } from './book-summary-row';
 
 const SEARCH_DELAY_MS = 250;
 
@@ -18,41 +18,44 @@ const styles = StyleSheet.create({ picker: { gap: SPACING.sm } });
 
 interface BookPickerProps {
   label: string;
-  book: StoredBook | null;
+  summary: BookSummary | null;
   excludedBookId?: string;
-  onChange: (book: StoredBook | null) => void;
+  onChange: (summary: BookSummary | null) => void;
 }
 
-type BookSearchProps = Omit<BookPickerProps, 'book'>;
-
-/** Duplicates often have the same title, so rows show what tells them apart. */
-function formatIdentifiers({ year, isbn13, workKey }: StoredBook): string {
-  const origin = workKey ? 'from the catalogue' : null;
-  return [year, isbn13, origin].filter(Boolean).join(' · ');
-}
+type BookSearchProps = Omit<BookPickerProps, 'summary'>;
 
 function SearchResults({
   searchText,
   excludedBookId,
   onChange,
 }: BookSearchProps & { searchText: string }): ReactNode {
-  const trpc = useTRPC();
-  const query = useQuery(
-    trpc.catalogue.searchBooks.queryOptions({ query: searchText }),
-  );
+  const api = useTRPCClient();
+  const query = useQuery({
+    queryKey: ['searchBookSummaries', searchText],
+    async queryFn() {
+      const books = await api.catalogue.searchBooks.query({
+        query: searchText,
+      });
+      const bookIds = books.map(({ id }) => id);
+      const summaries = await api.books.listBookSummaries.query({ bookIds });
+      return summaries.sort(
+        (a, b) => bookIds.indexOf(a.book.id) - bookIds.indexOf(b.book.id),
+      );
+    },
+  });
   if (!query.data) {
     return <QueryFallback query={query} />;
   }
-  const books = query.data.filter((book) => book.id !== excludedBookId);
-  if (books.length === 0) {
+  const summaries = query.data.filter(({ book }) => book.id !== excludedBookId);
+  if (summaries.length === 0) {
     return <Text color="textMuted">No book matches. Try fewer words.</Text>;
   }
-  return books.map((book) => (
-    <BookRow
-      key={book.id}
-      book={book}
-      detail={formatIdentifiers(book)}
-      onPress={() => onChange(book)}
+  return summaries.map((summary) => (
+    <BookSummaryRow
+      key={summary.book.id}
+      summary={summary}
+      onPress={() => onChange(summary)}
     />
   ));
 }
@@ -77,17 +80,16 @@ function BookSearch(props: BookSearchProps): ReactNode {
 
 /** A search of the server's books, replaced by the book once one is chosen. */
 export function BookPicker({
-  book,
+  summary,
   ...searchProps
 }: BookPickerProps): ReactNode {
   const { label, onChange } = searchProps;
   return (
     <View role="group" aria-label={label} style={styles.picker}>
       <Text variant="label">{label}</Text>
-      {book ? (
-        <BookRow
-          book={book}
-          detail={formatIdentifiers(book)}
+      {summary ? (
+        <BookSummaryRow
+          summary={summary}
           trailing={
             <IconButton
               label="Choose another book"

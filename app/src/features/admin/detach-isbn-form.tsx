@@ -11,7 +11,6 @@ import { Text } from '../../ui/controls/text';
 import { QueryFallback } from '../../components/query-fallback';
 import { useTRPC } from '../../state/connection/trpc';
 import { ConfirmActionSheet } from '../people/safety/confirm-action-sheet';
-import { createDetachIsbnAction } from './admin-actions';
 
 function IsbnLookupResult({ isbn13 }: { isbn13: string }): ReactNode {
   const trpc = useTRPC();
@@ -37,7 +36,13 @@ function IsbnLookupResult({ isbn13 }: { isbn13: string }): ReactNode {
       />
       {isConfirming && (
         <ConfirmActionSheet
-          action={createDetachIsbnAction(isbn13, book)}
+          action={{
+            title: 'Detach this ISBN?',
+            message: `${isbn13} will no longer find “${book.title}”, whoever adds it again. Only a phone that is offline may still offer it from the app's built-in list. Nobody's wheel changes.`,
+            confirmLabel: 'Detach',
+            successMessage: 'The ISBN is detached.',
+            sendRequest: (api) => api.moderation.detachIsbn.mutate({ isbn13 }),
+          }}
           onClose={() => setIsConfirming(false)}
         />
       )}

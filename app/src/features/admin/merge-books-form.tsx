@@ -1,16 +1,15 @@
-import type { StoredBook } from '@book-lovers/core/books/book';
+import type { BookSummary } from '@book-lovers/core/books/book-summary';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/controls/button';
 import { Text } from '../../ui/controls/text';
-import { ConfirmActionSheet } from '../people/safety/confirm-action-sheet';
-import { createMergeAction } from './admin-actions';
 import { BookPicker } from './book-picker';
+import { MergeConfirmation } from './merge-confirmation';
+import { MergeSuggestions } from './merge-suggestions';
 
 export function MergeBooksForm(): ReactNode {
-  const [source, setSource] = useState<StoredBook | null>(null);
-  const [target, setTarget] = useState<StoredBook | null>(null);
+  const [source, setSource] = useState<BookSummary | null>(null);
+  const [target, setTarget] = useState<BookSummary | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const action = source && target && createMergeAction(source, target);
 
   function clearBooks(): void {
     setSource(null);
@@ -25,24 +24,26 @@ export function MergeBooksForm(): ReactNode {
       </Text>
       <BookPicker
         label="The duplicate"
-        book={source}
-        excludedBookId={target?.id}
+        summary={source}
+        excludedBookId={target?.book.id}
         onChange={setSource}
       />
       <BookPicker
         label="The book to keep"
-        book={target}
-        excludedBookId={source?.id}
+        summary={target}
+        excludedBookId={source?.book.id}
         onChange={setTarget}
       />
       <Button
         label="Merge books"
-        isDisabled={!action}
+        isDisabled={!source || !target}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && action && (
-        <ConfirmActionSheet
-          action={action}
+      <MergeSuggestions />
+      {isConfirming && source && target && (
+        <MergeConfirmation
+          source={source}
+          target={target}
           onSuccess={clearBooks}
           onClose={() => setIsConfirming(false)}
         />

@@ -57,3 +57,57 @@ test('a finish month may contain the start day', () => {
     setDates({ startedOn: '2024-03-20', finishedOn: '2024-03' }),
   ).toBeNull();
 });
+
+test('correcting a note does not show it again after another device hid it', () => {
+  const edit = {
+    type: 'setNote',
+    entryId: 'A',
+    expectedNote: 'Lovly',
+    wasShared: true,
+  };
+  setNote('Lovly', null);
+  wheel.applyInput({ ...edit, note: 'Lovly', isNoteShared: false });
+
+  const refusal = wheel.applyInput({
+    ...edit,
+    note: 'Lovely',
+    isNoteShared: true,
+  });
+
+  expect(refusal).toBe('noteKeptHidden');
+  expect(wheel.entries.get('A')).toMatchObject({
+    note: 'Lovely',
+    isNoteShared: false,
+  });
+});
+
+test('a note of 1,001 characters is refused', () => {
+  expect(setNote('a'.repeat(1001), null)).toBe('noteTooLong');
+});
+
+test('an edit does not overwrite a review that the member has not seen', () => {
+  const edit = {
+    type: 'setReview',
+    entryId: 'A',
+    isReviewShared: false,
+    expectedReview: null,
+  };
+  wheel.applyInput({ ...edit, review: 'From the phone' });
+
+  expect(wheel.applyInput({ ...edit, review: 'From the laptop' })).toBe(
+    'reviewChanged',
+  );
+});
+
+test('tags that two devices add are both kept', () => {
+  wheel.applyInput({ type: 'setTags', entryId: 'A', added: ['sea', 'gift'] });
+
+  wheel.applyInput({
+    type: 'setTags',
+    entryId: 'A',
+    added: ['sea', 'club'],
+    removed: ['gift'],
+  });
+
+  expect(wheel.entries.get('A').tags).toEqual(['sea', 'club']);
+});

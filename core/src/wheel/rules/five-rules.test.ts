@@ -48,3 +48,14 @@ test.each([{ type: 'moveToPile' }, { type: 'setPrivacy', isPrivate: true }])(
     expect(wheel.listIds('five')).toEqual(['A', null, 'C', 'D', 'E']);
   },
 );
+
+test('moving a book to a filled slot exchanges the two', () => {
+  const model = createWheelModel();
+  model.addBooks('shelf', ['A', 'B']);
+  model.applyInput({ type: 'addToFive', entryId: 'A' });
+  model.applyInput({ type: 'addToFive', entryId: 'B', preferredSlot: 4 });
+
+  model.applyInput({ type: 'moveInFive', entryId: 'A', slot: 4 });
+
+  expect(model.listIds('five')).toEqual(['B', null, null, 'A', null]);
+});

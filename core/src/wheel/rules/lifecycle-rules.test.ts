@@ -75,3 +75,18 @@ test('undo takes another slot when its own has been filled', () => {
 
   expect(wheel.listIds('five')).toEqual(['S', 'R', null, null, null]);
 });
+
+test('a private add of a book that is already public makes it private', () => {
+  const book = { id: 'A', title: 'A', authors: [] };
+
+  const refusal = wheel.applyInput({
+    type: 'addBook',
+    entryId: 'new',
+    book,
+    state: 'pile',
+    isPrivate: true,
+  });
+
+  expect(refusal).toBe('entryMadePrivate');
+  expect(wheel.entries.get('A').isPrivate).toBe(true);
+});

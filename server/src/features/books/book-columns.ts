@@ -1,6 +1,13 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
 import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
+import { listStatesWith } from '@book-lovers/core/wheel/entry-policy';
 import { type RawBuilder, sql } from 'kysely';
+
+/** `isEntryVisible` for the query's `wheel_entry` row. */
+export const isEntryRowVisible = sql<boolean>`(
+  not wheel_entry.is_private
+  and wheel_entry.state = any(${listStatesWith('isVisibleToOthers')})
+)`;
 
 /** A member's ISBN is not handed on, or each copy of it would count as a vote. */
 const catalogueIsbn = sql`case when book.source <> 'manual' then book.isbn13 end`;
@@ -26,6 +33,11 @@ function selectCatalogueFact(column: string): RawBuilder<unknown> {
     then ${sql.ref(`book.${column}`)} end`;
 }
 
+/** Viewing a book that only its owner sees must not send a request to Open Library. */
+const ownCoverUrl = sql`book.cover_url || case
+  when book.cover_url like '/%' and not ${isEntryRowVisible}
+  then '?download=false' else '' end`;
+
 /** Like `bookJson`, in the wording of the query's `wheel_entry` row. Only for its owner. */
 export const ownBookJson = sql<StoredBook>`json_build_object(
   'id', book.id,
@@ -43,7 +55,7 @@ export const ownBookJson = sql<StoredBook>`json_build_object(
     else wheel_entry.series_number end,
   'pageCount', coalesce(wheel_entry.page_count, ${selectCatalogueFact('page_count')}),
   'genre', book.genre,
-  'coverUrl', book.cover_url
+  'coverUrl', ${ownCoverUrl}
 )`;
 
 /**

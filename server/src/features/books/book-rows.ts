@@ -54,7 +54,7 @@ export async function upsertBooks(
 ): Promise<void> {
   const rows = books.map((book) => ({
     ...book,
-    tokens: listSearchTokens({ ...book, isbn13: null }),
+    tokens: listSearchTokens(book),
   }));
   await sql`
     with saved as (

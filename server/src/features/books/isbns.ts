@@ -15,7 +15,10 @@ interface IsbnBook {
   seriesNumber: number | null;
 }
 
-/** Gives each ISBN its catalogue's book, or else the book that most visible entries give it. */
+/**
+ * Gives each ISBN its catalogue's book, or else the book that most visible entries
+ * give it. The newest wins a tie, since its member was offered the older one.
+ */
 export async function listIsbnBooks(
   database: Database,
   isbns: string[],
@@ -38,7 +41,7 @@ export async function listIsbnBooks(
           where (detached.isbn13, detached.book_id) = (vote.isbn13, vote.book_id)
         )
       group by book_id
-      order by count(*) desc, min(added_at), book_id
+      order by count(*) desc, max(added_at) desc, book_id
       limit 1
     ) as voted on true
     join book on book.id = coalesce(verified.book_id, voted.book_id)

@@ -1,14 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  isEntryVisible,
-  listStatesWith,
-} from '@book-lovers/core/wheel/entry-policy';
+import { isEntryVisible } from '@book-lovers/core/wheel/entry-policy';
 import type {
   EntriesById,
   WheelEntry,
 } from '@book-lovers/core/wheel/wheel-entry';
 import { sql } from 'kysely';
 import { matchAny } from '../../platform/database/expressions';
+import { isEntryRowVisible } from '../books/book-columns';
 import { refreshSharedBooks } from '../books/shared-wording';
 import { getBookId, insertEntryRows, upsertEntryRows } from './entry-rows';
 import { measureEntries, reserveWheelCapacity } from './wheel-capacity';
@@ -118,18 +116,17 @@ async function listOutdatedBookIds({
   version,
 }: WheelWrite): Promise<string[]> {
   const { rows } = await sql<{ book_id: string }>`
-    select book_id from wheel_entry as entry
+    select book_id from wheel_entry
     where member_id = ${memberId} and version = ${version} and (
-      select case when entry.is_private or entry.state <> all(${listStatesWith('isVisibleToOthers')})
-        then book.search_vector <> ''
-        else book.search_vector = ''
-          or (book.title, book.authors) <> (entry.title, entry.authors)
-          or entry.series is not null and book.series is distinct from entry.series
-          or book.created_at = now() and (book.isbn13, book.year, book.series, book.page_count)
-            is distinct from (entry.isbn13, entry.year, entry.series, entry.page_count)
-          or book.year is null and entry.year is not null
-          or book.page_count is null and entry.page_count is not null
-        end
+      select case when ${isEntryRowVisible}
+        then book.search_vector = ''
+          or (book.title, book.authors, book.series, book.year, book.page_count)
+          is distinct from (
+            wheel_entry.title, wheel_entry.authors, wheel_entry.series,
+            wheel_entry.year, wheel_entry.page_count
+          )
+        else book.search_vector <> ''
+      end
       from book where book.id = book_id and book.source = 'manual'
     )
   `.execute(transaction);

@@ -8,12 +8,29 @@ function listWheelChanges({ entryId, bookId, isbn13, text }) {
     isbn13,
     year: 1999,
     workKey: 'key',
+    series: text,
+    seriesNumber: 2.5,
+    pageCount: 300,
   };
+  const read = {
+    id: randomUUID(),
+    startedOn: '2020-01',
+    endedOn: '2020-02-03',
+    outcome: 'finished',
+  };
+  const readingId = randomUUID();
+  const restoredId = randomUUID();
   const fields = {
     state: 'pile',
     pilePosition: 1,
-    startedOn: '2020-01',
-    finishedOn: '2020-02-03',
+    reads: [read],
+    rating: 4.5,
+    review: text,
+    isReviewShared: true,
+    isReviewSpoiler: false,
+    tags: [text],
+    isBookPinned: false,
+    progressPage: 3,
     fiveSlot: null,
     note: text,
     isNoteShared: true,
@@ -38,8 +55,15 @@ function listWheelChanges({ entryId, bookId, isbn13, text }) {
       state: 'reading',
     },
     {
+      type: 'addBook',
+      entryId: readingId,
+      book: { title: text, authors: [] },
+      state: 'reading',
+      isSeparate: true,
+    },
+    {
       type: 'restoreEntry',
-      entryId: randomUUID(),
+      entryId: restoredId,
       book: { title: randomUUID(), authors: [] },
       fields,
     },
@@ -57,6 +81,23 @@ function listWheelChanges({ entryId, bookId, isbn13, text }) {
       finishedOn: '2020-02',
     },
     { type: 'setProgress', entryId, progress: 2 },
+    { type: 'setPage', entryId: readingId, page: 20, pageCount: 300 },
+    { type: 'setRating', entryId, rating: 3.5 },
+    { type: 'setTags', entryId, added: [text], removed: [text] },
+    { type: 'saveRead', entryId, read },
+    {
+      type: 'setReview',
+      entryId,
+      review: text,
+      isReviewShared: true,
+      expectedReview: null,
+    },
+    {
+      type: 'editBook',
+      entryId: readingId,
+      book: { title: text, authors: [text] },
+    },
+    { type: 'combineEntries', entryId: restoredId, otherEntryId: readingId },
     { type: 'addToFive', entryId, preferredSlot: 2, replacedEntryId: entryId },
     { type: 'reorderPile', entryId, direction: 'later' },
   ].map((input) => createChange(input));
