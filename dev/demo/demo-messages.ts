@@ -1,8 +1,16 @@
+import type { ReactionKind } from '@book-lovers/core/chat/message';
+
 export interface DemoMessage {
   /** The part of a demo member's address before the @. */
   sender: string;
   body: string;
-  spoilerLevel?: number;
+  spoilerPercent?: number;
+  /** The index of the earlier message, in the same list, that this replies to. */
+  replyToIndex?: number;
+  /** The catalogue title of a book card. */
+  bookTitle?: string;
+  /** Keyed like `sender`. */
+  reactions?: Record<string, ReactionKind>;
 }
 
 /** Keyed by catalogue title. */
@@ -26,7 +34,12 @@ export const DEMO_ROOM_MESSAGES: Record<string, DemoMessage[]> = {
       sender: 'mei',
       body: 'She is the only one in that house who has done the sums.',
     },
-    { sender: 'ada', body: 'Charlotte has done them too.' },
+    {
+      sender: 'ada',
+      body: 'Charlotte has done them too.',
+      replyToIndex: 1,
+      reactions: { mei: 'laugh', noor: 'laugh' },
+    },
   ],
   Middlemarch: [
     {
@@ -55,22 +68,64 @@ export const DEMO_ROOM_MESSAGES: Record<string, DemoMessage[]> = {
     {
       sender: 'ada',
       body: 'I keep thinking about the albatross. He gives up his own fuel so that it can nest.',
+      reactions: { ingrid: 'heart', tomas: 'heart' },
     },
     {
       sender: 'tomas',
       body: 'By the last page he sees the statues in the faces of strangers. So did I, for a week.',
-      spoilerLevel: 4,
+      spoilerPercent: 100,
     },
     { sender: 'mei', body: 'Not opening that until Sunday.' },
   ],
 };
 
 /** Between Ada and Mei. */
-export const DEMO_THREAD_MESSAGES: DemoMessage[] = [
+export const DEMO_DIRECT_MESSAGES: DemoMessage[] = [
   {
     sender: 'mei',
     body: 'Stoner and Gilead on one shelf. I think we should be friends.',
   },
   { sender: 'ada', body: 'Agreed. I see Hamnet is on both our piles.' },
-  { sender: 'mei', body: 'Shall we read Hamnet together?' },
+  {
+    sender: 'mei',
+    body: 'Shall we read Hamnet together?',
+    bookTitle: 'Hamnet',
+  },
 ];
+
+/** Nearly two weeks into six. Ada still has the book on her pile. */
+export const DEMO_GROUP = {
+  title: 'Middlemarch',
+  host: 'mei',
+  invitees: ['kwame', 'ada'],
+  elapsedDayCount: 12,
+  remainingDayCount: 30,
+  messages: [
+    {
+      sender: 'mei',
+      body: 'Two chapters a night gets us there. Nobody is allowed to skip the Prelude.',
+    },
+    {
+      sender: 'ada',
+      body: 'I will catch you both up as soon as Piranesi lets me go.',
+      reactions: { mei: 'heart' },
+    },
+    {
+      sender: 'kwame',
+      body: 'Casaubon has proposed by letter, and it reads like a job advertisement.',
+      spoilerPercent: 5,
+      reactions: { mei: 'laugh' },
+    },
+    {
+      sender: 'mei',
+      body: 'And she copies out her answer three times so that he can read it.',
+      spoilerPercent: 6,
+      replyToIndex: 2,
+    },
+    {
+      sender: 'kwame',
+      body: 'Take your time. It will all unfold when you get there.',
+      replyToIndex: 1,
+    },
+  ] satisfies DemoMessage[],
+};

@@ -15,7 +15,7 @@ import { openAsMember } from './support/session';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** `path` opens Ben's thread with Ada. */
+/** `path` opens Ben's conversation with Ada. */
 async function createAdaAndBen(server: ScratchServer) {
   const ada = await createCorrespondent(server, 'Ada');
   const ben = await createCorrespondent(server, 'Ben');
@@ -27,7 +27,7 @@ async function createAdaAndBen(server: ScratchServer) {
   };
 }
 
-test('two browsers talk live in a thread, and a deletion reaches both', async ({
+test('two browsers talk live in a conversation, and a deletion reaches both', async ({
   page,
   server,
   openSecondBrowser,
@@ -78,7 +78,7 @@ test('a first message appears live in the Messages tab, unread until it is opene
   ).toBeVisible();
 });
 
-test('on another screen, a notice of a new message leads to its thread', async ({
+test('on another screen, a notice of a new message leads to its conversation', async ({
   page,
   server,
 }) => {
@@ -96,7 +96,7 @@ test('on another screen, a notice of a new message leads to its thread', async (
   await expect(getMessage(page, 'Ada: Are you there?')).toBeVisible();
 });
 
-test('an empty thread drafts a suggestion from a book on both piles', async ({
+test('an empty conversation drafts a suggestion from a book on both piles', async ({
   page,
   server,
 }) => {
@@ -113,7 +113,7 @@ test('an empty thread drafts a suggestion from a book on both piles', async ({
   await expectAccessible(page);
 });
 
-test('with one shared book left, the thread is readable and says why sending is off', async ({
+test('with one shared book left, the conversation is readable and says why sending is off', async ({
   page,
   server,
 }) => {

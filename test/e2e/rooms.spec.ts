@@ -128,7 +128,7 @@ test('a spoiler is hidden in the rooms list, and "Show" unfolds it in the room',
   server,
 }) => {
   const { ada, ben, room } = await createSaltRoadRoom(server, 'reading');
-  await sendMessage(ada, room, 'They never arrive', { spoilerLevel: 4 });
+  await sendMessage(ada, room, 'They never arrive', { spoilerPercent: 100 });
   await openAsMember(page, ben, '/rooms');
 
   await page.getByText('Ada: Spoiler for the ending').click();

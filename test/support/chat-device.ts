@@ -6,6 +6,7 @@ import { createApiClient } from '../../app/src/data/api/api-client';
 import { createConnectivity } from '../../app/src/data/api/connectivity';
 import type { Transport } from '../../app/src/data/api/fetch-with-timeout';
 import { ChatClient } from '../../app/src/data/chat/chat-client';
+import type { Position } from '../../app/src/data/chat/timeline';
 import { createMemoryStorage } from '../../dev/fakes/memory-storage';
 
 type Fetch = NonNullable<Transport['fetch']>;
@@ -21,10 +22,11 @@ export const loseResponse: Fetch = async (url, init) => {
 /** Runs the app's chat client under Node. Replace `network.fetch` to inject faults. */
 export function startChatDevice(
   serverUrl: string,
-  { token }: { token: string },
+  { token, id = '' }: { token: string; id?: string },
   storage = createMemoryStorage(),
 ) {
   const network = { fetch: fetch as Fetch };
+  const wheel = { hasPendingChanges: false };
   const webSockets: WebSocket[] = [];
   const client = new ChatClient({
     api: createApiClient({
@@ -36,6 +38,8 @@ export function startChatDevice(
     storage,
     serverUrl,
     token,
+    memberId: id,
+    hasPendingWheelChanges: () => wheel.hasPendingChanges,
     createUuid: randomUUID,
     createWebSocket(url) {
       const webSocket = new WebSocket(url);
@@ -44,26 +48,37 @@ export function startChatDevice(
     },
   });
   client.socket.connect();
-  onTestFinished(() => client.socket.disconnect());
+  const stopSending = client.sender.startSending();
+  function stopApp() {
+    stopSending();
+    client.socket.disconnect();
+  }
+  onTestFinished(stopApp);
 
-  /** Opens `channel` as a screen does, and waits for its latest page. */
-  async function openChannel(channel: Channel) {
-    const { timeline, outbox } = client.getChannelStores(channel);
-    onTestFinished(timeline.addViewer());
+  /** Opens `channel` as a screen does, and waits for its first page. */
+  async function openChannel(
+    channel: Channel,
+    position: Position = { kind: 'newest' },
+  ) {
+    const { outbox, sender } = client;
+    const timeline = client.getTimeline(channel);
+    onTestFinished(timeline.addViewer(position));
     const getHistory = () => timeline.state.getState().history;
     await expect.poll(getHistory).not.toBeNull();
     return {
       timeline,
       outbox,
+      sender,
+      getDraft: () => outbox.getDraft(channel),
       getHistory,
       listBodies: () => getHistory()?.messages.map(({ body }) => body),
       listUnsent: () => outbox.state.getState().unsentMessages,
       sendText(body: string) {
-        outbox.updateDraft({ body });
-        return outbox.sendDraft();
+        outbox.updateDraft(channel, { body });
+        return sender.sendDraft(channel);
       },
     };
   }
 
-  return { client, storage, network, webSockets, openChannel };
+  return { client, storage, network, wheel, webSockets, openChannel, stopApp };
 }

@@ -12,14 +12,14 @@ export function toRoomChannel(bookId: string): Channel {
 }
 
 export function toConversationChannel(otherMember: { id: string }): Channel {
-  return { kind: 'thread', id: otherMember.id };
+  return { kind: 'conversation', id: otherMember.id };
 }
 
 export async function sendMessage(
   sender: Sender,
   channel: Channel,
   body: string,
-  options: { id?: string; spoilerLevel?: number } = {},
+  options: { id?: string; spoilerPercent?: number } = {},
 ) {
   const input = { id: randomUUID(), channel, body, ...options };
   return (await sender.api.chat.sendMessage.mutate(input)) as Message;
@@ -72,7 +72,7 @@ export async function createCorrespondent(
 }
 
 /** Creates Ada and Ben, who may message each other. */
-export async function createThread(server: ScratchServer) {
+export async function createConversation(server: ScratchServer) {
   const ada = await createCorrespondent(server);
   const ben = await createCorrespondent(server);
   return {
@@ -83,10 +83,10 @@ export async function createThread(server: ScratchServer) {
   };
 }
 
-/** Creates Ada and Ben in a room or a thread, for tests that cover both. */
+/** Creates Ada and Ben in a room or a conversation, for tests that cover both. */
 export async function createChannel(server: ScratchServer, kind: string) {
-  if (kind === 'thread') {
-    return createThread(server);
+  if (kind === 'conversation') {
+    return createConversation(server);
   }
   const { ada, ben, room } = await createRoom(server);
   return { ada, ben, toAda: room, toBen: room };

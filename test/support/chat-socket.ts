@@ -5,6 +5,7 @@ import {
   type ClientFrame,
   type ServerFrame,
 } from '@book-lovers/core/chat/socket-protocol';
+import { PROTOCOL_VERSION } from '@book-lovers/core/protocol-version';
 import { expect, onTestFinished } from 'vitest';
 import { WebSocket, type ClientOptions } from 'ws';
 
@@ -37,8 +38,8 @@ export async function openRawSocket(
     sendFrame,
     listBodies,
     /** Resolves when the server has registered the subscription. */
-    async subscribe(channel: Channel, afterSequence = 0) {
-      sendFrame({ type: 'subscribe', channel, afterSequence });
+    async subscribe(channel: Channel, afterSequence = 0, epoch?: string) {
+      sendFrame({ type: 'subscribe', channel, afterSequence, epoch });
       socket.ping();
       await once(socket, 'pong');
     },
@@ -61,7 +62,11 @@ export async function openSocket(
 ) {
   const socket = await openRawSocket(serverUrl, options);
   const firstFrame = once(socket.socket, 'message');
-  socket.sendFrame({ type: 'authenticate', token });
+  socket.sendFrame({
+    type: 'authenticate',
+    token,
+    protocolVersion: PROTOCOL_VERSION,
+  });
   await firstFrame;
   return socket;
 }

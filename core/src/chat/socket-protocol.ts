@@ -11,14 +11,24 @@ export const CLOSE_CODES = {
   internalError: 1011,
   /** The session is invalid or has ended, so the client must not reconnect. */
   unauthorized: 4401,
+  /** The app is too old, so the client must not reconnect. */
+  updateRequired: 4426,
+  /** A newer socket of the same member has taken this one's slot. */
+  tooManySockets: 4429,
 } as const;
 
 export const clientFrameSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('authenticate'), token: z.string() }),
+  z.object({
+    type: z.literal('authenticate'),
+    token: z.string(),
+    protocolVersion: z.int().optional(),
+  }),
   z.object({
     type: z.literal('subscribe'),
     channel: channelSchema,
     afterSequence: sequenceSchema,
+    /** The epoch of the page that `afterSequence` continues, if there is one. */
+    epoch: z.string().optional(),
   }),
   z.object({ type: z.literal('unsubscribe'), channel: channelSchema }),
 ]);
@@ -29,6 +39,7 @@ export type ClientFrame = z.infer<typeof clientFrameSchema>;
 export interface ChannelChanges {
   afterSequence: number;
   lastSequence: number;
+  /** New messages, and older ones whose reactions have changed. */
   messages: Message[];
   deletedIds: string[];
 }
@@ -46,5 +57,5 @@ export type ServerFrame =
   | ({ type: 'changes'; channel: Channel } & ChannelChanges)
   // The subscription has ended: fetch the latest page, then subscribe again.
   | { type: 'reset'; channel: Channel }
-  // A block or an account deletion has invalidated every loaded history.
+  // A block, a suspension or an account deletion has invalidated every loaded history.
   | { type: 'invalidate' };

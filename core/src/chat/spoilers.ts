@@ -1,23 +1,29 @@
-import { MAX_PROGRESS, type WheelEntry } from '../wheel/wheel-entry';
-import type { Message } from './message';
+import {
+  toMessagePreview,
+  type MessagePreview,
+  type MessageText,
+} from './message';
 
 export interface Reader {
   memberId: string;
-  /** Quarters of the book read. */
+  /** The percentage of the book read. Zero in a conversation, which has no book. */
   progress: number;
-}
-
-/** A shelf book counts as finished even if it was never in reading. */
-export function getReadingProgress({
-  state,
-  progress,
-}: Pick<WheelEntry, 'state' | 'progress'>): number {
-  return state === 'shelf' ? MAX_PROGRESS : progress;
 }
 
 export function isSpoilerFor(
   reader: Reader,
-  { author, spoilerLevel }: Pick<Message, 'author' | 'spoilerLevel'>,
+  { author, spoilerPercent }: Pick<MessageText, 'author' | 'spoilerPercent'>,
 ): boolean {
-  return spoilerLevel > reader.progress && author?.id !== reader.memberId;
+  return spoilerPercent > reader.progress && author?.id !== reader.memberId;
+}
+
+/** Returns a preview that has no excerpt if `message` is a spoiler for `reader`. */
+export function toFoldedPreview(
+  reader: Reader,
+  message: MessageText,
+): MessagePreview {
+  const preview = toMessagePreview(message);
+  return isSpoilerFor(reader, message)
+    ? { ...preview, excerpt: null }
+    : preview;
 }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startChatDevice } from '../../../../test/support/chat-device';
 import {
-  createThread,
+  createConversation,
   sendMessage,
 } from '../../../../test/support/chat-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
@@ -25,7 +25,7 @@ async function connectDevice(member: { token: string }) {
 
 describe('the direct message listener', () => {
   test('is called for a new message, not for one unread at start', async () => {
-    const { ada, ben, toBen } = await createThread(server);
+    const { ada, ben, toBen } = await createConversation(server);
     await sendMessage(ada, toBen, 'Old');
     const device = await connectDevice(ben);
 
@@ -36,7 +36,7 @@ describe('the direct message listener', () => {
   });
 
   test('is not called for an older message when the newest is deleted', async () => {
-    const { ada, ben, toBen } = await createThread(server);
+    const { ada, ben, toBen } = await createConversation(server);
     await sendMessage(ada, toBen, 'Older');
     const { id } = await sendMessage(ada, toBen, 'Newest');
     const device = await connectDevice(ben);
@@ -58,7 +58,7 @@ describe('the socket', () => {
   }
 
   test('reconnects after the connection is lost', async () => {
-    const { ada, ben, toBen } = await createThread(server);
+    const { ada, ben, toBen } = await createConversation(server);
     const device = await connectDevice(ben);
 
     device.webSockets[0].terminate();

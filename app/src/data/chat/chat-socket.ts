@@ -5,10 +5,17 @@ import {
   type ClientFrame,
   type ServerFrame,
 } from '@book-lovers/core/chat/socket-protocol';
+import { PROTOCOL_VERSION } from '@book-lovers/core/protocol-version';
 import { getRetryDelayMs } from '../api/backoff';
 
 const CONNECT_TIMEOUT_MS = 8000;
 const IDLE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS * 2;
+/** After these, only `connect` opens a socket, as on a return to the foreground. */
+const FINAL_CLOSE_CODES: number[] = [
+  CLOSE_CODES.unauthorized,
+  CLOSE_CODES.updateRequired,
+  CLOSE_CODES.tooManySockets,
+];
 
 export interface SocketConfig {
   serverUrl: string;
@@ -43,7 +50,12 @@ export class ChatSocket {
     this.webSocket = webSocket;
     this.restartTimer(() => this.handleFailure(), CONNECT_TIMEOUT_MS);
 
-    webSocket.onopen = () => this.writeFrame({ type: 'authenticate', token });
+    webSocket.onopen = () =>
+      this.writeFrame({
+        type: 'authenticate',
+        token,
+        protocolVersion: PROTOCOL_VERSION,
+      });
     webSocket.onmessage = (event: MessageEvent<string>) => {
       this.handleFrame(JSON.parse(event.data) as ServerFrame);
     };
@@ -51,7 +63,7 @@ export class ChatSocket {
       // A close event follows every error.
     };
     webSocket.onclose = ({ code }) => {
-      if (code === CLOSE_CODES.unauthorized) {
+      if (FINAL_CLOSE_CODES.includes(code)) {
         this.disconnect();
       } else {
         this.handleFailure();

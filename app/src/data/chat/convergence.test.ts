@@ -100,7 +100,7 @@ async function fetchAllMessages(
     : messages;
 }
 
-test.each(['room', 'thread'])(
+test.each(['room', 'conversation'])(
   'in a %s with four concurrent writers and network faults, old state plus events equals a fresh fetch',
   async (kind) => {
     const scriptsArbitrary = fc.array(scriptArbitrary, {

@@ -111,12 +111,12 @@ test('the draft and a failed message survive a restart', async () => {
   const { device, chat, restartApp } = await openRoom();
   device.network.fetch = loseRequest;
   await chat.sendText('Failed');
-  chat.outbox.updateDraft({ body: 'Half a thought', spoilerLevel: 2 });
+  chat.outbox.updateDraft({ body: 'Half a thought', spoilerPercent: 50 });
 
   const restartedChat = await restartApp();
 
   expect(restartedChat.outbox.state.getState()).toMatchObject({
-    draft: { body: 'Half a thought', spoilerLevel: 2 },
+    draft: { body: 'Half a thought', spoilerPercent: 50 },
     unsentMessages: [
       { body: 'Failed', failure: 'The app closed before it was sent.' },
     ],

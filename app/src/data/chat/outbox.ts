@@ -1,197 +1,186 @@
-import { getChannelKey } from '@book-lovers/core/chat/channel';
 import {
-  messageBodySchema,
-  type Message,
-} from '@book-lovers/core/chat/message';
+  getChannelKey,
+  isSameChannel,
+  type Channel,
+} from '@book-lovers/core/chat/channel';
+import { messageBodySchema } from '@book-lovers/core/chat/message';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../../devices/devices';
-import { createPrefixedStorage } from '../../devices/prefixed-storage';
-import type { ApiClient } from '../api/api-client';
-import { classifyApiError, getErrorMessage } from '../api/api-error';
-import type { Timeline } from './timeline';
-
-const CHAT_KEY_PREFIX = 'chat/';
-const DRAFT_KEY = 'draft';
-const UNSENT_KEY_PREFIX = 'unsent/';
-const EMPTY_DRAFT: Draft = { body: '', spoilerLevel: 0 };
-
-type Draft = Pick<Message, 'body' | 'spoilerLevel'>;
-
-export interface UnsentMessage
-  extends Draft, Pick<Message, 'id' | 'createdAt'> {
-  /** Why the last attempt failed, in the member's words. Null while sending. */
-  failure: string | null;
-}
+import {
+  createEmptyDraft,
+  getStorageKey,
+  hasContent,
+  readOutbox,
+  toStorageItem,
+  type Draft,
+  type StorageItem,
+  type UnsentMessage,
+} from './outbox-storage';
 
 interface OutboxState {
-  draft: Draft;
+  /** By channel key. */
+  drafts: Record<string, Draft>;
+  /** Of every channel, in the order of writing. */
   unsentMessages: UnsentMessage[];
   /** The latest write failed, so the text would not survive a restart. */
   hasStorageError: boolean;
 }
 
 export interface OutboxDependencies {
-  api: ApiClient;
   storage: KeyValueStorage;
   createUuid: () => string;
 }
 
-/** Keys sort in the order of writing. */
-function getUnsentKey({ createdAt, id }: UnsentMessage): string {
-  return `${UNSENT_KEY_PREFIX}${createdAt}/${id}`;
+export function canSendDraft({ body, book }: Draft): boolean {
+  const { data: text } = messageBodySchema.safeParse(body);
+  return text !== undefined && (text !== '' || book !== null);
 }
 
-/** The text stays on screen, so it must still be true once back online. */
-function describeFailure(error: unknown): string {
-  return classifyApiError(error) === 'offline'
-    ? 'The connection was lost.'
-    : getErrorMessage(error);
-}
-
-export function canSendDraft({ body }: Draft): boolean {
-  return messageBodySchema.safeParse(body).success;
-}
-
-/** Counts the unsent messages and non-empty drafts stored for all channels. */
-export async function countUnsentMessages(
-  storage: KeyValueStorage,
-): Promise<number> {
-  const items = await storage.listItems(CHAT_KEY_PREFIX);
-  return items.filter(
-    ([, json]) => (JSON.parse(json) as Draft).body.trim() !== '',
-  ).length;
-}
-
-/** The text of one channel that the server does not have. It survives a restart. */
+/** The device's drafts and unsent messages, in every channel. They survive a restart. */
 export class Outbox {
   readonly state = createStore<OutboxState>(() => ({
-    draft: EMPTY_DRAFT,
+    drafts: {},
     unsentMessages: [],
     hasStorageError: false,
   }));
 
-  private readonly storage: KeyValueStorage;
-  private readonly restoration: Promise<void>;
-  /** Sends one message at a time, so that they are stored in the order written. */
-  private sendQueue: Promise<void>;
+  /** Resolves when what the device has stored is in `state`. */
+  readonly restoration: Promise<void>;
 
-  constructor(
-    private readonly timeline: Timeline,
-    private readonly dependencies: OutboxDependencies,
-  ) {
-    const prefix = `${CHAT_KEY_PREFIX}${getChannelKey(timeline.channel)}/`;
-    this.storage = createPrefixedStorage(dependencies.storage, prefix);
+  constructor(private readonly dependencies: OutboxDependencies) {
     this.restoration = this.trackStorageError(this.restoreState());
-    this.sendQueue = this.restoration;
-    timeline.state.subscribe(() => this.removeDeliveredMessages());
   }
 
-  updateDraft(fields: Partial<Draft>): void {
-    const draft = { ...this.state.getState().draft, ...fields };
-    this.state.setState({ draft });
-    this.writeItems([[DRAFT_KEY, JSON.stringify(draft)]]);
+  getDraft(channel: Channel): Draft {
+    const { drafts } = this.state.getState();
+    return drafts[getChannelKey(channel)] ?? createEmptyDraft(channel);
+  }
+
+  updateDraft(channel: Channel, fields: Partial<Draft>): void {
+    const draft = { ...this.getDraft(channel), ...fields, channel };
+    this.setDraft(draft);
+    this.writeItems([toStorageItem(draft)]);
+  }
+
+  clearDraft(channel: Channel): void {
+    this.writeItems([this.takeDraft(channel)]);
   }
 
   /** Adds suggested text without replacing what the member has typed. */
-  async appendToDraft(text: string): Promise<void> {
+  async appendToDraft(channel: Channel, text: string): Promise<void> {
     await this.restoration;
-    const { body } = this.state.getState().draft;
+    const { body } = this.getDraft(channel);
     if (!body.includes(text)) {
-      this.updateDraft({ body: `${body}\n${text}`.trimStart() });
+      this.updateDraft(channel, { body: `${body}\n${text}`.trimStart() });
     }
   }
 
-  /** Resolves when the attempt has ended. Does nothing for an invalid draft. */
-  async sendDraft(): Promise<void> {
-    const { draft, unsentMessages } = this.state.getState();
+  /** Turns the draft into a queued message. Does nothing for an invalid draft. */
+  queueDraft(channel: Channel, defaultSpoilerPercent: number): void {
+    const draft = this.getDraft(channel);
     if (!canSendDraft(draft)) {
       return;
     }
+    const { unsentMessages } = this.state.getState();
+    // The timestamp orders the queue, so it ascends even if the clock does not.
+    const previous = unsentMessages.at(-1);
+    const minTime = previous ? Date.parse(previous.createdAt) + 1 : 0;
     const message: UnsentMessage = {
+      ...draft,
       id: this.dependencies.createUuid(),
       body: draft.body.trim(),
-      spoilerLevel: draft.spoilerLevel,
-      createdAt: new Date().toISOString(),
+      spoilerPercent: draft.spoilerPercent ?? defaultSpoilerPercent,
+      createdAt: new Date(Math.max(Date.now(), minTime)).toISOString(),
+      status: 'queued',
       failure: null,
     };
-    this.state.setState({
-      draft: EMPTY_DRAFT,
-      unsentMessages: [...unsentMessages, message],
-    });
-    this.writeItems([
-      [DRAFT_KEY, null],
-      [getUnsentKey(message), JSON.stringify(message)],
-    ]);
-    await this.sendMessage(message);
+    this.writeItems([this.takeDraft(channel), toStorageItem(message)]);
+    this.state.setState({ unsentMessages: [...unsentMessages, message] });
   }
 
-  /** Sends or retries `message`. Its id stays the same, so it is stored once. */
-  sendMessage(message: UnsentMessage): Promise<void> {
-    this.setFailure(message.id, null);
-    this.sendQueue = this.sendQueue.then(() => this.postMessage(message));
-    return this.sendQueue;
+  findMessage(messageId: string): UnsentMessage | undefined {
+    return this.state
+      .getState()
+      .unsentMessages.find(({ id }) => id === messageId);
+  }
+
+  updateMessage(messageId: string, fields: Partial<UnsentMessage>): void {
+    const current = this.findMessage(messageId);
+    if (current) {
+      const updated = { ...current, ...fields };
+      this.state.setState(({ unsentMessages }) => ({
+        unsentMessages: unsentMessages.map((message) =>
+          message === current ? updated : message,
+        ),
+      }));
+      this.writeItems([toStorageItem(updated)]);
+    }
   }
 
   removeMessage(message: UnsentMessage): void {
     this.state.setState(({ unsentMessages }) => ({
       unsentMessages: unsentMessages.filter(({ id }) => id !== message.id),
     }));
-    this.writeItems([[getUnsentKey(message), null]]);
+    this.writeItems([[getStorageKey(message), null]]);
   }
 
-  private async postMessage(message: UnsentMessage): Promise<void> {
-    const { id, body, spoilerLevel } = message;
-    const input = { id, channel: this.timeline.channel, body, spoilerLevel };
-    try {
-      const stored = await this.dependencies.api.chat.sendMessage.mutate(input);
-      this.removeMessage(message);
-      if (stored) {
-        this.timeline.addSentMessage(stored);
+  /** Follows a merge of books: moves a room's draft and messages to another room. */
+  async moveChannel(source: Channel, target: Channel): Promise<void> {
+    await this.restoration;
+    const draft = this.getDraft(source);
+    if (hasContent(draft)) {
+      const { body, book, spoilerPercent } = this.getDraft(target);
+      this.updateDraft(target, {
+        ...draft,
+        body: `${body}\n${draft.body}`.trim(),
+        book: book ?? draft.book,
+        spoilerPercent: Math.max(
+          spoilerPercent ?? 0,
+          draft.spoilerPercent ?? 0,
+        ),
+      });
+      this.clearDraft(source);
+    }
+    for (const { id, channel } of this.state.getState().unsentMessages) {
+      if (isSameChannel(channel, source)) {
+        this.updateMessage(id, { channel: target });
       }
-    } catch (error) {
-      this.setFailure(id, describeFailure(error));
     }
   }
 
-  private setFailure(messageId: string, failure: string | null): void {
-    this.state.setState(({ unsentMessages }) => ({
-      unsentMessages: unsentMessages.map((message) =>
-        message.id === messageId ? { ...message, failure } : message,
-      ),
+  private setDraft(draft: Draft): void {
+    this.state.setState(({ drafts }) => ({
+      drafts: { ...drafts, [getChannelKey(draft.channel)]: draft },
     }));
   }
 
-  /** A message whose response was lost still arrives by the socket or a page. */
-  private removeDeliveredMessages(): void {
-    const { history } = this.timeline.state.getState();
-    for (const message of this.state.getState().unsentMessages) {
-      if (history?.messages.some(({ id }) => id === message.id)) {
-        this.removeMessage(message);
-      }
-    }
+  /** Empties a draft, and returns the write that deletes it from storage. */
+  private takeDraft(channel: Channel): StorageItem {
+    const emptyDraft = createEmptyDraft(channel);
+    this.setDraft(emptyDraft);
+    return [getStorageKey(emptyDraft), null];
   }
 
   private async restoreState(): Promise<void> {
-    const [draftJson, unsentItems] = await Promise.all([
-      this.storage.getItem(DRAFT_KEY),
-      this.storage.listItems(UNSENT_KEY_PREFIX),
-    ]);
-    const restoredMessages = unsentItems.map(([, json]) => ({
-      ...(JSON.parse(json) as UnsentMessage),
-      failure: 'The app closed before it was sent.',
+    const { storage } = this.dependencies;
+    const stored = await readOutbox(storage);
+    const storedDrafts = Object.fromEntries(
+      stored.drafts.map((draft) => [getChannelKey(draft.channel), draft]),
+    );
+    const storedMessages = stored.unsentMessages.filter(
+      ({ id }) => !this.findMessage(id),
+    );
+    this.state.setState(({ drafts, unsentMessages }) => ({
+      drafts: { ...storedDrafts, ...drafts },
+      unsentMessages: [...storedMessages, ...unsentMessages],
     }));
-    this.state.setState(({ draft, unsentMessages }) => ({
-      draft:
-        draftJson && draft === EMPTY_DRAFT
-          ? (JSON.parse(draftJson) as Draft)
-          : draft,
-      unsentMessages: [...restoredMessages, ...unsentMessages],
-    }));
-    this.removeDeliveredMessages();
+    if (stored.upgradeItems.length > 0) {
+      await storage.writeItems(stored.upgradeItems);
+    }
   }
 
-  private writeItems(items: [key: string, value: string | null][]): void {
-    void this.trackStorageError(this.storage.writeItems(items));
+  private writeItems(items: StorageItem[]): void {
+    void this.trackStorageError(this.dependencies.storage.writeItems(items));
   }
 
   private trackStorageError(operation: Promise<void>): Promise<void> {

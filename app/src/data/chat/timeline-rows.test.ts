@@ -8,7 +8,7 @@ function createMessage(authorId: string | null, localTime: string) {
     sequence: 1,
     author: authorId ? { id: authorId, displayName: authorId } : null,
     body: 'Hello',
-    spoilerLevel: 0,
+    spoilerPercent: 0,
     createdAt: new Date(`2027-01-${localTime}`).toISOString(),
   };
 }

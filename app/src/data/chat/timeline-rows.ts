@@ -1,6 +1,10 @@
-import type { Message } from '@book-lovers/core/chat/message';
+import {
+  toMessagePreview,
+  type Message,
+  type MessagePreview,
+} from '@book-lovers/core/chat/message';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { UnsentMessage } from './outbox';
+import type { UnsentMessage } from './outbox-storage';
 
 const MAX_GROUP_GAP_MS = 5 * 60 * 1000;
 
@@ -9,6 +13,8 @@ export type TimelineMessage = Message | UnsentMessage;
 /** A group is a run of one author's messages, close in time and on one day. */
 export interface TimelineRow {
   message: TimelineMessage;
+  /** The message replied to, if the viewer may see it. */
+  quote: MessagePreview | null;
   isOwn: boolean;
   isFirstOfDay: boolean;
   isFirstInGroup: boolean;
@@ -26,6 +32,16 @@ export function toTimelineRows(
 ): TimelineRow[] {
   function getAuthorId(message: TimelineMessage): string | undefined {
     return isUnsent(message) ? viewerId : message.author?.id;
+  }
+
+  /** An unsent message and a preview's messages quote from what is loaded. */
+  function findQuote(message: TimelineMessage): MessagePreview | null {
+    if (!isUnsent(message) && message.quote) {
+      return message.quote;
+    }
+    const original =
+      message.replyToId && messages.find(({ id }) => id === message.replyToId);
+    return original && !isUnsent(original) ? toMessagePreview(original) : null;
   }
 
   function isSameGroup(
@@ -48,6 +64,7 @@ export function toTimelineRows(
     const previous = messages[index - 1];
     return {
       message,
+      quote: findQuote(message),
       isOwn: getAuthorId(message) === viewerId,
       isFirstOfDay:
         !previous || !isSameDay(previous.createdAt, message.createdAt),

@@ -1,48 +1,101 @@
-import type { Channel } from '@book-lovers/core/chat/channel';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import type { ChannelStores } from '../../data/chat/chat-client';
+import {
+  getChannelKey,
+  isSameChannel,
+  type Channel,
+} from '@book-lovers/core/chat/channel';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import {
+  createEmptyDraft,
+  type Draft,
+  type UnsentMessage,
+} from '../../data/chat/outbox-storage';
 import type { Timeline } from '../../data/chat/timeline';
 import { useIsOnline } from '../connection/connection-provider';
-import { useChatClient } from './chat-provider';
 import { useIsInForeground } from '../connection/use-is-in-foreground';
+import { useRefetchOnFocus } from '../connection/use-refetch-on-focus';
+import { useChatClient } from './chat-provider';
 import { useRefreshRooms } from './use-refresh-rooms';
 
 /** An interval bounds the requests in a busy room, and retries a failed one. */
-const MARK_READ_INTERVAL_MS = 1000;
+const READ_REPORT_INTERVAL_MS = 1000;
 
-function useMarkRead(timeline: Timeline): void {
-  const refreshRooms = useRefreshRooms();
+/** Whether the member is looking at this screen, with the server in reach. */
+export function useIsScreenLive(): boolean {
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
+  return isFocused && isInForeground && isOnline;
+}
+
+function useReadReports({ channel, readTracker }: Timeline): void {
+  const refreshRooms = useRefreshRooms();
+  const isLive = useIsScreenLive();
 
   useEffect(() => {
-    if (!isFocused || !isInForeground || !isOnline) {
+    if (!isLive) {
       return;
     }
     async function flushReadState(): Promise<void> {
-      await timeline.markRead();
-      // The socket updates the unread counts of threads.
-      if (timeline.channel.kind === 'room') {
+      await readTracker.reportMarker();
+      // The socket updates the unread counts of conversations.
+      if (channel.kind !== 'conversation') {
         refreshRooms();
       }
     }
     const timer = setInterval(
-      () => void timeline.markRead(),
-      MARK_READ_INTERVAL_MS,
+      () => void readTracker.reportMarker(),
+      READ_REPORT_INTERVAL_MS,
     );
     return () => {
       clearInterval(timer);
       void flushReadState();
     };
-  }, [timeline, isFocused, isInForeground, isOnline, refreshRooms]);
+  }, [channel, readTracker, isLive, refreshRooms]);
 }
 
-/** Follows `channel` while the screen is mounted, and marks it read while it shows. */
-export function useChannel(channel: Channel): ChannelStores {
-  const stores = useChatClient().getChannelStores(channel);
-  useEffect(() => stores.timeline.addViewer(), [stores]);
-  useMarkRead(stores.timeline);
-  return stores;
+/** Follows `channel` from `messageId`, or else from its first unread message. */
+export function useTimeline(channel: Channel, messageId?: string): Timeline {
+  const timeline = useChatClient().getTimeline(channel);
+  useEffect(
+    () =>
+      timeline.addViewer(
+        messageId ? { kind: 'message', messageId } : { kind: 'firstUnread' },
+      ),
+    [timeline, messageId],
+  );
+  useReadReports(timeline);
+  return timeline;
+}
+
+export function useDraft(channel: Channel): Draft {
+  const draft = useStore(
+    useChatClient().outbox.state,
+    ({ drafts }) => drafts[getChannelKey(channel)],
+  );
+  return draft ?? createEmptyDraft(channel);
+}
+
+export function useUnsentMessages(channel: Channel): UnsentMessage[] {
+  return useStore(
+    useChatClient().outbox.state,
+    useShallow(({ unsentMessages }) =>
+      unsentMessages.filter(
+        (message) =>
+          message.status !== 'discarded' &&
+          isSameChannel(message.channel, channel),
+      ),
+    ),
+  );
+}
+
+/** Refetches on focus, and then after each direct message, deletion or block. */
+export function useRefetchOnInboxChange(refetch: () => unknown): void {
+  const { inbox } = useChatClient();
+  useRefetchOnFocus(refetch);
+  useFocusEffect(
+    useCallback(() => inbox.subscribe(() => refetch()), [inbox, refetch]),
+  );
 }

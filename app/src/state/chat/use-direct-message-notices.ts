@@ -5,10 +5,13 @@ import {
 } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import type { ChatClient } from '../../data/chat/chat-client';
+import { formatExcerpt } from '../../data/chat/message-labels';
 import type { StackParams } from '../../shell/routes';
-import { useShowToast } from '../../ui/overlays/toast';
+import { useHideToast, useShowToast } from '../../ui/overlays/toast';
 
-function isThreadVisible(
+const TOAST_KEY = 'directMessage';
+
+function isConversationVisible(
   route: Route<string> | undefined,
   memberId: string,
 ): boolean {
@@ -17,23 +20,37 @@ function isThreadVisible(
     : route?.name === 'Messages';
 }
 
-/** Shows a toast for each new direct message, unless its thread or row is on screen. */
+/** Shows a toast for each new direct message, unless it is on screen. */
 export function useDirectMessageNotices(client: ChatClient): void {
   const navigation = useNavigation();
   const container = useContext(NavigationContainerRefContext);
   const showToast = useShowToast();
+  const hideToast = useHideToast();
+
+  // The message has been deleted or read, or its author blocked.
+  useEffect(
+    () =>
+      client.inbox.subscribe(({ latestUnreadId, newestMessage }) => {
+        if (latestUnreadId !== newestMessage?.id) {
+          hideToast(TOAST_KEY);
+        }
+      }),
+    [client, hideToast],
+  );
 
   useEffect(
     () =>
-      client.addDirectMessageListener(({ author, excerpt }) => {
+      client.addDirectMessageListener((message) => {
+        const { author } = message;
         if (
           !author ||
-          isThreadVisible(container?.getCurrentRoute(), author.id)
+          isConversationVisible(container?.getCurrentRoute(), author.id)
         ) {
           return;
         }
         showToast({
-          message: `${author.displayName}: ${excerpt}`,
+          key: TOAST_KEY,
+          message: `${author.displayName}: ${formatExcerpt(message, 'conversation')}`,
           action: {
             label: 'Reply',
             onPress: () =>

@@ -4,7 +4,7 @@ import { useTRPC } from '../connection/trpc';
 import { useChatClient } from './chat-provider';
 
 /** Rooms are polled: a member may have thousands, and a room 30,000 members. */
-export const ROOM_POLL_INTERVAL_MS = 30_000;
+const ROOM_POLL_INTERVAL_MS = 30_000;
 
 /** The unread direct messages, and the rooms that have unread messages. */
 export function useUnreadCounts(): { messageCount: number; roomCount: number } {

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { countUnsentMessages } from '../../data/chat/outbox';
+import { countUnsentMessages } from '../../data/chat/outbox-storage';
 import { useMemberStorage } from '../session/session-provider';
 
 /** Reads the device's storage on every mount. Drafts count as unsent. */

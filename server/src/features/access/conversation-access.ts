@@ -2,11 +2,12 @@ import { MIN_SHARED_BOOKS_TO_MESSAGE } from '@book-lovers/core/limits';
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { matchAny } from '../../platform/database/expressions';
 import { createMemberNotFoundError, isVisibleTo } from './visibility';
 
 export interface ConversationAccess {
   member: MemberSummary;
-  /** False after a block or a suspension, when only the old thread remains. */
+  /** False after a block or a suspension, when only the old messages remain. */
   isMemberVisible: boolean;
   /** Why sending is off, in the member's words. Null when it is allowed. */
   refusal: string | null;
@@ -19,11 +20,12 @@ interface Relationship extends MemberSummary {
   sharedBookCount: number;
 }
 
-function findRelationship(
+function listRelationships(
   database: Database,
   viewerId: string,
-  otherId: string,
-): Promise<Relationship | undefined> {
+  otherIds: string[],
+): Promise<Relationship[]> {
+  const otherId = sql.ref('member.id');
   return database
     .selectFrom('member')
     .select([
@@ -32,18 +34,21 @@ function findRelationship(
       'allows_new_conversations as allowsNewConversations',
       isVisibleTo(viewerId, otherId).as('isVisible'),
       sql<boolean>`exists (
-        select from thread
+        select from member_conversation
         where member_id = ${viewerId} and other_id = ${otherId}
       )`.as('hasConversation'),
       sql<number>`(
-        select count(*) from shared_books(${viewerId}, ${otherId})
+        select count(*) from (
+          select from shared_books(${viewerId}, ${otherId})
+          limit ${MIN_SHARED_BOOKS_TO_MESSAGE}
+        ) as shared_book
       )`.as('sharedBookCount'),
     ])
-    .where('id', '=', otherId)
+    .where('id', '=', matchAny(otherIds))
     .where('id', '<>', viewerId)
     .where('display_name', 'is not', null)
     .$narrowType<{ displayName: NotNull }>()
-    .executeTakeFirst();
+    .execute();
 }
 
 function getRefusal(relationship: Relationship): string | null {
@@ -61,12 +66,24 @@ function getRefusal(relationship: Relationship): string | null {
   return null;
 }
 
+/** Returns those of `otherIds` whom the viewer may message, in any order. */
+export async function listMessageableMembers(
+  database: Database,
+  viewerId: string,
+  otherIds: string[],
+): Promise<MemberSummary[]> {
+  const relationships = await listRelationships(database, viewerId, otherIds);
+  return relationships
+    .filter((relationship) => getRefusal(relationship) === null)
+    .map(({ id, displayName }) => ({ id, displayName }));
+}
+
 export async function getConversationAccess(
   database: Database,
   viewerId: string,
   otherId: string,
 ): Promise<ConversationAccess> {
-  const relationship = await findRelationship(database, viewerId, otherId);
+  const [relationship] = await listRelationships(database, viewerId, [otherId]);
   if (
     !relationship ||
     !(relationship.isVisible || relationship.hasConversation)

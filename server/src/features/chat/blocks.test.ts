@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import type { MemberClient } from '../../../../dev/member-client';
 import {
   createRoom,
-  createThread,
+  createConversation,
   fetchBodies,
   sendMessage,
 } from '../../../../test/support/chat-helpers';
@@ -29,7 +29,7 @@ describe.each(['Ada blocks Ben', 'Ben blocks Ada'])('after %s', (direction) => {
   }
 
   async function createBlockedThread() {
-    const fixture = await createThread(server);
+    const fixture = await createConversation(server);
     const message = await sendMessage(fixture.ben, fixture.toAda, 'From Ben');
     await createBlock(fixture.ada, fixture.ben);
     return { ...fixture, message };
@@ -106,8 +106,8 @@ describe.each(['Ada blocks Ben', 'Ben blocks Ada'])('after %s', (direction) => {
     expect(socket.listBodies()).toEqual([]);
   });
 
-  test('a new thread is refused as if Ben did not exist', async () => {
-    const { ada, ben, toBen } = await createThread(server);
+  test('a new conversation is refused as if Ben did not exist', async () => {
+    const { ada, ben, toBen } = await createConversation(server);
 
     await createBlock(ada, ben);
 
@@ -116,7 +116,7 @@ describe.each(['Ada blocks Ben', 'Ben blocks Ada'])('after %s', (direction) => {
     );
   });
 
-  test('an old thread refuses new messages', async () => {
+  test('an old conversation refuses new messages', async () => {
     const { ada, toBen } = await createBlockedThread();
 
     await expect(sendMessage(ada, toBen, 'Hi')).rejects.toThrow(
@@ -124,7 +124,7 @@ describe.each(['Ada blocks Ben', 'Ben blocks Ada'])('after %s', (direction) => {
     );
   });
 
-  test('an old thread stays readable and reportable', async () => {
+  test('an old conversation stays readable and reportable', async () => {
     const { ada, toBen, message } = await createBlockedThread();
 
     expect(await fetchBodies(ada, toBen)).toEqual(['From Ben']);
@@ -133,7 +133,7 @@ describe.each(['Ada blocks Ben', 'Ben blocks Ada'])('after %s', (direction) => {
     ).toMatchObject({ body: 'From Ben' });
   });
 
-  test('an old thread has no unread messages', async () => {
+  test('an old conversation has no unread messages', async () => {
     const { ada } = await createBlockedThread();
 
     const socket = await openSocket(server.url, ada);

@@ -1,47 +1,83 @@
+import type { Channel } from '@book-lovers/core/chat/channel';
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OfflineNotice } from '../../../components/offline-notice';
+import { PagedList } from '../../../components/paged-list';
+import { useRefetchOnInboxChange } from '../../../state/chat/use-channel';
+import { useTRPC } from '../../../state/connection/trpc';
 import { Avatar } from '../../../ui/controls/avatar';
 import { Button } from '../../../ui/controls/button';
 import { EmptyState } from '../../../ui/layout/empty-state';
 import { Screen } from '../../../ui/layout/screen';
 import { SCREEN_MARGIN } from '../../../ui/theme';
-import { ChannelRow } from '../timeline/channel-row';
-import { OfflineNotice } from '../../../components/offline-notice';
-import { useTRPC } from '../../../state/connection/trpc';
-import { PagedList } from '../../../components/paged-list';
-import { useRefetchOnInboxChange } from './use-refetch-on-inbox-change';
+import { ChannelRow, useUnsentChannels } from '../timeline/channel-row';
+
+const AVATAR_SIZE = 50;
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SCREEN_MARGIN },
 });
 
+/** A conversation that so far exists only in the outbox. */
+function UnsentConversationRow({ channel }: { channel: Channel }): ReactNode {
+  const trpc = useTRPC();
+  const navigation = useNavigation();
+  const memberId = channel.id;
+  const { data } = useQuery(
+    trpc.chat.getConversationAccess.queryOptions({ memberId }),
+  );
+  return (
+    <ChannelRow
+      channel={channel}
+      leading={<Avatar member={data?.member ?? null} size={AVATAR_SIZE} />}
+      title={data?.member.displayName ?? 'Conversation'}
+      onPress={() => navigation.navigate('Conversation', { memberId })}
+    />
+  );
+}
+
 export function ConversationListScreen(): ReactNode {
   const trpc = useTRPC();
   const navigation = useNavigation();
-  const threads = useInfiniteQuery(
+  const conversations = useInfiniteQuery(
     trpc.chat.listConversations.infiniteQueryOptions(
       {},
       { getNextPageParam: (page) => page.nextCursor },
     ),
   );
-  useRefetchOnInboxChange(threads.refetch);
+  useRefetchOnInboxChange(conversations.refetch);
+
+  const listedIds = new Set(
+    conversations.data?.pages.flatMap(({ items }) =>
+      items.map(({ member }) => member.id),
+    ),
+  );
+  const unsentRows = useUnsentChannels()
+    .filter(({ kind, id }) => kind === 'conversation' && !listedIds.has(id))
+    .map((channel) => (
+      <UnsentConversationRow key={channel.id} channel={channel} />
+    ));
 
   return (
     <Screen title="Messages">
       <View style={styles.notice}>
-        {threads.data && (
+        {conversations.data ? (
           <OfflineNotice detail="New messages will arrive when you're back." />
+        ) : (
+          unsentRows
         )}
       </View>
       <PagedList
-        query={threads}
-        getKey={(thread) => thread.member.id}
+        query={conversations}
+        header={<View>{unsentRows}</View>}
+        getKey={({ member }) => member.id}
         renderItem={({ member, lastMessage, unreadCount }) => (
           <ChannelRow
-            leading={<Avatar member={member} size={50} />}
+            channel={{ kind: 'conversation', id: member.id }}
+            leading={<Avatar member={member} size={AVATAR_SIZE} />}
             title={member.displayName}
             lastMessage={lastMessage}
             placeholder="No messages"
@@ -52,16 +88,20 @@ export function ConversationListScreen(): ReactNode {
           />
         )}
         emptyState={
-          <EmptyState
-            icon={MessageCircle}
-            title="No messages yet"
-            message="You can write to anyone who shares two or more books with you."
-          >
-            <Button
-              label="Find people"
-              onPress={() => navigation.navigate('Tabs', { screen: 'People' })}
-            />
-          </EmptyState>
+          unsentRows.length === 0 && (
+            <EmptyState
+              icon={MessageCircle}
+              title="No messages yet"
+              message="You can write to anyone who shares two or more books with you."
+            >
+              <Button
+                label="Find people"
+                onPress={() =>
+                  navigation.navigate('Tabs', { screen: 'People' })
+                }
+              />
+            </EmptyState>
+          )
         }
       />
     </Screen>

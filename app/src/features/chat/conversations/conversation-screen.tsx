@@ -1,19 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useEffect, type ReactNode } from 'react';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../shell/routes';
+import { useTimeline } from '../../../state/chat/use-channel';
+import { useTRPC } from '../../../state/connection/trpc';
+import { IconButton } from '../../../ui/controls/icon-button';
 import { EmptyState } from '../../../ui/layout/empty-state';
 import { Notice } from '../../../ui/layout/notice';
 import { Screen } from '../../../ui/layout/screen';
 import { createStylesHook, SCREEN_MARGIN } from '../../../ui/theme';
-import { AvatarLink } from '../timeline/avatar-link';
-import { ChatFooter } from '../timeline/chat-footer';
-import { Composer } from '../timeline/composer';
-import { TimelineView } from '../timeline/timeline-view';
-import { useChannel } from '../../../state/chat/use-channel';
 import { CommonBooks } from '../../people/matches/common-books';
 import { MemberMenu } from '../../people/safety/member-menu';
-import { useConversationAccess } from './use-conversation-access';
+import { AvatarLink } from '../timeline/avatar-link';
+import { ClosedChannel, ClosedFooter } from '../timeline/closed-channel';
+import { Composer } from '../timeline/composer';
+import { TimelineView } from '../timeline/timeline-view';
+import { useChannelDetails } from '../timeline/use-channel-details';
+import { useRouteDraft } from '../timeline/use-route-draft';
 
 const useStyles = createStylesHook((colors) => ({
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
@@ -26,42 +31,45 @@ export function ConversationScreen({
 }: ScreenProps<'Conversation'>): ReactNode {
   const { memberId, draft } = route.params;
   const styles = useStyles();
-  const stores = useChannel({ kind: 'thread', id: memberId });
-  const { outbox } = stores;
-  const { member, isMemberVisible, refusal, isLoading } = useConversationAccess(
-    memberId,
-    outbox,
+  const trpc = useTRPC();
+  const timeline = useTimeline({ kind: 'conversation', id: memberId });
+  const { channel } = timeline;
+  useRouteDraft(channel, draft);
+  const access = useQuery(
+    trpc.chat.getConversationAccess.queryOptions({ memberId }),
   );
+  const closure = useChannelDetails(timeline, access);
+  const { member, isMemberVisible, refusal } = access.data ?? {};
+  // Offline, with no reply yet, the member can still write a draft.
+  const canWrite = !refusal && access.isFetched;
 
-  useEffect(() => {
-    if (draft) {
-      void outbox.appendToDraft(draft);
-      navigation.setParams({ draft: undefined });
-    }
-  }, [draft, outbox, navigation]);
-
-  function draftSuggestion(suggestion: string): void {
-    void outbox.appendToDraft(suggestion);
-  }
-
-  if (refusal && !member) {
+  if (closure) {
     return (
-      <Screen title="Conversation">
+      <ClosedChannel title="Conversation" timeline={timeline} refusal={closure}>
         <EmptyState
           icon={UserX}
-          title={refusal}
+          title={closure}
           message="They may have left Book Lovers Social."
         />
-      </Screen>
+      </ClosedChannel>
     );
   }
   return (
     <Screen
       key={memberId}
-      title={member?.displayName ?? (isLoading ? '' : 'Conversation')}
+      title={member?.displayName ?? (access.isFetched ? 'Conversation' : '')}
       actions={
         member && (
           <>
+            {canWrite && (
+              <IconButton
+                label="Read a book together"
+                icon={UsersRound}
+                onPress={() =>
+                  navigation.navigate('NewGroup', { inviteeIds: [memberId] })
+                }
+              />
+            )}
             {isMemberVisible && <AvatarLink member={member} />}
             <MemberMenu member={member} />
           </>
@@ -70,24 +78,22 @@ export function ConversationScreen({
     >
       <View style={styles.divider} />
       <TimelineView
-        stores={stores}
+        timeline={timeline}
+        canWrite={canWrite}
         emptyState={
           isMemberVisible && (
             <View style={styles.commonBooks}>
-              <CommonBooks
-                memberId={memberId}
-                onSuggest={refusal ? undefined : draftSuggestion}
-              />
+              <CommonBooks memberId={memberId} canMessage={canWrite} />
             </View>
           )
         }
       />
       {refusal && (
-        <ChatFooter>
+        <ClosedFooter channel={channel}>
           <Notice message={refusal} />
-        </ChatFooter>
+        </ClosedFooter>
       )}
-      {!refusal && !isLoading && <Composer outbox={outbox} />}
+      {canWrite && <Composer timeline={timeline} />}
     </Screen>
   );
 }

@@ -1,11 +1,15 @@
-import type { Book } from '@book-lovers/core/books/book';
+import type { StoredBook } from '@book-lovers/core/books/book';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/controls/button';
+import { Text } from '../../../ui/controls/text';
 import { Cover } from '../../../ui/cover/cover';
 import { selectByHash } from '../../../ui/select-by-hash';
-import { Text } from '../../../ui/controls/text';
 import { SPACING } from '../../../ui/theme';
+import { AvatarLink } from '../timeline/avatar-link';
+import { MEMBER_SECTIONS, useRoomMembers } from './room-members';
+
+const MAX_AVATAR_COUNT = 4;
 
 /** Each suits any kind of book, and can be answered before its end. */
 const OPENING_QUESTIONS = [
@@ -25,10 +29,43 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.xl,
   },
+  sections: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xl,
+    rowGap: SPACING.sm,
+  },
+  avatars: { flexDirection: 'row', justifyContent: 'center' },
 });
 
+function BookHolders({ bookId }: { bookId: string }): ReactNode {
+  const { members } = useRoomMembers(bookId);
+  return (
+    <View style={styles.sections}>
+      {MEMBER_SECTIONS.map(({ state, title }) => {
+        const holders = members.filter((member) => member.state === state);
+        return (
+          holders.length > 0 && (
+            <View key={state}>
+              <View style={styles.avatars}>
+                {holders.slice(0, MAX_AVATAR_COUNT).map((member) => (
+                  <AvatarLink key={member.id} member={member} />
+                ))}
+              </View>
+              <Text variant="caption" color="textMuted" align="center">
+                {title}
+              </Text>
+            </View>
+          )
+        );
+      })}
+    </View>
+  );
+}
+
 interface EmptyRoomProps {
-  book: Book;
+  book: StoredBook;
   /** Receives the opening question. Omitted when the member cannot post. */
   onAsk?: (question: string) => void;
 }
@@ -53,6 +90,7 @@ export function EmptyRoom({ book, onAsk }: EmptyRoomProps): ReactNode {
           />
         </>
       )}
+      <BookHolders bookId={book.id} />
     </View>
   );
 }

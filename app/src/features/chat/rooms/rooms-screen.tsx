@@ -1,22 +1,38 @@
+import { formatCount } from '@book-lovers/core/text/format-count';
 import { useNavigation } from '@react-navigation/native';
 import Armchair from 'lucide-react-native/icons/armchair';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../ui/controls/button';
-import { Cover } from '../../../ui/cover/cover';
-import { EmptyState } from '../../../ui/layout/empty-state';
-import { Screen } from '../../../ui/layout/screen';
-import { SearchField } from '../../../ui/forms/search-field';
-import { SCREEN_MARGIN, SPACING } from '../../../ui/theme';
-import { useDebouncedValue } from '../../../ui/forms/use-debounced-value';
-import { ChannelRow } from '../timeline/channel-row';
 import { OfflineNotice } from '../../../components/offline-notice';
 import { PagedList } from '../../../components/paged-list';
-import { useWheel } from '../../../state/wheel/use-wheel';
-import { useRooms } from './use-rooms';
+import { Button } from '../../../ui/controls/button';
+import { Icon } from '../../../ui/controls/icon';
+import { IconButton } from '../../../ui/controls/icon-button';
+import { MenuRow } from '../../../ui/controls/list-row';
+import { SearchField } from '../../../ui/forms/search-field';
+import { useDebouncedValue } from '../../../ui/forms/use-debounced-value';
+import { EmptyState } from '../../../ui/layout/empty-state';
+import { Screen } from '../../../ui/layout/screen';
+import { SectionHeading } from '../../../ui/layout/section-heading';
+import { SCREEN_MARGIN, SPACING } from '../../../ui/theme';
+import { useStoredBookMatches } from '../timeline/book-picker-sheet';
+import { useUnsentChannels } from '../timeline/channel-row';
+import { useAllEntries } from '../timeline/use-channel-details';
+import { GroupRow, RoomRow, UnsentRoomRow } from './room-rows';
+import { useRooms, type RoomListItem, type RoomSummary } from './use-rooms';
 
 const SEARCH_DELAY_MS = 200;
+const MAX_MATCH_COUNT = 40;
+
+const SECTION_TITLES: Record<RoomSummary['section'], string> = {
+  reading: 'Reading now',
+  unread: 'Unread',
+  inhabited: 'With other readers',
+  quiet: 'Quiet rooms',
+};
 
 const styles = StyleSheet.create({
   controls: {
@@ -33,7 +49,7 @@ function NoRooms({ isSearching }: { isSearching: boolean }): ReactNode {
       <EmptyState
         icon={Search}
         title="No room matches"
-        message="Try the title or the author of a book that you've read or are reading."
+        message="Try the title or the author of a book on your wheel."
       />
     );
   }
@@ -51,42 +67,109 @@ function NoRooms({ isSearching }: { isSearching: boolean }): ReactNode {
   );
 }
 
+function getItemKey(item: RoomListItem): string {
+  return item.kind === 'room' ? item.room.book.id : item.kind;
+}
+
 export function RoomsScreen(): ReactNode {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const rooms = useRooms(searchQuery);
-  const { reading, shelf } = useWheel();
-  const isSearchShown = reading.length + shelf.length > 0 || searchText !== '';
+  const isSearching = searchQuery !== '';
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const entries = useAllEntries();
+  const matches = useStoredBookMatches(entries, searchQuery);
+  const bookIds = isSearching
+    ? matches.slice(0, MAX_MATCH_COUNT).map(({ id }) => id)
+    : undefined;
+  const { groups, rooms } = useRooms({
+    bookIds,
+    areQuietRoomsFolded: !isSearching && !isUnfolded,
+  });
+  const shownGroups = groups.filter(
+    ({ book }) => bookIds?.includes(book.id) ?? true,
+  );
+
+  const items = rooms.data?.pages.flatMap((page) => page.items) ?? [];
+  const listedIds = [...groups.map(({ id }) => id), ...items.map(getItemKey)];
+  const unsentRows = useUnsentChannels()
+    .filter(
+      ({ kind, id }) => kind !== 'conversation' && !listedIds.includes(id),
+    )
+    .map((channel) => <UnsentRoomRow key={channel.id} channel={channel} />);
+
+  function renderItem(item: RoomListItem): ReactElement {
+    if (item.kind === 'fold') {
+      return (
+        <MenuRow
+          label={`Show ${formatCount(item.roomCount, 'quiet room')}`}
+          description="Muted, or nobody else is there yet"
+          trailing={<Icon glyph={ChevronDown} color="textMuted" />}
+          onPress={() => setIsUnfolded(true)}
+        />
+      );
+    }
+    return (
+      <>
+        {item.isFirstInSection && !isSearching && (
+          <SectionHeading title={SECTION_TITLES[item.room.section]} />
+        )}
+        <RoomRow room={item.room} />
+      </>
+    );
+  }
 
   return (
-    <Screen title="Rooms">
+    <Screen
+      title="Rooms"
+      actions={
+        entries.length > 0 && (
+          <IconButton
+            label="Start a reading group"
+            icon={UsersRound}
+            onPress={() => navigation.navigate('NewGroup')}
+          />
+        )
+      }
+    >
       <View style={styles.controls}>
-        {isSearchShown && (
+        {(entries.length > 0 || searchText !== '') && (
           <SearchField
             label="Search your rooms"
             value={searchText}
             onChangeText={setSearchText}
           />
         )}
-        {rooms.data && <OfflineNotice detail="This list may be out of date." />}
+        {rooms.data ? (
+          <OfflineNotice detail="This list may be out of date." />
+        ) : (
+          unsentRows
+        )}
       </View>
       <PagedList
         key={searchQuery}
         query={rooms}
-        getKey={(room) => room.book.id}
-        renderItem={({ book, lastMessage, unreadCount }) => (
-          <ChannelRow
-            leading={<Cover book={book} width={44} />}
-            title={book.title}
-            lastMessage={lastMessage}
-            placeholder={book.authors.join(', ')}
-            isAuthorShown
-            unreadCount={unreadCount}
-            onPress={() => navigation.navigate('Room', { bookId: book.id })}
-          />
-        )}
-        emptyState={<NoRooms isSearching={searchQuery !== ''} />}
+        header={
+          <View>
+            {!isSearching && unsentRows}
+            {isSearching && matches.length > MAX_MATCH_COUNT && (
+              <SectionHeading
+                title={`The closest ${MAX_MATCH_COUNT} of ${formatCount(matches.length, 'room')}`}
+              />
+            )}
+            {shownGroups.length > 0 && !isSearching && (
+              <SectionHeading title="Reading groups" />
+            )}
+            {shownGroups.map((group) => (
+              <GroupRow key={group.id} group={group} />
+            ))}
+          </View>
+        }
+        getKey={getItemKey}
+        renderItem={renderItem}
+        emptyState={
+          shownGroups.length === 0 && <NoRooms isSearching={isSearching} />
+        }
       />
     </Screen>
   );

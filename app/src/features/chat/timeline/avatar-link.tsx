@@ -18,8 +18,11 @@ const styles = StyleSheet.create({
 /** An avatar that opens its member's wheel. A former member's does nothing. */
 export function AvatarLink({
   member,
+  onNavigate,
 }: {
   member: MemberSummary | null;
+  /** Runs before the screen changes, to close a sheet. */
+  onNavigate?: () => void;
 }): ReactNode {
   const navigation = useNavigation();
   const avatar = <Avatar member={member} size={34} />;
@@ -29,9 +32,10 @@ export function AvatarLink({
   return (
     <Touchable
       aria-label={`Open the wheel of ${member.displayName}`}
-      onPress={() =>
-        navigation.navigate('MemberWheel', { memberId: member.id })
-      }
+      onPress={() => {
+        onNavigate?.();
+        navigation.navigate('MemberWheel', { memberId: member.id });
+      }}
       style={styles.target}
     >
       {avatar}

@@ -1,35 +1,48 @@
+import { formatCount } from '@book-lovers/core/text/format-count';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import Reply from 'lucide-react-native/icons/reply';
+import { useMemo, type ReactNode } from 'react';
+import { FlatList, Platform, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { ChannelStores } from '../../../data/chat/chat-client';
+import { findFirstUnreadId } from '../../../data/chat/history';
 import type { Timeline } from '../../../data/chat/timeline';
 import type { TimelineRow } from '../../../data/chat/timeline-rows';
 import { Button } from '../../../ui/controls/button';
 import { IconButton } from '../../../ui/controls/icon-button';
-import { SPACING } from '../../../ui/theme';
+import { createStylesHook, SPACING } from '../../../ui/theme';
+import { TARGET_MARGIN } from './list-geometry';
+import { MessageRow, type RowContext } from './message-row';
+import { AUTOSCROLL_DISTANCE, useListPosition } from './use-list-position';
 
-/** Within this distance of the newest message, the list follows new ones. */
-const AUTOSCROLL_DISTANCE = 160;
-const SCROLL_ANCHORING = {
-  minIndexForVisible: 0,
-  autoscrollToTopThreshold: AUTOSCROLL_DISTANCE,
-};
 // On the web, `on-drag` would also blur the input at each programmatic scroll.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  content: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  jumpButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
-});
+const useStyles = createStylesHook((colors) => ({
+  container: { flex: 1, paddingBottom: SPACING.xs },
+  hidden: { opacity: 0 },
+  row: { paddingHorizontal: SPACING.md, overflow: 'hidden' },
+  targetMark: {
+    position: 'absolute',
+    top: SPACING.sm,
+    bottom: 0,
+    left: 0,
+    width: 4,
+    borderTopRightRadius: 2,
+    borderBottomRightRadius: 2,
+    backgroundColor: colors.shelf,
+  },
+  listTop: { minHeight: TARGET_MARGIN, justifyContent: 'center' },
+  controls: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    bottom: SPACING.md,
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  floating: { backgroundColor: colors.surface },
+}));
 
 function OlderPageButton({ timeline }: { timeline: Timeline }): ReactNode {
   const { history, olderPageStatus } = useStore(timeline.state);
@@ -45,75 +58,139 @@ function OlderPageButton({ timeline }: { timeline: Timeline }): ReactNode {
       }
       variant="plain"
       isBusy={olderPageStatus === 'loading'}
-      onPress={() => void timeline.loadOlderPage()}
+      onPress={() => void timeline.loadPage('older')}
     />
   );
 }
 
+function CatchUpControls({
+  timeline,
+  isAtNewest,
+}: {
+  timeline: Timeline;
+  isAtNewest: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const { history, newerPageStatus } = useStore(timeline.state);
+  const replies = history?.unreadReplies ?? [];
+  const [nextReply] = replies;
+  if (isAtNewest) {
+    return null;
+  }
+  return (
+    <View style={styles.controls}>
+      {newerPageStatus === 'failed' && history?.newerCursor ? (
+        <Button
+          label="Later messages didn't load. Try again"
+          variant="secondary"
+          isCompact
+          onPress={() => void timeline.loadPage('newer')}
+          style={styles.floating}
+        />
+      ) : null}
+      {nextReply && (
+        <Button
+          label={`${formatCount(replies.length, 'reply', 'replies')} to you`}
+          icon={Reply}
+          variant="secondary"
+          isCompact
+          onPress={() =>
+            void timeline.showPosition({
+              kind: 'message',
+              messageId: nextReply.id,
+            })
+          }
+          style={styles.floating}
+        />
+      )}
+      <IconButton
+        label="Go to the newest message"
+        icon={ArrowDown}
+        isFilled
+        onPress={() => void timeline.showPosition({ kind: 'newest' })}
+      />
+    </View>
+  );
+}
+
 interface MessageListProps {
-  stores: ChannelStores;
+  timeline: Timeline;
   /** Oldest first. */
   rows: TimelineRow[];
-  renderRow: (row: TimelineRow) => ReactElement;
+  context: RowContext;
 }
 
 /**
  * An inverted list, so that the newest message stays above the composer as the
- * keyboard moves, and an older page does not shift what is on screen.
+ * keyboard moves. It renders every row: scrolling to one needs their heights.
  */
 export function MessageList({
-  stores: { timeline, outbox },
+  timeline,
   rows,
-  renderRow,
+  context,
 }: MessageListProps): ReactNode {
-  const listRef = useRef<FlatList<TimelineRow>>(null);
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const styles = useStyles();
+  const { history, scrollTarget } = useStore(timeline.state);
   const newestFirstRows = useMemo(() => [...rows].reverse(), [rows]);
-
-  function scrollToNewest(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
-  useEffect(
-    () =>
-      outbox.state.subscribe(({ unsentMessages }, previous) => {
-        if (unsentMessages.length > previous.unsentMessages.length) {
-          scrollToNewest();
-        }
-      }),
-    [outbox],
-  );
+  const firstUnreadId = history
+    ? findFirstUnreadId(history, context.reader.memberId)
+    : undefined;
+  const markedId =
+    scrollTarget.kind === 'message' ? scrollTarget.messageId : undefined;
+  const targetId =
+    scrollTarget.kind === 'firstUnread' ? firstUnreadId : markedId;
+  const position = useListPosition(timeline, newestFirstRows, targetId);
 
   return (
     <View role="log" aria-label="Messages" style={styles.container}>
       <FlatList
-        ref={listRef}
+        ref={position.listRef}
         inverted
         data={newestFirstRows}
         keyExtractor={(row) => row.message.id}
-        renderItem={({ item }) => renderRow(item)}
-        initialNumToRender={20}
+        renderItem={({ item: row }) => (
+          <View
+            onLayout={({ nativeEvent }) =>
+              position.recordRowHeight(
+                row.message.id,
+                nativeEvent.layout.height,
+              )
+            }
+            style={styles.row}
+          >
+            {row.message.id === markedId && <View style={styles.targetMark} />}
+            <MessageRow
+              {...row}
+              context={context}
+              isFirstUnread={row.message.id === firstUnreadId}
+            />
+          </View>
+        )}
+        initialNumToRender={rows.length}
+        removeClippedSubviews={false}
         ListFooterComponent={<OlderPageButton timeline={timeline} />}
-        onEndReached={() => void timeline.loadOlderPage()}
+        ListFooterComponentStyle={styles.listTop}
+        onEndReached={() => void timeline.loadPage('older')}
         onEndReachedThreshold={1}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolledBack(nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)
+        onLayout={({ nativeEvent }) =>
+          position.recordViewportHeight(nativeEvent.layout.height)
         }
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={({ nativeEvent }) =>
+          position.recordScrollOffset(nativeEvent.contentOffset.y)
+        }
+        maintainVisibleContentPosition={{
+          minIndexForVisible: 0,
+          autoscrollToTopThreshold: position.isFollowing
+            ? AUTOSCROLL_DISTANCE
+            : null,
+        }}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        style={
+          targetId !== undefined && !position.isPositioned && styles.hidden
+        }
       />
-      {isScrolledBack && (
-        <View style={styles.jumpButton}>
-          <IconButton
-            label="Go to the newest message"
-            icon={ArrowDown}
-            isFilled
-            onPress={scrollToNewest}
-          />
-        </View>
-      )}
+      <CatchUpControls timeline={timeline} isAtNewest={position.isAtNewest} />
     </View>
   );
 }

@@ -1,109 +1,153 @@
-import { isSpoilerFor } from '@book-lovers/core/chat/spoilers';
-import {
-  useCallback,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import type { ReactionKind } from '@book-lovers/core/chat/message';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { ChannelStores } from '../../../data/chat/chat-client';
-import { findFirstUnreadId } from '../../../data/chat/history';
-import {
-  isUnsent,
-  toTimelineRows,
-  type TimelineMessage,
-  type TimelineRow,
-} from '../../../data/chat/timeline-rows';
 import { QueryFallback } from '../../../components/query-fallback';
+import { classifyApiError, getErrorMessage } from '../../../data/api/api-error';
+import type { Timeline } from '../../../data/chat/timeline';
+import { toTimelineRows } from '../../../data/chat/timeline-rows';
+import { useChatClient } from '../../../state/chat/chat-provider';
+import { useUnsentMessages } from '../../../state/chat/use-channel';
 import { useSession } from '../../../state/session/session-provider';
+import { Button } from '../../../ui/controls/button';
+import { Notice } from '../../../ui/layout/notice';
+import { useShowToast } from '../../../ui/overlays/toast';
+import { SPACING } from '../../../ui/theme';
 import { MessageList } from './message-list';
 import { MessageMenu } from './message-menu';
-import { MessageRow } from './message-row';
+import type { RowContext } from './message-row';
+import { useToday } from './use-today';
 
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1 },
+  notice: { padding: SPACING.md },
+});
 
 interface TimelineViewProps {
-  stores: ChannelStores;
-  /** The quarters of the book that the member has read. Later spoilers fold. */
+  timeline: Timeline;
+  canWrite: boolean;
+  /** The percentage of the book that the member has read. Later spoilers fold. */
   progress?: number;
+  bookTitle?: string;
+  /** The server refuses the channel, so that only unsent messages are listed. */
+  isClosed?: boolean;
   emptyState: ReactNode;
 }
 
-/** The messages of a room or a thread, with their loading and empty states. */
-export function TimelineView({
-  stores,
-  progress = 0,
-  emptyState,
-}: TimelineViewProps): ReactNode {
-  const { timeline, outbox } = stores;
+function useRowContext(
+  { timeline, canWrite, progress = 0, bookTitle }: TimelineViewProps,
+  selectMessage: (messageId: string) => void,
+): RowContext {
+  const { outbox } = useChatClient();
   const { memberId } = useSession();
-  const { history, error } = useStore(timeline.state);
+  const showToast = useShowToast();
+  const today = useToday();
+  return useMemo(() => {
+    function startReply(replyToId: string): void {
+      outbox.updateDraft(timeline.channel, { replyToId });
+    }
+    function setReaction(messageId: string, kind: ReactionKind | null): void {
+      timeline
+        .setReaction(messageId, kind)
+        .catch((error: unknown) =>
+          showToast({ message: getErrorMessage(error) }),
+        );
+    }
+    return {
+      channelKind: timeline.channel.kind,
+      reader: { memberId, progress },
+      bookTitle,
+      today,
+      onOpenMenu(messageId) {
+        Keyboard.dismiss();
+        selectMessage(messageId);
+      },
+      onOpenQuote: (messageId) =>
+        void timeline.showPosition({ kind: 'message', messageId }),
+      onReply: canWrite ? startReply : undefined,
+      onReact: canWrite ? setReaction : undefined,
+    };
+  }, [
+    timeline,
+    canWrite,
+    progress,
+    bookTitle,
+    outbox,
+    memberId,
+    today,
+    showToast,
+    selectMessage,
+  ]);
+}
+
+/** The messages of a channel, with their loading, failed and empty states. */
+export function TimelineView(props: TimelineViewProps): ReactNode {
+  const { timeline, isClosed, emptyState } = props;
+  const { memberId } = useSession();
+  const state = useStore(timeline.state);
+  const history = isClosed ? null : state.history;
   const messages = history?.messages;
-  const firstUnreadId = history && findFirstUnreadId(history, memberId);
-  const unsentMessages = useStore(
-    outbox.state,
-    (state) => state.unsentMessages,
-  );
-  const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
-  const [selection, setSelection] = useState<TimelineMessage>();
+  const hasNewerPage = Boolean(history?.newerCursor);
+  const unsentMessages = useUnsentMessages(timeline.channel);
   const rows = useMemo(
-    () => toTimelineRows([...(messages ?? []), ...unsentMessages], memberId),
-    [messages, unsentMessages, memberId],
+    () =>
+      toTimelineRows(
+        [...(messages ?? []), ...(hasNewerPage ? [] : unsentMessages)],
+        memberId,
+      ),
+    [messages, hasNewerPage, unsentMessages, memberId],
   );
-  // The menu follows a message as it is delivered, and outlives its removal.
-  const selectedMessage =
-    rows.find((row) => row.message.id === selection?.id)?.message ?? selection;
+  const [selectedId, setSelectedId] = useState<string>();
+  const context = useRowContext(props, setSelectedId);
 
-  const unfoldMessage = useCallback((messageId: string) => {
-    setUnfoldedIds((ids) => [...ids, messageId]);
-  }, []);
-  const selectMessage = useCallback((message: TimelineMessage) => {
-    Keyboard.dismiss();
-    setSelection(message);
-  }, []);
-
-  function renderRow(row: TimelineRow): ReactElement {
-    const { message, isOwn } = row;
-    const isSpoiler =
-      !isUnsent(message) && isSpoilerFor({ memberId, progress }, message);
-    return (
-      <MessageRow
-        {...row}
-        outbox={outbox}
-        isAuthorShown={timeline.channel.kind === 'room' && !isOwn}
-        isFirstUnread={message.id === firstUnreadId}
-        isFolded={isSpoiler && !unfoldedIds.includes(message.id)}
-        onUnfold={unfoldMessage}
-        onSelect={selectMessage}
-      />
-    );
-  }
+  // The screen explains a refusal, which may only mean that the wheel has yet to sync.
+  const error =
+    classifyApiError(state.error) === 'rejected' ? null : state.error;
+  const refetch = (): void => void timeline.reloadHistory();
 
   return (
     <>
+      {rows.length > 0 && error !== null && (
+        <View style={styles.notice}>
+          <Notice
+            message={
+              history
+                ? "Newer messages didn't load."
+                : "Earlier messages didn't load."
+            }
+            action={
+              <Button
+                label="Try again"
+                variant="plain"
+                isCompact
+                onPress={refetch}
+              />
+            }
+          />
+        </View>
+      )}
       {rows.length > 0 ? (
-        <MessageList stores={stores} rows={rows} renderRow={renderRow} />
+        <MessageList timeline={timeline} rows={rows} context={context} />
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.placeholder}
         >
-          {messages ? (
+          {history || isClosed ? (
             emptyState
           ) : (
-            <QueryFallback
-              query={{ error, refetch: () => timeline.reloadHistory() }}
-            />
+            <QueryFallback query={{ error, refetch }} />
           )}
         </ScrollView>
       )}
-      {selectedMessage && (
+      {selectedId && (
         <MessageMenu
-          stores={stores}
-          message={selectedMessage}
-          onClose={() => setSelection(undefined)}
+          timeline={timeline}
+          message={
+            rows.find(({ message }) => message.id === selectedId)?.message
+          }
+          context={context}
+          onClose={() => setSelectedId(undefined)}
         />
       )}
     </>

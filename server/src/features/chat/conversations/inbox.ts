@@ -1,24 +1,15 @@
-import type { Message } from '@book-lovers/core/chat/message';
+import type { MessageText } from '@book-lovers/core/chat/message';
 import type { Inbox } from '@book-lovers/core/chat/socket-protocol';
+import { toFoldedPreview } from '@book-lovers/core/chat/spoilers';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
-import { isVisibleTo } from '../../access/visibility';
-import { messageJson, toMessagePreview } from '../messages/message-query';
-
-/** The unread messages of the query's `thread` row. None after a block. */
-export const unreadThreadMessages = sql`(
-  select id, sequence, created_at from direct_message
-  where conversation_id = thread.conversation_id
-    and sender_id = thread.other_id
-    and read_at is null
-    and deleted_sequence is null
-    and ${isVisibleTo(sql.ref('thread.member_id'), sql.ref('thread.other_id'))}
-)`;
+import { messageJson } from '../messages/message-query';
+import { unreadDirectMessages } from '../messages/unread-messages';
 
 interface InboxRow {
   memberId: string;
   unreadCount: number;
-  message: Message;
+  message: MessageText;
 }
 
 /** Returns inboxes by member id, omitting members who have nothing unread. */
@@ -33,18 +24,18 @@ export async function listInboxes(
         member_id as "memberId",
         count(*) over (partition by member_id) as "unreadCount",
         unread.id
-      from thread
-      cross join lateral ${unreadThreadMessages} as unread
+      from member_conversation
+      cross join lateral ${unreadDirectMessages} as unread
       where member_id = any(${memberIds})
       order by member_id, unread.created_at desc, unread.sequence desc
     ) as latest
-    join chat_message on kind = 'thread' and chat_message.id = latest.id
+    join chat_message on kind = 'conversation' and chat_message.id = latest.id
   `.execute(database);
   return new Map(
-    rows.map(({ memberId, unreadCount, message }) => [
-      memberId,
-      { unreadCount, latestUnread: toMessagePreview(message) },
-    ]),
+    rows.map(({ memberId, unreadCount, message }) => {
+      const latestUnread = toFoldedPreview({ memberId, progress: 0 }, message);
+      return [memberId, { unreadCount, latestUnread }];
+    }),
   );
 }
 
@@ -55,8 +46,8 @@ export async function countUnreadDirectMessages(
 ): Promise<number> {
   const { rows } = await sql<{ messageCount: number }>`
     select count(*) as "messageCount"
-    from thread
-    cross join lateral ${unreadThreadMessages} as unread
+    from member_conversation
+    cross join lateral ${unreadDirectMessages} as unread
     where member_id = ${memberId} and unread.created_at > ${sentAfter}
   `.execute(database);
   return rows[0]?.messageCount ?? 0;

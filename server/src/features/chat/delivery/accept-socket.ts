@@ -4,6 +4,7 @@ import {
   HEARTBEAT_INTERVAL_MS,
   type ClientFrame,
 } from '@book-lovers/core/chat/socket-protocol';
+import { isSupportedProtocolVersion } from '@book-lovers/core/protocol-version';
 import type { WebSocket } from '@fastify/websocket';
 import type { ServerContext } from '../../../platform/context';
 import { findSession } from '../../auth/sessions';
@@ -36,10 +37,15 @@ export function acceptSocket(
     socket.close(CLOSE_CODES.policyViolation, reason);
   }
 
-  async function authenticateSocket(token: string): Promise<void> {
+  async function authenticateSocket(
+    token: string,
+    protocolVersion: number | undefined,
+  ): Promise<void> {
     const session = await findSession(context, token);
     if (!session?.displayName) {
       socket.close(CLOSE_CODES.unauthorized, 'Invalid session token');
+    } else if (!isSupportedProtocolVersion(protocolVersion)) {
+      socket.close(CLOSE_CODES.updateRequired, 'Unsupported protocolVersion');
     } else if (socket.readyState === socket.OPEN) {
       const { sessionId, memberId } = session;
       connection = { socket, sessionId, memberId, streamKeys: new Set() };
@@ -60,12 +66,14 @@ export function acceptSocket(
       closeForViolation('Invalid frame');
     } else if (frame.type === 'authenticate' && !hasReceivedToken) {
       hasReceivedToken = true;
-      authenticateSocket(frame.token).catch((err: unknown) => {
-        context.logger.warn({ err }, 'Socket authentication failed');
-        socket.close(CLOSE_CODES.internalError);
-      });
+      authenticateSocket(frame.token, frame.protocolVersion).catch(
+        (err: unknown) => {
+          context.logger.warn({ err }, 'Socket authentication failed');
+          socket.close(CLOSE_CODES.internalError);
+        },
+      );
     } else if (frame.type === 'subscribe' && connection) {
-      hub.subscribe(connection, frame.channel, frame.afterSequence);
+      hub.subscribe(connection, frame);
       if (connection.streamKeys.size > MAX_SUBSCRIPTION_COUNT) {
         closeForViolation(`More than ${MAX_SUBSCRIPTION_COUNT} subscriptions`);
       }

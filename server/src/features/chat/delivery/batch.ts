@@ -1,12 +1,25 @@
-import type { Message } from '@book-lovers/core/chat/message';
 import type { ChannelChanges } from '@book-lovers/core/chat/socket-protocol';
+import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
-import { messageJson } from '../messages/message-query';
 import {
   PREVIEW_MESSAGE_COUNT,
   type AccessLevel,
+  type ChannelViewer,
 } from '../../access/room-access';
-import { findStreamHead, type Stream } from '../messages/stream';
+import {
+  isBlockedFor,
+  isShownIn,
+  loadMessages,
+  messageJson,
+  toViewerMessage,
+  type LoadedMessage,
+  type MessageRow,
+} from '../messages/message-query';
+import {
+  selectStreamHead,
+  type Stream,
+  type StreamHead,
+} from '../messages/stream';
 
 /** How far behind a cursor may be. A client further behind reloads instead. */
 const MAX_CURSOR_LAG: Record<AccessLevel, number> = {
@@ -18,7 +31,12 @@ const MAX_CURSOR_LAG: Record<AccessLevel, number> = {
 export interface Batch {
   lastSequence: number;
   resetSequence: number;
-  rows: { message: Message; deletedSequence: number | null }[];
+  messages: LoadedMessage[];
+  deletions: Pick<MessageRow, 'id' | 'revision'>[];
+  /** Who wrote or is quoted in `messages`. */
+  authorIds: Set<string | undefined>;
+  /** Who has reacted to any of `messages`. */
+  reactorIds: Set<string>;
 }
 
 export async function readBatch(
@@ -26,67 +44,77 @@ export async function readBatch(
   stream: Stream,
   oldestCursor: number,
 ): Promise<Batch> {
-  const head = await findStreamHead(database, stream);
-  if (!head) {
-    return { lastSequence: 0, resetSequence: 0, rows: [] };
-  }
-  const { lastSequence, resetSequence } = head;
-  const firstSequence =
-    Math.max(oldestCursor, lastSequence - MAX_CURSOR_LAG.full) + 1;
-  if (firstSequence > lastSequence) {
-    return { lastSequence, resetSequence, rows: [] };
-  }
-  const rows = await database
-    .selectFrom('chat_message')
-    .select([messageJson.as('message'), 'deleted_sequence as deletedSequence'])
-    .where('kind', '=', stream.kind)
-    .where('stream_id', '=', head.id)
-    .where((builder) =>
-      builder.or([
-        builder.between('sequence', firstSequence, lastSequence),
-        builder.between('deleted_sequence', firstSequence, lastSequence),
-      ]),
-    )
-    .orderBy('sequence')
-    .execute();
-  return { lastSequence, resetSequence, rows };
+  // One statement, so that no row has a revision past `lastSequence`.
+  const result = await sql<StreamHead & { rows: MessageRow[] | null }>`
+    select head.*, (
+      select json_agg(${messageJson} order by sequence)
+      from chat_message
+      where kind = ${stream.kind}
+        and stream_id = head.id
+        and revision > greatest(${oldestCursor}, "lastSequence" - ${MAX_CURSOR_LAG.full})
+        and revision <= "lastSequence"
+        and ${isShownIn(stream.kind, 'author_id')}
+    ) as rows
+    from (${selectStreamHead(stream)}) as head
+  `.execute(database);
+  const [head] = result.rows;
+  const rows = head?.rows ?? [];
+  const liveRows = rows.filter(({ isDeleted }) => !isDeleted);
+  const messages = await loadMessages(database, stream.kind, liveRows);
+  const reactions = messages.flatMap((message) => message.reactions);
+  return {
+    lastSequence: head?.lastSequence ?? 0,
+    resetSequence: head?.resetSequence ?? 0,
+    messages,
+    deletions: rows.filter(({ isDeleted }) => isDeleted),
+    authorIds: new Set(
+      messages.flatMap(({ author, quote }) => [author?.id, quote?.author?.id]),
+    ),
+    reactorIds: new Set(reactions.flatMap(({ memberIds }) => [...memberIds])),
+  };
 }
 
-/** A cursor ahead of the counter comes from before a database restore. */
 export function canCatchUp(
   batch: Batch,
   cursor: number,
   level: AccessLevel,
 ): boolean {
   const lag = batch.lastSequence - cursor;
+  if (cursor < batch.resetSequence || lag < 0 || lag > MAX_CURSOR_LAG[level]) {
+    return false;
+  }
+  // A reaction may be to a message that is older than the preview.
   return (
-    cursor >= batch.resetSequence && lag >= 0 && lag <= MAX_CURSOR_LAG[level]
+    level === 'full' ||
+    batch.messages.every(
+      ({ sequence, revision }) => sequence > cursor || revision <= cursor,
+    )
   );
 }
 
-export function listAuthorIds({ rows }: Batch): string[] {
-  return [...new Set(rows.flatMap(({ message }) => message.author?.id ?? []))];
+/** Viewers with the same key get the same changes from the same cursor. */
+export function getViewKey(batch: Batch, viewer: ChannelViewer): string {
+  const { authorIds, reactorIds } = batch;
+  const isViewPersonal =
+    reactorIds.has(viewer.memberId) ||
+    viewer.blockedIds.some((id) => authorIds.has(id) || reactorIds.has(id));
+  return isViewPersonal ? viewer.memberId : viewer.level;
 }
 
 export function selectChanges(
-  { rows, lastSequence }: Batch,
+  { messages, deletions, lastSequence }: Batch,
   afterSequence: number,
-  hiddenAuthorIds: string[],
+  viewer: ChannelViewer,
 ): ChannelChanges {
-  const changes: ChannelChanges = {
+  return {
     afterSequence,
     lastSequence,
-    messages: [],
-    deletedIds: [],
+    messages: messages
+      .filter(({ revision }) => revision > afterSequence)
+      .filter((message) => !isBlockedFor(viewer, message))
+      .map((message) => toViewerMessage(message, viewer)),
+    deletedIds: deletions
+      .filter(({ revision }) => revision > afterSequence)
+      .map(({ id }) => id),
   };
-  for (const { message, deletedSequence } of rows) {
-    const isNew = (deletedSequence ?? message.sequence) > afterSequence;
-    const isHidden = hiddenAuthorIds.some((id) => id === message.author?.id);
-    if (isNew && deletedSequence !== null) {
-      changes.deletedIds.push(message.id);
-    } else if (isNew && !isHidden) {
-      changes.messages.push(message);
-    }
-  }
-  return changes;
 }

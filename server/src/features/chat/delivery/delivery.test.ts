@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import {
   createCorrespondent,
   createRoom,
-  createThread,
+  createConversation,
   sendMessage,
   sendNumberedMessages,
   toConversationChannel,
@@ -100,7 +100,7 @@ describe('a room subscription', () => {
 
 describe('a direct message', () => {
   test('reaches a subscription made before the conversation existed', async () => {
-    const { ada, ben, toAda, toBen } = await createThread(server);
+    const { ada, ben, toAda, toBen } = await createConversation(server);
     const socket = await openSocket(server.url, ben);
     await socket.subscribe(toAda);
 
@@ -110,7 +110,7 @@ describe('a direct message', () => {
   });
 
   test('reaches the inbox without a subscription', async () => {
-    const { ada, ben, toBen } = await createThread(server);
+    const { ada, ben, toBen } = await createConversation(server);
     const socket = await openSocket(server.url, ben);
     await socket.waitForFrame({ type: 'inbox', unreadCount: 0 });
 
@@ -123,18 +123,18 @@ describe('a direct message', () => {
   });
 
   test('leaves the inbox when it is read on any device', async () => {
-    const { ada, ben, toAda, toBen } = await createThread(server);
+    const { ada, ben, toAda, toBen } = await createConversation(server);
     await sendMessage(ada, toBen, 'Hello');
     const socket = await openSocket(server.url, ben);
     await socket.waitForFrame({ type: 'inbox', unreadCount: 1 });
 
-    await ben.api.chat.markRead.mutate({ channel: toAda, sequence: 1 });
+    await ben.api.chat.markChannelRead.mutate({ channel: toAda, sequence: 1 });
 
     await socket.waitForFrame({ type: 'inbox', unreadCount: 0 });
   });
 
   test("never reaches a third member's socket", async () => {
-    const { ada, toAda, toBen } = await createThread(server);
+    const { ada, toAda, toBen } = await createConversation(server);
     const cleo = await createCorrespondent(server);
     const socket = await openSocket(server.url, cleo);
     await socket.subscribe(toAda);
@@ -162,11 +162,9 @@ describe('after the LISTEN connection returns', () => {
     const socket = await openSocket(server.url, ben);
     await socket.subscribe(room);
     await socket.waitForBody('Notified');
-    await sql`
-      with head as (update room set last_sequence = 2 where id = ${room.id})
-      insert into room_message (id, book_id, member_id, sequence, body, created_at)
-      values (gen_random_uuid(), ${room.id}, ${ada.id}, 2, 'Not notified', now())
-    `.execute(database);
+    await sql`alter table room disable trigger room_changed`.execute(database);
+    await sendMessage(ada, room, 'Not notified');
+    await sql`alter table room enable trigger room_changed`.execute(database);
 
     await terminateListenConnection();
 

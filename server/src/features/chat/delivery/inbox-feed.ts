@@ -2,7 +2,7 @@ import type { Inbox } from '@book-lovers/core/chat/socket-protocol';
 import type { ServerContext } from '../../../platform/context';
 import { listInboxes } from '../conversations/inbox';
 import { sendFrame, type Connection } from './connection';
-import { verifySessions } from './subscriber-access';
+import { verifySessions } from './verify-sessions';
 import { ThrottledTask } from './throttled-task';
 
 const EMPTY_INBOX: Inbox = { unreadCount: 0, latestUnread: null };

@@ -1,15 +1,22 @@
 import { TRPCError } from '@trpc/server';
+import { subHours } from 'date-fns/subHours';
+import type { ServerContext } from '../../../platform/context';
 import type {
   Database,
   DatabaseTransaction,
 } from '../../../platform/database/database';
-import { publishStreamChange } from '../delivery/notifications';
-import {
-  nextSequence,
-  STREAM_TABLES,
-  toThreadStream,
-  withNextSequence,
-} from './stream';
+import { nextSequence, STREAM_TABLES, withNextSequence } from './stream';
+import { lockWriter } from './write-access';
+
+/** Far longer than a request can be held up on its way. */
+const DISCARD_RETENTION_HOURS = 1;
+
+export function createMessageNotFoundError(): TRPCError {
+  return new TRPCError({
+    code: 'NOT_FOUND',
+    message: "We can't find that message.",
+  });
+}
 
 /**
  * Erases any member's message; the caller checks the permission. The row stays
@@ -21,32 +28,42 @@ export async function removeMessage(
 ): Promise<void> {
   const message = await transaction
     .selectFrom('chat_message')
-    .leftJoin('conversation', 'conversation.id', 'stream_id')
-    .select([
-      'kind',
-      'stream_id as streamId',
-      'member_a as memberA',
-      'member_b as memberB',
-    ])
-    .where('chat_message.id', '=', messageId)
+    .select(['kind', 'stream_id as streamId'])
+    .where('id', '=', messageId)
     .where('deleted_sequence', 'is', null)
     .executeTakeFirst();
   if (!message) {
     return;
   }
 
-  const { kind, streamId, memberA, memberB } = message;
-  await withNextSequence(transaction, kind, streamId)
-    .updateTable(STREAM_TABLES[kind].messages)
-    .set({ body: '', deleted_sequence: nextSequence })
+  const { messages, reactionKey } = STREAM_TABLES[message.kind];
+  await withNextSequence(transaction, message.kind, message.streamId)
+    .updateTable(messages)
+    .set({
+      body: '',
+      reply_to_id: null,
+      card_book_id: null,
+      deleted_sequence: nextSequence,
+    })
     .where('id', '=', messageId)
     .execute();
-  await publishStreamChange(
-    transaction,
-    memberA && memberB
-      ? toThreadStream(memberA, memberB)
-      : { kind: 'room', bookId: streamId },
-  );
+  await transaction
+    .deleteFrom('message_reaction')
+    .where(reactionKey, '=', messageId)
+    .execute();
+}
+
+async function isAuthor(
+  database: Database,
+  memberId: string,
+  messageId: string,
+): Promise<boolean> {
+  const message = await database
+    .selectFrom('chat_message')
+    .select('author_id')
+    .where('id', '=', messageId)
+    .executeTakeFirst();
+  return message?.author_id === memberId;
 }
 
 /** An author may delete a message even after losing access to its channel. */
@@ -56,18 +73,35 @@ export function deleteOwnMessage(
   messageId: string,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom('chat_message')
-      .select('id')
-      .where('id', '=', messageId)
-      .where('author_id', '=', authorId)
-      .executeTakeFirstOrThrow(
-        () =>
-          new TRPCError({
-            code: 'NOT_FOUND',
-            message: "We can't find that message.",
-          }),
-      );
+    await lockWriter(transaction, authorId);
+    if (!(await isAuthor(transaction, authorId, messageId))) {
+      throw createMessageNotFoundError();
+    }
     await removeMessage(transaction, messageId);
+  });
+}
+
+/** Withdraws a send of unknown outcome: deletes it if stored, or refuses it later. */
+export function discardMessage(
+  { database, clock }: ServerContext,
+  authorId: string,
+  messageId: string,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockWriter(transaction, authorId);
+    if (await isAuthor(transaction, authorId, messageId)) {
+      return removeMessage(transaction, messageId);
+    }
+    const now = clock.now();
+    await transaction
+      .deleteFrom('discarded_message')
+      .where('member_id', '=', authorId)
+      .where('created_at', '<', subHours(now, DISCARD_RETENTION_HOURS))
+      .execute();
+    await transaction
+      .insertInto('discarded_message')
+      .values({ member_id: authorId, id: messageId, created_at: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   });
 }

@@ -10,7 +10,7 @@ import { startSharedServer } from '../../../../../test/support/test-server';
 
 const server = await startSharedServer();
 
-describe.each(['room', 'thread'])('in a %s', (kind) => {
+describe.each(['room', 'conversation'])('in a %s', (kind) => {
   test('a message is stored trimmed, with its markup as text', async () => {
     const { ada, ben, toAda, toBen } = await createChannel(server, kind);
 
@@ -99,7 +99,7 @@ describe.each(['room', 'thread'])('in a %s', (kind) => {
       const { ada, ben, toAda, toBen } = await createChannel(server, kind);
       await sendNumberedMessages(server, ada, toBen, 3);
 
-      await ben.api.chat.markRead.mutate({ channel: toAda, sequence });
+      await ben.api.chat.markChannelRead.mutate({ channel: toAda, sequence });
 
       const page = await ben.api.chat.listMessages.query({ channel: toAda });
       expect(page.firstUnreadSequence).toBe(expected);

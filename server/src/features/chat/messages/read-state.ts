@@ -1,9 +1,24 @@
 import type { Channel } from '@book-lovers/core/chat/channel';
+import type { MessagePage } from '@book-lovers/core/chat/message';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../../platform/context';
 import type { Database } from '../../../platform/database/database';
-import { unreadThreadMessages } from '../conversations/inbox';
-import { publishInboxChange } from '../delivery/notifications';
+import { publishNotification } from '../../../platform/database/notifications';
+import { selectMemberships } from '../../access/room-access';
+import {
+  INBOX_CHANGED_CHANNEL,
+  selectUnreadRoomMessages,
+  unreadDirectMessages,
+} from './unread-messages';
+
+const MAX_LISTED_REPLY_COUNT = 100;
+
+type UnreadState = Pick<MessagePage, 'firstUnreadSequence' | 'unreadReplies'>;
+
+export const NOTHING_UNREAD: UnreadState = {
+  firstUnreadSequence: null,
+  unreadReplies: [],
+};
 
 interface ReadPosition {
   channel: Channel;
@@ -11,24 +26,7 @@ interface ReadPosition {
   sequence: number;
 }
 
-async function markRoomRead(
-  { database }: ServerContext,
-  memberId: string,
-  { channel, sequence }: ReadPosition,
-): Promise<void> {
-  await sql`
-    insert into room_read_marker as marker (member_id, book_id, last_read_sequence)
-    select member_id, book_id, least(${sequence}, last_sequence)
-    from wheel_entry
-    join room on room.id = book_id
-    where member_id = ${memberId} and book_id = ${channel.id}
-    on conflict (member_id, book_id) do update
-    set last_read_sequence = excluded.last_read_sequence
-    where excluded.last_read_sequence > marker.last_read_sequence
-  `.execute(database);
-}
-
-async function markThreadRead(
+async function markConversationRead(
   { database, clock }: ServerContext,
   memberId: string,
   { channel, sequence }: ReadPosition,
@@ -36,52 +34,76 @@ async function markThreadRead(
   await database.transaction().execute(async (transaction) => {
     const { numUpdatedRows } = await transaction
       .updateTable('direct_message')
-      .from('thread')
+      .from('member_conversation as own')
       .set({ read_at: clock.now() })
-      .where('thread.member_id', '=', memberId)
-      .where('thread.other_id', '=', channel.id)
-      .whereRef('direct_message.conversation_id', '=', 'thread.conversation_id')
+      .where('own.member_id', '=', memberId)
+      .where('own.other_id', '=', channel.id)
+      .whereRef('direct_message.conversation_id', '=', 'own.conversation_id')
       .where('sender_id', '=', channel.id)
       .where('sequence', '<=', sequence)
       .where('read_at', 'is', null)
       .where('deleted_sequence', 'is', null)
       .executeTakeFirst();
     if (numUpdatedRows > 0) {
-      await publishInboxChange(transaction, memberId);
+      await publishNotification(transaction, INBOX_CHANGED_CHANNEL, memberId);
     }
   });
 }
 
-export function markRead(
+export async function markChannelRead(
   context: ServerContext,
   memberId: string,
   position: ReadPosition,
 ): Promise<void> {
-  return position.channel.kind === 'room'
-    ? markRoomRead(context, memberId, position)
-    : markThreadRead(context, memberId, position);
+  const { channel, sequence } = position;
+  if (channel.kind === 'conversation') {
+    return markConversationRead(context, memberId, position);
+  }
+  await sql`
+    insert into room_read_marker as marker (member_id, room_id, last_read_sequence)
+    select member_id, room_id, least(${sequence}, last_sequence)
+    from ${selectMemberships(channel.kind)} as membership
+    join room on room.id = room_id
+    where member_id = ${memberId} and room_id = ${channel.id}
+    on conflict (member_id, room_id) do update
+    set last_read_sequence = excluded.last_read_sequence
+    where excluded.last_read_sequence > marker.last_read_sequence
+  `.execute(context.database);
 }
 
-/** Returns null when nothing is unread, and for a room never opened before. */
-export async function findFirstUnreadSequence(
+export async function getUnreadState(
   database: Database,
   memberId: string,
-  channel: Channel,
-): Promise<number | null> {
+  { kind, id }: Channel,
+): Promise<UnreadState> {
+  const unreadRoomMessages = selectUnreadRoomMessages(memberId);
   const query =
-    channel.kind === 'room'
-      ? sql<{ sequence: number }>`
-          select last_read_sequence + 1 as sequence
-          from room_read_marker
-          join room on room.id = book_id and last_sequence > last_read_sequence
-          where member_id = ${memberId} and book_id = ${channel.id}
+    kind === 'conversation'
+      ? sql<UnreadState>`
+          select
+            min(unread.sequence) as "firstUnreadSequence",
+            '[]'::json as "unreadReplies"
+          from member_conversation
+          cross join lateral ${unreadDirectMessages} as unread
+          where member_id = ${memberId} and other_id = ${id}
         `
-      : sql<{ sequence: number | null }>`
-          select min(unread.sequence) as sequence
-          from thread
-          cross join lateral ${unreadThreadMessages} as unread
-          where member_id = ${memberId} and other_id = ${channel.id}
+      : sql<UnreadState>`
+          select
+            (
+              select sequence from ${unreadRoomMessages} as unread
+              order by sequence
+              limit 1
+            ) as "firstUnreadSequence",
+            array(
+              select json_build_object('id', id, 'sequence', sequence)
+              from ${unreadRoomMessages} as unread
+              where reply_to_member_id = ${memberId}
+              order by sequence
+              limit ${MAX_LISTED_REPLY_COUNT}
+            ) as "unreadReplies"
+          from ${selectMemberships(kind)} as membership
+          where member_id = ${memberId} and room_id = ${id}
         `;
   const { rows } = await query.execute(database);
-  return rows[0]?.sequence ?? null;
+  return rows[0] ?? NOTHING_UNREAD;
 }

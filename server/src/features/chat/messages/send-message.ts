@@ -1,150 +1,167 @@
+import type { Channel } from '@book-lovers/core/chat/channel';
 import type { Message, NewMessage } from '@book-lovers/core/chat/message';
 import { TRPCError } from '@trpc/server';
+import { sql } from 'kysely';
 import type { Clock } from '../../../platform/clock';
 import type { ServerContext } from '../../../platform/context';
 import type { DatabaseTransaction } from '../../../platform/database/database';
-import { selectMessages } from './message-query';
-import { publishStreamChange } from '../delivery/notifications';
-import { getRoomAccess } from '../../access/room-access';
-import {
-  enforceMessageRateLimit,
-  enforceNewConversationLimit,
-} from './send-limits';
+import { listChannelViewers } from '../../access/room-access';
+import { resolveBookId } from '../../books/redirects';
+import { findViewerMessage, listPublicBooks } from './message-query';
+import { enforceMessageRateLimit, enforceStrangerLimit } from './send-limits';
 import { queueSend } from './send-queue';
 import {
+  createBookRoom,
   findStreamHead,
   nextSequence,
   toStream,
-  toThreadStream,
   withNextSequence,
   type Stream,
 } from './stream';
-import { getConversationAccess } from '../../access/conversation-access';
+import {
+  assertWriteAccess,
+  lockAgainstDeletion,
+  lockWriter,
+} from './write-access';
 
 interface SendScope {
   transaction: DatabaseTransaction;
   clock: Clock;
   senderId: string;
+  channel: Channel;
   stream: Stream;
 }
 
-/**
- * Takes the lock that wheel writes take, in id order. Until commit, the access
- * checks stay true, and a retry or the other member's first message waits.
- */
-async function lockParticipants({
-  transaction,
-  senderId,
-  stream,
-}: SendScope): Promise<void> {
-  const memberIds =
-    stream.kind === 'room' ? [senderId] : [stream.memberA, stream.memberB];
-  await transaction
-    .selectFrom('member')
-    .select('id')
-    .where('id', 'in', memberIds)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}
-
 /** Throws if `messageId` belongs to another author or another stream. */
-async function isRetry(
+async function isStoredOrDiscarded(
   { transaction, senderId, stream }: SendScope,
   messageId: string,
 ): Promise<boolean> {
-  const stored = await transaction
-    .selectFrom('chat_message')
-    .select(['author_id', 'stream_id'])
-    .where('id', '=', messageId)
-    .executeTakeFirst();
-  if (!stored) {
-    return false;
+  const { rows } = await sql<{ authorId: string; streamId: string | null }>`
+    select author_id as "authorId", stream_id as "streamId"
+    from chat_message where id = ${messageId}
+    union all
+    select member_id, null
+    from discarded_message where member_id = ${senderId} and id = ${messageId}
+  `.execute(transaction);
+  const [known] = rows;
+  if (known?.streamId) {
+    const head = await findStreamHead(transaction, stream);
+    if (known.authorId !== senderId || known.streamId !== head?.id) {
+      throw new TRPCError({
+        code: 'CONFLICT',
+        message: "That message couldn't be sent. Please write it again.",
+      });
+    }
   }
-  const head = await findStreamHead(transaction, stream);
-  if (stored.author_id !== senderId || stored.stream_id !== head?.id) {
-    throw new TRPCError({
-      code: 'CONFLICT',
-      message: "That message couldn't be sent. Please write it again.",
-    });
-  }
-  return true;
+  return known !== undefined;
 }
 
-async function insertRoomMessage(
-  { transaction, clock, senderId, stream }: SendScope,
-  { id, channel, body, spoilerLevel }: NewMessage,
-): Promise<void> {
-  if ((await getRoomAccess(transaction, senderId, channel.id)) !== 'full') {
-    throw new TRPCError({
-      code: 'FORBIDDEN',
-      message: 'Start reading this book to join the conversation.',
-    });
+/** Returns the id of the new `room` or `conversation` row. */
+async function createStreamHead({
+  transaction,
+  clock,
+  senderId,
+  channel,
+  stream,
+}: SendScope): Promise<string> {
+  if (stream.kind === 'room') {
+    await createBookRoom(transaction, stream.roomId);
+    return stream.roomId;
   }
-  if (!(await findStreamHead(transaction, stream))) {
-    await transaction
-      .insertInto('room')
-      .values({ id: channel.id })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-  await withNextSequence(transaction, 'room', channel.id)
-    .insertInto('room_message')
-    .values({
-      id,
-      book_id: channel.id,
-      member_id: senderId,
-      sequence: nextSequence,
-      body,
-      spoiler_level: spoilerLevel,
-      created_at: clock.now(),
-    })
-    .execute();
-}
-
-async function createConversation(
-  { transaction, clock, senderId }: SendScope,
-  recipientId: string,
-): Promise<{ id: string }> {
-  await enforceNewConversationLimit(transaction, senderId, clock.now());
-  const { memberA, memberB } = toThreadStream(senderId, recipientId);
-  return transaction
+  const now = clock.now();
+  await enforceStrangerLimit(transaction, senderId, {
+    recipientIds: [channel.id],
+    now,
+  });
+  const { id } = await transaction
     .insertInto('conversation')
     .values({
-      member_a: memberA,
-      member_b: memberB,
+      member_a: stream.memberA,
+      member_b: stream.memberB,
       started_by: senderId,
-      created_at: clock.now(),
+      created_at: now,
     })
+    // The other member's first message has just created it. The update returns its id.
+    .onConflict((conflict) =>
+      conflict
+        .columns(['member_a', 'member_b'])
+        .doUpdateSet({ created_at: sql`conversation.created_at` }),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
+  return id;
 }
 
-async function insertDirectMessage(
+/** A reply whose original is gone, or in another stream, is sent as plain text. */
+function findOriginal(
+  { transaction, stream }: SendScope,
+  streamId: string,
+  messageId: string,
+): Promise<{ id: string; authorId: string | null } | undefined> {
+  return transaction
+    .selectFrom('chat_message')
+    .select(['id', 'author_id as authorId'])
+    .where('kind', '=', stream.kind)
+    .where('stream_id', '=', streamId)
+    .where('id', '=', messageId)
+    .executeTakeFirst();
+}
+
+async function resolveCardBookId(
+  transaction: DatabaseTransaction,
+  requestedId: string,
+): Promise<string> {
+  const bookId = await resolveBookId(transaction, requestedId);
+  const [book] = await listPublicBooks(transaction, [bookId]);
+  if (!book) {
+    throw new TRPCError({
+      code: 'NOT_FOUND',
+      message: "That book is private or no longer here, so it can't be shared.",
+    });
+  }
+  return book.id;
+}
+
+async function insertMessage(
   scope: SendScope,
-  { id, channel, body }: NewMessage,
+  { id, body, spoilerPercent, replyToId, bookId }: NewMessage,
 ): Promise<void> {
   const { transaction, clock, senderId, stream } = scope;
-  const { refusal } = await getConversationAccess(
-    transaction,
-    senderId,
-    channel.id,
-  );
-  if (refusal) {
-    throw new TRPCError({ code: 'FORBIDDEN', message: refusal });
+  const head = await findStreamHead(transaction, stream);
+  const streamId = head?.id ?? (await createStreamHead(scope));
+  const original = replyToId
+    ? await findOriginal(scope, streamId, replyToId)
+    : undefined;
+  const columns = {
+    id,
+    sequence: nextSequence,
+    body,
+    spoiler_percent: spoilerPercent,
+    reply_to_id: original?.id,
+    card_book_id: bookId && (await resolveCardBookId(transaction, bookId)),
+    created_at: clock.now(),
+  };
+  const statement = withNextSequence(transaction, stream.kind, streamId);
+  if (stream.kind === 'conversation') {
+    await statement
+      .insertInto('direct_message')
+      .values({ ...columns, conversation_id: streamId, sender_id: senderId })
+      .execute();
+    return;
   }
-  const conversation =
-    (await findStreamHead(transaction, stream)) ??
-    (await createConversation(scope, channel.id));
-  await withNextSequence(transaction, 'thread', conversation.id)
-    .insertInto('direct_message')
+  const [repliedMemberId] =
+    original?.authorId && original.authorId !== senderId
+      ? await lockAgainstDeletion(transaction, [original.authorId])
+      : [];
+  await statement
+    .insertInto('room_message')
     .values({
-      id,
-      conversation_id: conversation.id,
-      sender_id: senderId,
-      sequence: nextSequence,
-      body,
-      created_at: clock.now(),
+      ...columns,
+      room_id: streamId,
+      book_id: sql`(select book_id from room where id = ${streamId})`,
+      member_id: senderId,
+      reply_to_member_id: repliedMemberId,
     })
     .execute();
 }
@@ -153,38 +170,47 @@ async function storeMessage(
   scope: SendScope,
   message: NewMessage,
 ): Promise<void> {
-  const { transaction, clock, senderId, stream } = scope;
-  await lockParticipants(scope);
-  if (await isRetry(scope, message.id)) {
+  const { transaction, clock, senderId, channel } = scope;
+  await lockWriter(transaction, senderId);
+  if (await isStoredOrDiscarded(scope, message.id)) {
     return;
   }
   await enforceMessageRateLimit(transaction, senderId, clock.now());
-  // Sent on commit. Publishing first shortens the lock on the counter.
-  await publishStreamChange(transaction, stream);
-  if (stream.kind === 'room') {
-    await insertRoomMessage(scope, message);
-  } else {
-    await insertDirectMessage(scope, message);
-  }
+  await assertWriteAccess(transaction, senderId, channel);
+  await insertMessage(scope, message);
 }
 
-/** Returns the stored message, or null for the retry of one deleted since. */
+/**
+ * Returns the stored message. Returns null for the retry of one that has since
+ * been deleted, or whose channel the sender can no longer read.
+ */
 export async function sendMessage(
   { database, clock }: ServerContext,
   senderId: string,
   message: NewMessage,
 ): Promise<Message | null> {
-  const stream = toStream(senderId, message.channel);
+  const { kind, id } = message.channel;
+  const channel: Channel = {
+    kind,
+    id: kind === 'room' ? await resolveBookId(database, id) : id,
+  };
+  const stream = toStream(senderId, channel);
   await queueSend(stream, () =>
     database
       .transaction()
       .execute((transaction) =>
-        storeMessage({ transaction, clock, senderId, stream }, message),
+        storeMessage(
+          { transaction, clock, senderId, channel, stream },
+          message,
+        ),
       ),
   );
-  const row = await selectMessages(database)
-    .where('id', '=', message.id)
-    .where('author_id', '=', senderId)
-    .executeTakeFirst();
-  return row?.message ?? null;
+  const [viewer] = await listChannelViewers(database, channel, [senderId]);
+  const stored =
+    viewer &&
+    (await findViewerMessage(database, viewer, {
+      kind: stream.kind,
+      messageId: message.id,
+    }));
+  return stored?.author?.id === senderId ? stored : null;
 }

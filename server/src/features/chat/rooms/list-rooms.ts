@@ -1,143 +1,116 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
-import type { Message, MessagePreview } from '@book-lovers/core/chat/message';
-import {
-  getReadingProgress,
-  isSpoilerFor,
-} from '@book-lovers/core/chat/spoilers';
-import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
-import { bookJson, matchesBookSearch } from '../../books/book-columns';
+import {
+  bookRoomMemberships,
+  type AccessLevel,
+} from '../../access/room-access';
+import { ownBookJson } from '../../books/book-columns';
 import { limitToPage, toListPage, type ListPage } from '../list-page';
-import { messageJson, toMessagePreview } from '../messages/message-query';
+import {
+  isMutedBy,
+  selectActiveMemberships,
+  selectActivityJson,
+  toRoomActivity,
+  type ActivityRow,
+  type RoomActivity,
+} from './room-activity';
 
-/** Counting stops here, where a badge shows "99+". */
-const MAX_UNREAD_COUNT = 100;
+/** Counting stops here, where a row shows "99+". */
+const MAX_MEMBER_COUNT = 100;
 
-export interface RoomSummary {
+/** In list order. `quiet` rooms are muted, or have nobody else and no message. */
+const SECTIONS = ['reading', 'unread', 'inhabited', 'quiet'] as const;
+
+export interface RoomSummary extends RoomActivity {
+  /** In the member's own wording. */
   book: StoredBook;
-  lastMessage: MessagePreview | null;
-  unreadCount: number;
+  access: AccessLevel;
+  section: (typeof SECTIONS)[number];
+  otherMemberCount: number;
 }
 
-interface RoomRow {
-  book: StoredBook;
-  state: EntryState;
-  progress: number;
-  message: Message | null;
-  unreadCount: number;
+export interface RoomPage extends ListPage<RoomSummary> {
+  quietRoomCount: number;
 }
 
-/** The rooms in which a member may post. Alias it as `own_room`. */
-function selectOwnRooms(memberId: string): RawBuilder<unknown> {
+interface RoomRow extends Omit<RoomSummary, keyof RoomActivity> {
+  activity: ActivityRow;
+  quietRoomCount: number;
+}
+
+function countOtherMembers(
+  memberId: string,
+  limit: number,
+): RawBuilder<number> {
   return sql`(
-    select book_id, state, progress, added_at, moved_at
-    from wheel_entry
-    where member_id = ${memberId} and state <> 'pile'
+    select count(*) from (
+      select from shareable_entry as other
+      where other.book_id = membership.book_id
+        and other.member_id <> ${memberId}
+        and other.member_id not in (select * from hidden_members(${memberId}))
+      limit ${limit}
+    ) as other
   )`;
 }
 
 /**
- * The latest messages that a member sees in `own_room`. In a room that they have
- * never opened, those from before they added the book are not unread.
+ * Lists the rooms in which a member may post, by section. Given `bookIds`, which
+ * are a search's matches, it lists those rooms instead, with previews.
  */
-function selectLatestMessages(
-  memberId: string,
-  limit: number,
-): RawBuilder<unknown> {
-  // As a join, the planner compares each of a member's rooms with each marker.
-  const lastReadSequence = sql`(
-    select last_read_sequence from room_read_marker as marker
-    where marker.member_id = ${memberId} and marker.book_id = own_room.book_id
-  )`;
-  return sql`(
-    select
-      id,
-      created_at,
-      member_id is distinct from ${memberId} and coalesce(
-        sequence > ${lastReadSequence},
-        created_at >= own_room.added_at
-      ) as is_unread
-    from room_message
-    where book_id = own_room.book_id
-      and deleted_sequence is null
-      -- IN is hashed once for all rooms; isVisibleTo would run again for each.
-      and (member_id in (select * from hidden_members(${memberId}))) is not true
-    order by sequence desc
-    -- Given a known limit near the average room's size, the planner sorts every
-    -- message of the room. A subquery hides the value, so it walks the index.
-    limit (select ${limit}::integer)
-  )`;
-}
-
-function toRoomSummary(memberId: string, row: RoomRow): RoomSummary {
-  const { book, message, unreadCount } = row;
-  if (!message) {
-    return { book, lastMessage: null, unreadCount };
-  }
-  const reader = { memberId, progress: getReadingProgress(row) };
-  const preview = toMessagePreview(message);
-  const excerpt = isSpoilerFor(reader, message) ? null : preview.excerpt;
-  return { book, lastMessage: { ...preview, excerpt }, unreadCount };
-}
-
-/** Lists rooms with unread messages, then those with any, then the rest. */
 export async function listRooms(
   database: Database,
   memberId: string,
-  { query, offset }: { query: string; offset: number },
-): Promise<ListPage<RoomSummary>> {
-  const order = sql`has_unread desc, active_at desc nulls last, moved_at desc, book_id`;
-  const matchesQuery = query
-    ? sql`(select ${matchesBookSearch(query)} from book where id = book_id)`
-    : sql`true`;
+  { bookIds, offset }: { bookIds?: string[]; offset: number },
+): Promise<RoomPage> {
+  const filter = bookIds ? sql`book_id = any(${bookIds})` : sql`level = 'full'`;
+  const order = bookIds
+    ? sql`array_position(${bookIds}::uuid[], membership.book_id)`
+    : sql`
+        array_position(${SECTIONS}::text[], section), has_unread desc,
+        active_at desc nulls last, membership.moved_at desc, membership.book_id
+      `;
   const { rows } = await sql<RoomRow>`
-    select
-      ${bookJson} as book,
-      state,
-      progress,
-      (
-        select ${messageJson} from chat_message
-        where kind = 'room' and chat_message.id = message_id
-      ) as message,
-      (
-        select count(*)
-        from ${selectLatestMessages(memberId, MAX_UNREAD_COUNT)} as latest
-        where has_unread and is_unread
-      ) as "unreadCount"
-    from (
+    with own_room as materialized (
       select
-        own_room.*,
-        latest.id as message_id,
-        latest.created_at as active_at,
-        latest.is_unread is true as has_unread
-      from ${selectOwnRooms(memberId)} as own_room
-      left join lateral ${selectLatestMessages(memberId, 1)} as latest on true
-      where ${matchesQuery}
+        membership.*,
+        case
+          when state = 'reading' then 'reading'
+          when has_unread then 'unread'
+          when ${isMutedBy(memberId)} then 'quiet'
+          when message_id is not null then 'inhabited'
+          when ${countOtherMembers(memberId, 1)} > 0 then 'inhabited'
+          else 'quiet'
+        end as section
+      from ${selectActiveMemberships(bookRoomMemberships, memberId)} as membership
+      where ${filter}
+    )
+    select
+      ${ownBookJson} as book,
+      level as access,
+      section,
+      ${countOtherMembers(memberId, MAX_MEMBER_COUNT)} as "otherMemberCount",
+      ${selectActivityJson(memberId)} as activity,
+      (select count(*) from own_room where section = 'quiet') as "quietRoomCount"
+    from (
+      select * from own_room as membership
       order by ${order}
       ${limitToPage(offset)}
-    ) as own_room
-    join book on book.id = book_id
+    ) as membership
+    join book on book.id = membership.book_id
+    join wheel_entry
+      on wheel_entry.member_id = ${memberId} and wheel_entry.book_id = book.id
     order by ${order}
   `.execute(database);
-  return toListPage(
-    rows.map((row) => toRoomSummary(memberId, row)),
-    offset,
-  );
-}
-
-export async function countUnreadRooms(
-  database: Database,
-  memberId: string,
-): Promise<number> {
-  const { rows } = await sql<{ roomCount: number }>`
-    select count(*) as "roomCount"
-    from (
-      select from ${selectOwnRooms(memberId)} as own_room
-      cross join lateral ${selectLatestMessages(memberId, 1)} as latest
-      where latest.is_unread
-      limit ${MAX_UNREAD_COUNT}
-    ) as unread_room
-  `.execute(database);
-  return rows[0]?.roomCount ?? 0;
+  const rooms = rows.map((row) => ({
+    book: row.book,
+    access: row.access,
+    section: row.section,
+    otherMemberCount: row.otherMemberCount,
+    ...toRoomActivity(memberId, row.activity),
+  }));
+  return {
+    ...toListPage(rooms, offset),
+    quietRoomCount: rows[0]?.quietRoomCount ?? 0,
+  };
 }

@@ -74,11 +74,11 @@ describe('mergeRooms', () => {
     await sendMessage(source.ada, source.room, 'First');
     await sendMessage(target.ada, target.room, 'Second');
     await sendMessage(source.ada, source.room, 'Third');
-    await source.ben.api.chat.markRead.mutate({
+    await source.ben.api.chat.markChannelRead.mutate({
       channel: source.room,
       sequence: 1,
     });
-    await target.ben.api.chat.markRead.mutate({
+    await target.ben.api.chat.markChannelRead.mutate({
       channel: target.room,
       sequence: 1,
     });

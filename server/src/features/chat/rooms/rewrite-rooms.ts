@@ -1,21 +1,5 @@
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../../platform/database/database';
-import { publishStreamChange } from '../delivery/notifications';
-
-/** Invalidates every cursor of the rooms, so that their clients reload. */
-async function resetRooms(
-  transaction: DatabaseTransaction,
-  bookIds: string[],
-): Promise<void> {
-  await sql`
-    update room
-    set last_sequence = last_sequence + 1, reset_sequence = last_sequence + 1
-    where id = any(${bookIds})
-  `.execute(transaction);
-  for (const bookId of bookIds) {
-    await publishStreamChange(transaction, { kind: 'room', bookId });
-  }
-}
 
 /**
  * Interleaves both rooms' messages by time, and moves each read marker to the
@@ -30,36 +14,38 @@ async function renumberMessages(
   await sql`
     with renumbered as (
       select
-        id, book_id, sequence,
+        id, room_id, sequence,
         (select last_sequence from room where id = ${targetBookId})
           + row_number() over (order by created_at, sequence, id) as new_sequence
       from room_message
-      where book_id in (${sourceBookId}, ${targetBookId})
+      where room_id in (${sourceBookId}, ${targetBookId})
         -- Most duplicates have no messages, and the target may have very many.
-        and exists (select from room_message where book_id = ${sourceBookId})
+        and exists (select from room_message where room_id = ${sourceBookId})
     ),
     moved_messages as (
       update room_message
       set
+        room_id = ${targetBookId},
         book_id = ${targetBookId},
         sequence = new_sequence,
-        deleted_sequence = case when deleted_sequence > 0 then new_sequence end
+        deleted_sequence = case when deleted_sequence > 0 then new_sequence end,
+        reaction_sequence = case when reaction_sequence > 0 then new_sequence end
       from renumbered
       where room_message.id = renumbered.id
     ),
     moved_markers as (
-      insert into room_read_marker (member_id, book_id, last_read_sequence)
+      insert into room_read_marker (member_id, room_id, last_read_sequence)
       select member_id, ${targetBookId}, max(new_sequence)
       from room_read_marker as marker
       join renumbered on renumbered.id = (
         select id from room_message
-        where book_id = marker.book_id and sequence <= last_read_sequence
+        where room_id = marker.room_id and sequence <= last_read_sequence
         order by sequence desc
         limit 1
       )
-      where marker.book_id in (${sourceBookId}, ${targetBookId})
+      where marker.room_id in (${sourceBookId}, ${targetBookId})
       group by member_id
-      on conflict (member_id, book_id) do update
+      on conflict (member_id, room_id) do update
       set last_read_sequence = excluded.last_read_sequence
     )
     update room
@@ -69,8 +55,8 @@ async function renumberMessages(
 }
 
 /**
- * Moves the source book's room into the target's. To avoid deadlocks with
- * senders, call it after `mergeWheelEntries`, which locks member rows.
+ * Moves the source book's room, groups and book cards to the target. To avoid
+ * deadlocks with senders, call it after `mergeWheelEntries`, which locks member rows.
  */
 export async function mergeRooms(
   transaction: DatabaseTransaction,
@@ -80,7 +66,9 @@ export async function mergeRooms(
   // The upsert locks both rooms, including one that has no message yet.
   await transaction
     .insertInto('room')
-    .values([sourceBookId, targetBookId].sort().map((id) => ({ id })))
+    .values(
+      [sourceBookId, targetBookId].sort().map((id) => ({ id, book_id: id })),
+    )
     .onConflict((conflict) =>
       conflict
         .column('id')
@@ -88,35 +76,40 @@ export async function mergeRooms(
     )
     .execute();
   await renumberMessages(transaction, sourceBookId, targetBookId);
-  await resetRooms(transaction, [sourceBookId, targetBookId]);
+  // Voids every cursor of both rooms, so that their clients reload.
+  await sql`
+    update room
+    set last_sequence = last_sequence + 1, reset_sequence = last_sequence + 1
+    where id in (${sourceBookId}, ${targetBookId})
+  `.execute(transaction);
+  await sql`
+    insert into room_mute (member_id, room_id)
+    select member_id, ${targetBookId} from room_mute where room_id = ${sourceBookId}
+    on conflict do nothing
+  `.execute(transaction);
   await transaction.deleteFrom('room').where('id', '=', sourceBookId).execute();
+  await transaction
+    .updateTable('room')
+    .set({ book_id: targetBookId })
+    .where('book_id', '=', sourceBookId)
+    .execute();
+  for (const table of ['room_message', 'direct_message'] as const) {
+    await transaction
+      .updateTable(table)
+      .set({ card_book_id: targetBookId })
+      .where('card_book_id', '=', sourceBookId)
+      .execute();
+  }
 }
 
-/** Deletes every room message of a member whose row the caller has locked. */
+/** Deletes every room and group message of a member whose row the caller has locked. */
 export async function eraseRoomMessages(
   transaction: DatabaseTransaction,
   memberId: string,
 ): Promise<void> {
-  const rooms = await transaction
-    .selectFrom('room')
-    .select('id')
-    .where(
-      'id',
-      'in',
-      transaction
-        .selectFrom('room_message')
-        .select('book_id')
-        .where('member_id', '=', memberId),
-    )
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  await sql`select reset_member_rooms(${memberId})`.execute(transaction);
   await transaction
     .deleteFrom('room_message')
     .where('member_id', '=', memberId)
     .execute();
-  await resetRooms(
-    transaction,
-    rooms.map((room) => room.id),
-  );
 }

@@ -1,0 +1,253 @@
+import {
+  MAX_GROUP_SIZE,
+  type ReadingGroup,
+} from '@book-lovers/core/chat/reading-group';
+import type { MemberSummary } from '@book-lovers/core/people/member-summary';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatSchedule } from '../../../components/book-groups';
+import { BookRow } from '../../../components/book-row';
+import { Stars } from '../../../components/stars';
+import { useOpenBookPage } from '../../../components/use-open-book-page';
+import type { ApiClient } from '../../../data/api/api-client';
+import { getErrorMessage } from '../../../data/api/api-error';
+import { useTRPC, useTRPCClient } from '../../../state/connection/trpc';
+import { useSession } from '../../../state/session/session-provider';
+import { Button } from '../../../ui/controls/button';
+import { IconButton } from '../../../ui/controls/icon-button';
+import { ListRow, MenuRow } from '../../../ui/controls/list-row';
+import { Text } from '../../../ui/controls/text';
+import { Notice } from '../../../ui/layout/notice';
+import { Sheet, type SheetProps } from '../../../ui/overlays/sheet';
+import { ConfirmActionSheet } from '../../people/safety/confirm-action-sheet';
+import { AvatarLink } from '../timeline/avatar-link';
+import { InviteePicker } from './invitee-picker';
+import { formatMemberProgress } from './progress-line';
+import { ScheduleFields } from './schedule-fields';
+
+type Action =
+  | { kind: 'invite' | 'reschedule' | 'leave' }
+  | { kind: 'remove'; member: MemberSummary };
+
+interface GroupSheetProps {
+  group: ReadingGroup;
+  onClose: () => void;
+}
+
+interface GroupFormSheetProps extends SheetProps {
+  submitLabel: string;
+  isDisabled?: boolean;
+  sendRequest: (api: ApiClient) => Promise<void>;
+}
+
+function GroupFormSheet({
+  submitLabel,
+  isDisabled,
+  sendRequest,
+  ...sheetProps
+}: GroupFormSheetProps): ReactNode {
+  const api = useTRPCClient();
+  const trpc = useTRPC();
+  const queryClient = useQueryClient();
+  const { mutate, error, isPending } = useMutation({
+    mutationFn: () => sendRequest(api),
+    async onSuccess() {
+      await queryClient.invalidateQueries(trpc.chat.getGroup.pathFilter());
+      sheetProps.onClose();
+    },
+  });
+  const footer = (
+    <>
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <Button
+        label={submitLabel}
+        isDisabled={isDisabled}
+        isBusy={isPending}
+        onPress={() => mutate()}
+      />
+    </>
+  );
+  return <Sheet {...sheetProps} footer={footer} />;
+}
+
+function InviteSheet({ group, onClose }: GroupSheetProps): ReactNode {
+  const [inviteeIds, setInviteeIds] = useState<string[]>([]);
+  const excludedIds = [...group.members, ...group.invitees].map(({ id }) => id);
+  return (
+    <GroupFormSheet
+      title="Invite people"
+      submitLabel="Invite"
+      isDisabled={inviteeIds.length === 0}
+      sendRequest={(api) =>
+        api.chat.inviteToGroup.mutate({ groupId: group.id, inviteeIds })
+      }
+      onClose={onClose}
+    >
+      <InviteePicker
+        bookId={group.book.id}
+        selectedIds={inviteeIds}
+        excludedIds={excludedIds}
+        maxCount={MAX_GROUP_SIZE - excludedIds.length}
+        onChange={setInviteeIds}
+      />
+    </GroupFormSheet>
+  );
+}
+
+function ScheduleSheet({ group, onClose }: GroupSheetProps): ReactNode {
+  const [schedule, setSchedule] = useState(group.schedule);
+  return (
+    <GroupFormSheet
+      title="Change the dates"
+      submitLabel="Save dates"
+      sendRequest={(api) =>
+        api.chat.setGroupSchedule.mutate({ groupId: group.id, schedule })
+      }
+      onClose={onClose}
+    >
+      <ScheduleFields value={schedule} onChange={setSchedule} />
+    </GroupFormSheet>
+  );
+}
+
+function OverviewSheet({
+  group,
+  onSelect,
+  onClose,
+}: GroupSheetProps & { onSelect: (action: Action) => void }): ReactNode {
+  const { book, members, invitees, isHost } = group;
+  const { memberId } = useSession();
+  const openBookPage = useOpenBookPage();
+  const people = [
+    ...members.map((member) => ({
+      ...member,
+      status: formatMemberProgress(member),
+    })),
+    ...invitees.map((member) => ({
+      ...member,
+      rating: null,
+      status: 'Invited',
+    })),
+  ];
+  return (
+    <Sheet title="Reading group" onClose={onClose}>
+      <View>
+        <BookRow
+          book={book}
+          detail={formatSchedule(group.schedule)}
+          onPress={() => {
+            onClose();
+            openBookPage(book);
+          }}
+        />
+        {people.map((member) => (
+          <ListRow
+            key={member.id}
+            leading={<AvatarLink member={member} onNavigate={onClose} />}
+            trailing={
+              isHost &&
+              member.id !== memberId && (
+                <IconButton
+                  label={`Remove ${member.displayName}`}
+                  icon={UserMinus}
+                  color="textMuted"
+                  onPress={() => onSelect({ kind: 'remove', member })}
+                />
+              )
+            }
+          >
+            <Text variant="name">{member.displayName}</Text>
+            <Text variant="caption" color="textMuted">
+              {member.status}
+            </Text>
+            {member.rating !== null && (
+              <Stars rating={member.rating} size={14} />
+            )}
+          </ListRow>
+        ))}
+        {isHost && people.length < MAX_GROUP_SIZE && (
+          <MenuRow
+            label="Invite people"
+            icon={UserPlus}
+            onPress={() => onSelect({ kind: 'invite' })}
+          />
+        )}
+        {isHost && (
+          <MenuRow
+            label="Change the dates"
+            icon={CalendarDays}
+            onPress={() => onSelect({ kind: 'reschedule' })}
+          />
+        )}
+        <MenuRow
+          label="Leave the group"
+          icon={LogOut}
+          color="danger"
+          onPress={() => onSelect({ kind: 'leave' })}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+/** A group's book, people and actions. Each action opens its own sheet. */
+export function GroupDetailsSheet({
+  group,
+  onClose,
+}: GroupSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const [action, setAction] = useState<Action>();
+  const groupId = group.id;
+  const closeAction = (): void => setAction(undefined);
+
+  switch (action?.kind) {
+    case undefined:
+      return (
+        <OverviewSheet group={group} onSelect={setAction} onClose={onClose} />
+      );
+    case 'invite':
+      return <InviteSheet group={group} onClose={closeAction} />;
+    case 'reschedule':
+      return <ScheduleSheet group={group} onClose={closeAction} />;
+    case 'remove':
+      return (
+        <ConfirmActionSheet
+          action={{
+            title: `Remove ${action.member.displayName}?`,
+            message:
+              "They will no longer see the group. What they've written stays.",
+            confirmLabel: 'Remove',
+            successMessage: `${action.member.displayName} was removed.`,
+            sendRequest: (api) =>
+              api.chat.removeGroupMember.mutate({
+                groupId,
+                memberId: action.member.id,
+              }),
+          }}
+          onClose={closeAction}
+          onSuccess={onClose}
+        />
+      );
+    case 'leave':
+      return (
+        <ConfirmActionSheet
+          action={{
+            title: 'Leave this group?',
+            message:
+              "You'll need a new invitation to come back. The book stays on your wheel, and your messages stay until the last member leaves.",
+            confirmLabel: 'Leave',
+            successMessage: 'You left the group.',
+            sendRequest: (api) => api.chat.leaveGroup.mutate({ groupId }),
+          }}
+          onClose={closeAction}
+          onSuccess={navigation.goBack}
+        />
+      );
+  }
+}

@@ -1,0 +1,77 @@
+import type { Channel } from '@book-lovers/core/chat/channel';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { describeGroup } from '../../../components/book-groups';
+import type { ApiOutputs } from '../../../data/api/api-client';
+import { formatBadgeCount } from '../../../ui/controls/count-badge';
+import { Cover } from '../../../ui/cover/cover';
+import { ChannelRow } from '../timeline/channel-row';
+import { useBookEntry } from '../timeline/use-channel-details';
+import type { RoomSummary } from './use-rooms';
+
+const COVER_WIDTH = 44;
+
+export function RoomRow({ room }: { room: RoomSummary }): ReactNode {
+  const navigation = useNavigation();
+  const { book, access, otherMemberCount } = room;
+  const details = [
+    access === 'preview' && 'Preview',
+    otherMemberCount === 1 && '1 other reader',
+    otherMemberCount > 1 &&
+      `${formatBadgeCount(otherMemberCount)} other readers`,
+  ];
+  return (
+    <ChannelRow
+      {...room}
+      channel={{ kind: 'room', id: book.id }}
+      leading={<Cover book={book} width={COVER_WIDTH} />}
+      title={book.title}
+      detail={details.filter(Boolean).join(' · ')}
+      placeholder={book.authors.join(', ')}
+      onPress={() => navigation.navigate('Room', { bookId: book.id })}
+    />
+  );
+}
+
+export function GroupRow({
+  group,
+}: {
+  group: ApiOutputs['chat']['listGroups'][number];
+}): ReactNode {
+  const navigation = useNavigation();
+  const { id, book, inviter, activity } = group;
+  return (
+    <ChannelRow
+      {...activity}
+      channel={{ kind: 'group', id }}
+      leading={<Cover book={book} width={COVER_WIDTH} />}
+      title={book.title}
+      detail={describeGroup(group)}
+      placeholder={
+        inviter
+          ? `${inviter.displayName} invites you to read it together`
+          : book.authors.join(', ')
+      }
+      onPress={() => navigation.navigate('Group', { groupId: id })}
+    />
+  );
+}
+
+/** A room or a group that has an unsent message, and no row of its own in the list. */
+export function UnsentRoomRow({ channel }: { channel: Channel }): ReactNode {
+  const navigation = useNavigation();
+  const book = useBookEntry(channel.id)?.book;
+  const isGroup = channel.kind === 'group';
+  return (
+    <ChannelRow
+      channel={channel}
+      leading={book && <Cover book={book} width={COVER_WIDTH} />}
+      title={book?.title ?? (isGroup ? 'Reading group' : 'Room')}
+      onPress={() =>
+        isGroup
+          ? navigation.navigate('Group', { groupId: channel.id })
+          : navigation.navigate('Room', { bookId: channel.id })
+      }
+    />
+  );
+}
