@@ -93,7 +93,7 @@ async function readEverything(observer, otherMembers) {
   const wheel = await sendSyncRequest(observer);
   const bookIds = wheel.entries.map(({ book }) => book.id);
   return Promise.all([
-    wheel,
+    wheel.entries,
     people.listMatches
       .query({ order: 'mostShared' })
       .then(({ items }) =>

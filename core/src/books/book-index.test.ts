@@ -22,12 +22,12 @@ test.each(['id', 'workKey'])(
   },
 );
 
-test('an ISBN matches a translation by the same author', () => {
+test('an ISBN does not override another title by the same author', () => {
   const index = createIndex({ ...HARBOUR, isbn13: ISBN });
 
-  expect(index.find({ ...HARBOUR, title: 'Der Hafen', isbn13: ISBN })).toBe(
-    'The Harbour',
-  );
+  expect(
+    index.find({ ...HARBOUR, title: 'Der Hafen', isbn13: ISBN }),
+  ).toBeUndefined();
 });
 
 test('an ISBN does not match another title by another author', () => {

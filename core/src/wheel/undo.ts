@@ -25,11 +25,21 @@ function createUndoMoveInput(
   before: WheelEntry,
   after: WheelEntry,
 ): ChangeInput {
+  const { state, pilePosition, fiveSlot, progress, progressPage } = before;
+  const { movedAt, lastPromptedAt } = before;
   return {
     type: 'undoMove',
     entryId: before.id,
     expectedState: after.state,
-    previous: before,
+    previous: {
+      state,
+      pilePosition,
+      fiveSlot,
+      progress,
+      progressPage,
+      movedAt,
+      lastPromptedAt,
+    },
     previousReads: before.reads.filter(
       (read) => !after.reads.some((other) => isSameRead(read, other)),
     ),

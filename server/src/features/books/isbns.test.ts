@@ -67,6 +67,21 @@ test('correcting an entry moves its vote', async () => {
   expect((await readBookRow(server, await findBookId())).title).toBe('Right');
 });
 
+test("an entry's own vote does not hold it to the wrong author's book", async () => {
+  await addBook(await server.createMember(), 'Home');
+  const { member, entryId, bookId } = await addScannedBook('Home');
+
+  await sendChanges(member, [
+    {
+      type: 'editBook',
+      entryId,
+      book: { title: 'Home', authors: ['Bo Park'], isbn13 },
+    },
+  ]);
+
+  expect(await findBookId()).not.toBe(bookId);
+});
+
 test('"Not this book" withdraws the vote', async () => {
   const { member, entryId } = await addScannedBook('Wrong');
 

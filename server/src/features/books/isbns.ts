@@ -22,6 +22,7 @@ interface IsbnBook {
 export async function listIsbnBooks(
   database: Database,
   isbns: string[],
+  voter?: { memberId: string; ignoredEntryId?: string },
 ): Promise<IsbnBook[]> {
   if (isbns.length === 0) {
     return [];
@@ -36,6 +37,9 @@ export async function listIsbnBooks(
       select book_id from visible_entry as vote
       where verified.book_id is null
         and vote.isbn13 = input.isbn13
+        and (vote.member_id, vote.id) is distinct from (
+          ${voter?.memberId ?? null}::uuid, ${voter?.ignoredEntryId ?? null}::uuid
+        )
         and not exists (
           select from detached_isbn as detached
           where (detached.isbn13, detached.book_id) = (vote.isbn13, vote.book_id)

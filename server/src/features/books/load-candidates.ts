@@ -60,7 +60,7 @@ export async function loadCandidates(
 
   const getSignature = createSignatureCache(queries);
   const isbns = queries.flatMap((query) => query.isbn13 ?? []);
-  await mapInSlices(await listIsbnBooks(database, isbns), (row) =>
+  await mapInSlices(await listIsbnBooks(database, isbns, owner), (row) =>
     matcher.addIsbn(row.isbn13, {
       signature: getSignature(row),
       value: row.bookId,

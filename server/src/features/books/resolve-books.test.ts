@@ -1,3 +1,4 @@
+import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
 import { describe, expect, test } from 'vitest';
 import {
   readBookRow,
@@ -7,6 +8,7 @@ import {
 } from '../../../../test/support/books-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { addBook } from '../../../../test/support/wheel-helpers';
+import { listCandidateTitles } from './load-candidates';
 
 const CATALOGUE_ISBN = '9780679783268';
 const authors = ['Ann Lee'];
@@ -176,6 +178,25 @@ describe('large batches', () => {
 
     expect(new Set(bookIds).size).toBe(5000);
     expect(await shelveReferences(server, references)).toEqual(bookIds);
+  });
+
+  test('a title that 1,000 books share loads a bounded number of candidates', async () => {
+    const references = Array.from({ length: 1000 }, (_, index) => ({
+      title: 'Untitled',
+      authors: [`Writer Number${index}`],
+    }));
+    const bookIds = await shelveReferences(server, references);
+    const query = {
+      ...references[999],
+      signature: createWorkSignature(references[999]),
+    };
+
+    const candidates = await listCandidateTitles(server.context.database, [
+      query,
+    ]);
+
+    expect(candidates).toHaveLength(101);
+    expect(await resolveReference(server, references[999])).toBe(bookIds[999]);
   });
 
   test('concurrent batches in opposite orders create each book once', async () => {

@@ -90,7 +90,13 @@ describe('the shared wording', () => {
       (member) =>
         cleo.api.moderation.suspendMember.mutate({ memberId: member.id }),
     ],
-    ['Deleted', (member) => member.api.members.deleteAccount.mutate()],
+    [
+      'Deleted',
+      (member) =>
+        member.api.members.deleteAccount.mutate({
+          shouldEraseRoomMessages: false,
+        }),
+    ],
   ])(
     'stops coming from an entry that is no longer visible: %s',
     async (title, hideEntry) => {

@@ -39,8 +39,8 @@ async function createTables(database: Kysely<unknown>): Promise<void> {
 
     -- The only definition of which entries supply facts to a shared book.
     create view visible_entry as
-      select member_id, book_id, title, authors, year, isbn13, series,
-        series_number, page_count, is_book_pinned, added_at
+      select member_id, wheel_entry.id, book_id, title, authors, year, isbn13,
+        series, series_number, page_count, is_book_pinned, added_at
       from wheel_entry
       join member on member.id = member_id
       where state in ('pile', 'reading', 'shelf')
