@@ -1,20 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import type { Channel } from '@book-lovers/core/chat/channel';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { runAdminCommand } from '../../server/src/features/members/admin-commands';
 import type { Database } from '../../server/src/platform/database/database';
 import { createMemberClient, type MemberClient } from '../member-client';
 import type { ScratchServer } from '../scratch-server';
 import { DEMO_MEMBERS } from './demo-members';
-import {
-  DEMO_ROOM_MESSAGES,
-  DEMO_THREAD_MESSAGES,
-  type DemoMessage,
-} from './demo-messages';
 import { addOverduePileBook, seedDemoWheel } from './demo-wheel';
+import { seedDemoChat } from './seed-demo-chat';
 import { seedDemoOpinions } from './seed-demo-opinions';
-
-const MESSAGE_INTERVAL_MS = 11 * millisecondsInMinute;
 
 type RunningServer = Pick<ScratchServer, 'clock' | 'context' | 'url'>;
 
@@ -30,38 +21,6 @@ function getOrThrow<Value>(map: Map<string, Value>, key: string): Value {
     throw new Error(`The demo data refers to "${key}", which does not exist.`);
   }
   return value;
-}
-
-function listDemoMessages({
-  getBook,
-  getMember,
-}: DemoCommunity): (DemoMessage & { channel: Channel })[] {
-  const roomMessages = Object.entries(DEMO_ROOM_MESSAGES).flatMap(
-    ([title, messages]) => {
-      const channel: Channel = { kind: 'room', id: getBook(title).id };
-      return messages.map((message) => ({ ...message, channel }));
-    },
-  );
-  const threadMessages = DEMO_THREAD_MESSAGES.map((message) => {
-    const recipient = getMember(message.sender === 'ada' ? 'mei' : 'ada');
-    const channel: Channel = { kind: 'thread', id: recipient.id };
-    return { ...message, channel };
-  });
-  return [...roomMessages, ...threadMessages];
-}
-
-/** Backdates the messages, and leaves the clock at the present. */
-async function seedMessages(
-  { clock }: RunningServer,
-  community: DemoCommunity,
-): Promise<void> {
-  const messages = listDemoMessages(community);
-  clock.advanceTime(-messages.length * MESSAGE_INTERVAL_MS);
-  for (const { sender, ...message } of messages) {
-    const { api } = community.getMember(sender);
-    await api.chat.sendMessage.mutate({ id: randomUUID(), ...message });
-    clock.advanceTime(MESSAGE_INTERVAL_MS);
-  }
 }
 
 export async function hasMembers(database: Database): Promise<boolean> {
@@ -100,6 +59,6 @@ export async function seedDemoCommunity(
   );
   await seedDemoOpinions(community.getMember);
   await runAdminCommand(server.context, ['grant', DEMO_MEMBERS[0].email]);
-  await seedMessages(server, community);
+  await seedDemoChat({ clock: server.clock, ...community });
   return community;
 }
