@@ -28,27 +28,31 @@ export async function listIsbnBooks(
     return [];
   }
   const { rows } = await sql<IsbnBook>`
-    select input.isbn13, book.id as "bookId",
-      verified.book_id is not null as "isVerified",
-      book.title, book.authors, book.series, book.series_number as "seriesNumber"
-    from unnest(${[...new Set(isbns)]}::text[]) as input (isbn13)
-    left join book_isbn as verified on verified.isbn13 = input.isbn13
-    left join lateral (
-      select book_id from visible_entry as vote
-      where verified.book_id is null
-        and vote.isbn13 = input.isbn13
-        and (vote.member_id, vote.id) is distinct from (
+    with verified as (
+      select isbn13, book_id from book_isbn where isbn13 = any(${isbns})
+    ), voted as (
+      select distinct on (isbn13) isbn13, book_id
+      from visible_entry as vote
+      where isbn13 = any(array(
+          select unnest(${isbns}::text[]) except select isbn13 from verified
+        ))
+        and (member_id, id) is distinct from (
           ${voter?.memberId ?? null}::uuid, ${voter?.ignoredEntryId ?? null}::uuid
         )
         and not exists (
           select from detached_isbn as detached
           where (detached.isbn13, detached.book_id) = (vote.isbn13, vote.book_id)
         )
-      group by book_id
-      order by count(*) desc, max(added_at) desc, book_id
-      limit 1
-    ) as voted on true
-    join book on book.id = coalesce(verified.book_id, voted.book_id)
+      group by isbn13, book_id
+      order by isbn13, count(*) desc, max(added_at) desc, book_id
+    )
+    select matched.isbn13, book.id as "bookId", "isVerified",
+      book.title, book.authors, book.series, book.series_number as "seriesNumber"
+    from (
+      select isbn13, book_id, true as "isVerified" from verified
+      union all select isbn13, book_id, false from voted
+    ) as matched
+    join book on book.id = matched.book_id
   `.execute(database);
   return rows;
 }

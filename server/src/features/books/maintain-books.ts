@@ -75,7 +75,12 @@ async function pruneUnusedBooks(database: Database): Promise<number> {
         where source = 'manual'
           and not exists (select from wheel_entry where book_id = book.id)
           and not exists (select from removed_entry where book_id = book.id)
-          and not exists (select from room where room.id = book.id)
+          and not exists (
+            select from room
+            where book_id = book.id and (last_sequence > 0 or room.id <> book.id)
+          )
+          and not exists (select from room_message where card_book_id = book.id)
+          and not exists (select from direct_message where card_book_id = book.id)
         limit ${BATCH_SIZE}
         for update skip locked
       ), deleted_events as (

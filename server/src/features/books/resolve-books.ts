@@ -80,11 +80,13 @@ export async function resolveBooks(
   }
   await loadCandidates(transaction, matcher, matchableQueries, owner);
 
-  const unmatchedQueries = (
-    await mapInSlices(matchableQueries, (query) =>
-      query.isPrivate || matcher.find(query) ? [] : query,
-    )
-  ).flat();
+  const findMatch = (query: ReferenceQuery): string | undefined =>
+    query.isSeparate ? undefined : matcher.findAndRefine(query);
+  const storedIds = await mapInSlices(queries, findMatch);
+  const unmatchedQueries = queries.filter(
+    ({ isPrivate, isSeparate }, index) =>
+      !storedIds[index] && !isPrivate && !isSeparate,
+  );
   const titleKeys = unmatchedQueries.flatMap(
     ({ signature }) => signature.titleKeys,
   );
@@ -94,10 +96,8 @@ export async function resolveBooks(
   await loadTitleCandidates(transaction, matcher, unmatchedQueries, owner);
 
   const newBooks: NewBook[] = [];
-  const bookIds = await mapInSlices(queries, (query) => {
-    const matchedId = query.isSeparate
-      ? undefined
-      : matcher.findAndRefine(query);
+  const bookIds = await mapInSlices(queries, (query, index) => {
+    const matchedId = storedIds[index] ?? findMatch(query);
     const id = matchedId ?? randomUUID();
     if (!matchedId) {
       newBooks.push({ id, query });

@@ -39,13 +39,15 @@ async function createTables(database: Kysely<unknown>): Promise<void> {
 
     -- The only definition of which entries supply facts to a shared book.
     create view visible_entry as
-      select member_id, wheel_entry.id, book_id, title, authors, year, isbn13,
+      select member_id, id, book_id, title, authors, year, isbn13,
         series, series_number, page_count, is_book_pinned, added_at
       from wheel_entry
-      join member on member.id = member_id
       where state in ('pile', 'reading', 'shelf')
         and not is_private
-        and member.suspended_at is null;
+        and not exists (
+          select from member
+          where member.id = member_id and suspended_at is not null
+        );
     create index on wheel_entry (isbn13)
       where isbn13 is not null and not is_private;
 
