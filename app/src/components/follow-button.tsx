@@ -26,6 +26,15 @@ export function FollowToggle({ member }: FollowButtonProps): ReactNode {
       shouldFollow
         ? activity.followMember.mutate(input)
         : activity.unfollowMember.mutate(input),
+    onSuccess(_result, shouldFollow) {
+      if (!shouldFollow) {
+        showToast({
+          key: member.id,
+          message: `You no longer follow ${member.displayName}.`,
+          action: { label: 'Undo', onPress: () => mutation.mutate(true) },
+        });
+      }
+    },
     onError: (error) => showToast({ message: getErrorMessage(error) }),
     // Also after an error: only the response may have been lost.
     onSettled: () =>

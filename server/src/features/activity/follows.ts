@@ -1,23 +1,22 @@
-import { MAX_FOLLOW_COUNT } from '@book-lovers/core/activity/following';
-import type { MemberSummary } from '@book-lovers/core/people/member-summary';
+import {
+  MAX_FOLLOW_COUNT,
+  type ListedMember,
+} from '@book-lovers/core/activity/following';
 import { TRPCError } from '@trpc/server';
-import { sql, type NotNull } from 'kysely';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
-import { getVisibleMember, isVisibleTo } from '../access/visibility';
+import { getVisibleMember } from '../access/visibility';
+import { selectListedMembers } from './listed-members';
 
 export async function canFollowMember(
   database: Database,
   viewerId: string,
   memberId: string,
 ): Promise<boolean> {
-  const member = await database
-    .selectFrom('member')
-    .select('id')
+  const member = await selectListedMembers(database, viewerId)
     .where('id', '=', memberId)
-    .where('id', '<>', viewerId)
     .where('is_discoverable', '=', true)
-    .where(isVisibleTo(viewerId, memberId))
     .executeTakeFirst();
   return member !== undefined;
 }
@@ -25,17 +24,14 @@ export async function canFollowMember(
 export function listFollowedMembers(
   database: Database,
   followerId: string,
-): Promise<MemberSummary[]> {
-  return database
-    .selectFrom('member')
-    .select(['id', 'display_name as displayName'])
+): Promise<ListedMember[]> {
+  return selectListedMembers(database, followerId)
     .where(
       'id',
       'in',
       sql<string>`(select member_id from followed_members(${followerId}))`,
     )
     .orderBy('name_search_key')
-    .$narrowType<{ displayName: NotNull }>()
     .execute();
 }
 

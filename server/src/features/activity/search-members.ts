@@ -1,8 +1,11 @@
-import { MAX_NAME_RESULT_COUNT } from '@book-lovers/core/activity/following';
+import {
+  MAX_NAME_RESULT_COUNT,
+  type ListedMember,
+} from '@book-lovers/core/activity/following';
 import { toNameKey } from '@book-lovers/core/members/display-name';
-import { sql, type NotNull } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
-import { isVisibleTo, type PublicMember } from '../access/visibility';
+import { selectListedMembers } from './listed-members';
 
 /**
  * Finds the names that contain every word of `query`, ignoring case and
@@ -12,7 +15,7 @@ export async function searchMembers(
   database: Database,
   viewerId: string,
   query: string,
-): Promise<PublicMember[]> {
+): Promise<ListedMember[]> {
   const queryKey = toNameKey(query);
   if (queryKey === '') {
     return [];
@@ -26,17 +29,12 @@ export async function searchMembers(
   const startsWord = sql<boolean>`
     strpos(' ' || name_search_key, ' ' || remove_name_accents(${queryKey})) > 0
   `;
-  return database
-    .selectFrom('member')
-    .select(['id', 'display_name as displayName', 'bio'])
+  return selectListedMembers(database, viewerId)
     .where((builder) => builder.and(wordConditions))
     .where('is_discoverable', '=', true)
-    .where('id', '<>', viewerId)
-    .where(isVisibleTo(viewerId, sql.ref('member.id')))
     .orderBy(startsWord, 'desc')
     .orderBy(sql`length(name_search_key)`)
     .orderBy('name_key')
     .limit(MAX_NAME_RESULT_COUNT)
-    .$narrowType<{ displayName: NotNull }>()
     .execute();
 }

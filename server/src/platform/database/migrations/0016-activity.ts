@@ -43,8 +43,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table activity_event (
       member_id uuid not null,
       book_id uuid not null,
-      kind text not null
-        check (kind in ('started', 'finished', 'loved', 'reviewed')),
+      kind text not null check (kind in (
+        'started', 'finished', 'loved', 'reviewed',
+        'noteHidden', 'reviewHidden', 'titleHidden'
+      )),
       created_at timestamptz not null,
       primary key (member_id, book_id, kind),
       foreign key (member_id, book_id)
