@@ -4,9 +4,18 @@ import { createAdmin, createReader } from '../support/people-helpers';
 import { addBook, fetchWheel } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { getMessage } from './support/chat';
+import { doubleTap } from './support/double-tap';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
+
+function sendReport({ api }, target) {
+  return api.moderation.createReport.mutate({
+    target,
+    reason: 'harassment',
+    details: '',
+  });
+}
 
 async function pickBook(page: Page, label: string, title: string) {
   const picker = page.getByRole('group', { name: label });
@@ -50,11 +59,7 @@ test('an admin suspends a reported member and restores them', async ({
 }) => {
   const ada = await server.createMember('Ada');
   const ben = await server.createMember('Ben');
-  await ada.api.moderation.createReport.mutate({
-    target: { kind: 'member', memberId: ben.id },
-    reason: 'harassment',
-    details: '',
-  });
+  await sendReport(ada, { kind: 'member', memberId: ben.id });
   await openAsMember(page, await createAdmin(server), '/admin');
 
   await pressButton(page, 'Suspend Ben');
@@ -66,6 +71,41 @@ test('an admin suspends a reported member and restores them', async ({
   await pressButton(page, 'Restore Ben');
   await pressButton(page, 'Restore');
   await expect(page.getByText('Nobody is suspended')).toBeVisible();
+});
+
+test('an admin hides a reported review', async ({ page, server }) => {
+  const admin = await createAdmin(server);
+  const ben = await server.createMember('Ben');
+  const { bookId } = await addBook(ben, 'Emma', 'shelf', {
+    review: 'Buy my pills',
+    isReviewShared: true,
+  });
+  await sendReport(admin, { kind: 'review', memberId: ben.id, bookId });
+  await openAsMember(page, admin, '/admin');
+
+  await pressButton(page, 'Hide review');
+  await pressButton(page, 'Hide');
+
+  await expect(page.getByText('Review · Emma · hidden')).toBeVisible();
+  expect((await fetchWheel(ben)).shelf).toMatchObject([
+    { isReviewShared: false },
+  ]);
+});
+
+test('a double tap on Resolve closes one report', async ({ page, server }) => {
+  const admin = await createAdmin(server);
+  for (const name of ['Ben', 'Bea']) {
+    const { id } = await server.createMember(name);
+    await sendReport(admin, { kind: 'member', memberId: id });
+  }
+  await openAsMember(page, admin, '/admin');
+  const buttons = page.getByRole('button', { name: 'Resolve', exact: true });
+
+  await doubleTap(buttons.first());
+
+  await expect(buttons).toHaveCount(1);
+  await page.getByRole('radio', { name: 'Resolved' }).click();
+  await expect(page.getByRole('button', { name: 'Reopen' })).toHaveCount(1);
 });
 
 test('an admin reads feedback, whose markup stays text', async ({
@@ -88,7 +128,8 @@ test('an admin merges two books, and a note survives', async ({
 }) => {
   const ada = await server.createMember('Ada');
   await addBook(ada, 'Salzwiesen', 'shelf', { note: 'Read on the ferry.' });
-  await createReader(server, 'Ben', ['The Salt Meadows']);
+  const ben = await server.createMember('Ben');
+  const { bookId } = await addBook(ben, 'The Salt Meadows');
   await openAsMember(page, await createAdmin(server), '/admin');
 
   await openTab(page, 'Books');
@@ -100,7 +141,7 @@ test('an admin merges two books, and a note survives', async ({
 
   await expect(page.getByText('The books are merged.')).toBeVisible();
   expect((await fetchWheel(ada)).shelf).toMatchObject([
-    { book: { title: 'The Salt Meadows' }, note: 'Read on the ferry.' },
+    { book: { id: bookId, title: 'Salzwiesen' }, note: 'Read on the ferry.' },
   ]);
 });
 

@@ -23,6 +23,12 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
 const reportTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('member'), memberId: idSchema }),
   z.object({ kind: z.literal('message'), messageId: idSchema }),
+  z.object({
+    kind: z.enum(['note', 'review']),
+    memberId: idSchema,
+    bookId: idSchema,
+  }),
+  z.object({ kind: z.literal('title'), bookId: idSchema }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
@@ -40,18 +46,37 @@ export const reportInputSchema = reportFormSchema.extend({
 });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
-export type ReportSubject = 'member' | 'roomMessage' | 'directMessage';
+export type ReportSubject =
+  | 'member'
+  | 'roomMessage'
+  | 'groupMessage'
+  | 'directMessage'
+  | 'note'
+  | 'review'
+  | 'title';
 
 /** A report as an admin sees it. A deleted member is null. */
 export interface Report extends ReportForm {
   id: number;
   subject: ReportSubject;
   reportedText: string;
+  /** The book of the room, group, note or review. */
+  bookTitle: string | null;
   reporterName: string | null;
   reportedMember: (MemberSummary & { isSuspended: boolean }) | null;
-  /** False once the message is deleted, and for a report on a member. */
+  /** False once the message is deleted, and for any other subject. */
   canRemoveMessage: boolean;
+  /** Null if the report has no note, review or title that can be hidden. */
+  isTextHidden: boolean | null;
   isResolved: boolean;
+  /** ISO timestamp. */
+  createdAt: string;
+}
+
+export interface ReportedMemberMessage {
+  id: string;
+  bookTitle: string;
+  body: string;
   /** ISO timestamp. */
   createdAt: string;
 }

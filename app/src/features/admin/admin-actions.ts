@@ -1,6 +1,5 @@
-import type { StoredBook } from '@book-lovers/core/books/book';
+import type { Report } from '@book-lovers/core/moderation/report';
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
-import { LONG_RUNNING_CALL } from '../../data/api/api-client';
 import type { ConfirmableAction } from '../people/safety/confirm-action-sheet';
 
 export function createRemoveMessageAction(reportId: number): ConfirmableAction {
@@ -12,6 +11,46 @@ export function createRemoveMessageAction(reportId: number): ConfirmableAction {
     successMessage: 'The message is removed.',
     sendRequest: (api) =>
       api.moderation.removeReportedMessage.mutate({ reportId }),
+  };
+}
+
+export function createHideTextAction({
+  id,
+  subject,
+}: Report): ConfirmableAction {
+  return {
+    title: `Hide this ${subject}?`,
+    message:
+      subject === 'title'
+        ? 'Members will see “Hidden title” instead. Those who have the book keep their own wording, and are told.'
+        : "Its author keeps it and is told, but can't show the same text again.",
+    confirmLabel: 'Hide',
+    successMessage: `The ${subject} is hidden.`,
+    sendRequest: (api) =>
+      api.moderation.setReportedTextHidden.mutate({
+        reportId: id,
+        isHidden: true,
+      }),
+  };
+}
+
+export function createAllowTextAction({
+  id,
+  subject,
+}: Report): ConfirmableAction {
+  return {
+    title: `Allow this ${subject}?`,
+    message:
+      subject === 'title'
+        ? 'Members will see it again.'
+        : 'Its author can choose to show it again.',
+    confirmLabel: 'Allow',
+    successMessage: `The ${subject} is allowed.`,
+    sendRequest: (api) =>
+      api.moderation.setReportedTextHidden.mutate({
+        reportId: id,
+        isHidden: false,
+      }),
   };
 }
 
@@ -36,35 +75,5 @@ export function createRestoreAction(member: MemberSummary): ConfirmableAction {
     successMessage: `${member.displayName} is restored.`,
     sendRequest: (api) =>
       api.moderation.restoreMember.mutate({ memberId: member.id }),
-  };
-}
-
-export function createMergeAction(
-  source: StoredBook,
-  target: StoredBook,
-): ConfirmableAction {
-  return {
-    title: 'Merge these books?',
-    message: `Everyone who has “${source.title}” will have “${target.title}” instead, and the two rooms become one. This can't be undone.`,
-    confirmLabel: 'Merge',
-    successMessage: 'The books are merged.',
-    sendRequest: (api) =>
-      api.moderation.mergeBooks.mutate(
-        { sourceBookId: source.id, targetBookId: target.id },
-        LONG_RUNNING_CALL,
-      ),
-  };
-}
-
-export function createDetachIsbnAction(
-  isbn13: string,
-  book: StoredBook,
-): ConfirmableAction {
-  return {
-    title: 'Detach this ISBN?',
-    message: `${isbn13} will no longer find “${book.title}”. Nobody's wheel changes.`,
-    confirmLabel: 'Detach',
-    successMessage: 'The ISBN is detached.',
-    sendRequest: (api) => api.moderation.detachIsbn.mutate({ isbn13 }),
   };
 }

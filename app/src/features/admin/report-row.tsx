@@ -5,8 +5,12 @@ import {
   type ReportSubject,
 } from '@book-lovers/core/moderation/report';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { getErrorMessage } from '../../data/api/api-error';
+import { useTRPC } from '../../state/connection/trpc';
+import { useShowToast } from '../../ui/overlays/toast';
 import { Avatar } from '../../ui/controls/avatar';
 import { Button } from '../../ui/controls/button';
 import { ListRow } from '../../ui/controls/list-row';
@@ -20,16 +24,23 @@ import {
 import { Touchable } from '../../ui/controls/touchable';
 import type { ConfirmableAction } from '../people/safety/confirm-action-sheet';
 import {
+  createAllowTextAction,
+  createHideTextAction,
   createRemoveMessageAction,
   createRestoreAction,
   createSuspendAction,
 } from './admin-actions';
 import { formatTimestamp } from './format-timestamp';
+import { RoomMessagesSheet } from './room-messages-sheet';
 
 const SUBJECT_LABELS: Record<ReportSubject, string> = {
   member: 'Name and bio',
   roomMessage: 'Room message',
+  groupMessage: 'Group message',
   directMessage: 'Direct message',
+  note: 'Note',
+  review: 'Review',
+  title: 'Title and author',
 };
 
 const useStyles = createStylesHook((colors) => ({
@@ -57,18 +68,21 @@ const useStyles = createStylesHook((colors) => ({
 interface ReportRowProps {
   report: Report;
   onAction: (action: ConfirmableAction) => void;
-  onToggleResolved: () => void;
 }
 
 function formatSubject({
   subject,
+  bookTitle,
   canRemoveMessage,
+  isTextHidden,
   reportedMember,
 }: Report): string {
-  const isMessageGone = subject !== 'member' && !canRemoveMessage;
+  const isMessageGone = subject.endsWith('Message') && !canRemoveMessage;
   return [
     SUBJECT_LABELS[subject],
+    bookTitle,
     isMessageGone && 'removed',
+    isTextHidden && 'hidden',
     reportedMember?.isSuspended && 'member suspended',
   ]
     .filter(Boolean)
@@ -79,11 +93,13 @@ function ReportedAuthor({ report }: { report: Report }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const member = report.reportedMember;
+  const fallbackName =
+    report.subject === 'title' ? 'A member-made book' : FORMER_MEMBER_NAME;
   const content = (
     <>
       <Avatar member={member} size={40} />
       <View style={styles.names}>
-        <Text variant="name">{member?.displayName ?? FORMER_MEMBER_NAME}</Text>
+        <Text variant="name">{member?.displayName ?? fallbackName}</Text>
         <Text variant="caption" color="textMuted">
           {formatSubject(report)}
         </Text>
@@ -107,11 +123,51 @@ function ReportedAuthor({ report }: { report: Report }): ReactNode {
   );
 }
 
-function ReportActions({
-  report,
-  onAction,
-  onToggleResolved,
-}: ReportRowProps): ReactNode {
+function ResolveButton({ report }: { report: Report }): ReactNode {
+  const trpc = useTRPC();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+  const mutation = useMutation(
+    trpc.moderation.setReportResolved.mutationOptions({
+      onError: (error) => showToast({ message: getErrorMessage(error) }),
+      onSettled: () =>
+        queryClient.invalidateQueries(trpc.moderation.listReports.pathFilter()),
+    }),
+  );
+  return (
+    <Button
+      label={report.isResolved ? 'Reopen' : 'Resolve'}
+      variant="secondary"
+      isCompact
+      isDisabled={mutation.isPending}
+      onPress={() =>
+        mutation.mutate({ reportId: report.id, isResolved: !report.isResolved })
+      }
+    />
+  );
+}
+
+function RoomMessagesButton({ reportId }: { reportId: number }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Their room messages"
+        variant="plain"
+        isCompact
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <RoomMessagesSheet
+          reportId={reportId}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ReportActions({ report, onAction }: ReportRowProps): ReactNode {
   const styles = useStyles();
   const member = report.reportedMember;
   return (
@@ -122,6 +178,22 @@ function ReportActions({
           variant="danger"
           isCompact
           onPress={() => onAction(createRemoveMessageAction(report.id))}
+        />
+      )}
+      {report.isTextHidden === false && (
+        <Button
+          label={`Hide ${report.subject}`}
+          variant="danger"
+          isCompact
+          onPress={() => onAction(createHideTextAction(report))}
+        />
+      )}
+      {report.isTextHidden && (
+        <Button
+          label={`Allow ${report.subject}`}
+          variant="secondary"
+          isCompact
+          onPress={() => onAction(createAllowTextAction(report))}
         />
       )}
       {member?.isSuspended === false && (
@@ -142,12 +214,10 @@ function ReportActions({
           onPress={() => onAction(createRestoreAction(member))}
         />
       )}
-      <Button
-        label={report.isResolved ? 'Reopen' : 'Resolve'}
-        variant="secondary"
-        isCompact
-        onPress={onToggleResolved}
-      />
+      <ResolveButton report={report} />
+      {member && !report.isResolved && (
+        <RoomMessagesButton reportId={report.id} />
+      )}
     </View>
   );
 }

@@ -1,17 +1,10 @@
-import type { Report } from '@book-lovers/core/moderation/report';
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../data/api/api-error';
 import { EmptyState } from '../../ui/layout/empty-state';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme';
-import { useShowToast } from '../../ui/overlays/toast';
 import { useTRPC } from '../../state/connection/trpc';
 import { PagedList } from '../../components/paged-list';
 import {
@@ -40,24 +33,8 @@ const styles = StyleSheet.create({
   filter: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });
 
-function useToggleResolved(): (report: Report) => void {
-  const trpc = useTRPC();
-  const queryClient = useQueryClient();
-  const showToast = useShowToast();
-  const { mutate } = useMutation(
-    trpc.moderation.setReportResolved.mutationOptions({
-      onSuccess: () =>
-        queryClient.invalidateQueries(trpc.moderation.listReports.pathFilter()),
-      onError: (error) => showToast({ message: getErrorMessage(error) }),
-    }),
-  );
-  return (report) =>
-    mutate({ reportId: report.id, isResolved: !report.isResolved });
-}
-
 export function ReportsSection(): ReactNode {
   const trpc = useTRPC();
-  const toggleResolved = useToggleResolved();
   const [status, setStatus] = useState<'open' | 'resolved'>('open');
   const [action, setAction] = useState<ConfirmableAction | null>(null);
   const query = useInfiniteQuery(
@@ -82,11 +59,7 @@ export function ReportsSection(): ReactNode {
         query={query}
         getKey={(report) => String(report.id)}
         renderItem={(report) => (
-          <ReportRow
-            report={report}
-            onAction={setAction}
-            onToggleResolved={() => toggleResolved(report)}
-          />
+          <ReportRow report={report} onAction={setAction} />
         )}
         emptyState={<EmptyState icon={Flag} {...EMPTY_STATES[status]} />}
       />

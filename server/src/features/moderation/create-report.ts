@@ -1,16 +1,15 @@
 import type {
+  ReportForm,
   ReportInput,
-  ReportSubject,
-  ReportTarget,
 } from '@book-lovers/core/moderation/report';
 import { TRPCError } from '@trpc/server';
 import { millisecondsInDay } from 'date-fns/constants';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
-import type { Database } from '../../platform/database/database';
+import type { DatabaseTransaction } from '../../platform/database/database';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limits';
-import { findVisibleMessage } from '../chat/messages/read-messages';
-import { getNamedMember } from '../access/visibility';
-import { notifyAdmins } from './report-mail';
+import { readEvidence, type Evidence, type Reporter } from './read-evidence';
+import { enqueueReportMails, startReportMails } from './report-mail';
 
 const REPORT_LIMIT: RateLimit = {
   name: 'report',
@@ -19,72 +18,79 @@ const REPORT_LIMIT: RateLimit = {
   message: "You've sent a lot of reports today. Please try again tomorrow.",
 };
 
-interface Evidence {
-  subject: ReportSubject;
-  authorId: string | null;
-  messageId: string | null;
-  text: string;
+interface NewReport extends ReportForm {
+  reporterId: string;
+  evidence: Evidence;
+  now: Date;
 }
 
-async function readEvidence(
-  database: Database,
-  reporterId: string,
-  target: ReportTarget,
-): Promise<Evidence> {
-  if (target.kind === 'member') {
-    const member = await getNamedMember(database, target.memberId);
-    return {
-      subject: 'member',
-      authorId: member.id,
-      messageId: null,
-      text: [member.displayName, member.bio].filter(Boolean).join('\n'),
-    };
+/**
+ * Returns the report's id. Repeating an open report only appends new details
+ * to it, and admins are mailed only for the first open report on a target.
+ */
+async function saveReport(
+  transaction: DatabaseTransaction,
+  { reporterId, evidence, reason, details, now }: NewReport,
+): Promise<number> {
+  await sql`
+    select pg_advisory_xact_lock(hashtextextended(${`report:${reporterId}`}, 0))
+  `.execute(transaction);
+  const openReports = await transaction
+    .selectFrom('report')
+    .select(['id', 'reporter_id', 'details'])
+    .where((builder) => builder.and(evidence))
+    .where('resolved_at', 'is', null)
+    .execute();
+
+  const ownReport = openReports.find(
+    (report) => report.reporter_id === reporterId,
+  );
+  if (ownReport) {
+    if (!ownReport.details.includes(details)) {
+      await transaction
+        .updateTable('report')
+        .set({ details: `${ownReport.details}\n\n${details}`.trim() })
+        .where('id', '=', ownReport.id)
+        .execute();
+    }
+    return ownReport.id;
   }
 
-  const message = await findVisibleMessage(
-    database,
-    reporterId,
-    target.messageId,
-  );
-  if (!message) {
-    throw new TRPCError({
-      code: 'NOT_FOUND',
-      message: "This message isn't available.",
-    });
+  const { id } = await transaction
+    .insertInto('report')
+    .values({
+      ...evidence,
+      reporter_id: reporterId,
+      reason,
+      details,
+      created_at: now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  if (openReports.length === 0) {
+    await enqueueReportMails(transaction, id, now);
   }
-  return {
-    subject: message.channel.kind === 'room' ? 'roomMessage' : 'directMessage',
-    authorId: message.author?.id ?? null,
-    messageId: message.id,
-    text: message.body,
-  };
+  return id;
 }
 
 export async function createReport(
   context: ServerContext,
-  reporterId: string,
-  { target, reason, details }: ReportInput,
+  reporter: Reporter,
+  { target, ...form }: ReportInput,
 ): Promise<void> {
-  const evidence = await readEvidence(context.database, reporterId, target);
-  if (evidence.authorId === reporterId) {
+  const { database, clock } = context;
+  const reporterId = reporter.memberId;
+  const evidence = await readEvidence(database, reporter, target);
+  if (evidence.reported_id === reporterId) {
     throw new TRPCError({
       code: 'BAD_REQUEST',
       message: "You can't report yourself.",
     });
   }
   await consumeRateLimit(context, REPORT_LIMIT, reporterId);
-  await context.database
-    .insertInto('report')
-    .values({
-      reporter_id: reporterId,
-      reported_id: evidence.authorId,
-      subject: evidence.subject,
-      message_id: evidence.messageId,
-      reported_text: evidence.text,
-      reason,
-      details,
-      created_at: context.clock.now(),
-    })
-    .execute();
-  await notifyAdmins(context, reason);
+  const report = { ...form, reporterId, evidence, now: clock.now() };
+  const reportId = await database
+    .transaction()
+    .execute((transaction) => saveReport(transaction, report));
+  await startReportMails(context, reportId);
 }

@@ -32,11 +32,15 @@ async function postMessage(author: MemberClient, channel: Channel) {
   return { kind: 'message' as const, messageId: id };
 }
 
-function sendReport(reporter: MemberClient, target: ReportTarget) {
+function sendReport(
+  reporter: MemberClient,
+  target: ReportTarget,
+  details = 'Third time today.',
+) {
   return reporter.api.moderation.createReport.mutate({
     target,
     reason: 'spam',
-    details: 'Third time today.',
+    details,
   });
 }
 
@@ -99,7 +103,7 @@ test('a report keeps the text of a message that its author deletes', async () =>
 
 test('a direct message stays reportable after its author blocks the recipient', async () => {
   const { admin, ada, ben } = await createClub();
-  const target = await postMessage(ben, { kind: 'thread', id: ada.id });
+  const target = await postMessage(ben, { kind: 'conversation', id: ada.id });
   await blockMember(ben, ada);
 
   await sendReport(ada, target);
@@ -111,11 +115,75 @@ test('a direct message stays reportable after its author blocks the recipient', 
 
 test("even an admin cannot report a message in others' thread", async () => {
   const { admin, ada, ben } = await createClub();
-  const target = await postMessage(ben, { kind: 'thread', id: ada.id });
+  const target = await postMessage(ben, { kind: 'conversation', id: ada.id });
 
   await expect(sendReport(admin, target)).rejects.toThrow(
     "This message isn't available.",
   );
+});
+
+test('a report on a room message names the room', async () => {
+  const { admin, ada, ben, room } = await createClub();
+
+  await sendReport(ada, await postMessage(ben, room));
+
+  expect(await fetchReports(admin)).toMatchObject([{ bookTitle: 'Dune' }]);
+});
+
+test('a report that is sent twice at once is listed once', async () => {
+  const { admin, ada, ben, room } = await createClub();
+  const target = await postMessage(ben, room);
+
+  await Promise.all([sendReport(ada, target), sendReport(ada, target)]);
+
+  expect(await fetchReports(admin)).toMatchObject([
+    { details: 'Third time today.' },
+  ]);
+});
+
+test('a repeated report adds its new details to the first', async () => {
+  const { admin, ada, ben } = await createClub();
+  await reportMember(ada, ben);
+
+  await sendReport(ada, { kind: 'member', memberId: ben.id }, 'And again.');
+
+  expect(await fetchReports(admin)).toMatchObject([
+    { details: 'Third time today.\n\nAnd again.' },
+  ]);
+});
+
+test("a second member's report on the same target sends no second mail", async () => {
+  const { server, admin, ada, ben } = await createClub();
+  await reportMember(ada, ben);
+
+  await reportMember(admin, ben);
+
+  expect(server.mailer.sentMails).toHaveLength(1);
+});
+
+test('a report shows an admin the room messages of a member who blocks them, and no private ones', async () => {
+  const { admin, ada, ben, room } = await createClub();
+  await sendMessage(ben, { kind: 'conversation', id: ada.id }, 'Between us');
+  await sendReport(ada, await postMessage(ben, room));
+  await blockMember(ben, admin);
+
+  const messages = await admin.api.moderation.listReportedMemberMessages.query({
+    reportId: 1,
+  });
+
+  expect(messages).toMatchObject([{ bookTitle: 'Dune', body: 'Buy my pills' }]);
+});
+
+test('a report opens the wheel of a member who blocks the admin', async () => {
+  const { admin, ada, ben } = await createClub();
+  await reportMember(ada, ben);
+  await blockMember(ben, admin);
+
+  const wheel = await admin.api.people.getMemberWheel.query({
+    memberId: ben.id,
+  });
+
+  expect(JSON.stringify(wheel)).toContain('Dune');
 });
 
 test('a member cannot report themselves', async () => {
@@ -138,7 +206,10 @@ test("a member's 21st report in a day is refused", async () => {
 test('admins get a mail that does not quote the message', async () => {
   const { server, admin, ada, ben } = await createClub();
 
-  await sendReport(ada, await postMessage(ben, { kind: 'thread', id: ada.id }));
+  await sendReport(
+    ada,
+    await postMessage(ben, { kind: 'conversation', id: ada.id }),
+  );
 
   expect(server.mailer.sentMails).toEqual([
     {
@@ -197,7 +268,9 @@ test('a report outlives both accounts and loses their ids', async () => {
 
 test('pruning deletes only the reports resolved at least 90 days ago', async () => {
   const { server, admin, ada, ben } = await createClub();
-  await Promise.all(Array.from({ length: 3 }, () => reportMember(ada, ben)));
+  await reportMember(ada, ben);
+  await reportMember(ben, ada);
+  await reportMember(admin, ben);
   await resolveReport(admin, 1);
   server.clock.advanceTime(2 * millisecondsInDay);
   await resolveReport(admin, 2);

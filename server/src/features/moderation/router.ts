@@ -6,13 +6,15 @@ import { TRPCError } from '@trpc/server';
 import { z } from 'zod';
 import { createRouter } from '../../platform/http/trpc';
 import { adminProcedure, memberProcedure } from '../auth/procedures';
-import { detachIsbn } from '../books/merge-books';
+import { detachIsbn } from '../books/isbns';
 import { adminCursorSchema } from './admin-page';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { createReport } from './create-report';
+import { setReportedTextHidden } from './hide-text';
 import { listFeedback } from './list-feedback';
 import { mergeBooks } from './merge-books';
 import {
+  listReportedMemberMessages,
   listReports,
   removeReportedMessage,
   setReportResolved,
@@ -49,7 +51,13 @@ export const moderationRouter = createRouter({
 
   createReport: memberProcedure
     .input(reportInputSchema)
-    .mutation(({ ctx, input }) => createReport(ctx, ctx.memberId, input)),
+    .mutation(({ ctx, input }) =>
+      createReport(
+        ctx,
+        { memberId: ctx.memberId, isAdmin: ctx.isAdmin },
+        input,
+      ),
+    ),
 
   listReports: adminProcedure
     .input(z.object({ isResolved: z.boolean(), cursor: adminCursorSchema }))
@@ -59,6 +67,18 @@ export const moderationRouter = createRouter({
     .input(z.object({ reportId: z.int() }))
     .mutation(({ ctx, input }) =>
       removeReportedMessage(ctx.database, input.reportId),
+    ),
+
+  listReportedMemberMessages: adminProcedure
+    .input(z.object({ reportId: z.int() }))
+    .query(({ ctx, input }) =>
+      listReportedMemberMessages(ctx.database, input.reportId),
+    ),
+
+  setReportedTextHidden: adminProcedure
+    .input(z.object({ reportId: z.int(), isHidden: z.boolean() }))
+    .mutation(({ ctx, input }) =>
+      setReportedTextHidden(ctx, input.reportId, input.isHidden),
     ),
 
   setReportResolved: adminProcedure

@@ -9,9 +9,10 @@ import { startIsolatedServer } from '../../../../test/support/test-server';
 async function createSuspendedMember() {
   const server = await startIsolatedServer();
   const admin = await createAdmin(server);
+  const ada = await createReader(server, 'Ada', ['Emma']);
   const ben = await createReader(server, 'Ben', ['Emma']);
   await admin.api.moderation.suspendMember.mutate({ memberId: ben.id });
-  return { server, admin, ben };
+  return { admin, ada, ben };
 }
 
 test('a suspended member is listed for admins', async () => {
@@ -23,8 +24,7 @@ test('a suspended member is listed for admins', async () => {
 });
 
 test('a restored member is visible again', async () => {
-  const { server, admin, ben } = await createSuspendedMember();
-  const ada = await createReader(server, 'Ada', ['Emma']);
+  const { admin, ada, ben } = await createSuspendedMember();
 
   await admin.api.moderation.restoreMember.mutate({ memberId: ben.id });
 
@@ -48,8 +48,7 @@ test('an admin cannot be suspended', async () => {
 });
 
 test('a member who is not an admin cannot lift a suspension', async () => {
-  const { server, ben } = await createSuspendedMember();
-  const ada = await server.createMember('Ada');
+  const { ada, ben } = await createSuspendedMember();
 
   await expect(
     ada.api.moderation.restoreMember.mutate({ memberId: ben.id }),

@@ -4,6 +4,7 @@ import type { NotNull } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
 import { getNamedMember } from '../access/visibility';
+import { refreshMemberBooks } from '../books/shared-wording';
 
 /** Hides the member and ends their sessions, which also closes their sockets. */
 export function suspendMember(
@@ -29,6 +30,7 @@ export function suspendMember(
       .deleteFrom('session')
       .where('member_id', '=', memberId)
       .execute();
+    await refreshMemberBooks(transaction, memberId);
   });
 }
 
@@ -37,11 +39,14 @@ export async function restoreMember(
   memberId: string,
 ): Promise<void> {
   await getNamedMember(database, memberId);
-  await database
-    .updateTable('member')
-    .set({ suspended_at: null })
-    .where('id', '=', memberId)
-    .execute();
+  await database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('member')
+      .set({ suspended_at: null })
+      .where('id', '=', memberId)
+      .execute();
+    await refreshMemberBooks(transaction, memberId);
+  });
 }
 
 export function listSuspendedMembers(

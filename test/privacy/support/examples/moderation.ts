@@ -15,6 +15,7 @@ export function createModerationExamples({
     },
     'moderation.detachIsbn': { isbn13 },
     'moderation.listFeedback': { cursor: 1 },
+    'moderation.listReportedMemberMessages': { reportId: 1 },
     'moderation.listReports': { isResolved: false, cursor: 1 },
     'moderation.listSuspendedMembers': {},
     'moderation.mergeBooks': {
@@ -24,6 +25,7 @@ export function createModerationExamples({
     'moderation.removeReportedMessage': { reportId: 1 },
     'moderation.restoreMember': { memberId },
     'moderation.setReportResolved': { reportId: 1, isResolved: true },
+    'moderation.setReportedTextHidden': { reportId: 1, isHidden: true },
     'moderation.suspendMember': { memberId },
     'moderation.blockMember': { memberId },
     'moderation.listBlockedMembers': {},

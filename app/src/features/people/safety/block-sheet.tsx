@@ -17,7 +17,7 @@ export function BlockSheet({
       action={{
         title: `Block ${member.displayName}?`,
         message:
-          "You won't see each other in People, on wheels or in rooms, and neither of you can message the other. We won't tell them. You can undo this in Profile.",
+          "You won't see each other in People, on wheels or in rooms, and neither of you can message or follow the other. We won't tell them. You can undo this in Profile.",
         confirmLabel: 'Block',
         successMessage: `${member.displayName} is blocked.`,
         sendRequest: (api) =>

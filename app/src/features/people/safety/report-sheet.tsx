@@ -22,6 +22,11 @@ const EXPLANATIONS: Record<ReportTarget['kind'], string> = {
     "The admins get a copy of the name and bio. The member won't learn who reported them.",
   message:
     "The admins get a copy of this one message. Its author won't learn who reported it.",
+  note: "The admins get a copy of this note. Its author won't learn who reported it.",
+  review:
+    "The admins get a copy of this review. Its author won't learn who reported it.",
+  title:
+    'A member typed this title and author. The admins get a copy, and nobody else learns who reported it.',
 };
 
 interface ReportSheetProps {
