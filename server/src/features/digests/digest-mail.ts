@@ -1,3 +1,5 @@
+import type { ActivityLine } from '@book-lovers/core/activity/activity-line';
+import { describeLine } from '@book-lovers/core/activity/describe-line';
 import { formatCount, formatNumber } from '@book-lovers/core/text/format-count';
 import type { Mail } from '../../platform/mail/mailer';
 import { html, type SafeHtml } from '../../platform/mail/html';
@@ -6,7 +8,8 @@ import type { Recipient } from './recipients';
 import type { ReaderNews, ShelfNews } from './shelf-news';
 import { buildUnsubscribeUrl } from './unsubscribe-routes';
 
-interface Digest extends ShelfNews {
+export interface Digest extends ShelfNews {
+  highlights: ActivityLine[];
   unreadMessageCount: number;
 }
 
@@ -20,8 +23,18 @@ interface DigestContent {
   unsubscribeUrl: string;
 }
 
+function quoteTitle(title: string): string {
+  return `“${title.replace(/\s+/g, ' ')}”`;
+}
+
+function describeHighlight(line: ActivityLine): string {
+  return describeLine(line)
+    .map(({ text, role }) => (role === 'title' ? quoteTitle(text) : text))
+    .join('');
+}
+
 function describeBooks({ titles, bookCount }: ReaderNews): string {
-  const items = titles.map((title) => `“${title.replace(/\s+/g, ' ')}”`);
+  const items = titles.map(quoteTitle);
   if (bookCount > titles.length) {
     items.push(`${formatNumber(bookCount - titles.length)} more of your books`);
   }
@@ -36,7 +49,9 @@ function describeUnreadMessages({ unreadMessageCount }: Digest): string {
 function buildSubject(digest: Digest): string {
   switch (digest.readerCount) {
     case 0:
-      return describeUnreadMessages(digest);
+      return digest.unreadMessageCount > 0
+        ? describeUnreadMessages(digest)
+        : 'News from other readers';
     case 1:
       return 'Someone shares your taste in books';
     default:
@@ -50,6 +65,7 @@ function buildParagraphs(digest: Digest): string[] {
   if (omittedCount > 0) {
     paragraphs.push(`And ${formatCount(omittedCount, 'more reader')}.`);
   }
+  paragraphs.push(...digest.highlights.map(describeHighlight));
   if (digest.readerCount > 0 && digest.unreadMessageCount > 0) {
     paragraphs.push(`${describeUnreadMessages(digest)}.`);
   }
@@ -109,7 +125,8 @@ export function buildDigestMail(
     })),
     paragraphs: buildParagraphs(digest),
     footnote: `You switched on this ${recipient.frequency} digest in Profile.`,
-    appUrl: publicUrl,
+    appUrl:
+      digest.highlights.length > 0 ? `${publicUrl}/people/activity` : publicUrl,
     unsubscribeUrl: buildUnsubscribeUrl(publicUrl, recipient.unsubscribeToken),
   };
   return {

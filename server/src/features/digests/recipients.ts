@@ -1,9 +1,15 @@
 import type { DigestFrequency } from '@book-lovers/core/members/digest-preferences';
-import { sql, type RawBuilder } from 'kysely';
-import type {
-  Database,
-  DatabaseTransaction,
-} from '../../platform/database/database';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { sql, type RawBuilder, type Updateable } from 'kysely';
+import type { Database } from '../../platform/database/database';
+import type { DigestTables } from '../../platform/database/tables/digests';
+
+/** Longer than any SMTP timeout, and shorter than the interval between runs. */
+const LEASE_MINUTES = 10;
+
+/** The wait after each consecutive permanent refusal. The next one unsubscribes. */
+const REFUSAL_BACKOFF_DAYS = [0, 1, 7, 14];
 
 /** The shelf events that a recipient must not receive again. */
 export interface DeliveryCursor {
@@ -19,6 +25,7 @@ export interface Recipient extends DeliveryCursor {
   frequency: DigestFrequency;
   unsubscribeToken: string;
   lastSentAt: Date | null;
+  failureCount: number;
 }
 
 interface DueCriteria {
@@ -28,7 +35,9 @@ interface DueCriteria {
 
 function isDue({ now, ignoreSchedule }: DueCriteria): RawBuilder<boolean> {
   return sql<boolean>`(
-    digest_enabled and suspended_at is null and (
+    digest_enabled and suspended_at is null
+    and (next_attempt_at is null or next_attempt_at <= ${now})
+    and (
       ${ignoreSchedule} or last_sent_at is null
       or ${now} - last_sent_at >= case digest_freq
         when 'daily' then interval '1 day'
@@ -51,16 +60,23 @@ export async function listDueRecipientIds(
   return rows.map((row) => row.member_id);
 }
 
-/** Locks a recipient who is still due, unless another worker holds the lock. */
+/**
+ * Leases a recipient who is still due. Unlike a row lock, a lease excludes
+ * other workers without holding a connection while SMTP is slow.
+ */
 export function claimRecipient(
-  transaction: DatabaseTransaction,
+  database: Database,
   memberId: string,
   criteria: DueCriteria,
 ): Promise<Recipient | undefined> {
-  return transaction
-    .selectFrom('digest_recipient')
-    .innerJoin('member', 'member.id', 'member_id')
-    .select([
+  return database
+    .updateTable('digest_recipient')
+    .from('member')
+    .set({ next_attempt_at: addMinutes(criteria.now, LEASE_MINUTES) })
+    .whereRef('member.id', '=', 'member_id')
+    .where('member_id', '=', memberId)
+    .where(isDue(criteria))
+    .returning([
       'member_id as memberId',
       'email',
       'digest_freq as frequency',
@@ -68,27 +84,54 @@ export function claimRecipient(
       'last_sent_at as lastSentAt',
       'cursor_at as cursorAt',
       'delivered_event_ids as deliveredEventIds',
+      'failure_count as failureCount',
     ])
-    .where('member_id', '=', memberId)
-    .where(isDue(criteria))
-    .forUpdate('digest_recipient')
-    .skipLocked()
     .executeTakeFirst();
 }
 
-export async function recordDelivery(
-  transaction: DatabaseTransaction,
+/** Ends the lease, and applies `changes` in the same statement. */
+export async function releaseRecipient(
+  database: Database,
+  memberId: string,
+  changes: Updateable<DigestTables['digest_recipient']> = {},
+): Promise<void> {
+  await database
+    .updateTable('digest_recipient')
+    .set({ next_attempt_at: null, ...changes })
+    .where('member_id', '=', memberId)
+    .execute();
+}
+
+export function recordDelivery(
+  database: Database,
   memberId: string,
   { cursorAt, deliveredEventIds }: DeliveryCursor,
   sentAt: Date,
 ): Promise<void> {
-  await transaction
-    .updateTable('digest_recipient')
-    .set({
-      cursor_at: cursorAt,
-      delivered_event_ids: deliveredEventIds,
-      last_sent_at: sentAt,
-    })
-    .where('member_id', '=', memberId)
+  return releaseRecipient(database, memberId, {
+    cursor_at: cursorAt,
+    delivered_event_ids: deliveredEventIds,
+    last_sent_at: sentAt,
+    failure_count: 0,
+  });
+}
+
+export async function recordPermanentRefusal(
+  database: Database,
+  { memberId, failureCount }: Recipient,
+  now: Date,
+): Promise<void> {
+  const backoffDays = REFUSAL_BACKOFF_DAYS[failureCount];
+  if (backoffDays !== undefined) {
+    return releaseRecipient(database, memberId, {
+      next_attempt_at: addDays(now, backoffDays),
+      failure_count: failureCount + 1,
+    });
+  }
+  await database
+    .updateTable('member')
+    .set({ digest_enabled: false })
+    .where('id', '=', memberId)
     .execute();
+  await releaseRecipient(database, memberId, { failure_count: 0 });
 }

@@ -95,6 +95,22 @@ describe('refusals', () => {
     expect(listNews(subscriber)).toEqual([['Ada shelved “Emma”.']]);
   });
 
+  test('an address that keeps answering 550 is tried five times and unsubscribed', async () => {
+    const subscriber = await createSubscriber(['Emma']);
+    await createReader('Ada', ['Emma']);
+    smtp.refusedAddresses.add(subscriber.email);
+
+    let attemptCount = 0;
+    for (let day = 0; day < 40; day++) {
+      attemptCount += (await sendDigests()).failedCount;
+      server.clock.advanceTime(millisecondsInDay);
+    }
+
+    const { digest } = await subscriber.api.members.getCurrentMember.query();
+    expect(attemptCount).toBe(5);
+    expect(digest.isEnabled).toBe(false);
+  });
+
   test('one refusal does not stop the other mails', async () => {
     const refusedSubscriber = await createSubscriber(['Emma']);
     smtp.refusedAddresses.add(refusedSubscriber.email);
@@ -130,6 +146,16 @@ describe('concurrency', () => {
     await finishRun();
 
     expect(listNews(subscriber)).toEqual([['Ada shelved “Emma”.']]);
+  });
+
+  test('a slow SMTP server does not block deleting the account', async () => {
+    const { subscriber, finishRun } = await startPausedRun();
+
+    await subscriber.api.members.deleteAccount.mutate({
+      shouldEraseRoomMessages: false,
+    });
+
+    expect(await finishRun()).toEqual({ sentCount: 1, failedCount: 0 });
   });
 
   test("a slow SMTP server does not block the recipient's wheel", async () => {

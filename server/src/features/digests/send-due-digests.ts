@@ -1,17 +1,21 @@
 import PQueue from 'p-queue';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
+import { isRecipientRefusal } from '../../platform/mail/mailer';
 import { countUnreadDirectMessages } from '../chat/conversations/inbox';
-import { buildDigestMail } from './digest-mail';
+import { buildDigestMail, type Digest } from './digest-mail';
+import { collectHighlights } from './highlights';
 import {
   claimRecipient,
   listDueRecipientIds,
   recordDelivery,
+  recordPermanentRefusal,
+  releaseRecipient,
+  type DeliveryCursor,
   type Recipient,
 } from './recipients';
 import { collectShelfNews } from './shelf-news';
 
-/** Each delivery holds a pooled database connection until SMTP answers. */
 const DELIVERY_CONCURRENCY = 4;
 
 interface DigestRunOptions {
@@ -35,45 +39,65 @@ async function hasUnreportedMessages(
   return (await countUnreadDirectMessages(database, memberId, sentAfter)) > 0;
 }
 
+/** Returns null if the recipient has no news. */
+async function collectDigest(
+  database: Database,
+  recipient: Recipient,
+  now: Date,
+): Promise<{ digest: Digest; nextCursor: DeliveryCursor } | null> {
+  const { news, nextCursor } = await collectShelfNews(database, recipient, now);
+  const highlights = await collectHighlights(database, recipient, news, now);
+  const hasNews =
+    news.readerCount > 0 ||
+    highlights.length > 0 ||
+    (await hasUnreportedMessages(database, recipient));
+  if (!hasNews) {
+    return null;
+  }
+  const unreadMessageCount = await countUnreadDirectMessages(
+    database,
+    recipient.memberId,
+  );
+  return { digest: { ...news, highlights, unreadMessageCount }, nextCursor };
+}
+
 /**
- * Returns whether a mail was sent. A refusal rolls the transaction back, so the
- * next run retries. A crash between acceptance and commit repeats one mail.
+ * Returns whether a mail was sent. A crash between SMTP's acceptance and
+ * `recordDelivery` repeats one mail when the lease has expired.
  */
-function deliverDigest(
+async function deliverDigest(
   { database, clock, config, mailer }: ServerContext,
   memberId: string,
   ignoreSchedule: boolean,
 ): Promise<boolean> {
-  return database.transaction().execute(async (transaction) => {
-    const now = clock.now();
-    const criteria = { now, ignoreSchedule };
-    const recipient = await claimRecipient(transaction, memberId, criteria);
-    if (!recipient) {
-      return false;
-    }
-    const { news, nextCursor } = await collectShelfNews(
-      transaction,
-      recipient,
-      now,
-    );
-    const hasNews =
-      news.readerCount > 0 ||
-      (await hasUnreportedMessages(transaction, recipient));
-    if (!hasNews) {
-      return false;
-    }
-
-    const digest = {
-      ...news,
-      unreadMessageCount: await countUnreadDirectMessages(
-        transaction,
-        memberId,
-      ),
-    };
-    await mailer.sendMail(buildDigestMail(recipient, digest, config.publicUrl));
-    await recordDelivery(transaction, memberId, nextCursor, now);
-    return true;
+  const now = clock.now();
+  const recipient = await claimRecipient(database, memberId, {
+    now,
+    ignoreSchedule,
   });
+  if (!recipient) {
+    return false;
+  }
+  const content = await collectDigest(database, recipient, now);
+  if (!content) {
+    await releaseRecipient(database, memberId);
+    return false;
+  }
+
+  try {
+    await mailer.sendMail(
+      buildDigestMail(recipient, content.digest, config.publicUrl),
+    );
+  } catch (error) {
+    if (isRecipientRefusal(error)) {
+      await recordPermanentRefusal(database, recipient, now);
+    } else {
+      await releaseRecipient(database, memberId);
+    }
+    throw error;
+  }
+  await recordDelivery(database, memberId, content.nextCursor, now);
+  return true;
 }
 
 /** Sends a digest to each due member who has news. Safe to run concurrently. */

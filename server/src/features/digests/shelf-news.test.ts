@@ -81,6 +81,14 @@ test('an event before the latest opt-in is omitted', async () => {
   expect(await receiveNews(subscriber)).toEqual([]);
 });
 
+test('a shelving from before the recipient added the book is omitted', async () => {
+  const subscriber = await createSubscriber([]);
+  await createReader('Ada', ['Emma']);
+  await addBook(subscriber, 'Emma', 'pile');
+
+  expect(await receiveNews(subscriber)).toEqual([]);
+});
+
 test('changing the frequency keeps undelivered events', async () => {
   const subscriber = await createSubscriber(['Emma']);
   await createReader('Ada', ['Emma']);

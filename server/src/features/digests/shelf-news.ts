@@ -43,6 +43,7 @@ function selectUndeliveredEvents({
       and not own.is_private
       and event.member_id <> ${memberId}
       and event.created_at > ${cursorAt}
+      and event.created_at >= own.added_at
       and event.id <> all (${deliveredEventIds}::bigint[])
       and theirs.state = 'shelf'
       and ${isVisibleTo(memberId, sql.ref('event.member_id'))}
