@@ -5,7 +5,7 @@ import { fetchInviteCode, readInviterId } from '../support/sign-in-helpers';
 import { expectAccessible } from './support/accessibility';
 import { createCameraTest } from './support/fake-camera';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/navigation';
+import { openTab, pressButton } from './support/navigation';
 import {
   enterCode,
   openAsMember,
@@ -160,4 +160,19 @@ test.describe('with SIGN_UP=invite', () => {
 
     await expect(page.getByText(NAME_HEADING)).toBeVisible();
   });
+});
+
+test('Profile shows the invite that another device has reset', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  await openAsMember(page, ada, '/profile');
+  await expect(page.getByRole('button', { name: 'Share link' })).toBeEnabled();
+  await openTab(page, 'Rooms');
+  const { inviteCode } = await ada.api.members.resetInviteCode.mutate();
+
+  await openTab(page, 'Profile');
+
+  await expect(page.getByText(inviteCode)).toBeVisible();
 });

@@ -1,5 +1,10 @@
+import type { ListedMember } from '@book-lovers/core/activity/following';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FollowToggle } from '../../../components/follow-button';
+import { MemberRow } from '../../../components/member-row';
+import { Text } from '../../../ui/controls/text';
 import { Button } from '../../../ui/controls/button';
 import { Screen } from '../../../ui/layout/screen';
 import { StepHeading } from '../../../ui/layout/step-heading';
@@ -12,7 +17,29 @@ const styles = StyleSheet.create({
   rowButton: { flex: 1 },
 });
 
+function InviterRow({ inviter }: { inviter: ListedMember }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <MemberRow
+      member={inviter}
+      label={`${inviter.displayName} invited you`}
+      action={inviter.canFollow && <FollowToggle member={inviter} />}
+      onPress={() =>
+        navigation.navigate('MemberWheel', { memberId: inviter.id })
+      }
+    >
+      <Text variant="name" numberOfLines={2}>
+        {inviter.displayName}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        invited you
+      </Text>
+    </MemberRow>
+  );
+}
+
 interface WelcomeStepProps {
+  inviter: ListedMember | undefined;
   onPickBooks: () => void;
   onAddBook: () => void;
   onImport: () => void;
@@ -20,6 +47,7 @@ interface WelcomeStepProps {
 }
 
 export function WelcomeStep({
+  inviter,
   onPickBooks,
   onAddBook,
   onImport,
@@ -48,6 +76,7 @@ export function WelcomeStep({
 
   return (
     <Screen isScrollable footer={footer}>
+      {inviter && <InviterRow inviter={inviter} />}
       <View style={styles.content}>
         <StepHeading
           align="center"
