@@ -3,6 +3,7 @@ import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import { ProgressSheet } from '../../../components/progress-sheet';
+import { ReadTogetherHint } from '../../../components/read-together-hint';
 import { useWheelEntry } from '../../../state/wheel/use-wheel';
 import { Button } from '../../../ui/controls/button';
 import { Notice } from '../../../ui/layout/notice';
@@ -96,6 +97,9 @@ function LoadedEntryCard({
           onEditProgress={() => setSheetName('progress')}
         />
         <BookReaders bookId={bookId} onNavigate={onClose} />
+        {entry.state === 'pile' && bookId !== null && (
+          <ReadTogetherHint bookId={bookId} onNavigate={onClose} />
+        )}
         <Button {...mainAction} />
         {errorMessage !== null && (
           <Notice tone="error" message={errorMessage} />
