@@ -1,16 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyInstance } from 'fastify';
+import { pruneActivityEvents } from './features/activity/prune';
 import { pruneAuthRows } from './features/auth/prune';
+import { maintainSharedBooks } from './features/books/maintain-books';
 import { registerDigestAdminRoute } from './features/digests/admin-route';
 import { sendDueDigests } from './features/digests/send-due-digests';
 import { sendEmailChangeNotices } from './features/members/email-change-notices';
 import { pruneResolvedReports } from './features/moderation/prune';
+import { sendDueReportMails } from './features/moderation/report-mail';
 import { pruneSyncRecords } from './features/wheel/prune-sync-records';
 import type { ServerContext } from './platform/context';
 import { createHttpServer } from './platform/http/http-server';
 
 const MAIL_INTERVAL_MS = 15 * millisecondsInMinute;
+const REPORT_INTERVAL_MS = 5 * millisecondsInMinute;
 const PRUNE_INTERVAL_MS = millisecondsInHour;
 
 /** Any number of workers may run the same job at the same time. */
@@ -31,6 +35,21 @@ const JOBS: ScheduledJob[] = [
     name: 'send-address-notices',
     intervalMs: MAIL_INTERVAL_MS,
     run: (context, signal) => sendEmailChangeNotices(context, { signal }),
+  },
+  {
+    name: 'maintain-books',
+    intervalMs: PRUNE_INTERVAL_MS,
+    run: ({ database }) => maintainSharedBooks(database),
+  },
+  {
+    name: 'send-report-mails',
+    intervalMs: REPORT_INTERVAL_MS,
+    run: sendDueReportMails,
+  },
+  {
+    name: 'prune-activity',
+    intervalMs: PRUNE_INTERVAL_MS,
+    run: pruneActivityEvents,
   },
   { name: 'prune-auth', intervalMs: PRUNE_INTERVAL_MS, run: pruneAuthRows },
   {

@@ -8,6 +8,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasUnseenActivity } from '../state/activity/use-has-unseen-activity';
 import { useUnreadCounts } from '../state/chat/use-unread-counts';
 import { ConversationListScreen } from '../features/chat/conversations/conversation-list-screen';
 import { MyWheelScreen } from '../features/wheel/my-wheel/my-wheel-screen';
@@ -21,6 +22,7 @@ import { WheelGlyph } from '../ui/controls/wheel-glyph';
 import type { TabParams } from './routes';
 
 const TAB_BAR_HEIGHT = 58;
+const DOT_SIZE = 9;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -46,6 +48,18 @@ export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { messageCount, roomCount } = useUnreadCounts();
+  const hasUnseenActivity = useHasUnseenActivity();
+  const activityDotOptions: BottomTabNavigationOptions = {
+    tabBarAccessibilityLabel: 'People, new activity',
+    tabBarBadge: '',
+    tabBarBadgeStyle: {
+      top: 0,
+      minWidth: DOT_SIZE,
+      width: DOT_SIZE,
+      height: DOT_SIZE,
+      backgroundColor: colors.shelf,
+    },
+  };
 
   return (
     <Tab.Navigator
@@ -74,7 +88,10 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="People"
         component={PeopleScreen}
-        options={createTabOptions('People', Users)}
+        options={{
+          ...createTabOptions('People', Users),
+          ...(hasUnseenActivity && activityDotOptions),
+        }}
       />
       <Tab.Screen
         name="Rooms"
