@@ -1,34 +1,42 @@
-import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
+import { listSearchTokens } from '@book-lovers/core/search/search-document';
+import { SEARCH_PAGE_SIZE } from '@book-lovers/core/search/search-index';
 import initSqlJs, { type Database } from 'sql.js';
 import type { CatalogueWork } from './catalogue-work';
 
-const INITIALS_SEPARATOR = /\.\s*(?=\p{Lu}\.)/gu;
+/** The app reads all works of a rarer prefix at once. */
+const MIN_COMMON_PREFIX_WORK_COUNT = 80;
+const WORD_TOKEN = /^[\p{L}\p{N}]/u;
 
 // popularity_rank is the rowid, so a table scan returns the best-known works first.
 const SCHEMA = `
   CREATE TABLE work (
     popularity_rank INTEGER PRIMARY KEY,
+    search_text TEXT NOT NULL, -- the work's search tokens, each after a space
     work_key TEXT NOT NULL,
     title TEXT NOT NULL,
     alternative_titles TEXT NOT NULL, -- JSON array
     authors TEXT NOT NULL, -- JSON array
     alternative_authors TEXT NOT NULL, -- JSON array
     series TEXT,
-    series_number REAL,
+    series_number NUMERIC,
     genre TEXT,
-    cover_id INTEGER,
     year INTEGER,
     isbn13 TEXT,
     cover_file TEXT,
-    folded_title TEXT NOT NULL,
-    search_text TEXT NOT NULL -- the work's search tokens, each after a space
+    cover_id INTEGER
   );
-  CREATE INDEX work_folded_title ON work (folded_title);
+  CREATE INDEX work_work_key ON work (work_key);
 
   CREATE TABLE search_token (
     token TEXT,
     popularity_rank INTEGER REFERENCES work,
     PRIMARY KEY (token, popularity_rank)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE common_prefix (
+    prefix TEXT PRIMARY KEY,
+    work_count INTEGER NOT NULL,
+    first_ranks TEXT NOT NULL -- JSON array: the first page of its works, and one more
   ) WITHOUT ROWID;
 
   CREATE TABLE edition (
@@ -46,7 +54,9 @@ export async function buildCatalogueDatabase(
   try {
     database.run(SCHEMA);
     database.run('BEGIN');
-    insertWorks(database, works);
+    const tokenLists = works.map(listSearchTokens);
+    insertWorks(database, works, tokenLists);
+    insertCommonPrefixes(database, tokenLists);
     database.run('COMMIT; VACUUM');
     return database.export();
   } finally {
@@ -54,9 +64,13 @@ export async function buildCatalogueDatabase(
   }
 }
 
-function insertWorks(database: Database, works: CatalogueWork[]): void {
+function insertWorks(
+  database: Database,
+  works: CatalogueWork[],
+  tokenLists: string[][],
+): void {
   const insertWork = database.prepare(
-    'INSERT INTO work VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+    'INSERT INTO work VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
   );
   const insertToken = database.prepare(
     'INSERT INTO search_token VALUES (?, ?)',
@@ -66,11 +80,12 @@ function insertWorks(database: Database, works: CatalogueWork[]): void {
 
   for (const [index, work] of works.entries()) {
     const popularityRank = index + 1;
-    const tokens = listSearchTokens(work);
+    const tokens = tokenLists[index] ?? [];
     // Open Library lists some ISBNs under several works. The best-known work keeps them.
     const isbns = work.isbns.filter((isbn) => !insertedIsbns.has(isbn));
     insertWork.run([
       popularityRank,
+      tokens.map((token) => ` ${token}`).join(''),
       work.workKey,
       work.title,
       JSON.stringify(work.alternativeTitles),
@@ -79,12 +94,10 @@ function insertWorks(database: Database, works: CatalogueWork[]): void {
       work.series,
       work.seriesNumber,
       work.genre,
-      work.coverId,
       work.year,
       isbns[0] ?? null,
       work.coverFile,
-      toSearchTokens(work.title).join(' '),
-      tokens.map((token) => ` ${token}`).join(''),
+      work.coverId,
     ]);
     for (const token of tokens) {
       insertToken.run([token, popularityRank]);
@@ -96,16 +109,31 @@ function insertWorks(database: Database, works: CatalogueWork[]): void {
   }
 }
 
-function listSearchTokens(work: CatalogueWork): string[] {
-  // "J. R. R. Tolkien" is also typed as "JRR Tolkien".
-  const compactNames = work.authors.map((name) =>
-    name.replace(INITIALS_SEPARATOR, ''),
-  );
-  const texts = [
-    work.title,
-    ...work.alternativeTitles,
-    ...work.authors,
-    ...compactNames,
-  ];
-  return [...new Set(texts.flatMap((text) => toSearchTokens(text)))];
+function insertCommonPrefixes(
+  database: Database,
+  tokenLists: string[][],
+): void {
+  const ranksByPrefix = new Map<string, number[]>();
+  for (const [index, tokens] of tokenLists.entries()) {
+    const words = tokens.filter((token) => WORD_TOKEN.test(token));
+    for (const prefix of new Set(words.flatMap(listWordPrefixes))) {
+      const ranks = ranksByPrefix.get(prefix) ?? [];
+      ranks.push(index + 1);
+      ranksByPrefix.set(prefix, ranks);
+    }
+  }
+  for (const [prefix, ranks] of ranksByPrefix) {
+    if (ranks.length >= MIN_COMMON_PREFIX_WORK_COUNT) {
+      database.run('INSERT INTO common_prefix VALUES (?, ?, ?)', [
+        prefix,
+        ranks.length,
+        JSON.stringify(ranks.slice(0, SEARCH_PAGE_SIZE + 1)),
+      ]);
+    }
+  }
+}
+
+function listWordPrefixes(word: string): string[] {
+  let prefix = '';
+  return Array.from(word, (letter) => (prefix += letter));
 }

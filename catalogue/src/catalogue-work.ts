@@ -24,3 +24,8 @@ export interface RankedWork extends CatalogueWork {
   /** Unique within a catalogue. 1 is the best-known work. */
   popularityRank: number;
 }
+
+/** Starter keys are lower case. */
+export function isOpenLibraryWork({ workKey }: CatalogueWork): boolean {
+  return workKey.startsWith('OL');
+}

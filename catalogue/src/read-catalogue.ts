@@ -4,22 +4,25 @@ import { createRequire } from 'node:module';
 import type { RankedWork } from './catalogue-work';
 import { openInMemoryDatabase } from './in-memory-database';
 
+/** A file of the first release lacks the optional columns. */
+interface WorkRow {
+  popularity_rank: number;
+  work_key: string;
+  title: string;
+  alternative_titles: string;
+  authors: string;
+  year: number | null;
+  isbns: string | null;
+  cover_file: string | null;
+  alternative_authors?: string;
+  series?: string | null;
+  series_number?: number | null;
+  genre?: string | null;
+  cover_id?: number | null;
+}
+
 const SELECT_WORKS = `
-  SELECT json_object(
-    'popularityRank', popularity_rank,
-    'workKey', work_key,
-    'title', title,
-    'alternativeTitles', json(alternative_titles),
-    'authors', json(authors),
-    'alternativeAuthors', json(alternative_authors),
-    'series', series,
-    'seriesNumber', series_number,
-    'genre', genre,
-    'coverId', cover_id,
-    'year', year,
-    'isbns', json(coalesce(isbns, '[]')),
-    'coverFile', cover_file
-  ) AS json
+  SELECT work.*, isbns
   FROM work
   LEFT JOIN (
     SELECT popularity_rank, json_group_array(CAST(isbn13 AS TEXT)) AS isbns
@@ -44,11 +47,30 @@ export async function readCatalogueWorks(
 ): Promise<RankedWork[]> {
   const database = await openInMemoryDatabase(await readFile(filePath));
   try {
-    const rows = await database.selectRows<{ json: string }>(SELECT_WORKS);
-    return rows.map((row) => JSON.parse(row.json) as RankedWork);
+    return (await database.selectRows<WorkRow>(SELECT_WORKS)).map(toWork);
   } finally {
     database.close();
   }
+}
+
+function toWork(row: WorkRow): RankedWork {
+  const parseList = (json: string | null | undefined): string[] =>
+    JSON.parse(json ?? '[]') as string[];
+  return {
+    popularityRank: row.popularity_rank,
+    workKey: row.work_key,
+    title: row.title,
+    alternativeTitles: parseList(row.alternative_titles),
+    authors: parseList(row.authors),
+    alternativeAuthors: parseList(row.alternative_authors),
+    series: row.series ?? null,
+    seriesNumber: row.series_number ?? null,
+    genre: row.genre ?? null,
+    year: row.year,
+    isbns: parseList(row.isbns),
+    coverFile: row.cover_file,
+    coverId: row.cover_id ?? null,
+  };
 }
 
 // Resolved by package name because the server's build moves this module into its bundle.

@@ -46,6 +46,10 @@ function createReferenceSchema(type: RecordType): z.ZodType<number | null> {
 
 const titleSchema = bookReferenceSchema.shape.title.nullable().catch(null);
 const isbnsSchema = createListSchema(z.string().transform(toIsbn13));
+/** The first usable id. -1 marks a deleted cover. */
+const coverIdSchema = createListSchema(
+  z.int32().positive().nullable(),
+).transform((ids) => ids[0] ?? null);
 const yearSchema = z
   .string()
   .transform((text) => {
@@ -66,6 +70,7 @@ export const workRecordSchema = z
   .object({
     title: titleSchema,
     first_publish_date: yearSchema,
+    covers: coverIdSchema,
     authors: createListSchema(
       z
         .object({ author: createReferenceSchema('author') })
@@ -75,6 +80,7 @@ export const workRecordSchema = z
   .transform((record) => ({
     title: record.title,
     year: record.first_publish_date,
+    coverId: record.covers,
     authorIds: record.authors,
   }));
 
@@ -82,6 +88,7 @@ export const editionRecordSchema = z
   .object({
     title: titleSchema,
     publish_date: yearSchema,
+    covers: coverIdSchema,
     isbn_10: isbnsSchema,
     isbn_13: isbnsSchema,
     languages: createListSchema(z.object({ key: z.string() })),
@@ -89,6 +96,7 @@ export const editionRecordSchema = z
   .transform((record) => ({
     title: record.title,
     year: record.publish_date,
+    coverId: record.covers,
     isbns: [...record.isbn_13, ...record.isbn_10],
     isEnglish: record.languages.some(({ key }) => key === '/languages/eng'),
   }));

@@ -17,9 +17,10 @@ export class EditionSummary {
   private readonly englishTitles = new Counter<string>();
   private readonly years = new Counter<number>();
   private isbns: { isbn13: string; isEnglish: boolean; year: number }[] = [];
+  private cover: { id: number; isEnglish: boolean } | null = null;
 
   addEdition(edition: EditionRecord): void {
-    const { title, year, isEnglish } = edition;
+    const { title, year, isEnglish, coverId } = edition;
     if (title !== null) {
       this.titles.add(title);
     }
@@ -29,7 +30,18 @@ export class EditionSummary {
     if (year !== null) {
       this.years.add(year);
     }
+    if (
+      coverId !== null &&
+      (!this.cover || (isEnglish && !this.cover.isEnglish))
+    ) {
+      this.cover = { id: coverId, isEnglish };
+    }
     this.addIsbns(edition);
+  }
+
+  /** Prefers the cover of an English edition. */
+  getCoverId(): number | null {
+    return this.cover?.id ?? null;
   }
 
   /** English editions first, then the newest: the likeliest to be scanned. */

@@ -41,7 +41,7 @@ test('a record that its editions retitled is still a duplicate', () => {
 test('the same title by another author is a different work', () => {
   const works = [
     createWork('Salt Road'),
-    createWork('Salt Road', { authors: ['Bo Ek'] }),
+    createWork('Salt Road', { workKey: 'OL2W', authors: ['Bo Ek'] }),
   ];
 
   expect(mergeDuplicateWorks(works)).toHaveLength(2);

@@ -6,7 +6,7 @@ export interface MergeableWork extends CatalogueWork {
   recordTitle?: string;
 }
 
-/** Keeps the first record of each work, and gives it the ISBNs of its duplicates. */
+/** Keeps the first record of each work, and gives it the ISBNs and cover of its duplicates. */
 export function mergeDuplicateWorks(works: MergeableWork[]): CatalogueWork[] {
   const mergedWorks: CatalogueWork[] = [];
   const index = new BookIndex<CatalogueWork>();
@@ -16,12 +16,13 @@ export function mergeDuplicateWorks(works: MergeableWork[]): CatalogueWork[] {
       index.find(work);
     if (original) {
       original.isbns = [...new Set([...original.isbns, ...work.isbns])];
+      original.coverId ??= work.coverId;
       continue;
     }
     const copy = { ...work };
     mergedWorks.push(copy);
     for (const title of [work.title, ...work.alternativeTitles]) {
-      index.add({ title, authors: work.authors }, copy);
+      index.add({ title, authors: work.authors, workKey: work.workKey }, copy);
     }
   }
   return mergedWorks;

@@ -184,3 +184,22 @@ describe('editions', () => {
     expect(work?.year).toBe(expectedYear);
   });
 });
+
+describe('cover', () => {
+  test("is the work's first one that is not deleted", async () => {
+    const works = [
+      formatRecord('/works/OL1W', { title: 'Salt', covers: [-1, 7, 8] }),
+    ];
+
+    expect(await readWorks({ works })).toMatchObject([{ coverId: 7 }]);
+  });
+
+  test("is an English edition's if the work has none", async () => {
+    const work = await readWorkWithEditions([
+      { covers: [5] },
+      { covers: [6], languages: ENGLISH },
+    ]);
+
+    expect(work?.coverId).toBe(6);
+  });
+});

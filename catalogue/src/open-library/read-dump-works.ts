@@ -41,7 +41,7 @@ export async function readDumpWorks(
       seriesNumber: null,
       genre: null,
       coverFile: null,
-      coverId: null,
+      coverId: work.coverId ?? editions.getCoverId(),
     };
   });
 }

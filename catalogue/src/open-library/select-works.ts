@@ -11,6 +11,7 @@ interface SelectedWork {
   id: number;
   title: string;
   year: number | null;
+  coverId: number | null;
   authorIds: number[];
   popularity: number;
 }

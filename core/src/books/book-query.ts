@@ -1,11 +1,13 @@
 import { z } from 'zod';
+import { MAX_SEARCH_PAGE_COUNT } from '../search/search-index';
 import { createTextSchema } from '../text/text-schema';
 import { truncateText } from '../text/truncate-text';
-import { bookReferenceSchema } from './book';
-import { parseIsbn, toIsbn13 } from './isbn';
+import { bookReferenceSchema, type Book } from './book';
+import { findIsbn13, parseIsbn } from './isbn';
 
 /** ISBNdb refuses longer queries. */
 const MAX_QUERY_LENGTH = 150;
+export const MAX_DETAILS_LOOKUP_COUNT = 100;
 
 export const ISBN_ERROR_MESSAGES = {
   'wrong-check-digit':
@@ -18,6 +20,15 @@ export const bookSearchSchema = z.object({
     label: 'Your search',
     maxLength: MAX_QUERY_LENGTH,
   }),
+});
+
+export const pagedBookSearchSchema = bookSearchSchema.extend({
+  pageCount: z.int().min(1).max(MAX_SEARCH_PAGE_COUNT).default(1),
+});
+
+export const bookDetailsLookupSchema = z.object({
+  bookIds: z.array(z.uuid()).max(MAX_DETAILS_LOOKUP_COUNT),
+  needsDescription: z.boolean().default(false),
 });
 
 /** Accepts any written form of an ISBN, and outputs the ISBN-13. */
@@ -37,6 +48,12 @@ export const manualBookSchema = z.object({
   author: bookReferenceSchema.shape.authors.element,
 });
 
+/** The book that an ISBN names, under the title of that edition. */
+export interface IsbnMatch extends Book {
+  /** True if a catalogue says so; false if members do. */
+  isIsbnVerified: boolean;
+}
+
 export interface BookQuery {
   kind: 'text' | 'isbn';
   /** Words of a title or an author, or an ISBN-13. */
@@ -45,7 +62,7 @@ export interface BookQuery {
 
 /** Interprets the text of the search field. */
 export function parseBookQuery(text: string): BookQuery {
-  const isbn13 = toIsbn13(text);
+  const isbn13 = findIsbn13(text);
   if (isbn13 !== null) {
     return { kind: 'isbn', value: isbn13 };
   }

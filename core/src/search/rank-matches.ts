@@ -3,59 +3,32 @@ import {
   TITLE_MARK,
   type SearchDocument,
 } from './search-document';
-import { listExactTokens, type SearchQuery } from './search-query';
+import type { SearchQuery } from './search-query';
+import { toWords } from './search-words';
 
 /** How closely a document answers a query. Lower is better. */
-export const RELEVANCE = {
-  exactTitle: 0,
-  exactSeries: 1,
+const RELEVANCE = {
+  /** Tells "Invisible Man" from "The Invisible Man", whose keys are equal. */
+  identicalTitle: 0,
+  exactTitle: 1,
+  exactSeries: 2,
   /** The query is a whole title, with its author or series before or after it. */
-  titleInQuery: 2,
-  titlePrefix: 3,
-  words: 4,
-} as const;
+  titleInQuery: 3,
+  titlePrefix: 4,
+  words: 5,
+};
 
-export function isMatch(query: SearchQuery, document: SearchDocument): boolean {
-  const { tokens } = document;
-  return (
-    query.termLists.some((terms) =>
-      terms.every((term) => tokens.some((token) => token.startsWith(term))),
-    ) || listExactTokens(query).some((token) => tokens.includes(token))
-  );
-}
-
-/** `document` is assumed to match `query`. */
-export function getRelevance(
-  { key }: SearchQuery,
-  document: SearchDocument,
-): number {
-  let relevance: number = RELEVANCE.words;
-  for (const token of document.tokens) {
-    if (token.startsWith(TITLE_MARK)) {
-      relevance = Math.min(relevance, compareTitleKey(token.slice(1), key));
-    } else if (token.startsWith(SERIES_MARK) && token.slice(1) === key) {
-      relevance = Math.min(relevance, RELEVANCE.exactSeries);
-    }
-  }
-  return relevance;
-}
-
-/**
- * Sorts by the best relevance to any of `queries`. A series that was asked for
- * is in reading order, and other ties keep their order.
- */
+/** Sorts by relevance. A series is in reading order, and other ties keep their order. */
 export function rankMatches<Match extends SearchDocument>(
-  queries: SearchQuery[],
+  query: SearchQuery,
   matches: readonly Match[],
 ): Match[] {
   return matches
     .map((match, index) => {
-      const relevance = Math.min(
-        ...queries.map((query) => getRelevance(query, match)),
-      );
+      const relevance = getRelevance(query, match);
       const seriesNumber =
         relevance === RELEVANCE.exactSeries
-          ? (match.seriesNumber ?? Number.MAX_SAFE_INTEGER)
+          ? (match.book?.seriesNumber ?? Number.MAX_SAFE_INTEGER)
           : 0;
       return { match, relevance, seriesNumber, index };
     })
@@ -68,14 +41,40 @@ export function rankMatches<Match extends SearchDocument>(
     .map(({ match }) => match);
 }
 
-function compareTitleKey(titleKey: string, queryKey: string): number {
-  if (titleKey === queryKey) {
+/** Whether `query` is the document's whole title or series. */
+export function isExactMatch(
+  query: SearchQuery,
+  document: SearchDocument,
+): boolean {
+  return getRelevance(query, document) <= RELEVANCE.exactSeries;
+}
+
+function getRelevance(
+  { keys, words }: SearchQuery,
+  { book, tokens }: SearchDocument,
+): number {
+  let relevance = RELEVANCE.words;
+  for (const token of tokens) {
+    if (token[0] === TITLE_MARK) {
+      relevance = Math.min(relevance, compareTitleKey(token.slice(1), keys));
+    } else if (token[0] === SERIES_MARK && keys.includes(token.slice(1))) {
+      relevance = Math.min(relevance, RELEVANCE.exactSeries);
+    }
+  }
+  return relevance === RELEVANCE.exactTitle &&
+    toWords(book?.title ?? '').join() === words.join()
+    ? RELEVANCE.identicalTitle
+    : relevance;
+}
+
+function compareTitleKey(titleKey: string, keys: string[]): number {
+  if (keys.includes(titleKey)) {
     return RELEVANCE.exactTitle;
   }
-  if (queryKey.startsWith(titleKey) || queryKey.endsWith(titleKey)) {
+  if (keys.some((key) => key.startsWith(titleKey) || key.endsWith(titleKey))) {
     return RELEVANCE.titleInQuery;
   }
-  return titleKey.startsWith(queryKey)
+  return keys.some((key) => titleKey.startsWith(key))
     ? RELEVANCE.titlePrefix
     : RELEVANCE.words;
 }

@@ -3,17 +3,16 @@ import {
   convertNumbers,
   isUnspaced,
   joinInitials,
-  toTerms,
   toTitleKey,
+  toTokens,
   toWords,
 } from './search-words';
 
-/** Marks a token that is a whole title or an ISBN. No word starts with a mark. */
+/** Marks a token that is a whole title. No word starts with a mark. */
 export const TITLE_MARK = '=';
 /** Marks a token that is a whole series name. */
 export const SERIES_MARK = '#';
 
-const SUBTITLE = /[:(].*/s;
 /** The rest of a word after an elision, such as "etranger" in "l'etranger". */
 const WORD_AFTER_ELISION = /(?<=\b[a-z]')[a-z]+/g;
 /** The longest surname particle, such as "le" or "van". */
@@ -25,7 +24,6 @@ export interface SearchableBook {
   authors: string[];
   series?: string | null;
   seriesNumber?: number | null;
-  isbn13?: string | null;
   alternativeTitles?: string[];
   /** The authors' names in other scripts and spellings. */
   alternativeAuthors?: string[];
@@ -34,50 +32,56 @@ export interface SearchableBook {
 /** What search knows of a book. SQLite, PostgreSQL and memory hold the same tokens. */
 export interface SearchDocument {
   tokens: readonly string[];
-  seriesNumber?: number | null;
+  /** Orders a series, and breaks ties between exact titles. */
+  book?: SearchableBook;
+}
+
+export interface BookDocument<
+  Book extends SearchableBook,
+> extends SearchDocument {
+  book: Book;
 }
 
 /** Returns the distinct words of `book`, and a marked key for each title and the series. */
 export function listSearchTokens(book: SearchableBook): string[] {
-  const titles = [book.title, ...(book.alternativeTitles ?? [])];
-  const names = [...book.authors, ...(book.alternativeAuthors ?? [])];
-  const series = book.series ? [book.series] : [];
-  const mainTitles = titles.map((title) => title.replace(SUBTITLE, ''));
-  return [
-    ...new Set([
-      ...listKeyTokens(TITLE_MARK, [...titles, ...mainTitles]),
-      ...listKeyTokens(SERIES_MARK, series),
-      ...[...titles, ...series].flatMap((text) =>
-        listWordTokens(text, convertNumbers),
-      ),
-      ...names.flatMap((name) => listWordTokens(name, joinSurname)),
-    ]),
-  ];
+  const tokens: string[] = [];
+  for (const title of [book.title, ...(book.alternativeTitles ?? [])]) {
+    tokens.push(...listTitleTokens(TITLE_MARK, title));
+  }
+  for (const name of [...book.authors, ...(book.alternativeAuthors ?? [])]) {
+    const words = toWords(name);
+    tokens.push(...listWordTokens(name, words, joinSurname(words)));
+  }
+  if (book.series) {
+    tokens.push(...listTitleTokens(SERIES_MARK, book.series));
+    tokens.push(...toWords(String(book.seriesNumber ?? '')));
+  }
+  return [...new Set(tokens)];
 }
 
-function listKeyTokens(mark: string, texts: string[]): string[] {
-  return [...new Set(texts)]
-    .map((text) => toTitleKey(toWords(text)))
-    .filter((key) => key !== '')
-    .map((key) => mark + key);
+function listTitleTokens(mark: string, title: string): string[] {
+  const words = toWords(title);
+  const numericWords = convertNumbers(words);
+  return words.length === 0
+    ? []
+    : [
+        mark + toTitleKey(numericWords),
+        ...listWordTokens(title, words, numericWords),
+      ];
 }
 
 function listWordTokens(
   text: string,
-  listOtherForms: (words: string[]) => string[],
+  words: string[],
+  otherForms: string[],
 ): string[] {
-  const words = toWords(text);
-  const terms = toTerms([
-    ...new Set([
-      ...words,
-      ...joinInitials(words),
-      ...listOtherForms(words),
-      ...(foldText(text).match(WORD_AFTER_ELISION) ?? []),
-    ]),
-  ]);
+  const elidedWords = foldText(text).match(WORD_AFTER_ELISION) ?? [];
   // The last character of an unspaced word starts no pair.
-  const lastCharacters = words.map((word) => word.slice(-1)).filter(isUnspaced);
-  return [...terms, ...lastCharacters];
+  const lastCharacters = words.filter(isUnspaced).map((word) => word.slice(-1));
+  return toTokens([
+    ...new Set(words.concat(joinInitials(words), otherForms, elidedWords)),
+    ...lastCharacters.filter(isUnspaced),
+  ]);
 }
 
 /** "Ursula K. Le Guin" is also typed as "leguin". */

@@ -1,8 +1,17 @@
-import { isMatch, rankMatches } from './rank-matches';
+import { planNearQuery, type Completions } from './near-query';
+import { rankMatches } from './rank-matches';
 import type { SearchDocument } from './search-document';
-import { parseSearchQuery } from './search-query';
+import {
+  createMatcher,
+  listPrefixes,
+  parseSearchQuery,
+  type SearchQuery,
+} from './search-query';
 
-/** Searches a list in memory. Returns the matches, best first, or `items` for blank `text`. */
+/**
+ * `searchIndex` for a list in memory. Returns all matches, best first, or
+ * `items` for blank `text`.
+ */
 export function searchItems<Item>(
   items: readonly Item[],
   text: string,
@@ -12,8 +21,42 @@ export function searchItems<Item>(
   if (!query) {
     return text.trim() === '' ? items : [];
   }
-  const matches = items
-    .map((item) => ({ ...getDocument(item), item }))
-    .filter((document) => isMatch(query, document));
-  return rankMatches([query], matches).map(({ item }) => item);
+  const documents = items.map((item) => ({ ...getDocument(item), item }));
+
+  function findItems(currentQuery: SearchQuery): Item[] {
+    const isMatch = createMatcher(currentQuery);
+    const matches = documents.filter(({ tokens }) => isMatch(tokens));
+    return rankMatches(currentQuery, matches).map(({ item }) => item);
+  }
+
+  const matches = findItems(query);
+  if (matches.length > 0) {
+    return matches;
+  }
+  const completions = completePrefixes(documents, listPrefixes(query.words));
+  const plan = planNearQuery(text, query, completions);
+  return findItems(
+    plan.createQuery(completePrefixes(documents, plan.candidates)),
+  );
+}
+
+function completePrefixes(
+  documents: SearchDocument[],
+  prefixes: string[],
+): Completions {
+  const prefixSet = new Set(prefixes);
+  const lengths = [...new Set(prefixes.map((prefix) => prefix.length))];
+  const completions = new Map<string, string>();
+  for (const token of new Set(documents.flatMap(({ tokens }) => tokens))) {
+    for (const length of lengths) {
+      const prefix = token.slice(0, length);
+      if (
+        prefixSet.has(prefix) &&
+        token <= (completions.get(prefix) ?? token)
+      ) {
+        completions.set(prefix, token);
+      }
+    }
+  }
+  return completions;
 }

@@ -4,22 +4,26 @@ import {
   convertNumbers,
   joinInitials,
   removeStopWords,
-  toTerms,
   toTitleKey,
+  toTokens,
   toWords,
 } from './search-words';
 
 const MAX_WORD_COUNT = 30;
 const MAX_TERM_COUNT = 12;
+const VOLUME_LABELS = new Set(['book', 'no', 'part', 'vol', 'volume']);
 
-/** One interpretation of the text of a search field. */
+/** Matches a document if any of these prefixes starts one of its tokens. */
+export type Term = string[];
+/** Matches a document if all of its terms do. */
+export type Clause = Term[];
+
+/** Matches a document if any key is its whole title or series, or any clause matches. */
 export interface SearchQuery {
-  /** The folded words, in order. */
+  /** The folded words as typed, in order. */
   words: string[];
-  /** The title key of `words`. */
-  key: string;
-  /** A document matches if each term of one list starts one of its tokens. */
-  termLists: string[][];
+  keys: string[];
+  clauses: Clause[];
 }
 
 /** Returns null if `text` has no letter or digit. */
@@ -32,22 +36,54 @@ export function parseSearchQuery(text: string): SearchQuery | null {
 }
 
 export function createSearchQuery(words: string[]): SearchQuery {
-  const terms = listTerms(words);
-  const numericTerms = listTerms(convertNumbers(words));
+  const numericWords = convertNumbers(words);
+  const plainWords = removeVolumeLabels(numericWords);
+  const wordLists =
+    plainWords.join() === words.join() ? [words] : [words, plainWords];
   return {
     words,
-    key: toTitleKey(words),
-    termLists:
-      terms.join() === numericTerms.join() ? [terms] : [terms, numericTerms],
+    keys: [toTitleKey(numericWords)],
+    clauses: wordLists.map((list) =>
+      listPrefixes(list).map((prefix) => [prefix]),
+    ),
   };
 }
 
-/** The tokens of the documents whose whole title or series is `query`. */
-export function listExactTokens({ key }: SearchQuery): string[] {
-  return [TITLE_MARK + key, SERIES_MARK + key];
+/** "discworld book 5" becomes "discworld 5". */
+function removeVolumeLabels(words: string[]): string[] {
+  return words.filter(
+    (word, index) =>
+      !VOLUME_LABELS.has(word) ||
+      index === 0 ||
+      !/^\d/.test(words[index + 1] ?? ''),
+  );
 }
 
-function listTerms(words: string[]): string[] {
-  const terms = toTerms(removeStopWords(joinInitials(words)));
-  return [...new Set(terms)].slice(0, MAX_TERM_COUNT);
+/** The prefixes that a document's tokens must have to match `words`. */
+export function listPrefixes(words: string[]): string[] {
+  const tokens = toTokens(removeStopWords(joinInitials(words)));
+  return [...new Set(tokens)].slice(0, MAX_TERM_COUNT);
+}
+
+export function listKeyTokens({ keys }: SearchQuery): string[] {
+  return keys.flatMap((key) => [TITLE_MARK + key, SERIES_MARK + key]);
+}
+
+export function matchesClause(
+  clause: Clause,
+  tokens: readonly string[],
+): boolean {
+  return clause.every((term) =>
+    term.some((prefix) => tokens.some((token) => token.startsWith(prefix))),
+  );
+}
+
+/** Returns a test of whether a document with these tokens matches `query`. */
+export function createMatcher(
+  query: SearchQuery,
+): (tokens: readonly string[]) => boolean {
+  const keyTokens = new Set(listKeyTokens(query));
+  return (tokens) =>
+    query.clauses.some((clause) => matchesClause(clause, tokens)) ||
+    tokens.some((token) => keyTokens.has(token));
 }

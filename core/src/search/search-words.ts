@@ -1,3 +1,4 @@
+import { Converter } from 'opencc-js/t2cn';
 import { replaceNumberWords } from '../books/matching/numbers';
 import { foldText, splitWords, truncateKey } from '../books/search-tokens';
 
@@ -7,15 +8,28 @@ const STOP_WORDS = new Set(['a', 'an', 'and', 'by', 'of', 'the']);
 /** Thai, Lao, Burmese, Khmer, kana and Han are written without spaces. */
 const UNSPACED_RUN =
   /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff]+)/;
-const SINGLE_LETTER = /^\p{L}$/u;
+const SINGLE_LETTER = /^[a-zα-ωа-я]$/;
 const DIGITS = /^\d+$/;
+
+// Created on first use, because it builds a dictionary.
+let simplifyChinese: ((text: string) => string) | undefined;
+
+/** Splits `text` into words, folding case, accents and traditional Chinese characters. */
+export function toWords(text: string): string[] {
+  const foldedText = foldText(text);
+  if (!isUnspaced(foldedText)) {
+    return splitWords(foldedText);
+  }
+  simplifyChinese ??= Converter({ from: 't', to: 'cn' });
+  return splitWords(simplifyChinese(foldedText));
+}
+
+export function isUnspaced(text: string): boolean {
+  return UNSPACED_RUN.test(text);
+}
 
 export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
-}
-
-export function toWords(text: string): string[] {
-  return splitWords(foldText(text));
 }
 
 /** Returns `words` unchanged if all are stop words. */
@@ -39,29 +53,24 @@ export function convertNumbers(words: string[]): string[] {
   );
 }
 
-/** A title's identity for search, without spacing, stop words or spelt-out numbers. */
+/** A title without its spacing and stop words. Takes the output of `convertNumbers`. */
 export function toTitleKey(words: string[]): string {
-  return truncateKey(removeStopWords(convertNumbers(words)).join(''));
+  return truncateKey(removeStopWords(words).join(''));
 }
 
 /** Cuts unspaced scripts into overlapping character pairs, so that any part matches. */
-export function toTerms(words: string[]): string[] {
-  return words.flatMap((word) =>
-    UNSPACED_RUN.test(word) ? splitUnspacedWord(word) : truncateKey(word),
-  );
-}
-
-export function isUnspaced(word: string): boolean {
-  return UNSPACED_RUN.test(word);
+export function toTokens(words: string[]): string[] {
+  const tokens = words.some(isUnspaced)
+    ? words.flatMap(splitUnspacedWord)
+    : words;
+  return tokens.map(truncateKey);
 }
 
 function splitUnspacedWord(word: string): string[] {
   return word
     .split(UNSPACED_RUN)
     .filter((part) => part !== '')
-    .flatMap((part) =>
-      isUnspaced(part) ? listBigrams(part) : truncateKey(part),
-    );
+    .flatMap((part) => (isUnspaced(part) ? listBigrams(part) : part));
 }
 
 function listBigrams(text: string): string[] {

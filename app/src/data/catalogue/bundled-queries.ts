@@ -1,104 +1,142 @@
 // The schema is in catalogue/src/build-database.ts. These queries run on both
 // expo-sqlite and sql.js, so they cannot use FTS5, which sql.js lacks.
+import type { Book } from '@book-lovers/core/books/book';
+import { toCoverUrl } from '@book-lovers/core/books/cover-path';
+import type { Completions } from '@book-lovers/core/search/near-query';
+import type { BookDocument } from '@book-lovers/core/search/search-document';
+import type { Clause, Term } from '@book-lovers/core/search/search-query';
 import type { CatalogueDatabase } from '../../devices/devices';
 
-export interface WorkRow {
+export interface BundledWork extends BookDocument<Book> {
+  popularityRank: number;
+}
+
+interface WorkRow {
+  popularity_rank: number;
+  search_text: string;
   work_key: string;
   title: string;
   /** JSON array. */
   authors: string;
+  series: string | null;
+  series_number: number | null;
+  genre: string | null;
   year: number | null;
   isbn13: string | null;
   cover_file: string | null;
+  cover_id: number | null;
 }
 
-const SELECT_WORKS =
-  'SELECT work_key, title, authors, year, isbn13, cover_file FROM work';
+const SELECT_WORKS = `
+  SELECT popularity_rank, search_text, work_key, title, authors, series,
+    series_number, genre, year, isbn13, cover_file, cover_id
+  FROM work`;
 
-const SELECT_RANKS_BY_TOKEN_RANGE =
-  'SELECT popularity_rank FROM search_token WHERE token BETWEEN ? AND ?';
+const HAS_PREFIX = 'token BETWEEN value AND value || char(0x10FFFF)';
 
-/** From this many index rows on, a scan in rank order is faster than sorting them. */
-const COMMON_PREFIX_ROW_COUNT = 2000;
-
-const MAX_CODE_POINT = '\u{10FFFF}';
-
-export function selectPopularWorks(
+/** `clauses` is the SQL that follows `FROM work`. */
+export async function selectWorks(
   database: CatalogueDatabase,
+  clauses: string,
+  parameters: (string | number)[],
+): Promise<BundledWork[]> {
+  const rows = await database.selectRows<WorkRow>(
+    `${SELECT_WORKS} ${clauses}`,
+    parameters,
+  );
+  return rows.map(toWork);
+}
+
+export function selectWorksByTokens(
+  database: CatalogueDatabase,
+  tokens: string[],
   limit: number,
-): Promise<WorkRow[]> {
-  return database.selectRows(
-    `${SELECT_WORKS} ORDER BY popularity_rank LIMIT ?`,
-    [limit],
+): Promise<BundledWork[]> {
+  return selectWorks(
+    database,
+    `JOIN search_token USING (popularity_rank)
+     WHERE token IN (${tokens.map(() => '?').join()}) LIMIT ?`,
+    [...tokens, limit],
   );
 }
 
-export function selectWorksByIsbn(
+/** Returns the first page of a common prefix's works, and one more. */
+export function selectFirstWorksByPrefix(
   database: CatalogueDatabase,
-  isbn13: string,
-): Promise<WorkRow[]> {
-  return database.selectRows(
-    `${SELECT_WORKS} WHERE popularity_rank =
-       (SELECT popularity_rank FROM edition WHERE isbn13 = ?)`,
-    [isbn13],
+  prefix: string,
+): Promise<BundledWork[]> {
+  return selectWorks(
+    database,
+    `JOIN json_each((SELECT first_ranks FROM common_prefix WHERE prefix = ?))
+     ON popularity_rank = value`,
+    [prefix],
   );
 }
 
-export function selectWorksByTitle(
+/** Reads only the works that have `indexTerm`, or scans in rank order if it is null. */
+export function selectWorksByClause(
   database: CatalogueDatabase,
-  foldedTitle: string,
+  { clause, indexTerm }: { clause: Clause; indexTerm: Term | null },
   limit: number,
-): Promise<WorkRow[]> {
-  return database.selectRows(
-    `${SELECT_WORKS} WHERE folded_title = ? ORDER BY popularity_rank LIMIT ?`,
-    [foldedTitle, limit],
+): Promise<BundledWork[]> {
+  const conditions = clause.map(
+    (term) => `(${term.map(() => 'instr(search_text, ?)').join(' OR ')})`,
   );
-}
-
-/**
- * The token index narrows the search to the works with the rarest prefix.
- * When every prefix is common, a table scan reaches `limit` after a few rows.
- */
-export async function selectWorksByPrefixes(
-  database: CatalogueDatabase,
-  prefixes: string[],
-  limit: number,
-): Promise<WorkRow[]> {
-  const conditions = prefixes.map(() => 'instr(search_text, ?) > 0');
-  const parameters = prefixes.map((prefix) => ` ${prefix}`);
-
-  const rarestPrefix = await findRarestPrefix(database, prefixes);
-  if (rarestPrefix !== null) {
-    conditions.push(`popularity_rank IN (${SELECT_RANKS_BY_TOKEN_RANGE})`);
-    parameters.push(...toTokenRange(rarestPrefix));
+  const parameters = clause.flat().map((prefix) => ` ${prefix}`);
+  if (indexTerm) {
+    conditions.push(`popularity_rank IN (
+      SELECT popularity_rank FROM json_each(?) CROSS JOIN search_token ON ${HAS_PREFIX}
+    )`);
+    parameters.push(JSON.stringify(indexTerm));
   }
-  return database.selectRows(
-    `${SELECT_WORKS} WHERE ${conditions.join(' AND ')}
-     ORDER BY popularity_rank LIMIT ?`,
+  return selectWorks(
+    database,
+    `WHERE ${conditions.join(' AND ')} ORDER BY popularity_rank LIMIT ?`,
     [...parameters, limit],
   );
 }
 
-/** Returns null when every prefix is common. */
-async function findRarestPrefix(
+/** Returns the number of works of each common prefix. */
+export async function selectCommonPrefixes(
   database: CatalogueDatabase,
-  prefixes: string[],
-): Promise<string | null> {
-  let rarestPrefix: string | null = null;
-  let minRowCount = COMMON_PREFIX_ROW_COUNT;
-  for (const prefix of prefixes) {
-    const [result] = await database.selectRows<{ rowCount: number }>(
-      `SELECT count(*) AS rowCount FROM (${SELECT_RANKS_BY_TOKEN_RANGE} LIMIT ?)`,
-      [...toTokenRange(prefix), minRowCount],
-    );
-    if (result && result.rowCount < minRowCount) {
-      rarestPrefix = prefix;
-      minRowCount = result.rowCount;
-    }
-  }
-  return rarestPrefix;
+): Promise<Map<string, number>> {
+  const rows = await database.selectRows<{
+    prefix: string;
+    work_count: number;
+  }>('SELECT prefix, work_count FROM common_prefix', []);
+  return new Map(rows.map((row) => [row.prefix, row.work_count]));
 }
 
-function toTokenRange(prefix: string): [string, string] {
-  return [prefix, prefix + MAX_CODE_POINT];
+export async function selectCompletions(
+  database: CatalogueDatabase,
+  prefixes: string[],
+): Promise<Completions> {
+  const rows = await database.selectRows<{ prefix: string; word: string }>(
+    `SELECT value AS prefix, (
+       SELECT token FROM search_token WHERE ${HAS_PREFIX} ORDER BY token LIMIT 1
+     ) AS word
+     FROM json_each(?) WHERE word IS NOT NULL`,
+    [JSON.stringify(prefixes)],
+  );
+  return new Map(rows.map(({ prefix, word }) => [prefix, word]));
+}
+
+function toWork(row: WorkRow): BundledWork {
+  return {
+    popularityRank: row.popularity_rank,
+    tokens: row.search_text.slice(1).split(' '),
+    book: {
+      id: null,
+      workKey: row.work_key,
+      isbn13: row.isbn13,
+      title: row.title,
+      authors: JSON.parse(row.authors) as string[],
+      series: row.series,
+      seriesNumber: row.series_number,
+      genre: row.genre,
+      year: row.year,
+      pageCount: null,
+      coverUrl: toCoverUrl(row.cover_file, row.cover_id),
+    },
+  };
 }

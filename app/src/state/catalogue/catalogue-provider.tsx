@@ -1,16 +1,20 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { createContext, useMemo, useState, type ReactNode } from 'react';
-import { createBundledCatalogue } from '../../data/catalogue/bundled-catalogue';
-import type { Catalogue } from '../../data/catalogue/catalogue';
-import { createServerCatalogue } from '../../data/catalogue/server-catalogue';
+import {
+  createBundledCatalogue,
+  type BundledCatalogue,
+} from '../../data/catalogue/bundled-catalogue';
+import {
+  createServerCatalogue,
+  type Catalogues,
+} from '../../data/catalogue/catalogue';
 import { useDevices } from '../../devices/devices-context';
 import { useRequiredContext } from '../../ui/use-required-context';
 import { useTRPCClient } from '../connection/trpc';
 
-export type CatalogueName = 'bundled' | 'server';
-type Catalogues = Record<CatalogueName, Catalogue>;
+type AppCatalogues = Catalogues & { bundled: BundledCatalogue };
 
-const CataloguesContext = createContext<Catalogues | null>(null);
+const CataloguesContext = createContext<AppCatalogues | null>(null);
 
 export function CatalogueProvider({
   children,
@@ -36,6 +40,6 @@ export function CatalogueProvider({
   return <CataloguesContext value={catalogues}>{children}</CataloguesContext>;
 }
 
-export function useCatalogues(): Catalogues {
+export function useCatalogues(): AppCatalogues {
   return useRequiredContext(CataloguesContext);
 }

@@ -13,6 +13,7 @@ import {
   upsertBooks,
   upsertIsbns,
 } from './book-rows';
+import { recordDuplicatePair } from './duplicate-pairs';
 import { type CandidateQuery, loadCandidates } from './load-candidates';
 
 type CatalogueSource = Exclude<BookSource, 'manual'>;
@@ -23,15 +24,19 @@ export interface CatalogueRecord extends Omit<
   'id' | 'isbn13' | 'source'
 > {
   isbns: string[];
+  /** The title of the edition that was asked for, if it is not the work's. */
+  editionTitle?: string;
 }
 
 interface ParsedRecord {
   record: CatalogueRecord;
-  mainTitle: CandidateQuery;
+  /** The work's title, and the edition's. */
+  mainTitles: CandidateQuery[];
+  /** Its other titles, and each title with its authors' other names. */
   alternativeTitles: CandidateQuery[];
 }
 
-type AssignedRecord = ParsedRecord & { bookId: string };
+type AssignedRecord = ParsedRecord & { bookId: string; duplicateIds: string[] };
 
 /**
  * Stores catalogue records and returns their book ids, in order. A record adopts
@@ -46,55 +51,83 @@ export async function storeCatalogueWorks(
   await lockBookTables(transaction);
   const assignedRecords = await assignBookIds(transaction, parsedRecords);
   await writeRecords(transaction, source, assignedRecords);
+  await insertEditionTitles(transaction, records);
+  for (const { bookId, duplicateIds } of assignedRecords) {
+    for (const duplicateId of duplicateIds) {
+      await recordDuplicatePair(transaction, bookId, duplicateId);
+    }
+  }
   return assignedRecords.map(({ bookId }) => bookId);
 }
 
 function parseRecord(record: CatalogueRecord): ParsedRecord {
-  const { workKey, authors } = record;
-  const toQuery = (title: string): CandidateQuery => ({
-    title,
-    authors,
-    workKey,
-    signature: createWorkSignature({ title, authors }),
-  });
+  const { editionTitle, alternativeTitles, alternativeAuthors = [] } = record;
+  const titles = editionTitle ? [record.title, editionTitle] : [record.title];
+  const toQueries = (texts: string[], authors: string[]): CandidateQuery[] =>
+    texts.map((title) => ({
+      title,
+      authors,
+      signature: createWorkSignature({ title, authors }),
+    }));
   return {
     record,
-    mainTitle: toQuery(record.title),
-    alternativeTitles: record.alternativeTitles.map(toQuery),
+    mainTitles: toQueries(titles, record.authors),
+    alternativeTitles: [
+      ...toQueries(alternativeTitles, record.authors),
+      ...(alternativeAuthors.length > 0
+        ? toQueries([...titles, ...alternativeTitles], alternativeAuthors)
+        : []),
+    ],
   };
 }
 
 function listTitles({
-  mainTitle,
+  mainTitles,
   alternativeTitles,
 }: ParsedRecord): CandidateQuery[] {
-  return [mainTitle, ...alternativeTitles];
+  return [...mainTitles, ...alternativeTitles];
 }
 
+function listKeyQueries({
+  record,
+  mainTitles,
+}: ParsedRecord): CandidateQuery[] {
+  return mainTitles.map((query) => ({ ...query, workKey: record.workKey }));
+}
+
+/** A record that matches several stored books adopts one, and an admin decides on the rest. */
 async function assignBookIds(
   transaction: DatabaseTransaction,
   records: ParsedRecord[],
 ): Promise<AssignedRecord[]> {
   const matcher = new WorkMatcher<string>();
-  await loadCandidates(transaction, matcher, records.flatMap(listTitles));
+  await loadCandidates(transaction, matcher, [
+    ...records.flatMap(listKeyQueries),
+    ...records.flatMap(listTitles),
+  ]);
+  const findIds = (queries: CandidateQuery[]): string[] =>
+    queries.flatMap((query) => matcher.find(query) ?? []);
 
   // Two catalogue works can share an alternative title such as "Short Stories",
   // so an alternative title adopts only a member-made book.
-  const findAlternativeIds = ({ alternativeTitles }: ParsedRecord): string[] =>
-    alternativeTitles.flatMap((query) => matcher.find(query) ?? []);
   const manualIds = await filterManualIds(
     transaction,
-    records.flatMap(findAlternativeIds),
+    findIds(records.flatMap(listTitles)),
   );
 
   return records.map((record) => {
-    const bookId =
-      matcher.find(record.mainTitle) ??
-      findAlternativeIds(record).find((id) => manualIds.has(id)) ??
-      randomUUID();
-    matcher.addTitle(record.mainTitle.signature, bookId);
+    const manualMatchIds = findIds(listTitles(record)).filter((id) =>
+      manualIds.has(id),
+    );
+    const [bookId = randomUUID(), ...duplicateIds] = new Set([
+      ...findIds(listKeyQueries(record)),
+      ...manualMatchIds,
+    ]);
+    for (const { signature } of record.mainTitles) {
+      matcher.addTitle(signature, bookId);
+    }
     manualIds.delete(bookId);
-    return { ...record, bookId };
+    return { ...record, bookId, duplicateIds };
   });
 }
 
@@ -116,12 +149,16 @@ async function writeRecords(
   source: CatalogueSource,
   records: AssignedRecord[],
 ): Promise<void> {
-  const books = records.map(({ bookId, record: { isbns, ...fields } }) => ({
-    ...fields,
-    id: bookId,
-    isbn13: isbns[0] ?? null,
-    source,
-  }));
+  const books = records.map(
+    ({ bookId, record: { isbns, editionTitle, ...fields } }) => ({
+      ...fields,
+      id: bookId,
+      title: editionTitle ?? fields.title,
+      alternativeTitles: [fields.title, ...fields.alternativeTitles],
+      isbn13: isbns[0] ?? null,
+      source,
+    }),
+  );
   const titles = records.flatMap((assigned) =>
     listTitles(assigned).map(({ title, authors, signature }) => ({
       bookId: assigned.bookId,
@@ -134,7 +171,7 @@ async function writeRecords(
     workKey === null ? [] : { workKey, bookId },
   );
   const isbns = records.flatMap(({ bookId, record }) =>
-    record.isbns.map((isbn13) => ({ isbn13, bookId, isVerified: true })),
+    record.isbns.map((isbn13) => ({ isbn13, bookId })),
   );
 
   await upsertBooks(
@@ -148,6 +185,22 @@ async function writeRecords(
     transaction,
     removeDuplicates(isbns, (row) => row.isbn13),
   );
+}
+
+async function insertEditionTitles(
+  transaction: DatabaseTransaction,
+  records: CatalogueRecord[],
+): Promise<void> {
+  const rows = records.flatMap(({ isbns, editionTitle: title }) =>
+    title ? isbns.map((isbn13) => ({ isbn13, title })) : [],
+  );
+  if (rows.length > 0) {
+    await transaction
+      .insertInto('edition_title')
+      .values(rows)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
 }
 
 /** Keeps the first row of each key, since an upsert cannot change a row twice. */

@@ -1,21 +1,25 @@
-import { bookReferenceSchema } from '@book-lovers/core/books/book';
 import {
+  bookDetailsLookupSchema,
   bookSearchSchema,
   isbnLookupSchema,
+  pagedBookSearchSchema,
 } from '@book-lovers/core/books/book-query';
 import { createRouter } from '../../platform/http/trpc';
 import { memberProcedure } from '../auth/procedures';
+import { lookUpBookDetails } from './details/look-up-details';
 import type { ExternalCatalogue } from './providers/external-catalogue';
 import { lookUpExternalBooks } from './providers/look-up-books';
-import { findBookByIsbn, searchBooks } from './search/find-books';
+import { lookUpIsbn } from './providers/look-up-isbn';
+import { searchBooks } from './search/find-books';
 import { listMostReadBooks } from './search/most-read-books';
-import { resolveBooks } from '../books/resolve-books';
 
 export function createCatalogueRouter(externalCatalogues: ExternalCatalogue[]) {
   return createRouter({
     searchBooks: memberProcedure
-      .input(bookSearchSchema)
-      .query(({ ctx, input }) => searchBooks(ctx.database, input.query)),
+      .input(pagedBookSearchSchema)
+      .query(({ ctx, input }) =>
+        searchBooks(ctx.database, input.query, input.pageCount),
+      ),
 
     listExternalSources: memberProcedure.query(() =>
       externalCatalogues.map((catalogue) => catalogue.source),
@@ -32,26 +36,15 @@ export function createCatalogueRouter(externalCatalogues: ExternalCatalogue[]) {
 
     findBookByIsbn: memberProcedure
       .input(isbnLookupSchema)
-      .query(async ({ ctx, input }) => {
-        const storedBook = await findBookByIsbn(ctx.database, input.isbn13);
-        if (storedBook) {
-          return storedBook;
-        }
-        const { books } = await lookUpExternalBooks(ctx, externalCatalogues, {
-          kind: 'isbn',
-          value: input.isbn13,
-        });
-        return books[0] ?? null;
-      }),
+      .query(({ ctx, input }) =>
+        lookUpIsbn(ctx, externalCatalogues, input.isbn13),
+      ),
 
-    /** Records the ISBN of a book that the member already has. Adding a book does the same. */
-    learnIsbn: memberProcedure
-      .input(bookReferenceSchema.extend(isbnLookupSchema.shape))
-      .mutation(async ({ ctx, input }) => {
-        await ctx.database
-          .transaction()
-          .execute((transaction) => resolveBooks(transaction, [input]));
-      }),
+    lookUpBookDetails: memberProcedure
+      .input(bookDetailsLookupSchema)
+      .mutation(({ ctx, input }) =>
+        lookUpBookDetails(ctx, ctx.memberId, input),
+      ),
 
     listMostReadBooks: memberProcedure.query(({ ctx }) =>
       listMostReadBooks(ctx.database),

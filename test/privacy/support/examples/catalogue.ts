@@ -1,9 +1,9 @@
-export function createCatalogueExamples({ isbn13, text }) {
+export function createCatalogueExamples({ bookId, isbn13, text }) {
   return {
     'catalogue.findBookByIsbn': { isbn13 },
-    'catalogue.learnIsbn': { isbn13, title: text, authors: [text] },
     'catalogue.listExternalSources': {},
     'catalogue.listMostReadBooks': {},
+    'catalogue.lookUpBookDetails': { bookIds: [bookId] },
     'catalogue.searchBooks': { query: text },
     'catalogue.searchExternalBooks': { query: text },
   };

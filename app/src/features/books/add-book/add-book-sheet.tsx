@@ -1,5 +1,6 @@
 import type { Book } from '@book-lovers/core/books/book';
-import { REFUSALS } from '@book-lovers/core/wheel/change-result';
+import { REFUSAL_MESSAGES } from '@book-lovers/core/wheel/refusals';
+import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/controls/button';
@@ -10,13 +11,17 @@ import { BookSummary } from './book-summary';
 import { EntryOptionsFields } from './entry-options-fields';
 import { useAddForm, type AddFlowProps } from './use-add-form';
 
-interface AddBookSheetProps extends AddFlowProps {
+export interface AddBookSheetProps extends AddFlowProps {
   book: Book;
   onClose: () => void;
   /** Offers "Not this book", for a book that was found by its ISBN. */
   onReject?: () => void;
-  /** Replaces `onClose` as the action of "OK", for a book that the member has. */
-  onConfirmOwned?: (book: Book) => void;
+  /** Shown above the options, where the book may be the wrong one. */
+  caution?: string;
+  /** Makes the book's cover and title a link. */
+  onOpenBookPage?: () => void;
+  /** A further button, for a book that the member has. */
+  renderOwnedAction?: (entry: WheelEntry) => ReactNode;
   /** Further rows after the entry's options. */
   children?: ReactNode;
 }
@@ -25,23 +30,25 @@ export function AddBookSheet({
   book,
   onClose,
   onReject,
-  onConfirmOwned,
+  caution,
+  onOpenBookPage,
+  renderOwnedAction,
   children,
   ...flowProps
 }: AddBookSheetProps): ReactNode {
   const findEntry = useFindEntry();
   // Read once, so that the sheet does not change while it adds the book.
-  const [isOwned] = useState(() => findEntry(book) !== undefined);
+  const [ownedEntry] = useState(() => findEntry(book));
   const form = useAddForm(flowProps);
 
   const footer = (
     <>
       {form.refusal !== null && <Notice tone="error" message={form.refusal} />}
-      {isOwned ? (
-        <Button
-          label="OK"
-          onPress={onConfirmOwned ? () => onConfirmOwned(book) : onClose}
-        />
+      {ownedEntry ? (
+        <>
+          <Button label="OK" onPress={onClose} />
+          {renderOwnedAction?.(ownedEntry)}
+        </>
       ) : (
         <Button
           label={form.submitLabel}
@@ -62,15 +69,16 @@ export function AddBookSheet({
 
   return (
     <Sheet
-      title={isOwned ? 'You have this one' : 'Add this book'}
+      title={ownedEntry ? 'You have this one' : 'Add this book'}
       onClose={onClose}
       footer={footer}
     >
-      <BookSummary book={book} />
-      {isOwned ? (
-        <Notice icon={Check} message={REFUSALS.alreadyOnWheel} />
+      <BookSummary book={book} onPress={onOpenBookPage} />
+      {ownedEntry ? (
+        <Notice icon={Check} message={REFUSAL_MESSAGES.alreadyOnWheel} />
       ) : (
         <>
+          {caution !== undefined && <Notice message={caution} />}
           <EntryOptionsFields
             options={form.options}
             onChange={form.setOptions}

@@ -3,6 +3,7 @@ import {
   ISBN_ERROR_MESSAGES,
   isMistypedIsbn,
   parseBookQuery,
+  type IsbnMatch,
 } from '@book-lovers/core/books/book-query';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactNode } from 'react';
@@ -12,8 +13,13 @@ import { Notice } from '../../../ui/layout/notice';
 import { SearchField } from '../../../ui/forms/search-field';
 import { SCREEN_MARGIN, SPACING } from '../../../ui/theme';
 import { OfflineNotice } from '../../../components/offline-notice';
-import { AddBookSheet } from './add-book-sheet';
+import {
+  hasBookPage,
+  useOpenBookPage,
+} from '../../../components/use-open-book-page';
+import { AddBookSheet, type AddBookSheetProps } from './add-book-sheet';
 import { BookList } from './book-list';
+import { IsbnMatchSheet, type IsbnQuestion } from './isbn-match-sheet';
 import { ManualBookSheet } from './manual-book-sheet';
 import { SearchFooter } from './search-footer';
 import { Suggestions } from './suggestions';
@@ -33,11 +39,11 @@ interface BookFinderProps extends AddFlowProps {
   notice?: ReactNode;
   /** Menu rows, shown with suggested books while the search field is empty. */
   shortcuts?: ReactNode;
-  /** An unknown ISBN, which the server learns for the book that is chosen. */
+  /** An unknown ISBN, which the entry of the chosen book is given. */
   unknownIsbn?: string | null;
-  /** Called when the member offers to name the book of a typed, unknown ISBN. */
-  onIdentifyIsbn: (isbn13: string) => void;
-  onConfirmOwned?: (book: Book) => void;
+  /** Called when the member offers to name the book of a typed ISBN. */
+  onAskIsbn: (question: IsbnQuestion) => void;
+  renderOwnedAction?: AddBookSheetProps['renderOwnedAction'];
 }
 
 /** Search and manual entry, up to the sheet that adds the chosen book. */
@@ -45,13 +51,16 @@ export function BookFinder({
   notice,
   shortcuts,
   unknownIsbn = null,
-  onIdentifyIsbn,
-  onConfirmOwned,
+  onAskIsbn,
+  renderOwnedAction,
   ...flowProps
 }: BookFinderProps): ReactNode {
   const [text, setText] = useState('');
-  const [selectedBook, setSelectedBook] = useState<Book | null>(null);
+  const [selectedBook, setSelectedBook] = useState<Book | IsbnMatch | null>(
+    null,
+  );
   const [isEnteringManually, setIsEnteringManually] = useState(false);
+  const openBookPage = useOpenBookPage();
   const search = useBookSearch(text);
   const query = parseBookQuery(text);
   const typedIsbn = query.kind === 'isbn' ? query.value : null;
@@ -60,18 +69,42 @@ export function BookFinder({
 
   function selectBook(book: Book): void {
     Keyboard.dismiss();
-    setSelectedBook({ ...book, isbn13: unknownIsbn ?? book.isbn13 });
+    setSelectedBook(
+      search.isbnMatch ?? { ...book, isbn13: unknownIsbn ?? book.isbn13 },
+    );
+  }
+
+  function renderSheet(book: Book | IsbnMatch): ReactNode {
+    const onClose = (): void => setSelectedBook(null);
+    const showBookPage = (): void => {
+      onClose();
+      openBookPage(book);
+    };
+    const sheetProps = {
+      ...flowProps,
+      onOpenBookPage: hasBookPage(book) ? showBookPage : undefined,
+      renderOwnedAction,
+      onClose,
+    };
+    return 'isIsbnVerified' in book ? (
+      <IsbnMatchSheet {...sheetProps} book={book} onAskIsbn={onAskIsbn} />
+    ) : (
+      <AddBookSheet {...sheetProps} book={book} />
+    );
   }
 
   function renderList(): ReactNode {
     const openManualEntry = (): void => setIsEnteringManually(true);
     if (query.value !== '') {
+      const reason = search.hasFailed ? 'failed' : 'unknown';
       const footer = (
         <SearchFooter
           search={search}
           onEnterManually={openManualEntry}
           onIdentifyIsbn={
-            unmatchedIsbn ? () => onIdentifyIsbn(unmatchedIsbn) : undefined
+            unmatchedIsbn
+              ? () => onAskIsbn({ isbn13: unmatchedIsbn, reason })
+              : undefined
           }
         />
       );
@@ -123,14 +156,7 @@ export function BookFinder({
         )}
       </View>
       {!isMistyped && renderList()}
-      {selectedBook && (
-        <AddBookSheet
-          {...flowProps}
-          book={selectedBook}
-          onConfirmOwned={onConfirmOwned}
-          onClose={() => setSelectedBook(null)}
-        />
-      )}
+      {selectedBook && renderSheet(selectedBook)}
       {isEnteringManually && (
         <ManualBookSheet
           {...flowProps}

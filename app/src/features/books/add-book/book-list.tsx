@@ -1,5 +1,5 @@
 import type { Book } from '@book-lovers/core/books/book';
-import { REFUSALS } from '@book-lovers/core/wheel/change-result';
+import { REFUSAL_MESSAGES } from '@book-lovers/core/wheel/refusals';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
@@ -32,7 +32,6 @@ export function BookList({
   footer,
   onSelect,
 }: BookListProps): ReactNode {
-  const findEntry = useFindEntry();
   const listRef = useRef<FlatList<Book>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -48,11 +47,7 @@ export function BookList({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item: book }) => (
-        <ResultRow
-          book={book}
-          isOwned={findEntry(book) !== undefined}
-          onPress={() => onSelect(book)}
-        />
+        <ResultRow book={book} onPress={() => onSelect(book)} />
       )}
     />
   );
@@ -60,11 +55,11 @@ export function BookList({
 
 interface ResultRowProps {
   book: Book;
-  isOwned: boolean;
   onPress: () => void;
 }
 
-function ResultRow({ book, isOwned, onPress }: ResultRowProps): ReactNode {
+export function ResultRow({ book, onPress }: ResultRowProps): ReactNode {
+  const isOwned = useFindEntry()(book) !== undefined;
   return (
     <BookRow
       book={book}
@@ -79,7 +74,7 @@ function ResultRow({ book, isOwned, onPress }: ResultRowProps): ReactNode {
     >
       {isOwned && (
         <Text variant="caption" color="pile">
-          {REFUSALS.alreadyOnWheel}
+          {REFUSAL_MESSAGES.alreadyOnWheel}
         </Text>
       )}
     </BookRow>

@@ -1,6 +1,8 @@
 import type { Book } from '@book-lovers/core/books/book';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatSeries } from '../../../components/wheel-labels';
+import { Touchable } from '../../../ui/controls/touchable';
 import { Cover } from '../../../ui/cover/cover';
 import { Text } from '../../../ui/controls/text';
 import { SPACING } from '../../../ui/theme';
@@ -16,14 +18,26 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: SPACING.xs },
 });
 
-export function BookSummary({ book }: { book: Book }): ReactNode {
-  return (
-    <View style={styles.summary}>
+interface BookSummaryProps {
+  book: Book;
+  /** Opens the book's page. */
+  onPress?: () => void;
+}
+
+export function BookSummary({ book, onPress }: BookSummaryProps): ReactNode {
+  const series = formatSeries(book);
+  const content = (
+    <>
       <Cover book={book} width={84} />
       <View style={styles.details}>
         <Text variant="name" numberOfLines={4}>
           {book.title}
         </Text>
+        {series !== null && (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {series}
+          </Text>
+        )}
         <Text color="textMuted" numberOfLines={2}>
           {book.authors.join(', ')}
         </Text>
@@ -32,7 +46,19 @@ export function BookSummary({ book }: { book: Book }): ReactNode {
             First published {formatYear(book.year)}
           </Text>
         )}
+        {onPress && (
+          <Text variant="label" color="pile">
+            About this book
+          </Text>
+        )}
       </View>
-    </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable role="link" onPress={onPress} style={styles.summary}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.summary}>{content}</View>
   );
 }

@@ -1,14 +1,13 @@
 import { SHORT_STATE_LABELS } from '../../../components/wheel-labels';
-import { ENTRY_STATES } from '@book-lovers/core/wheel/wheel-entry';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';
 import { SwitchRow } from '../../../ui/controls/switch-row';
 import { Text } from '../../../ui/controls/text';
 import { PartialDateField } from '../../../ui/forms/partial-date-field';
-import { TARGET_LABELS, type EntryOptions } from './entry-options';
+import { ADD_TARGETS, TARGET_LABELS, type EntryOptions } from './entry-options';
 
-const TARGET_OPTIONS = ENTRY_STATES.map((value) => ({
+const TARGET_OPTIONS = ADD_TARGETS.map((value) => ({
   value,
   label: SHORT_STATE_LABELS[value],
 }));

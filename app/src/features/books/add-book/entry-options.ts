@@ -1,9 +1,13 @@
 import type { PartialDate } from '@book-lovers/core/dates/calendar-date';
-import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
+
+/** The states in which a book can be added. */
+export const ADD_TARGETS = ['pile', 'reading', 'shelf'] as const;
+
+type AddTarget = (typeof ADD_TARGETS)[number];
 
 /** What the member chooses for a book before adding it. */
 export interface EntryOptions {
-  state: EntryState;
+  state: AddTarget;
   finishedOn: PartialDate | null;
   isPrivate: boolean;
 }
@@ -24,8 +28,8 @@ export const TARGET_LABELS = {
     action: 'Add to my shelf',
     result: 'Added to your shelf',
   },
-} satisfies Record<EntryState, object>;
+} satisfies Record<AddTarget, object>;
 
-export function createEntryOptions(state: EntryState): EntryOptions {
+export function createEntryOptions(state: AddTarget): EntryOptions {
   return { state, finishedOn: null, isPrivate: false };
 }

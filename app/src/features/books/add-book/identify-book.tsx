@@ -1,64 +1,79 @@
-import type { Book } from '@book-lovers/core/books/book';
-import { useMutation } from '@tanstack/react-query';
+import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
+import { useSubmitChange } from '../../../state/wheel/use-submit-change';
 import { Button } from '../../../ui/controls/button';
 import { Notice } from '../../../ui/layout/notice';
 import { useAndroidBack } from '../../../ui/overlays/use-android-back';
-import { useTRPC } from '../../../state/connection/trpc';
 import { BookFinder } from './book-finder';
+import type { IsbnQuestion } from './isbn-match-sheet';
 import type { AddFlowProps } from './use-add-form';
 
+const REASONS: Record<IsbnQuestion['reason'], string> = {
+  unknown: 'That ISBN is new to us.',
+  failed: "We couldn't look that ISBN up just now.",
+  rejected: 'Sorry about that.',
+};
+
 interface IdentifyBookProps extends AddFlowProps {
-  isbn13: string;
-  /** The ISBN has a book, but the member says that it is the wrong one. */
-  isRejected?: boolean;
-  onIdentifyIsbn: (isbn13: string) => void;
+  question: IsbnQuestion;
+  onAskIsbn: (question: IsbnQuestion) => void;
+  /** Given after a failed look-up. */
+  onRetry?: () => void;
   onClose: () => void;
 }
 
 /** Asks the member which book an ISBN belongs to. */
 export function IdentifyBook({
-  isbn13,
-  isRejected,
+  question: { isbn13, reason },
+  onRetry,
   onClose,
   ...finderProps
 }: IdentifyBookProps): ReactNode {
-  const { mutate: learnIsbn } = useMutation(
-    useTRPC().catalogue.learnIsbn.mutationOptions(),
-  );
-  // A rejected ISBN would resolve to the wrong book again.
-  const unknownIsbn = isRejected ? null : isbn13;
+  const submitChange = useSubmitChange();
   useAndroidBack(onClose);
 
-  // An owned book is not added again, so no wheel change carries its ISBN.
-  function confirmOwnedBook(book: Book): void {
-    if (unknownIsbn !== null) {
-      learnIsbn({ ...book, isbn13: unknownIsbn });
-    }
+  function saveIsbn({ id, book }: WheelEntry): void {
     onClose();
+    void submitChange(
+      { type: 'editBook', entryId: id, book: { ...book, isbn13 } },
+      { confirmation: 'ISBN saved' },
+    );
   }
 
-  const reason = isRejected ? 'Sorry about that.' : 'That ISBN is new to us.';
+  const notice = (
+    <>
+      <Notice
+        icon={ScanBarcode}
+        message={`${REASONS[reason]} Which book is it?`}
+        action={
+          <Button label="Cancel" variant="plain" isCompact onPress={onClose} />
+        }
+      />
+      {onRetry && (
+        <Button
+          label="Try the ISBN again"
+          variant="secondary"
+          isCompact
+          onPress={onRetry}
+        />
+      )}
+    </>
+  );
   return (
     <BookFinder
-      key={isbn13}
+      key={`${reason} ${isbn13}`}
       {...finderProps}
-      unknownIsbn={unknownIsbn}
-      onConfirmOwned={confirmOwnedBook}
-      notice={
-        <Notice
-          icon={ScanBarcode}
-          message={`${reason} Which book is it?`}
-          action={
-            <Button
-              label="Cancel"
-              variant="plain"
-              isCompact
-              onPress={onClose}
-            />
-          }
-        />
+      unknownIsbn={isbn13}
+      notice={notice}
+      renderOwnedAction={(entry) =>
+        isbn13 !== null && (
+          <Button
+            label="Save the ISBN for this book"
+            variant="secondary"
+            onPress={() => saveIsbn(entry)}
+          />
+        )
       }
     />
   );

@@ -22,6 +22,27 @@ interface SearchFooterProps {
   onIdentifyIsbn?: () => void;
 }
 
+function describeEmptyResult(
+  isIsbn: boolean,
+  hasFailed: boolean,
+): { title: string; message: string } {
+  if (!isIsbn) {
+    return {
+      title: 'Not found',
+      message: 'Try other words, or add it yourself.',
+    };
+  }
+  return hasFailed
+    ? {
+        title: "We couldn't look it up",
+        message: 'Try again, or tell us which book it is.',
+      }
+    : {
+        title: 'Not found',
+        message: "We don't know this ISBN yet. Which book is it?",
+      };
+}
+
 /** The next steps after the search results. */
 export function SearchFooter({
   search,
@@ -57,6 +78,13 @@ export function SearchFooter({
 
   return (
     <View style={styles.footer}>
+      {search.hasMore && (
+        <Button
+          label="Show more"
+          variant="secondary"
+          onPress={search.showMore}
+        />
+      )}
       {search.hasFailed && (
         <Notice
           tone="error"
@@ -74,12 +102,10 @@ export function SearchFooter({
       {isEmpty ? (
         <EmptyState
           icon={BookDashed}
-          title="Not found"
-          message={
-            onIdentifyIsbn
-              ? "We don't know this ISBN yet. Which book is it?"
-              : 'Try other words, or add it yourself.'
-          }
+          {...describeEmptyResult(
+            onIdentifyIsbn !== undefined,
+            search.hasFailed,
+          )}
         >
           {actions}
         </EmptyState>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { SectionHeading } from '../../../ui/layout/section-heading';
 import { usePopularBooks } from '../../../state/catalogue/use-popular-books';
 import { useFindEntry } from '../../../state/wheel/use-wheel';
+import { SuggestionStrip } from '../suggestions/suggestion-strip';
 import { BookList } from './book-list';
 
 const SUGGESTION_COUNT = 12;
@@ -12,7 +13,7 @@ interface SuggestionsProps {
   onSelect: (book: Book) => void;
 }
 
-/** Popular books that the member does not have yet. */
+/** The member's own suggestions, then popular books that the member does not have yet. */
 export function Suggestions({ header, onSelect }: SuggestionsProps): ReactNode {
   const { data: popularBooks = [] } = usePopularBooks();
   const findEntry = useFindEntry();
@@ -27,6 +28,7 @@ export function Suggestions({ header, onSelect }: SuggestionsProps): ReactNode {
       header={
         <>
           {header}
+          <SuggestionStrip />
           {books.length > 0 && <SectionHeading title="Popular books" />}
         </>
       }

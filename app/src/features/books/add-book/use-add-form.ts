@@ -1,13 +1,14 @@
 import type { Book } from '@book-lovers/core/books/book';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useWheelActions } from '../../../state/wheel/use-wheel-actions';
+import { useDevices } from '../../../devices/devices-context';
+import { useSubmitChange } from '../../../state/wheel/use-submit-change';
 import { TARGET_LABELS, type EntryOptions } from './entry-options';
 
 /** The props of every component that ends in adding a book. */
 export interface AddFlowProps {
   initialOptions: EntryOptions;
-  onAdded: (book: Book, options: EntryOptions) => void;
+  onAdded: (book: Book, options: EntryOptions, entryId: string) => void;
 }
 
 interface AddForm {
@@ -20,14 +21,21 @@ interface AddForm {
 }
 
 export function useAddForm({ initialOptions, onAdded }: AddFlowProps): AddForm {
-  const { addBook } = useWheelActions();
+  const { createUuid } = useDevices();
+  const submitChange = useSubmitChange();
   const [options, setOptions] = useState(initialOptions);
+  const [refusal, setRefusal] = useState<string | null>(null);
   const addition = useMutation({
-    mutationFn: (book: Book) => addBook({ book, ...options }),
-    onSuccess({ refusal }, book) {
-      if (refusal === null) {
-        onAdded(book, options);
-      }
+    mutationFn(book: Book) {
+      const entryId = createUuid();
+      setRefusal(null);
+      return submitChange(
+        { type: 'addBook', entryId, book, ...options },
+        {
+          onRefusal: ({ message }) => setRefusal(message),
+          onSaved: () => onAdded(book, options, entryId),
+        },
+      );
     },
   });
   return {
@@ -36,6 +44,6 @@ export function useAddForm({ initialOptions, onAdded }: AddFlowProps): AddForm {
     submitLabel: TARGET_LABELS[options.state].action,
     submitBook: addition.mutate,
     isSubmitting: addition.isPending,
-    refusal: addition.data?.refusal ?? null,
+    refusal,
   };
 }

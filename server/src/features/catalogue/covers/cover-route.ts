@@ -1,12 +1,15 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../../../platform/context';
-import { COVER_ROUTE } from './cover-path';
+import { COVER_ROUTE } from '@book-lovers/core/books/cover-path';
 import { CoverStore } from './cover-store';
 
 const parametersSchema = z.object({
   coverId: z.coerce.number().pipe(z.int32()),
 });
+
+/** A private entry's cover has `download=false`, so that Open Library never hears of it. */
+const querySchema = z.object({ download: z.stringbool().catch(true) });
 
 /** Needs no session: an image request carries no token, and a cover is no member's data. */
 export function registerCoverRoute(
@@ -17,9 +20,10 @@ export function registerCoverRoute(
 
   app.get(COVER_ROUTE, async (request, reply) => {
     const parameters = parametersSchema.safeParse(request.params);
+    const { download } = querySchema.parse(request.query);
     try {
       const image = parameters.success
-        ? await coverStore.getCover(parameters.data.coverId)
+        ? await coverStore.getCover(parameters.data.coverId, download)
         : null;
       if (!image) {
         return reply.code(404).send({ message: 'Cover not found' });

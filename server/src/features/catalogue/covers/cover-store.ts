@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../../platform/context';
-import { toCoverPath } from './cover-path';
+import { toCoverPath } from '@book-lovers/core/books/cover-path';
 import { downloadCover } from './download-cover';
 
 /** Keeps covers in PostgreSQL, and downloads each on its first request. */
@@ -9,7 +9,13 @@ export class CoverStore {
   constructor(private readonly context: ServerContext) {}
 
   /** Returns null if there is no such cover. Concurrent calls share one download. */
-  getCover(coverId: number): Promise<Buffer | null> {
+  async getCover(
+    coverId: number,
+    mayDownload: boolean,
+  ): Promise<Buffer | null> {
+    if (!mayDownload) {
+      return (await this.findStoredCover(coverId))?.image ?? null;
+    }
     const load =
       this.pendingLoads.get(coverId) ??
       this.loadCover(coverId).finally(() => this.pendingLoads.delete(coverId));
@@ -19,11 +25,7 @@ export class CoverStore {
 
   private async loadCover(coverId: number): Promise<Buffer | null> {
     const { database, config } = this.context;
-    const storedCover = await database
-      .selectFrom('book_cover')
-      .select('image')
-      .where('id', '=', coverId)
-      .executeTakeFirst();
+    const storedCover = await this.findStoredCover(coverId);
     if (storedCover) {
       return storedCover.image;
     }
@@ -37,6 +39,16 @@ export class CoverStore {
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     return image;
+  }
+
+  private findStoredCover(
+    coverId: number,
+  ): Promise<{ image: Buffer | null } | undefined> {
+    return this.context.database
+      .selectFrom('book_cover')
+      .select('image')
+      .where('id', '=', coverId)
+      .executeTakeFirst();
   }
 
   /** Keeps the public route from being a proxy for crawling Open Library. */

@@ -1,16 +1,20 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { buildCatalogueDatabase } from '@book-lovers/catalogue/build-database';
 import type { CatalogueWork } from '@book-lovers/catalogue/catalogue-work';
 import { readCatalogueWorks } from '@book-lovers/catalogue/read-catalogue';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   readBookRow,
   resolveReference,
   resolveReferences,
 } from '../../../../../test/support/books-helpers';
-import { startSharedServer } from '../../../../../test/support/test-server';
+import {
+  createTemporaryDirectory,
+  createWork,
+} from '../../../../../test/support/catalogue-fixtures';
+import {
+  startIsolatedServer,
+  startSharedServer,
+} from '../../../../../test/support/test-server';
 import { addBook } from '../../../../../test/support/wheel-helpers';
 import { loadCatalogue } from './load-catalogue';
 
@@ -21,21 +25,14 @@ const { context } = server;
 async function writeCatalogue(
   ...works: (Partial<CatalogueWork> & { title: string })[]
 ) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'catalogue-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const defaults = {
-    authors,
-    alternativeTitles: [],
-    isbns: [],
-    year: 1990,
-    coverFile: null,
-  };
-  const bytes = await buildCatalogueDatabase(
-    works.map((work) => ({ ...defaults, workKey: work.title, ...work })),
-  );
-  const filePath = path.join(directory, 'catalogue.db');
-  await writeFile(filePath, bytes);
-  return filePath;
+  const directory = await createTemporaryDirectory({
+    'catalogue.db': await buildCatalogueDatabase(
+      works.map((work) =>
+        createWork(work.title, { authors, year: 1990, ...work }),
+      ),
+    ),
+  });
+  return `${directory}/catalogue.db`;
 }
 
 function listBooksByTitle(title: string) {
@@ -102,7 +99,10 @@ test.each([
 ])(
   'a new work adopts the member-made book with its %s',
   async (_, title, work) => {
-    const bookId = await resolveReference(server, { title, authors });
+    const { bookId } = await addBook(await server.createMember(), {
+      title,
+      authors,
+    });
 
     await loadCatalogue(context, await writeCatalogue(work));
 
@@ -116,20 +116,20 @@ test.each([
 
 test('duplicate works become one book, described by the best-known', async () => {
   const filePath = await writeCatalogue(
-    { workKey: 'OL1W', title: 'Spindrift' },
-    { workKey: 'OL2W', title: 'SPINDRIFT' },
+    { workKey: 'first', title: 'Spindrift' },
+    { workKey: 'second', title: 'SPINDRIFT' },
   );
 
   await loadCatalogue(context, filePath);
 
   const bookId = await resolveReference(server, {
-    workKey: 'OL2W',
+    workKey: 'second',
     title: 'Any',
     authors,
   });
   expect(await readBookRow(server, bookId)).toMatchObject({
     title: 'Spindrift',
-    work_key: 'OL1W',
+    work_key: 'first',
   });
 });
 
@@ -160,4 +160,53 @@ test("a catalogue corrects a member's wrong ISBN", async () => {
 
   const book = await member.api.catalogue.findBookByIsbn.query({ isbn13 });
   expect(book?.title).toBe('Right Book');
+});
+
+test("a work matches its title with its author's other name", async () => {
+  await loadCatalogue(
+    context,
+    await writeCatalogue({
+      title: 'Shingle',
+      alternativeAuthors: ['李安', 'Энн Ли'],
+    }),
+  );
+
+  const bookId = await resolveReference(server, {
+    title: 'Shingle',
+    authors: ['李安'],
+  });
+
+  expect((await readBookRow(server, bookId)).source).toBe('bundled');
+});
+
+describe('after a full catalogue, the starter list', () => {
+  async function loadFullCatalogue() {
+    const { context } = await startIsolatedServer();
+    await loadCatalogue(
+      context,
+      await writeCatalogue({ workKey: 'OL1W', title: 'Dune Grass' }),
+    );
+    return context;
+  }
+
+  test('is refused with the command that restores it', async () => {
+    await expect(loadCatalogue(await loadFullCatalogue())).rejects.toThrow(
+      'CATALOGUE_FILE=',
+    );
+  });
+
+  test('loads once the operator has cleared loaded_catalogue', async () => {
+    const context = await loadFullCatalogue();
+    await context.database.deleteFrom('loaded_catalogue').execute();
+
+    await loadCatalogue(context, await writeCatalogue({ title: 'Marram' }));
+
+    expect(
+      await context.database
+        .selectFrom('book')
+        .select('title')
+        .where('popularity_rank', 'is not', null)
+        .execute(),
+    ).toEqual([{ title: 'Marram' }]);
+  });
 });

@@ -34,3 +34,16 @@ export const externalAuthorsSchema = createLenientArraySchema(
   bookReferenceSchema.shape.authors.element,
   MAX_AUTHOR_COUNT,
 ).catch([]);
+
+export const externalPageCountSchema = bookReferenceSchema.shape.pageCount
+  .transform((pageCount) => pageCount ?? null)
+  .catch(null);
+
+/** What no external catalogue supplies. */
+export const UNKNOWN_RECORD_FIELDS = {
+  alternativeTitles: [],
+  series: null,
+  seriesNumber: null,
+  genre: null,
+  popularityRank: null,
+} satisfies Partial<CatalogueRecord>;

@@ -6,7 +6,7 @@ import {
   type StubResponse,
 } from '../../../../../test/support/stub-server';
 import { startIsolatedServer } from '../../../../../test/support/test-server';
-import { addBook } from '../../../../../test/support/wheel-helpers';
+import { addBook, fetchWheel } from '../../../../../test/support/wheel-helpers';
 
 const ISBN = '9780306406157';
 const OPEN_LIBRARY_WORK = {
@@ -134,6 +134,80 @@ describe('Open Library', () => {
     ).toEqual([ISBN]);
   });
 
+  test("each scan of a translation offers the edition's title, for the work's book", async () => {
+    const work = {
+      key: '/works/OL8W',
+      title: 'Pride and Prejudice',
+      author_name: ['Jane Austen'],
+      editions: {
+        numFound: 1,
+        docs: [{ key: '/books/OL9M', title: 'Stolz und Urteil' }],
+      },
+    };
+    const { api } = await startServers({
+      openLibraryResponse: { body: { docs: [work] } },
+    });
+    const expected = {
+      title: 'Stolz und Urteil',
+      workKey: 'austen-pride-and-prejudice',
+    };
+
+    expect(await api.findBookByIsbn.query({ isbn13: ISBN })).toMatchObject(
+      expected,
+    );
+    expect(await api.findBookByIsbn.query({ isbn13: ISBN })).toMatchObject(
+      expected,
+    );
+  });
+
+  test('a result that matches two held books lists them for an admin', async () => {
+    const work = {
+      ...OPEN_LIBRARY_WORK,
+      editions: { docs: [{ title: 'Der Federhafen' }] },
+    };
+    const { server, member, searchBooks } = await startServers({
+      openLibraryResponse: { body: { docs: [work] } },
+    });
+    for (const title of ['The Quill Harbour', 'Der Federhafen']) {
+      await addBook(member, { title, authors: ['Ann Lee'] }, 'pile');
+    }
+
+    await searchBooks();
+
+    expect((await fetchWheel(member)).pile).toHaveLength(2);
+    expect(
+      await server.context.database
+        .selectFrom('duplicate_book_pair')
+        .selectAll()
+        .execute(),
+    ).toHaveLength(1);
+  });
+
+  test("its book for an ISBN replaces a member's vote", async () => {
+    const { member, api } = await startServers();
+    await addBook(member, {
+      title: 'Wrong Book',
+      authors: ['Bo Ek'],
+      isbn13: ISBN,
+    });
+
+    expect(await api.findBookByIsbn.query({ isbn13: ISBN })).toMatchObject({
+      title: 'The Quill Harbour',
+      isIsbnVerified: true,
+    });
+  });
+
+  test('a failed ISBN look-up is an error, not an unknown ISBN', async () => {
+    const { api } = await startServers({
+      openLibraryResponse: { status: 500 },
+      isbndbResponse: { status: 404 },
+    });
+
+    await expect(api.findBookByIsbn.query({ isbn13: ISBN })).rejects.toThrow(
+      "didn't answer",
+    );
+  });
+
   test('a repeated search is cached until the entry expires', async () => {
     const { server, openLibrary, searchBooks } = await startServers();
 
@@ -172,6 +246,7 @@ describe('ISBNdb', () => {
     ['fails', { status: 500 }],
     ['sends invalid JSON', { body: Buffer.from('<html>') }],
     ['times out', null],
+    ['redirects', { status: 302, headers: { location: '/elsewhere' } }],
   ])('is asked when Open Library %s', async (_, openLibraryResponse) => {
     const { searchTitles } = await startServers({ openLibraryResponse });
 

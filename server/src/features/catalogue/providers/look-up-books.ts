@@ -1,11 +1,19 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { StoredBook } from '@book-lovers/core/books/book';
 import type { BookQuery } from '@book-lovers/core/books/book-query';
 import type { ServerContext } from '../../../platform/context';
 import { listBooksById } from '../search/find-books';
-import { storeCatalogueWorks } from '../../books/store-catalogue-works';
+import {
+  storeCatalogueWorks,
+  type CatalogueRecord,
+} from '../../books/store-catalogue-works';
 import type { ExternalCatalogue } from './external-catalogue';
-import { fetchRecords } from './fetch-records';
+import { fetchJson } from './fetch-json';
 import { hashQuery, readCachedLookup, writeCachedLookup } from './lookup-cache';
+import { reserveRequestSlot } from './rate-limit';
+
+/** Includes the rate-limit delay. Two catalogues fit in the client's 8-second timeout. */
+const TIMEOUT_MS = 3500;
 
 export interface ExternalLookupResult {
   books: StoredBook[];
@@ -56,4 +64,28 @@ async function lookUpBookIds(
     );
   await writeCachedLookup(context, queryHash, bookIds);
   return bookIds;
+}
+
+/** Queries one catalogue within its rate limit. Throws on any failure. */
+async function fetchRecords(
+  context: ServerContext,
+  catalogue: ExternalCatalogue,
+  query: BookQuery,
+): Promise<CatalogueRecord[]> {
+  const request = catalogue.createRequest(query);
+  if (!request) {
+    return [];
+  }
+  const delayMs = await reserveRequestSlot(context, catalogue);
+  if (delayMs === null) {
+    throw new Error('No request slot is free within the rate limit');
+  }
+  await sleep(delayMs);
+  const body = await fetchJson(
+    context,
+    catalogue,
+    request,
+    TIMEOUT_MS - delayMs,
+  );
+  return body === null ? [] : catalogue.parseResponse(body, query);
 }

@@ -7,11 +7,12 @@ const BACKOFF_MS = 60_000;
 
 /**
  * Reserves the catalogue's next request slot, which all server processes share.
- * Returns the delay in milliseconds until it, or null if that would be too long.
+ * Returns the delay in milliseconds until it, or null if that would exceed `maxDelayMs`.
  */
 export async function reserveRequestSlot(
   { database, clock }: ServerContext,
   { source, minRequestIntervalMs }: ExternalCatalogue,
+  maxDelayMs: number = MAX_DELAY_MS,
 ): Promise<number | null> {
   const now = clock.now();
   const nextSlotAt = sql<Date>`greatest(
@@ -25,7 +26,7 @@ export async function reserveRequestSlot(
       conflict
         .column('source')
         .doUpdateSet({ last_slot_at: nextSlotAt })
-        .where(nextSlotAt, '<=', new Date(now.getTime() + MAX_DELAY_MS)),
+        .where(nextSlotAt, '<=', new Date(now.getTime() + maxDelayMs)),
     )
     .returning('last_slot_at')
     .executeTakeFirst();

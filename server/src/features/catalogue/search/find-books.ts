@@ -1,57 +1,35 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
-import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Completions } from '@book-lovers/core/search/near-query';
+import type { BookDocument } from '@book-lovers/core/search/search-document';
+import {
+  MAX_EXACT_MATCH_COUNT,
+  searchIndex,
+} from '@book-lovers/core/search/search-index';
+import {
+  listKeyTokens,
+  type Clause,
+  type SearchQuery,
+} from '@book-lovers/core/search/search-query';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { matchAny } from '../../../platform/database/expressions';
-import type { Schema } from '../../../platform/database/schema';
-import {
-  bookJson,
-  isBookPublic,
-  matchesBookSearch,
-} from '../../books/book-columns';
+import { bookJson, isBookPublic } from '../../books/book-columns';
 
-const MAX_EXACT_RESULT_COUNT = 10;
-const MAX_PREFIX_RESULT_COUNT = 30;
-
-type BookQuery = SelectQueryBuilder<Schema, 'book', { book: StoredBook }>;
-
-/** Returns exact titles, then books that match every word by prefix; best-known first. */
+/** Searches the public books. See `searchIndex` for the order and the paging. */
 export async function searchBooks(
   database: Database,
-  query: string,
+  text: string,
+  pageCount: number,
 ): Promise<StoredBook[]> {
-  const { titleKeys } = createWorkSignature({ title: query, authors: [] });
-  const exactTitleIds = database
-    .selectFrom('book_title')
-    .select('book_id')
-    .where('title_key', 'in', titleKeys);
-  const rankedBooks = selectPublicBooks(database)
-    .orderBy('popularity_rank')
-    .orderBy('id');
-
-  const exactRows = await rankedBooks
-    .where('id', 'in', exactTitleIds)
-    .limit(MAX_EXACT_RESULT_COUNT)
-    .execute();
-  const prefixRows = await rankedBooks
-    .where(matchesBookSearch(query))
-    .limit(MAX_PREFIX_RESULT_COUNT)
-    .execute();
-  const booksById = new Map(
-    [...exactRows, ...prefixRows].map(({ book }) => [book.id, book]),
+  const matches = await searchIndex(
+    {
+      findMatches: (query, limit) => findMatches(database, query, limit),
+      completePrefixes: (prefixes) => completePrefixes(database, prefixes),
+    },
+    text,
+    pageCount,
   );
-  return [...booksById.values()];
-}
-
-export async function findBookByIsbn(
-  database: Database,
-  isbn13: string,
-): Promise<StoredBook | null> {
-  const row = await selectPublicBooks(database)
-    .innerJoin('book_isbn', 'book_isbn.book_id', 'book.id')
-    .where('book_isbn.isbn13', '=', isbn13)
-    .executeTakeFirst();
-  return row?.book ?? null;
+  return matches.map(({ book }) => book);
 }
 
 /** Returns the public books among `bookIds`, in that order. */
@@ -59,16 +37,62 @@ export async function listBooksById(
   database: Database,
   bookIds: string[],
 ): Promise<StoredBook[]> {
-  const rows = await selectPublicBooks(database)
+  const rows = await database
+    .selectFrom('book')
+    .select(bookJson.as('book'))
+    .where(isBookPublic)
     .where('id', '=', matchAny(bookIds))
     .orderBy(sql`array_position(${bookIds}::uuid[], id)`)
     .execute();
   return rows.map((row) => row.book);
 }
 
-function selectPublicBooks(database: Database): BookQuery {
-  return database
-    .selectFrom('book')
-    .select(bookJson.as('book'))
-    .where(isBookPublic);
+async function findMatches(
+  database: Database,
+  query: SearchQuery,
+  limit: number,
+): Promise<BookDocument<StoredBook>[]> {
+  // Tokens hold no quote or backslash, so they cannot inject tsquery syntax.
+  const keyQuery = listKeyTokens(query).map((token) => `'${token}'`);
+  const clauseQuery = query.clauses.map(formatClause);
+  const { rows } = await sql<BookDocument<StoredBook>>`
+    select ${bookJson} as book, tsvector_to_array(search_vector) as tokens
+    from book
+    where id = any(
+      ${selectMatchIds(keyQuery.join(' | '), MAX_EXACT_MATCH_COUNT)}
+      || ${selectMatchIds(clauseQuery.join(' | '), limit)}
+    )
+    order by popularity_rank, id
+  `.execute(database);
+  return rows;
+}
+
+function formatClause(clause: Clause): string {
+  return clause
+    .map((term) => `(${term.map((prefix) => `'${prefix}':*`).join(' | ')})`)
+    .join(' & ');
+}
+
+function selectMatchIds(tsquery: string, limit: number): RawBuilder<string[]> {
+  return sql`array(
+    select id from book
+    where search_vector @@ ${tsquery}::tsquery and ${isBookPublic}
+    order by popularity_rank, id
+    limit ${limit}
+  )`;
+}
+
+async function completePrefixes(
+  database: Database,
+  prefixes: string[],
+): Promise<Completions> {
+  const { rows } = await sql<{ prefix: string; word: string }>`
+    select prefix, word
+    from unnest(${prefixes}::text[]) as prefix
+    cross join lateral (
+      select word from search_word where word >= prefix order by word limit 1
+    ) as next_word
+    where starts_with(word, prefix)
+  `.execute(database);
+  return new Map(rows.map(({ prefix, word }) => [prefix, word]));
 }
