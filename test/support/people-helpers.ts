@@ -6,7 +6,7 @@ import type {
 import type { MemberClient } from '../../dev/member-client';
 import type { ScratchServer } from '../../dev/scratch-server';
 import { runAdminCommand } from '../../server/src/features/members/admin-commands';
-import { addBooks } from './wheel-helpers';
+import { addBook, addBooks } from './wheel-helpers';
 
 export const NO_READERS = {
   reading: { count: 0, members: [] },
@@ -23,6 +23,28 @@ export async function createReader(
   const member = await server.createMember(displayName);
   await addBooks(member, titles);
   return member;
+}
+
+/** A book whose author wrote no other. */
+export function createSoloBook(title: string) {
+  return { title, authors: [`Ann ${title}son`] };
+}
+
+/** Creates a member with a solo book on their shelf for each key. Zero is unrated. */
+export async function createRater(
+  server: ScratchServer,
+  displayName: string,
+  ratingsByTitle: Record<string, number>,
+) {
+  const member = await server.createMember(displayName);
+  for (const [title, rating] of Object.entries(ratingsByTitle)) {
+    await addBook(member, createSoloBook(title), 'shelf', { rating });
+  }
+  return member;
+}
+
+export function hideRatings(member: MemberClient) {
+  return member.api.members.updatePrivacy.mutate({ showsRatings: false });
 }
 
 export function createReaders(

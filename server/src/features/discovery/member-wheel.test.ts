@@ -1,4 +1,10 @@
+import { arrangeWheel } from '@book-lovers/core/wheel/arrange-wheel';
 import { expect, test } from 'vitest';
+import { sendChanges } from '../../../../dev/wheel-client';
+import {
+  blockMember,
+  createAdmin,
+} from '../../../../test/support/people-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 import {
   addBook,
@@ -82,4 +88,92 @@ test("sharedBookIds omits a book that is only on the viewer's pile", async () =>
   await addBook(viewer, 'Dune', 'pile');
 
   expect((await fetchOwnerWheel()).sharedBookIds).toEqual([emma.bookId]);
+});
+
+test('a stopped book is omitted', async () => {
+  const { owner, fetchOwnerWheel } = await createPair();
+  const { entryId } = await addBook(owner, 'Emma', 'reading');
+
+  await sendChanges(owner, [{ type: 'stopReading', entryId }]);
+
+  expect((await fetchOwnerWheel()).entries).toEqual([]);
+});
+
+test("a book has the shared wording, without its owner's remark", async () => {
+  const { owner, fetchOwnerWheel } = await createPair();
+  await addBook(owner, 'After the Split (from the divorce lawyer)');
+
+  expect(listTitles((await fetchOwnerWheel()).entries)).toEqual([
+    'After the Split',
+  ]);
+});
+
+test('a re-read does not show when the earlier read ended', async () => {
+  const { owner, fetchOwnerWheel } = await createPair();
+  const { entryId } = await addBook(owner, 'Emma', 'shelf', {
+    finishedOn: '2020-03',
+  });
+
+  await sendChanges(owner, [{ type: 'readAgain', entryId }]);
+
+  expect((await fetchOwnerWheel()).entries).toMatchObject([
+    { state: 'reading', finishedOn: null },
+  ]);
+});
+
+async function createLargeWheel() {
+  const { viewer, owner, fetchOwnerWheel } = await createPair();
+  const listVolumes = (name: string, count: number) =>
+    Array.from({ length: count }, (_, index) => `${name} ${index + 1}`);
+  await addBook(owner, 'Emma', 'shelf', { isInFive: true });
+  await addBooks(owner, listVolumes('Almanac', 15), 'shelf', {
+    finishedOn: '2020-03-01',
+  });
+  await addBooks(owner, listVolumes('Annual', 20), 'shelf', {
+    finishedOn: '2020-03',
+  });
+  await addBooks(owner, listVolumes('Ledger', 10), 'shelf');
+  await addBooks(owner, listVolumes('Gazette', 32), 'pile');
+  await addBook(owner, 'Dune', 'reading');
+  const preview = await viewer.api.people.getMemberWheelPreview.query({
+    memberId: owner.id,
+  });
+  return { preview, wheel: await fetchOwnerWheel() };
+}
+
+test('a preview starts as the whole wheel does', async () => {
+  const { preview, wheel } = await createLargeWheel();
+  const getStart = ({ entries }) => {
+    const { pile, shelf, reading, five } = arrangeWheel(entries);
+    return [...pile.slice(0, 30), ...shelf.slice(0, 30), ...reading, ...five];
+  };
+
+  expect(getStart(preview)).toEqual(getStart(wheel));
+});
+
+test('a preview counts the books beyond its start', async () => {
+  const { preview } = await createLargeWheel();
+
+  expect(preview.entries).toHaveLength(62);
+  expect(preview.unloadedCounts).toEqual({ pile: 2, shelf: 16 });
+});
+
+test("a block does not hide a reported member's wheel from an admin", async () => {
+  const { viewer, owner } = await createPair();
+  const admin = await createAdmin(server);
+  const input = { memberId: owner.id };
+  await blockMember(owner, admin);
+  await expect(admin.api.people.getMemberWheel.query(input)).rejects.toThrow(
+    "This member isn't available.",
+  );
+
+  await viewer.api.moderation.createReport.mutate({
+    target: { kind: 'member', ...input },
+    reason: 'spam',
+    details: '',
+  });
+
+  expect(await admin.api.people.getMemberWheel.query(input)).toMatchObject({
+    member: { id: owner.id },
+  });
 });

@@ -7,5 +7,11 @@ test.each([
   [10, "You're two of only 10 readers of"],
   [11, "You've both read"],
 ])('a book with %i readers gives the reason "%s"', (readerCount, expected) => {
-  expect(formatReasonPrefix(readerCount)).toBe(expected);
+  expect(formatReasonPrefix({ kind: 'bothRead', readerCount })).toBe(expected);
+});
+
+test('a rare book that both are still reading is not called read', () => {
+  expect(formatReasonPrefix({ kind: 'bothReading', readerCount: 2 })).toBe(
+    'You are both reading',
+  );
 });

@@ -48,3 +48,24 @@ test('a private pile book is not listed as on both piles', async () => {
 
   expect(onBothPiles).toEqual({ totalCount: 0, items: [] });
 });
+
+test.each([
+  ['bothLoved', 'shelf', 5, 4.5],
+  ['disagreements', 'shelf', 5, 3],
+  ['otherShared', 'shelf', 5, 3.5],
+  ['otherShared', 'shelf', 5, null],
+  ['bothReading', 'reading', null, null],
+])(
+  '%s holds a %s book rated %s and %s',
+  async (group, state, viewerRating, memberRating) => {
+    const viewer = await server.createMember();
+    const other = await server.createMember();
+    await addBook(viewer, 'Emma', state, { rating: viewerRating });
+    await addBook(other, 'Emma', state, { rating: memberRating });
+
+    expect(await fetchCommonBooks(viewer, other)).toMatchObject({
+      sharedCount: 1,
+      [group]: { totalCount: 1, items: [{ viewerRating, memberRating }] },
+    });
+  },
+);
