@@ -6,6 +6,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BookGroups } from '../../../components/book-groups';
 import { Stars } from '../../../components/stars';
 import { STATE_COLORS, STATE_LABELS } from '../../../components/wheel-labels';
 import { useFindEntry } from '../../../state/wheel/use-wheel';
@@ -92,6 +93,7 @@ export function BookActions({ book }: { book: StoredBook }): ReactNode {
           refusal={entry ? null : roomRefusal}
           onPress={() => navigation.navigate('Room', { bookId: book.id })}
         />
+        <BookGroups bookId={book.id} />
       </View>
       {isAdding && (
         <AddBookSheet
