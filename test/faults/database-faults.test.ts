@@ -4,6 +4,7 @@ import { toRoomChannel } from '../support/chat-helpers';
 import { openSocket } from '../support/chat-socket';
 import { addBook } from '../support/wheel-helpers';
 import { startCluster } from './support/cluster';
+import { startDatabaseProxy } from './support/database-proxy';
 import { runWorkload } from './support/workload';
 
 async function startOutage(database) {
@@ -60,4 +61,35 @@ test('a message stored while the LISTEN connection is down still reaches an open
   await database.setAllowsConnections(true);
 
   await expect.poll(socket.listBodies).toEqual(['Missed']);
+});
+
+test('with PostgreSQL paused, /health and requests fail instead of hanging', async () => {
+  const { context, createClient, createMember, startServer } =
+    await startCluster();
+  const proxy = await startDatabaseProxy(context.config.databaseUrl);
+  const server = await startServer({ DATABASE_URL: proxy.url });
+  const { getCurrentMember } = createClient(await createMember(), server).api
+    .members;
+  const getStatus = async () => (await fetch(`${server.url}/health`)).status;
+  await expect.poll(getStatus).toBe(200);
+
+  proxy.pauseTraffic();
+
+  await expect(getCurrentMember.query()).rejects.toThrow(
+    'Something went wrong on our side.',
+  );
+  expect(await getStatus()).toBe(503);
+  proxy.resumeTraffic();
+  await expect.poll(getStatus).toBe(200);
+});
+
+test('a pooler that drops notifications stops the start with the cause', async () => {
+  const { context, startServer } = await startCluster();
+  const proxy = await startDatabaseProxy(context.config.databaseUrl, {
+    dropsNotifications: true,
+  });
+
+  await expect(startServer({ DATABASE_URL: proxy.url })).rejects.toThrow(
+    'main exited with code 1: The database at DATABASE_URL cannot be used: LISTEN receives no notifications.',
+  );
 });

@@ -24,14 +24,41 @@ async function requestDigestRun(worker, { token }) {
   await fetch(`${worker.url}/admin/digests`, { method: 'POST', headers });
 }
 
-test('a refused sign-in mail is reported to the member', async () => {
-  const { createMember, smtp } = await startCluster();
-  const { api, email } = await createMember();
-  smtp.refusedAddresses.add(email);
+test.each([
+  ['550', 'refusedAddresses', 'Check the address and try again.'],
+  ['451', 'deferredAddresses', "Our mail isn't working right now"],
+])(
+  'a %s is reported truly, and twelve of them lock nothing',
+  async (_reply, listName, expected) => {
+    const { createMember, smtp } = await startCluster();
+    const { api, email } = await createMember();
+    smtp[listName].add(email);
+    for (let index = 0; index < 12; index++) {
+      await expect(api.auth.requestCode.mutate({ email })).rejects.toThrow(
+        `${SEND_FAILURE_MESSAGE} ${expected}`,
+      );
+    }
 
-  await expect(api.auth.requestCode.mutate({ email })).rejects.toThrow(
-    SEND_FAILURE_MESSAGE,
-  );
+    smtp[listName].clear();
+    await api.auth.requestCode.mutate({ email });
+
+    expect(smtp.listMails(email)).toHaveLength(1);
+  },
+);
+
+test('an account is deleted while its digest hangs in SMTP', async () => {
+  const cluster = await startCluster();
+  const { api } = await createSubscriber(cluster);
+  cluster.smtp.pauseTransfers();
+  const worker = await cluster.startWorker();
+  await expect.poll(cluster.smtp.countPausedTransfers).toBe(1);
+
+  await api.members.deleteAccount.mutate({
+    shouldEraseRoomMessages: false,
+    mayLeaveNoAdmin: true,
+  });
+
+  expect(worker.logMessages).not.toContain('Digest delivery failed');
 });
 
 test('hanging sign-in mails time out without holding up other requests', async () => {

@@ -2,12 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { createScratchDatabase } from '../../../dev/database/scratch-database';
 import { createLocalConfig } from '../../../dev/local-config';
-import { createMemberClient } from '../../../dev/member-client';
+import {
+  createHttpClient,
+  createMemberClient,
+} from '../../../dev/member-client';
 import { systemClock } from '../../../server/src/platform/clock';
 import {
   closeContext,
   openContext,
 } from '../../../server/src/platform/context';
+import { createDatabase } from '../../../server/src/platform/database/database';
+import {
+  createPool,
+  MAINTENANCE_LIMITS,
+} from '../../../server/src/platform/database/pool';
 import { createLogger } from '../../../server/src/platform/logger';
 import { startSmtpServer } from '../../support/smtp-server';
 import {
@@ -55,12 +63,27 @@ export async function startCluster() {
   });
   onTestFinished(() => closeContext(context));
 
+  // A test holds its locks for longer than the product's timeouts allow.
+  const faultDatabase = createDatabase(
+    createPool(config.databaseUrl, MAINTENANCE_LIMITS, context.logger),
+  );
+  onTestFinished(() => faultDatabase.destroy());
+
   return {
+    /** The first balancer also uses any server that a test appends. */
     servers,
     smtp,
     context,
-    database: createDatabaseFaults(context.database, scratchDatabase.name),
+    database: createDatabaseFaults(faultDatabase, scratchDatabase.name),
+    startServer: (overrides) =>
+      startProductProcess('main', { ...env, ...overrides }),
     startWorker: () => startProductProcess('worker', env),
+
+    /** The same member and session, connected directly to `server`. */
+    createClient: (member, server) => ({
+      ...member,
+      api: createHttpClient(server.url, member.token),
+    }),
 
     /** The member uses `servers[serverIndex]` while it runs, and then the other. */
     async createMember(serverIndex = 0) {

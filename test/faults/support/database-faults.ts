@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { onTestFinished } from 'vitest';
 import { runMaintenanceQuery } from '../../../dev/database/maintenance-query';
 import type { Database } from '../../../server/src/platform/database/database';
@@ -10,25 +10,29 @@ export function createDatabaseFaults(database: Database, databaseName: string) {
   const productConnections = `pg_stat_activity
     where datname = '${databaseName}' and application_name = '${PRODUCT_APPLICATION_NAME}'`;
 
+  /** Runs `statement` in a transaction. Returns the function that ends it. */
+  async function holdLock(statement: RawBuilder<unknown>) {
+    const transaction = await database.startTransaction().execute();
+    await statement.execute(transaction);
+
+    async function releaseLock() {
+      if (!transaction.isRolledBack) {
+        await transaction.rollback().execute();
+      }
+    }
+    onTestFinished(releaseLock);
+    return releaseLock;
+  }
+
   return {
+    holdLock,
+
     /**
      * Stalls writes partway through their transactions: a shelf event follows
      * its entry row, and a message follows its counter update.
      */
-    async stallWrites() {
-      const transaction = await database.startTransaction().execute();
-      await sql`lock table shelf_event, room_message in exclusive mode`.execute(
-        transaction,
-      );
-
-      async function resumeWrites() {
-        if (!transaction.isRolledBack) {
-          await transaction.rollback().execute();
-        }
-      }
-      onTestFinished(resumeWrites);
-      return resumeWrites;
-    },
+    stallWrites: () =>
+      holdLock(sql`lock table shelf_event, room_message in exclusive mode`),
 
     async countStalledWrites() {
       const { rows } =

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { levels } from 'pino';
 import { onTestFinished } from 'vitest';
 
 const BUILD_DIRECTORY = new URL('../../../server/dist/', import.meta.url);
@@ -17,9 +18,13 @@ export async function startProductProcess(
   const child = spawn(process.execPath, [entryPath], {
     cwd: tmpdir(),
     env,
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exitCode = once(child, 'exit').then(([code]) => code);
+  const exitCode = once(child, 'close').then(([code]) => code);
+
+  let errorOutput = '';
+  child.stderr.on('data', (chunk) => (errorOutput += chunk));
+  child.stderr.pipe(process.stderr);
 
   function sendSignal(signal: NodeJS.Signals) {
     child.kill(signal);
@@ -28,13 +33,19 @@ export async function startProductProcess(
   onTestFinished(() => sendSignal('SIGKILL'));
 
   const logMessages: string[] = [];
+  const loggedErrors: unknown[] = [];
   const url = await new Promise<string>((resolve, reject) => {
     exitCode.then((code) =>
-      reject(new Error(`${entryName} exited with code ${code}`)),
+      reject(
+        new Error(`${entryName} exited with code ${code}: ${errorOutput}`),
+      ),
     );
     createInterface(child.stdout).on('line', (line) => {
       const record = JSON.parse(line);
       logMessages.push(record.msg);
+      if (record.level >= levels.values.error) {
+        loggedErrors.push(record);
+      }
       if (record.msg === 'Listening') {
         resolve(record.url);
       }
@@ -44,6 +55,7 @@ export async function startProductProcess(
   return {
     url,
     logMessages,
+    loggedErrors,
     sendSignal,
     isRunning: () => child.exitCode === null && child.signalCode === null,
     getResidentMegabytes: () =>
