@@ -47,7 +47,10 @@ export interface ScratchServer {
 export async function startScratchServer(
   options: ScratchServerOptions = {},
 ): Promise<ScratchServer> {
-  await ensureStarterCatalogue();
+  // Whoever made the template has built the catalogue.
+  if (!options.templateName) {
+    await ensureStarterCatalogue();
+  }
   const scratchDatabase = await createScratchDatabase(options.templateName);
   const clock = createFakeClock();
   const mailer = createFakeMailer();

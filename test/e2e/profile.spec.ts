@@ -1,8 +1,8 @@
 import { createAdmin } from '../support/people-helpers';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/navigation';
-import { openAsMember } from './support/session';
+import { openTab, pressButton } from './support/navigation';
+import { enterCode, openAsMember, submitEmail } from './support/session';
 
 test('a new name and bio show in Profile as text', async ({ page, server }) => {
   await openAsMember(page, await server.createMember('Ada'), '/profile');
@@ -27,16 +27,22 @@ test('leaving an edited profile asks first', async ({ page, server }) => {
   await expect(page.getByText('Leave without saving?')).toBeVisible();
 });
 
-test('"No new conversations" is saved', async ({ page, server }) => {
-  const ada = await server.createMember('Ada');
-  await openAsMember(page, ada, '/profile');
+for (const [label, field] of [
+  ['No new conversations', 'allowsNewConversations'],
+  ['Show my ratings', 'showsRatings'],
+  ['Let members find and follow me', 'isDiscoverable'],
+]) {
+  test(`"${label}" is saved`, async ({ page, server }) => {
+    const ada = await server.createMember('Ada');
+    await openAsMember(page, ada, '/profile');
 
-  await page.getByRole('switch', { name: 'No new conversations' }).click();
+    await page.getByRole('switch', { name: label }).click();
 
-  await expect
-    .poll(() => ada.api.members.getCurrentMember.query())
-    .toMatchObject({ allowsNewConversations: false });
-});
+    await expect
+      .poll(() => ada.api.members.getCurrentMember.query())
+      .toMatchObject({ [field]: false });
+  });
+}
 
 test('a switch that cannot be saved reverts and says why', async ({
   page,
@@ -89,6 +95,8 @@ test("an admin's Profile links to every other screen", async ({
   for (const [label, expectedPath] of [
     ['Invite friends', '/profile/invite'],
     ['My five', '/five'],
+    ['My reading', '/profile/reading'],
+    ['Recently removed', '/profile/removed'],
     ['Import', '/import'],
     ['Export', '/export'],
     ['Blocked members', '/profile/blocked'],
@@ -111,4 +119,94 @@ test('Profile leads to the house rules and the contact address', async ({
 
   await expect(page.getByText('hello@books.example')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('feedback is not doubled after a lost reply', async ({
+  page,
+  server,
+  browserMonitor,
+}) => {
+  browserMonitor.allowConsoleError(/ERR_FAILED/);
+  const admin = await createAdmin(server);
+  await openAsMember(page, admin, '/profile/feedback');
+  await page.route(
+    '**/members.sendFeedback',
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await page.getByRole('textbox').fill('More poetry.');
+  await pressButton(page, 'Send');
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await pressButton(page, 'Send');
+
+  await expect(page.getByText('Thank you')).toBeVisible();
+  expect(
+    (await admin.api.moderation.listFeedback.query({})).items,
+  ).toHaveLength(1);
+});
+
+test("saving a bio keeps another device's change of name", async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  await openAsMember(page, ada, '/profile/edit');
+  await page.getByRole('textbox', { name: 'Short bio' }).fill('Maps');
+  await ada.api.members.updateProfile.mutate({ displayName: 'Ada King' });
+
+  await pressButton(page, 'Save');
+
+  await expect(page).toHaveURL('/profile');
+  expect(await ada.api.members.getCurrentMember.query()).toMatchObject({
+    displayName: 'Ada King',
+    bio: 'Maps',
+  });
+});
+
+test('Profile shows an invite that another device has reset', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  await openAsMember(page, ada, '/profile');
+  await openTab(page, 'Messages');
+  const { inviteCode } = await ada.api.members.resetInviteCode.mutate();
+
+  await openTab(page, 'Profile');
+
+  await expect(page.getByText(inviteCode)).toBeVisible();
+});
+
+test('a member changes their address with a mailed code', async ({
+  page,
+  server,
+}) => {
+  await openAsMember(page, await server.createMember('Ada'), '/profile');
+  await pressButton(page, 'Change e-mail address');
+  await expectAccessible(page);
+
+  await enterCode(page, await submitEmail(page, server, 'king@books.example'));
+  await pressButton(page, 'Done');
+
+  await expect(page).toHaveURL('/profile');
+  await expect(page.getByText('king@books.example')).toBeVisible();
+});
+
+test('a notice shows while the server answers 502, and goes by itself', async ({
+  page,
+  server,
+  browserMonitor,
+}) => {
+  browserMonitor.allowConsoleError(/status of 502/);
+  await page.route(/\/(trpc\/|health)/, (route) =>
+    route.fulfill({ status: 502, body: 'Bad Gateway' }),
+  );
+  await openAsMember(page, await server.createMember('Ada'), '/profile');
+  const notice = page.getByText('Our server is having trouble');
+  await expect(notice).toBeVisible();
+
+  await page.unrouteAll();
+
+  await expect(notice).toBeHidden();
 });

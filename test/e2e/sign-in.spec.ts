@@ -1,11 +1,17 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { getIncorrectCode, readSignInCode } from '../support/sign-in-helpers';
+import {
+  fetchInviteCode,
+  getIncorrectCode,
+  readSignInCode,
+} from '../support/sign-in-helpers';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton } from './support/navigation';
 import {
+  acceptTerms,
   chooseName,
   enterCode,
+  openAsMember,
   signIn,
   signUp,
   submitEmail,
@@ -110,6 +116,7 @@ test('a mistyped address can be changed', async ({ page, server }) => {
   await submitEmail(page, server, 'typo@books.example');
 
   await pressButton(page, 'Change address');
+  await expect(page.getByRole('textbox')).toHaveValue('typo@books.example');
   await enterCode(page, await submitEmail(page, server, EMAIL));
 
   await expect(page.getByText(NAME_HEADING)).toBeVisible();
@@ -182,4 +189,74 @@ test('an account can be deleted before it has a name', async ({
   expect(
     await server.context.database.selectFrom('member').selectAll().execute(),
   ).toEqual([]);
+});
+
+test('Join asks for agreement to the terms first', async ({ page, server }) => {
+  await page.goto('/');
+  await signIn(page, server, EMAIL);
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Ada');
+
+  await pressButton(page, 'Join');
+
+  await expect(page.getByRole('alert')).toContainText('Please tick the box');
+});
+
+test('an existing member agrees once, and then reaches the screen they opened', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  await server.context.database
+    .updateTable('member')
+    .set({ terms_accepted_at: null })
+    .execute();
+  await openAsMember(page, ada, '/profile');
+  await acceptTerms(page);
+  await expectAccessible(page);
+
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByText(ada.email)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(ada.email)).toBeVisible();
+});
+
+test('a visitor opens the privacy policy from Welcome', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/');
+  const newTab = context.waitForEvent('page');
+
+  await pressButton(page, 'Privacy policy');
+
+  const policy = await newTab;
+  await expect(policy.getByText('The Example Reading Society')).toBeVisible();
+  await expectAccessible(policy);
+});
+
+test.describe('with SIGN_UP=invite', () => {
+  test.use({ serverOptions: { config: { signUpMode: 'invite' } } });
+
+  test('adding an invite removes the refusal', async ({
+    page,
+    server,
+    browserMonitor,
+  }) => {
+    browserMonitor.allowConsoleError(/412.*auth\.verifyCode/);
+    const inviteCode = await fetchInviteCode(await server.createMember());
+    await page.goto('/');
+    await signIn(page, server, EMAIL);
+    await expect(page.getByRole('alert')).toContainText('a current invite');
+
+    await pressButton(page, 'Add invite');
+    await page.getByRole('textbox', { name: /invite/i }).fill(inviteCode);
+    await page.keyboard.press('Enter');
+    await pressButton(page, 'Accept and sign in');
+
+    await expect(
+      page.getByText(`Your invite ${inviteCode} is saved.`),
+    ).toBeVisible();
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
 });

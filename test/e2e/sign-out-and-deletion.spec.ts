@@ -1,4 +1,6 @@
+import { suspendMember } from '../../server/src/features/moderation/suspensions';
 import { createRoom, fetchBodies, sendMessage } from '../support/chat-helpers';
+import { signInByEmail } from '../support/sign-in-helpers';
 import { addBook } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { getMessage, getMessageInput } from './support/chat';
@@ -9,6 +11,14 @@ import { getBook, openBook } from './support/wheel';
 
 async function expectSignedOut(page) {
   await expect(page.getByText('I have an invite')).toBeVisible();
+}
+
+async function expectSessionEnded({ api }) {
+  await expect
+    .poll(() =>
+      api.members.getCurrentMember.query().catch(({ message }) => message),
+    )
+    .toBe('Please sign in.');
 }
 
 /** Lists the keys of localStorage and of the app's IndexedDB store. */
@@ -63,11 +73,7 @@ test('sign-out ends the session on the server', async ({ page, server }) => {
     .click();
 
   await expectSignedOut(page);
-  await expect
-    .poll(() =>
-      ada.api.members.getCurrentMember.query().catch(({ message }) => message),
-    )
-    .toBe('Please sign in.');
+  await expectSessionEnded(ada);
 });
 
 test('sign-out warns of unsent changes, then wipes the device', async ({
@@ -85,6 +91,25 @@ test('sign-out warns of unsent changes, then wipes the device', async ({
   await pressButton(page, 'Sign out anyway');
 
   await expectSignedOut(page);
+  await expect
+    .poll(() => listStoredKeys(page))
+    .toEqual([expect.stringMatching(/^ended-session\//)]);
+});
+
+test('an offline sign-out ends the session on the next connection', async ({
+  page,
+  server,
+  setOffline,
+}) => {
+  const ada = await openWithUnsentChange(page, server, setOffline);
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Sign out anyway');
+  await expectSignedOut(page);
+
+  await setOffline(page, false);
+
+  await expectSessionEnded(ada);
   await expect.poll(() => listStoredKeys(page)).toEqual([]);
 });
 
@@ -194,10 +219,43 @@ test('Welcome explains a session that the server ended', async ({
   server,
 }) => {
   const ada = await server.createMember('Ada');
-  await openAsMember(page, ada, '/health');
+  await openAsMember(page, ada, '/terms');
   await ada.api.auth.endSession.mutate();
 
   await page.goto('/');
 
   await expect(page.getByText("You've been signed out.")).toBeVisible();
+});
+
+test('Welcome tells a suspended member whom to contact', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  await openAsMember(page, ada, '/terms');
+  await suspendMember(server.context, ada.id);
+
+  await page.goto('/');
+
+  await expect(
+    page.getByText(
+      'This account is suspended. You can write to hello@books.example.',
+    ),
+  ).toBeVisible();
+});
+
+test('a member signs out their other devices and stays signed in', async ({
+  page,
+  server,
+}) => {
+  const ada = await server.createMember('Ada');
+  const { token } = await signInByEmail(server, ada.email);
+  await openAsMember(page, { ...ada, token }, '/profile');
+
+  await pressButton(page, 'Sign out other devices');
+  await pressButton(page, 'Sign them out');
+
+  await expectSessionEnded(ada);
+  await page.reload();
+  await expect(page.getByText(ada.email)).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { createRoom, sendMessage } from '../support/chat-helpers';
 import { createImportRequest } from '../support/imports-helpers';
+import { fetchAllMatches } from '../support/people-helpers';
 import { addBook, fetchWheel, listTitles } from '../support/wheel-helpers';
 import { startCluster } from './support/cluster';
 
@@ -17,14 +18,13 @@ async function expectOthersServed({ ada, room }, stalledCalls) {
   stalledCalls.forEach((call) => call.then(onSettled, onSettled));
 
   await sendMessage(ada, room, 'Still here');
-  await ada.api.people.listMatches.query({});
+  await fetchAllMatches(ada);
 
   expect(onSettled).not.toHaveBeenCalled();
 }
 
 test("syncs that wait for one member's row hold three connections", async () => {
-  const cluster = await startCluster();
-  const { createMember, database } = cluster;
+  const { createMember, database } = await startCluster();
   const others = await createRoom({ createMember: () => createMember() });
   const member = await createMember();
   await database.holdLock(

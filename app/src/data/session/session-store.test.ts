@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createMemoryStorage } from '../../../../dev/fakes/memory-storage';
 import { openSessionStore } from './session-store';
 
@@ -18,6 +18,7 @@ function createDevices() {
   const keychain = createMemoryStorage();
   return {
     storage: createMemoryStorage(),
+    clearCaches: vi.fn(),
     secrets: {
       getSecret: keychain.getItem,
       setSecret: (key, value) => keychain.writeItems([[key, value]]),
@@ -123,4 +124,12 @@ test('a member stored without the newer fields stays signed in', async () => {
     token: 'first',
     member: { ...ADA, showsRatings: true },
   });
+});
+
+test("sign-out clears the device's caches", async () => {
+  const { devices, store } = await openSignedInStore();
+
+  await store.endSession('first', ADA.id, 'signedOut');
+
+  expect(devices.clearCaches).toHaveBeenCalledOnce();
 });

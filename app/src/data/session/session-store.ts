@@ -83,7 +83,11 @@ async function readStoredSession(
 export async function openSessionStore({
   secrets,
   storage,
-}: Pick<Devices, 'secrets' | 'storage'>): Promise<SessionStore> {
+  clearCaches,
+}: Pick<
+  Devices,
+  'secrets' | 'storage' | 'clearCaches'
+>): Promise<SessionStore> {
   const restoredSession = await readStoredSession(secrets);
   const state = createStore<SessionState>(() => ({
     session: restoredSession,
@@ -159,6 +163,7 @@ export async function openSessionStore({
     await Promise.all([
       expireSession(token),
       createMemberStorage(memberId).deleteItems(''),
+      clearCaches(),
     ]);
   }
 

@@ -8,6 +8,7 @@ import {
 } from '../../platform/database/database';
 import { recordDeletedAccountSessions } from '../auth/sessions';
 import { deleteCodes } from '../auth/stored-codes';
+import { listMemberBookIds, refreshSharedBooks } from '../books/shared-wording';
 import { eraseRoomMessages } from '../chat/rooms/rewrite-rooms';
 
 /**
@@ -82,7 +83,9 @@ async function deleteMemberRows(
   }
   await deleteCodes(context, member.email);
   await recordDeletedAccountSessions(transaction, memberId);
+  const bookIds = await listMemberBookIds(transaction, memberId);
   await transaction.deleteFrom('member').where('id', '=', memberId).execute();
+  await refreshSharedBooks(transaction, bookIds);
 }
 
 export function deleteAccount(

@@ -3,7 +3,6 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MenuRow } from '../../../ui/controls/list-row';
@@ -14,12 +13,6 @@ export function BooksSection(): ReactNode {
   return (
     <View>
       <SectionHeading title="Your books" />
-      <MenuRow
-        icon={Star}
-        label="My five"
-        description="The books that say something about you"
-        onPress={() => navigation.navigate('Five')}
-      />
       <MenuRow
         icon={ChartColumn}
         label="My reading"

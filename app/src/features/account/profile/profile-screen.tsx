@@ -7,6 +7,8 @@ import { IconButton } from '../../../ui/controls/icon-button';
 import { Screen } from '../../../ui/layout/screen';
 import { Text } from '../../../ui/controls/text';
 import { SPACING } from '../../../ui/theme';
+import { SectionHeading } from '../../../ui/layout/section-heading';
+import { FiveRow } from '../../../components/five-row';
 import { OfflineNotice } from '../../../components/offline-notice';
 import { InviteSection } from '../../people/invites/invite-section';
 import {
@@ -20,6 +22,7 @@ import { SafetySection } from './safety-section';
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  five: { gap: SPACING.md },
   name: { flex: 1, minWidth: 0 },
 });
 
@@ -53,6 +56,10 @@ export function ProfileScreen(): ReactNode {
           {member.bio}
         </Text>
       )}
+      <View style={styles.five}>
+        <SectionHeading title="My five" />
+        <FiveRow />
+      </View>
       <InviteSection />
       <BooksSection />
       <DigestSection />
