@@ -56,7 +56,7 @@ test('a message stored while the LISTEN connection is down still reaches an open
     id: crypto.randomUUID(),
     channel,
     body: 'Missed',
-    spoilerLevel: 0,
+    spoilerPercent: 0,
   });
   await database.setAllowsConnections(true);
 

@@ -145,14 +145,19 @@ test('the admin procedures refuse a member', async () => {
   );
 
   expect(PROCEDURE_NAMES.filter((name) => statuses.get(name) === 403)).toEqual([
+    'books.dismissDuplicatePair',
+    'books.listBookSummaries',
+    'books.listDuplicatePairs',
     'moderation.detachIsbn',
     'moderation.listFeedback',
+    'moderation.listReportedMemberMessages',
     'moderation.listReports',
     'moderation.listSuspendedMembers',
     'moderation.mergeBooks',
     'moderation.removeReportedMessage',
     'moderation.restoreMember',
     'moderation.setReportResolved',
+    'moderation.setReportedTextHidden',
     'moderation.suspendMember',
   ]);
 });

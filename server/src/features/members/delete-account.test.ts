@@ -8,7 +8,7 @@ import {
 } from '../../../../test/support/sign-in-helpers';
 import {
   createRoom,
-  createThread,
+  createConversation,
   sendMessage,
   toRoomChannel,
 } from '../../../../test/support/chat-helpers';
@@ -48,7 +48,7 @@ async function listTablesContaining(text) {
 }
 
 async function createMemberWhoUsedEveryFeature() {
-  const { ada, ben, toAda, toBen } = await createThread(server);
+  const { ada, ben, toAda, toBen } = await createConversation(server);
   await signInByEmail(
     server,
     'invitee@books.example',
@@ -69,7 +69,7 @@ async function createMemberWhoUsedEveryFeature() {
 
   const room = toRoomChannel(bookId);
   const { sequence } = await sendMessage(ada, room, 'Hello, room');
-  await ada.api.chat.markRead.mutate({ channel: room, sequence });
+  await ada.api.chat.markChannelRead.mutate({ channel: room, sequence });
   for (const [sender, recipient, thread] of [
     [ada, ben, toBen],
     [ben, ada, toAda],
