@@ -61,7 +61,7 @@ export function readInteger(
   field: ImportField,
   maxValue: number,
 ): number | null {
-  const cell = readCell(record, field);
+  const cell = readCell(record, field).normalize('NFKC');
   const value = INTEGER.test(cell)
     ? Number(removeNumberFormatting(cell))
     : null;

@@ -57,7 +57,7 @@ function parseBookIdCell(cell: string): string | null {
 }
 
 function parseDecimal(text: string): number | null {
-  const digits = DECIMAL.exec(text)?.[1];
+  const digits = DECIMAL.exec(text.normalize('NFKC'))?.[1];
   return digits === undefined ? null : Number(digits.replace(',', '.'));
 }
 

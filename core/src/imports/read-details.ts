@@ -52,7 +52,7 @@ export interface RowDetails {
 
 /** Returns 0 for an empty cell, and NaN for a cell that is not a rating. */
 function parseStarCount(cell: string): number {
-  const number = NUMERIC_RATING.exec(cell)?.[1];
+  const number = NUMERIC_RATING.exec(cell.normalize('NFKC'))?.[1];
   if (number !== undefined) {
     return Number(number.replace(',', '.'));
   }
