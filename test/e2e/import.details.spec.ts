@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { addBook, fetchWheel } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
@@ -113,14 +114,14 @@ test('an import that fails after Back says so, and leads back to Import', async 
 }) => {
   browserMonitor.allowConsoleError(/ERR_FAILED/);
   await openPreview(page, server, FILE);
-  const heldRoute = Promise.withResolvers();
-  await page.route('**/imports.importBooks', heldRoute.resolve);
+  const heldRoutes: Route[] = [];
+  await page.route('**/imports.importBooks', (route) => heldRoutes.push(route));
   await pressButton(page, 'Import selected');
-  const route = await heldRoute.promise;
+  await expect.poll(() => heldRoutes.length).toBe(1);
 
   await pressButton(page, 'Back');
   await expect(page.getByText('Matching 1 book')).toBeHidden();
-  await route.abort();
+  await heldRoutes[0].abort();
 
   await expect(page.getByText('Your import was interrupted.')).toBeVisible();
   await pressButton(page, 'See why');

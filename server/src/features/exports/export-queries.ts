@@ -66,40 +66,6 @@ export const EXPORT_QUERIES: Record<string, ExportQuery> = {
       )
       .orderBy('display_name'),
 
-  roomMessages: (database, memberId) =>
-    database
-      .selectFrom('room_message')
-      .innerJoin('book', 'book.id', 'room_message.book_id')
-      .select([
-        'book.title as room',
-        'body',
-        'spoiler_level as spoilerLevel',
-        'room_message.created_at as createdAt',
-      ])
-      .where('member_id', '=', memberId)
-      .where('deleted_sequence', 'is', null)
-      .orderBy('room_message.created_at'),
-
-  directMessages: (database, memberId) =>
-    database
-      .selectFrom('thread')
-      .innerJoin(
-        'direct_message as message',
-        'message.conversation_id',
-        'thread.conversation_id',
-      )
-      .innerJoin('member as other', 'other.id', 'thread.other_id')
-      .select((builder) => [
-        'other.display_name as conversationWith',
-        builder('message.sender_id', '=', memberId).as('isSentByMe'),
-        'message.body',
-        'message.created_at as createdAt',
-      ])
-      .where('thread.member_id', '=', memberId)
-      .where('message.deleted_sequence', 'is', null)
-      .orderBy('message.conversation_id')
-      .orderBy('message.sequence'),
-
   dismissedSuggestions: (database, memberId) =>
     database
       .selectFrom('dismissed_suggestion')

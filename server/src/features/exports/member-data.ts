@@ -4,6 +4,7 @@ import type {
 } from '@book-lovers/core/exports/member-data';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { CHAT_EXPORT_QUERIES } from '../chat/export-queries';
 import { listWheelEntries } from '../wheel/read-entries';
 import { EXPORT_QUERIES, type ExportQuery } from './export-queries';
 
@@ -52,10 +53,12 @@ function toSectionReader(buildQuery: ExportQuery): SectionReader {
 
 /** The top-level keys of the export. */
 const SECTIONS: { name: string; readRows: SectionReader }[] = [
-  ...Object.entries(EXPORT_QUERIES).map(([name, buildQuery]) => ({
-    name,
-    readRows: toSectionReader(buildQuery),
-  })),
+  ...Object.entries({ ...EXPORT_QUERIES, ...CHAT_EXPORT_QUERIES }).map(
+    ([name, buildQuery]) => ({
+      name,
+      readRows: toSectionReader(buildQuery),
+    }),
+  ),
   { name: 'wheel', readRows: readWheel },
 ];
 

@@ -50,7 +50,9 @@ export function ChoiceSheet({
     if (isPrivate !== summary.isPrivate) {
       change.isPrivate = isPrivate;
     }
-    draft.updateRows(rowIndexes, change);
+    if (Object.keys(change).length > 0) {
+      draft.updateRows(rowIndexes, change);
+    }
     onClose();
   }
 
