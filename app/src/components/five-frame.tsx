@@ -35,7 +35,7 @@ interface FiveFrameProps {
 export function FiveFrame({ book, width }: FiveFrameProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, !book && styles.emptyFrame]}>
+    <View style={[styles.frame, { width }, !book && styles.emptyFrame]}>
       {book ? (
         <Cover book={book} width={width - 2 * (FRAME_BORDER + FRAME_PADDING)} />
       ) : (

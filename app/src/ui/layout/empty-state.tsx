@@ -23,6 +23,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },
+  text: { maxWidth: '100%' },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 }));
 
@@ -48,11 +49,11 @@ export function EmptyState({
           <Icon glyph={icon} size={30} color="shelf" />
         </View>
       </View>
-      <Text variant="heading" align="center">
+      <Text variant="heading" align="center" style={styles.text}>
         {title}
       </Text>
       {message ? (
-        <Text color="textMuted" align="center">
+        <Text color="textMuted" align="center" style={styles.text}>
           {message}
         </Text>
       ) : null}
