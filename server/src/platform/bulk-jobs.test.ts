@@ -6,23 +6,34 @@ import { runBulkJob } from './bulk-jobs';
 const { context, createMember } = await startSharedServer();
 
 /** Starts one job for each id. Each holds a transaction until the test ends. */
-function startBlockedJobs(memberIds) {
+function startBlockedJobs(memberIds, inputByteCount = 0) {
   const startedIds = [];
   let releaseJobs;
   const release = new Promise((resolve) => (releaseJobs = resolve));
   const jobs = memberIds.map((memberId) =>
-    runBulkJob(context, memberId, (database) =>
-      database.transaction().execute(() => {
-        startedIds.push(memberId);
-        return release;
-      }),
-    ),
+    runBulkJob(context, {
+      memberId,
+      inputByteCount,
+      run: (database) =>
+        database.transaction().execute(() => {
+          startedIds.push(memberId);
+          return release;
+        }),
+    }),
   );
   onTestFinished(async () => {
     releaseJobs();
     await Promise.all(jobs);
   });
   return startedIds;
+}
+
+function runEmptyJob(memberId) {
+  return runBulkJob(context, {
+    memberId,
+    inputByteCount: 1,
+    run: async () => {},
+  });
 }
 
 function createIds(count) {
@@ -43,15 +54,18 @@ test('of twenty jobs two run, and other requests are served', async () => {
 test("a member's third job at once is refused", async () => {
   startBlockedJobs(['ada', 'ada']);
 
-  await expect(runBulkJob(context, 'ada', async () => {})).rejects.toThrow(
+  await expect(runEmptyJob('ada')).rejects.toThrow(
     'Your earlier import or export is still running.',
   );
 });
 
-test('a full queue refuses at once', async () => {
-  startBlockedJobs(createIds(26));
+test.each([
+  [26, 0],
+  [6, 8 * 1024 * 1024],
+])('%d jobs of %d bytes fill the queue', async (jobCount, byteCount) => {
+  startBlockedJobs(createIds(jobCount), byteCount);
 
-  await expect(runBulkJob(context, 'ada', async () => {})).rejects.toThrow(
+  await expect(runEmptyJob('ada')).rejects.toThrow(
     'Many members are importing or exporting right now.',
   );
 });

@@ -3,8 +3,9 @@ import { CallLimiter } from './call-limiter';
 import type { ServerContext } from './context';
 import type { Database } from './database/database';
 
-/** Each waiting import holds its request body in memory. */
 const MAX_WAITING_JOB_COUNT = 24;
+/** Every queued import holds its request body in this process's memory. */
+const MAX_QUEUED_BYTE_COUNT = 48 * 1024 * 1024;
 /** The app has abandoned its request by then. */
 const MAX_WAIT_MS = 60_000;
 
@@ -16,6 +17,8 @@ const memberLimiter = new CallLimiter({
     'Your earlier import or export is still running. Please try again when it has finished.',
 });
 
+let queuedByteCount = 0;
+
 function createBusyError(): TRPCError {
   return new TRPCError({
     code: 'TOO_MANY_REQUESTS',
@@ -24,26 +27,46 @@ function createBusyError(): TRPCError {
   });
 }
 
-/** Runs an import or an export in its turn, outside the interactive connections. */
-export function runBulkJob<Result>(
-  { bulkQueue, bulkDatabase, clock }: ServerContext,
-  memberId: string,
-  job: (database: Database) => Promise<Result>,
+interface BulkJob<Result> {
+  memberId: string;
+  inputByteCount: number;
+  run: (database: Database) => Promise<Result>;
+}
+
+async function enqueueJob<Result>(
+  { bulkQueue, bulkDatabase }: ServerContext,
+  { inputByteCount, run }: BulkJob<Result>,
 ): Promise<Result> {
-  return memberLimiter.runCall(memberId, clock.now(), () => {
-    if (bulkQueue.size >= MAX_WAITING_JOB_COUNT) {
+  if (
+    bulkQueue.size >= MAX_WAITING_JOB_COUNT ||
+    queuedByteCount + inputByteCount > MAX_QUEUED_BYTE_COUNT
+  ) {
+    throw createBusyError();
+  }
+
+  const enqueuedAtMs = performance.now();
+  function startJob(): Promise<Result> {
+    if (performance.now() - enqueuedAtMs > MAX_WAIT_MS) {
       throw createBusyError();
     }
-    const enqueuedAtMs = performance.now();
-    return bulkQueue.add(
-      () => {
-        if (performance.now() - enqueuedAtMs > MAX_WAIT_MS) {
-          throw createBusyError();
-        }
-        return job(bulkDatabase);
-      },
-      // There is no timeout. The option removes `void` from the result's type.
-      { throwOnTimeout: true },
-    );
-  });
+    return run(bulkDatabase);
+  }
+
+  queuedByteCount += inputByteCount;
+  try {
+    // The queue has no timeout. The option removes `void` from the result's type.
+    return await bulkQueue.add(startJob, { throwOnTimeout: true });
+  } finally {
+    queuedByteCount -= inputByteCount;
+  }
+}
+
+/** Runs an import or an export in its turn, outside the interactive connections. */
+export function runBulkJob<Result>(
+  context: ServerContext,
+  job: BulkJob<Result>,
+): Promise<Result> {
+  return memberLimiter.runCall(job.memberId, context.clock.now(), () =>
+    enqueueJob(context, job),
+  );
 }

@@ -73,14 +73,7 @@ async function createRoomParticipant(member) {
   return {
     async runRound(round) {
       await channel.sendText(formatBody(round));
-      await vi.waitUntil(async () => {
-        await Promise.all(
-          channel
-            .listUnsent()
-            .map((message) => channel.outbox.sendMessage(message)),
-        );
-        return channel.listUnsent().length === 0;
-      }, RETRY_OPTIONS);
+      await expect.poll(channel.listUnsent, RETRY_OPTIONS).toEqual([]);
     },
     async expectConsistentState() {
       const storedBodies = await fetchBodies(member, room);

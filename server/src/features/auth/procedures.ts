@@ -61,7 +61,11 @@ export const adminProcedure = memberProcedure.use(({ ctx, next }) => {
 
 /** Parses its input and runs in the bulk queue, with `ctx.database` its pool. */
 export const bulkProcedure = memberProcedure.use(({ ctx, next }) =>
-  runBulkJob(ctx, ctx.memberId, (database) => next({ ctx: { database } })),
+  runBulkJob(ctx, {
+    memberId: ctx.memberId,
+    inputByteCount: ctx.bodyByteCount,
+    run: (database) => next({ ctx: { database } }),
+  }),
 );
 
 /** A `memberProcedure` that refuses a member's calls beyond `limit`. */

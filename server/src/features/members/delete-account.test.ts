@@ -89,6 +89,7 @@ async function createMemberWhoUsedEveryFeature() {
 test('after deletion, no table holds the id or the address', async () => {
   const member = await createMemberWhoUsedEveryFeature();
   expect(await listTablesContaining(member.id)).toEqual([
+    'activity_event',
     'block',
     'conversation',
     'digest_recipient',
@@ -98,6 +99,7 @@ test('after deletion, no table holds the id or the address', async () => {
     'follow',
     'import_job',
     'member',
+    'removed_entry',
     'report',
     'room_message',
     'room_read_marker',
@@ -190,4 +192,17 @@ test('of two admins who delete their accounts at once, one is warned', async () 
   expect(results.flatMap(({ reason }) => reason?.message ?? [])).toEqual([
     expect.stringContaining("You're the only admin."),
   ]);
+});
+
+test('no foreign key to a member can refuse a deletion, or make it scan a table', async () => {
+  const { rows } = await sql`
+    select conname from pg_constraint
+    where confrelid = 'member'::regclass
+      and (
+        confdeltype not in ('c', 'n')
+        or not exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1])
+      )
+  `.execute(database);
+
+  expect(rows).toEqual([]);
 });

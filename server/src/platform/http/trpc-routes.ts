@@ -1,8 +1,11 @@
+import { PROTOCOL_VERSION_HEADER } from '@book-lovers/core/protocol-version';
+import { normalizeIP } from '@fastify/rate-limit';
 import type { AnyTRPCRouter } from '@trpc/server';
 import { fetchRequestHandler } from '@trpc/server/adapters/fetch';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
-import { createRequestContext } from './request-context';
+import { getBearerToken } from './bearer-token';
+import type { RequestContext } from './trpc';
 
 type ProcedureRoute = { Body: string | undefined };
 
@@ -10,6 +13,21 @@ export interface TrpcRouteOptions {
   router: AnyTRPCRouter;
   /** Byte limits of the procedures that need more than the server's default. */
   bodyLimits: Record<string, number>;
+}
+
+function createRequestContext(
+  context: ServerContext,
+  request: FastifyRequest<ProcedureRoute>,
+): RequestContext {
+  const version = request.headers[PROTOCOL_VERSION_HEADER];
+  return {
+    ...context,
+    logger: context.logger.child({ requestId: request.id }),
+    token: getBearerToken(request),
+    clientIp: normalizeIP(request.ip),
+    protocolVersion: version === undefined ? undefined : Number(version),
+    bodyByteCount: Buffer.byteLength(request.body ?? ''),
+  };
 }
 
 /** Queries are POSTs too, so that no search text appears in a URL or a proxy's log. */

@@ -17,6 +17,7 @@ export interface RequestContext extends ServerContext {
   /** The client's IPv4 address, or the /64 network of its IPv6 address. */
   clientIp: string;
   protocolVersion: number | undefined;
+  bodyByteCount: number;
 }
 
 /** A 401 after which the client erases what it stores for the member. */

@@ -31,12 +31,12 @@ export function DeleteAccountScreen({
     >
       <OfflineNotice />
       <Text variant="prose">
-        This removes your name and e-mail address, your wheel with its notes and
-        your five, and your conversations, for both sides.
+        This removes your name and e-mail address, your wheel with its notes,
+        ratings and reviews, your five, and your conversations, for both sides.
       </Text>
       <Text color="textMuted">
-        What you wrote in rooms stays, shown as “{FORMER_MEMBER_NAME}”, unless
-        you erase it too.
+        What you wrote in rooms and groups stays, shown as “{FORMER_MEMBER_NAME}
+        ”, unless you erase it too.
       </Text>
       <View>
         <ListRow

@@ -58,7 +58,7 @@ export function AgreementScreen({
   );
   const errorMessage =
     wasSubmitted && !isChecked
-      ? 'Please tick the box to confirm your age and agree to the terms.'
+      ? 'Please tick the box above the house rules, to confirm your age and agree.'
       : acceptTerms.error && getErrorMessage(acceptTerms.error);
 
   function submitAgreement(): void {
