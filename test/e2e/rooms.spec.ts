@@ -1,25 +1,16 @@
-import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
-import type { ScratchServer } from '../../dev/scratch-server';
-import { sendMessage, toRoomChannel } from '../support/chat-helpers';
-import { addBook } from '../support/wheel-helpers';
+import { sendMessage } from '../support/chat-helpers';
+import { addBook, addBooks } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
-import { getMessage, getMessageInput, submitMessage } from './support/chat';
+import {
+  createSaltRoadRoom,
+  getMessage,
+  getMessageInput,
+  setProgress,
+  submitMessage,
+} from './support/chat';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
-
-/** Ada has shelved the book. Ben's entry is in `benState`. */
-async function createSaltRoadRoom(
-  server: ScratchServer,
-  benState: EntryState = 'shelf',
-  benOptions = {},
-) {
-  const ada = await server.createMember('Ada');
-  const ben = await server.createMember('Ben');
-  const { bookId } = await addBook(ada, 'Salt Road');
-  await addBook(ben, 'Salt Road', benState, benOptions);
-  return { ada, ben, room: toRoomChannel(bookId), path: `/rooms/${bookId}` };
-}
 
 test('acceptance 6: with the book only on the pile, its room is read-only with no input box', async ({
   page,
@@ -117,9 +108,7 @@ test('a marked spoiler stays folded until the reader gets that far', async ({
   ).toBeVisible();
   expect(await page.content()).not.toContain('her brother');
 
-  await pressButton(page, 'Your progress: Just started');
-  await expectAccessible(page);
-  await page.getByRole('radio', { name: 'Halfway' }).click();
+  await setProgress(page, 50);
   await expect(getMessage(page, 'Ada: The guide is her brother')).toBeVisible();
 });
 
@@ -172,6 +161,32 @@ test('search narrows the rooms list', async ({ page, server }) => {
   await page.getByRole('searchbox').fill('orch');
 
   await expect(rows).toHaveText([/Winter Orchard/]);
+});
+
+test('quiet rooms are folded away, and search also finds a pile preview', async ({
+  page,
+  server,
+}) => {
+  const { ben } = await createSaltRoadRoom(server);
+  await addBooks(ben, ['Alder', 'Birch', 'Cedar', 'Damson']);
+  await addBook(
+    ben,
+    { title: 'Thérèse Revisited', authors: ['Émile Zola'] },
+    'pile',
+  );
+  await openAsMember(page, ben, '/rooms');
+  const rows = page.getByRole('button', { name: 'Test Author' });
+  await expect(rows).toHaveText([/Salt Road.*1 other reader/]);
+
+  await page.getByRole('button', { name: 'Show 4 quiet rooms' }).click();
+  await expect(rows).toHaveCount(5);
+  await page.getByRole('searchbox').fill('ZOLA ther');
+
+  await expect(
+    page.getByRole('button', {
+      name: 'Thérèse Revisited, Émile Zola, Preview',
+    }),
+  ).toBeVisible();
 });
 
 test('the message of a deleted account is from "former member"', async ({

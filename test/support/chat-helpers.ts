@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Channel } from '@book-lovers/core/chat/channel';
-import type { Message } from '@book-lovers/core/chat/message';
+import type { Message, NewMessage } from '@book-lovers/core/chat/message';
 import type { MemberClient } from '../../dev/member-client';
 import type { ScratchServer } from '../../dev/scratch-server';
 import { addBook, addBooks } from './wheel-helpers';
@@ -19,22 +19,25 @@ export async function sendMessage(
   sender: Sender,
   channel: Channel,
   body: string,
-  options: { id?: string; spoilerPercent?: number } = {},
+  options: Partial<NewMessage> = {},
 ) {
   const input = { id: randomUUID(), channel, body, ...options };
   return (await sender.api.chat.sendMessage.mutate(input)) as Message;
 }
 
-/** Sends the bodies "1" to `messageCount`, moving the clock past the rate limit. */
+/** Sends consecutive numbers as bodies, moving the clock past the rate limit. */
 export async function sendNumberedMessages(
   server: ScratchServer,
   sender: Sender,
   channel: Channel,
   messageCount: number,
+  firstNumber = 1,
 ) {
   const messages = [];
-  for (let number = 1; number <= messageCount; number += 1) {
-    messages.push(await sendMessage(sender, channel, String(number)));
+  for (let index = 0; index < messageCount; index += 1) {
+    messages.push(
+      await sendMessage(sender, channel, String(firstNumber + index)),
+    );
     server.clock.advanceTime(3000);
   }
   return messages;
@@ -83,11 +86,66 @@ export async function createConversation(server: ScratchServer) {
   };
 }
 
-/** Creates Ada and Ben in a room or a conversation, for tests that cover both. */
+const NO_SCHEDULE = { startsOn: null, finishesOn: null };
+
+export async function startGroup(
+  host: Sender,
+  bookId: string,
+  invitees: { id: string }[],
+  options = {},
+) {
+  const { groupId } = await host.api.chat.createGroup.mutate({
+    requestId: randomUUID(),
+    bookId,
+    schedule: NO_SCHEDULE,
+    inviteeIds: invitees.map(({ id }) => id),
+    ...options,
+  });
+  return groupId;
+}
+
+/** Ada is reading a book and hosts its group. Ben has joined, and Cleo is invited. */
+export async function createGroup(server: ScratchServer, names: string[] = []) {
+  bookCount += 1;
+  const title = `Group Book ${bookCount}`;
+  const ada = await createCorrespondent(server, names[0]);
+  const ben = await createCorrespondent(server, names[1]);
+  const cleo = await createCorrespondent(server, names[2]);
+  const { bookId, entryId: adaEntryId } = await addBook(ada, title, 'reading', {
+    progress: 37,
+  });
+  const groupId = await startGroup(ada, bookId, [ben, cleo]);
+  await ben.api.chat.joinGroup.mutate({ groupId });
+  const group: Channel = { kind: 'group', id: groupId };
+  return { ada, ben, cleo, title, bookId, adaEntryId, groupId, group };
+}
+
+export const CHANNEL_KINDS = ['room', 'group', 'conversation'] as const;
+
+/** Creates Ada and Ben in a channel of `kind`, for tests that cover every kind. */
 export async function createChannel(server: ScratchServer, kind: string) {
   if (kind === 'conversation') {
     return createConversation(server);
   }
+  if (kind === 'group') {
+    const { ada, ben, group } = await createGroup(server);
+    return { ada, ben, toAda: group, toBen: group };
+  }
   const { ada, ben, room } = await createRoom(server);
   return { ada, ben, toAda: room, toBen: room };
+}
+
+export async function fetchMessages(reader: Sender, channel: Channel) {
+  return (await reader.api.chat.listMessages.query({ channel })).messages;
+}
+
+export async function suspendMember(
+  server: ScratchServer,
+  { id }: { id: string },
+) {
+  await server.context.database
+    .updateTable('member')
+    .set({ suspended_at: server.clock.now() })
+    .where('id', '=', id)
+    .execute();
 }

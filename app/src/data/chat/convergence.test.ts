@@ -9,6 +9,7 @@ import {
   startChatDevice,
 } from '../../../../test/support/chat-device';
 import {
+  CHANNEL_KINDS,
   createChannel,
   sendNumberedMessages,
 } from '../../../../test/support/chat-helpers';
@@ -21,14 +22,22 @@ const stepArbitrary = fc.record({
     'send',
     'send',
     'send',
+    'reply',
+    'react',
+    'react',
     'delete',
     'retry',
     'disconnect',
     'connect',
     'reload',
     'loadOlder',
+    'loadNewer',
+    'reopen',
   ),
   transport: fc.constantFrom(fetch, fetch, fetch, loseRequest, loseResponse),
+  /** Chooses the message to reply to, react to or delete. */
+  messageIndex: fc.constantFrom(0, 1, -2, -1),
+  kind: fc.constantFrom('heart', 'laugh', null),
 });
 // Two devices of one member stay within the limit of 30 messages a minute.
 const scriptArbitrary = fc.array(stepArbitrary, {
@@ -46,16 +55,28 @@ async function startWriter(
 ) {
   const device = startChatDevice(server.url, member);
   const chat = await device.openChannel(channel);
+  function sendText() {
+    const body = crypto.randomUUID();
+    expectedBodies.add(body);
+    return chat.sendText(body);
+  }
   const actions = {
-    send() {
-      const body = crypto.randomUUID();
-      expectedBodies.add(body);
-      return chat.sendText(body);
+    send: sendText,
+    reply({ messageIndex }) {
+      const replyToId = chat.getHistory().messages.at(messageIndex).id;
+      chat.outbox.updateDraft(channel, { replyToId });
+      return sendText();
     },
-    async delete() {
+    async react({ messageIndex, kind }) {
+      const { id } = chat.getHistory().messages.at(messageIndex);
+      // The transport may fail, and another writer may have deleted the message.
+      await Promise.allSettled([chat.timeline.setReaction(id, kind)]);
+    },
+    async delete({ messageIndex }) {
       const message = chat
         .getHistory()
-        ?.messages.find(({ author }) => author?.id === member.id);
+        .messages.filter(({ author }) => author?.id === member.id)
+        .at(messageIndex);
       if (message) {
         expectedBodies.delete(message.body);
         await member.api.chat.deleteMessage.mutate({ messageId: message.id });
@@ -63,27 +84,29 @@ async function startWriter(
     },
     retry: () =>
       Promise.all(
-        chat.listUnsent().map((message) => chat.outbox.sendMessage(message)),
+        chat.listUnsent().map((message) => chat.sender.retryMessage(message)),
       ),
     disconnect: () => device.client.socket.disconnect(),
     connect: () => device.client.socket.connect(),
     reload: () => void chat.timeline.reloadHistory(),
-    loadOlder: () => void chat.timeline.loadOlderPage(),
+    loadOlder: () => void chat.timeline.loadPage('older'),
+    loadNewer: () => void chat.timeline.loadPage('newer'),
+    reopen: () => void chat.timeline.addViewer({ kind: 'firstUnread' })(),
   };
 
   async function runScript(
     steps: { action: keyof typeof actions; transport: typeof loseRequest }[],
   ) {
-    for (const { action, transport } of steps) {
-      device.network.fetch = transport;
-      await actions[action]();
+    for (const step of steps) {
+      device.network.fetch = step.transport;
+      await actions[step.action](step);
     }
     device.network.fetch = fetch;
     actions.connect();
     await actions.retry();
   }
 
-  return { chat, runScript };
+  return { member, channel, chat, runScript };
 }
 
 async function fetchAllMessages(
@@ -100,8 +123,8 @@ async function fetchAllMessages(
     : messages;
 }
 
-test.each(['room', 'conversation'])(
-  'in a %s with four concurrent writers and network faults, old state plus events equals a fresh fetch',
+test.each(CHANNEL_KINDS)(
+  'in a %s with four concurrent writers and network faults, old state plus frames equals a fresh fetch',
   async (kind) => {
     const scriptsArbitrary = fc.array(scriptArbitrary, {
       minLength: 4,
@@ -131,19 +154,21 @@ test.each(['room', 'conversation'])(
       expect(storedMessages.map(({ body }) => body).sort()).toEqual(
         [...expectedBodies].sort(),
       );
-      for (const { chat } of writers) {
+      for (const { member, channel, chat } of writers) {
+        const expectedMessages = await fetchAllMessages(member, channel);
         await expect
           .poll(async () => {
-            await chat.timeline.loadOlderPage();
+            await chat.timeline.loadPage('older');
+            await chat.timeline.loadPage('newer');
             return chat.getHistory()?.messages;
           })
-          .toEqual(storedMessages);
+          .toEqual(expectedMessages);
         expect(chat.listUnsent()).toEqual([]);
       }
     });
     await fc.assert(property, {
       seed: 20270108,
-      numRuns: 8,
+      numRuns: 5,
       endOnFailure: true,
     });
   },

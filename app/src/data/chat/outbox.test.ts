@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createMemoryStorage } from '../../../../dev/fakes/memory-storage';
 import {
   loseRequest,
@@ -7,8 +7,8 @@ import {
 } from '../../../../test/support/chat-device';
 import { createRoom, fetchBodies } from '../../../../test/support/chat-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
-import { removeEntry } from '../../../../test/support/wheel-helpers';
-import { countUnsentMessages } from './outbox';
+import { addBook, removeEntry } from '../../../../test/support/wheel-helpers';
+import { countUnsentMessages } from './outbox-storage';
 
 const server = await startSharedServer();
 
@@ -20,7 +20,11 @@ async function openRoom(storage = createMemoryStorage()) {
     ...fixture,
     device,
     chat: await device.openChannel(fixture.room),
-    restartApp: () => startDevice().openChannel(fixture.room),
+    startDevice,
+    restartApp() {
+      device.stopApp();
+      return startDevice().openChannel(fixture.room);
+    },
   };
 }
 
@@ -29,10 +33,8 @@ test('a sent message is listed, and the draft cleared, before the response', asy
 
   const attempt = chat.sendText('Hello');
 
-  expect(chat.outbox.state.getState()).toMatchObject({
-    draft: { body: '' },
-    unsentMessages: [{ body: 'Hello', failure: null }],
-  });
+  expect(chat.getDraft()).toMatchObject({ body: '' });
+  expect(chat.listUnsent()).toMatchObject([{ body: 'Hello', failure: null }]);
   await attempt;
 });
 
@@ -55,7 +57,7 @@ test.each([
   await chat.sendText('Hello');
   device.network.fetch = fetch;
 
-  await chat.outbox.sendMessage(chat.listUnsent()[0]);
+  await chat.sender.retryMessage(chat.listUnsent()[0]);
 
   expect(await fetchBodies(ada, room)).toEqual(['Hello']);
   expect(chat.listBodies()).toEqual(['Hello']);
@@ -91,36 +93,123 @@ test('a draft over the limit is kept and not sent', async () => {
 
   await chat.sendText('a'.repeat(2001));
 
-  expect(chat.outbox.state.getState()).toMatchObject({
-    draft: { body: 'a'.repeat(2001) },
-    unsentMessages: [],
-  });
+  expect(chat.getDraft()).toMatchObject({ body: 'a'.repeat(2001) });
+  expect(chat.listUnsent()).toMatchObject([]);
 });
 
 test('a suggestion is appended once to the typed draft', async () => {
   const { chat } = await openRoom();
-  chat.outbox.updateDraft({ body: 'Hello!' });
+  chat.outbox.updateDraft(chat.timeline.channel, { body: 'Hello!' });
 
-  await chat.outbox.appendToDraft('Shall we?');
-  await chat.outbox.appendToDraft('Shall we?');
+  await chat.outbox.appendToDraft(chat.timeline.channel, 'Shall we?');
+  await chat.outbox.appendToDraft(chat.timeline.channel, 'Shall we?');
 
-  expect(chat.outbox.state.getState().draft.body).toBe('Hello!\nShall we?');
+  expect(chat.getDraft().body).toBe('Hello!\nShall we?');
 });
 
-test('the draft and a failed message survive a restart', async () => {
-  const { device, chat, restartApp } = await openRoom();
-  device.network.fetch = loseRequest;
-  await chat.sendText('Failed');
-  chat.outbox.updateDraft({ body: 'Half a thought', spoilerPercent: 50 });
+test('the draft survives a restart', async () => {
+  const { room, chat, restartApp } = await openRoom();
+  chat.outbox.updateDraft(room, { body: 'Half a thought', spoilerPercent: 50 });
 
   const restartedChat = await restartApp();
 
-  expect(restartedChat.outbox.state.getState()).toMatchObject({
-    draft: { body: 'Half a thought', spoilerPercent: 50 },
-    unsentMessages: [
-      { body: 'Failed', failure: 'The app closed before it was sent.' },
-    ],
+  expect(restartedChat.getDraft()).toMatchObject({
+    body: 'Half a thought',
+    spoilerPercent: 50,
   });
+});
+
+describe('a message whose request was lost', () => {
+  async function loseMessage() {
+    const fixture = await openRoom();
+    fixture.device.network.fetch = loseRequest;
+    await fixture.chat.sendText('Stranded');
+    return fixture;
+  }
+
+  test('goes out at the next start, without its room being opened', async () => {
+    const { ada, room, device, startDevice } = await loseMessage();
+    device.stopApp();
+
+    startDevice();
+
+    await expect.poll(() => fetchBodies(ada, room)).toEqual(['Stranded']);
+  });
+
+  test('is sent again by itself', async () => {
+    const { ada, room, device } = await loseMessage();
+
+    device.network.fetch = fetch;
+
+    await expect
+      .poll(() => fetchBodies(ada, room), { timeout: 20_000 })
+      .toEqual(['Stranded']);
+  });
+
+  test('is not overtaken by a later one', async () => {
+    const { ada, room, device, chat } = await loseMessage();
+    device.network.fetch = fetch;
+
+    await chat.sendText('Later');
+
+    expect(await fetchBodies(ada, room)).toEqual(['Stranded', 'Later']);
+  });
+
+  test('waits for a tap after a day, and blocks nothing', async () => {
+    const { ada, room, device, chat } = await loseMessage();
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 25 * 3_600_000 });
+    onTestFinished(() => void vi.useRealTimers());
+    device.network.fetch = fetch;
+
+    await chat.sendText('Later');
+    expect(chat.listUnsent()).toMatchObject([
+      { status: 'held', failure: 'You wrote this over a day ago.' },
+    ]);
+    await chat.sender.retryMessage(chat.listUnsent()[0]);
+
+    expect(await fetchBodies(ada, room)).toEqual(['Later', 'Stranded']);
+  });
+});
+
+describe('deleting a message whose response was lost', () => {
+  async function loseReply() {
+    const fixture = await openRoom();
+    fixture.device.client.socket.disconnect();
+    fixture.device.network.fetch = loseResponse;
+    await fixture.chat.sendText('Regretted');
+    return fixture;
+  }
+
+  test('deletes it for everyone', async () => {
+    const { ada, room, device, chat } = await loseReply();
+    device.network.fetch = fetch;
+
+    expect(await chat.sender.discardMessage(chat.listUnsent()[0])).toBe(true);
+
+    expect(await fetchBodies(ada, room)).toEqual([]);
+  });
+
+  test('is unconfirmed while offline, and completes after a restart', async () => {
+    const { ada, room, device, chat, restartApp } = await loseReply();
+    device.network.fetch = loseRequest;
+
+    expect(await chat.sender.discardMessage(chat.listUnsent()[0])).toBe(false);
+    await restartApp();
+
+    await expect.poll(() => fetchBodies(ada, room)).toEqual([]);
+  });
+});
+
+test('a message to a room whose book has yet to sync is sent once it has', async () => {
+  const { ada, ben, benEntryId, title, room, device, chat } = await openRoom();
+  await removeEntry(ben, benEntryId);
+  device.wheel.hasPendingChanges = true;
+  await chat.sendText('Early');
+
+  await addBook(ben, title);
+  await chat.sender.flushOutbox();
+
+  expect(await fetchBodies(ada, room)).toEqual(['Early']);
 });
 
 test('after a restart, a message that the server stored is no longer unsent', async () => {
@@ -132,7 +221,7 @@ test('after a restart, a message that the server stored is no longer unsent', as
   const restartedChat = await restartApp();
 
   expect(restartedChat.listBodies()).toEqual(['Hello']);
-  expect(restartedChat.listUnsent()).toEqual([]);
+  await expect.poll(restartedChat.listUnsent).toEqual([]);
 });
 
 test('a storage failure is reported and does not stop sending', async () => {
@@ -155,7 +244,7 @@ test('a failed message and a draft both count as unsent', async () => {
   device.network.fetch = loseRequest;
 
   await chat.sendText('Hello');
-  chat.outbox.updateDraft({ body: 'And another thing' });
+  chat.outbox.updateDraft(chat.timeline.channel, { body: 'And another thing' });
 
   expect(await countUnsentMessages(storage)).toBe(2);
 });
@@ -165,7 +254,7 @@ test('a sent message and a blank draft do not count as unsent', async () => {
   const { chat } = await openRoom(storage);
 
   await chat.sendText('Hello');
-  chat.outbox.updateDraft({ body: ' ' });
+  chat.outbox.updateDraft(chat.timeline.channel, { body: ' ' });
 
   expect(await countUnsentMessages(storage)).toBe(0);
 });

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   loseRequest,
   startChatDevice,
@@ -10,11 +10,12 @@ import {
 } from '../../../../test/support/chat-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { removeEntry } from '../../../../test/support/wheel-helpers';
+import type { Position } from './timeline';
 
 const server = await startSharedServer();
 
 /** Opens, on Ben's device, a room that has `messageCount` messages from Ada. */
-async function openRoom(messageCount: number) {
+async function openRoom(messageCount: number, position?: Position) {
   const fixture = await createRoom(server);
   const messages = await sendNumberedMessages(
     server,
@@ -27,7 +28,7 @@ async function openRoom(messageCount: number) {
     ...fixture,
     messages,
     device,
-    chat: await device.openChannel(fixture.room),
+    chat: await device.openChannel(fixture.room, position),
   };
 }
 
@@ -68,7 +69,7 @@ test('a late older page does not restore a message deleted meanwhile', async () 
     return response;
   };
 
-  await chat.timeline.loadOlderPage();
+  await chat.timeline.loadPage('older');
 
   expect(chat.listBodies()?.slice(0, 2)).toEqual(['2', '3']);
 });
@@ -77,9 +78,9 @@ test('a failed older page is reported and can be loaded again', async () => {
   const { device, chat } = await openRoom(52);
   device.network.fetch = vi.fn(fetch).mockImplementationOnce(loseRequest);
 
-  await chat.timeline.loadOlderPage();
+  await chat.timeline.loadPage('older');
   expect(chat.timeline.state.getState().olderPageStatus).toBe('failed');
-  await chat.timeline.loadOlderPage();
+  await chat.timeline.loadPage('older');
 
   expect(chat.listBodies()).toHaveLength(52);
 });
@@ -98,9 +99,9 @@ test('a block discards the cached history of a closed room', async () => {
   const { ada, ben, room } = await createRoom(server);
   await sendMessage(ada, room, 'Hello');
   const { client } = startChatDevice(server.url, ben);
-  const { timeline } = client.getChannelStores(room);
+  const timeline = client.getTimeline(room);
   await new Promise((resolve) => client.inbox.subscribe(resolve));
-  const removeViewer = timeline.addViewer();
+  const removeViewer = timeline.addViewer({ kind: 'newest' });
   await expect.poll(() => timeline.state.getState().history).not.toBeNull();
   removeViewer();
 
@@ -129,14 +130,81 @@ test('losing access to the room clears its history', async () => {
   await expect.poll(chat.getHistory).toBeNull();
 });
 
-test('markRead reports the loaded history once', async () => {
-  const { ben, device, chat } = await openRoom(2);
+test('a late older page does not hide a reaction that was added meanwhile', async () => {
+  const { ada, messages, device, chat } = await openRoom(52);
+  device.network.fetch = async (url, init) => {
+    const response = await fetch(url, init);
+    await ada.api.chat.setReaction.mutate({
+      messageId: messages[0].id,
+      kind: 'heart',
+    });
+    await expect.poll(chat.getHistory).toMatchObject({ lastSequence: 53 });
+    return response;
+  };
+
+  await chat.timeline.loadPage('older');
+
+  await expect
+    .poll(() => chat.getHistory().messages[0].reactions)
+    .toHaveLength(1);
+});
+
+test('after a reconnection, the list is sent to the first missed message', async () => {
+  const { ada, room, device, chat } = await openRoom(1);
+  chat.timeline.recordVisibleRange({
+    oldestSequence: 1,
+    newestSequence: 1,
+    isAtNewest: true,
+  });
   device.client.socket.disconnect();
-  device.network.fetch = vi.fn(fetch);
+  await sendNumberedMessages(server, ada, room, 3);
 
-  await chat.timeline.markRead();
-  await chat.timeline.markRead();
+  device.client.socket.connect();
 
-  expect(device.network.fetch).toHaveBeenCalledTimes(1);
-  expect(await ben.api.chat.countUnreadRooms.query()).toBe(0);
+  await expect
+    .poll(chat.timeline.state.getState)
+    .toMatchObject({
+      scrollTarget: { kind: 'firstUnread' },
+      history: { firstUnreadSequence: 2 },
+    });
+});
+
+describe('the read marker', () => {
+  async function fetchUnreadCount(member) {
+    return (await member.api.chat.listRooms.query({})).items[0].unreadCount;
+  }
+
+  test('covers what was on screen, and is reported once', async () => {
+    const { ben, device, chat } = await openRoom(10, { kind: 'firstUnread' });
+    device.client.socket.disconnect();
+    device.network.fetch = vi.fn(fetch);
+
+    chat.timeline.recordVisibleRange({
+      oldestSequence: 1,
+      newestSequence: 3,
+      isAtNewest: false,
+    });
+    await chat.timeline.readTracker.reportMarker();
+    await chat.timeline.readTracker.reportMarker();
+
+    expect(device.network.fetch).toHaveBeenCalledTimes(1);
+    expect(await fetchUnreadCount(ben)).toBe(7);
+  });
+
+  test('stays behind the messages that a jump has skipped', async () => {
+    const { ben, messages, chat } = await openRoom(10, { kind: 'firstUnread' });
+
+    await chat.timeline.showPosition({
+      kind: 'message',
+      messageId: messages[5].id,
+    });
+    chat.timeline.recordVisibleRange({
+      oldestSequence: 6,
+      newestSequence: 8,
+      isAtNewest: false,
+    });
+    await chat.timeline.readTracker.reportMarker();
+
+    expect(await fetchUnreadCount(ben)).toBe(10);
+  });
 });

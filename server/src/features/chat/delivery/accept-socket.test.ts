@@ -174,3 +174,25 @@ test('a server that shuts down closes its sockets with "going away"', async () =
 
   expect(await socket.closeCode).toBe(1001);
 });
+
+test("a member's eleventh socket replaces their oldest", async () => {
+  const member = await server.createMember();
+  const sockets = [];
+  for (let index = 0; index < 11; index += 1) {
+    sockets.push(await openSocket(server.url, member));
+  }
+
+  expect(await sockets[0].closeCode).toBe(4429);
+  expect(
+    sockets.filter(({ socket }) => socket.readyState === socket.OPEN),
+  ).toHaveLength(10);
+});
+
+test('an app that sends no protocol version is told to update', async () => {
+  const { token } = await server.createMember();
+  const socket = await openRawSocket(server.url);
+
+  socket.sendFrame({ type: 'authenticate', token });
+
+  expect(await socket.closeCode).toBe(4426);
+});

@@ -158,7 +158,7 @@ async function listMembers(
       on wheel_entry.member_id = member.id
       and wheel_entry.book_id = ${book.id}
       and (reveals_private_book or not is_private)
-    order by join_order, invited_at, member.id
+    order by join_order, group_member.invited_at, member.id
   `.execute(database);
   return rows;
 }

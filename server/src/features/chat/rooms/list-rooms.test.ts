@@ -167,3 +167,59 @@ describe('the preview of a spoiler for the first half', () => {
     ]);
   });
 });
+
+test('a muted room is quiet, and counts as unread nowhere', async () => {
+  const { ada, ben, room } = await createRoom(server);
+  await ben.api.chat.setRoomMuted.mutate({ channel: room, isMuted: true });
+
+  await sendMessage(ada, room, 'Hello');
+
+  expect(await fetchRooms(ben)).toMatchObject([
+    { section: 'quiet', isMuted: true, unreadCount: 0 },
+  ]);
+  expect(await ben.api.chat.countUnreadRooms.query()).toBe(0);
+});
+
+test('current reads lead the list, and rooms with people precede empty ones', async () => {
+  const { ada, ben, title, room } = await createRoom(server);
+  await addBook(ben, 'Half Read', 'reading');
+  await addBook(ada, 'Inhabited');
+  await addBook(ben, 'Inhabited');
+  await addBook(ben, 'Empty');
+  await sendMessage(ada, room, 'Hello');
+
+  const page = await ben.api.chat.listRooms.query({});
+
+  expect(listTitles(page.items)).toEqual([
+    'Half Read',
+    title,
+    'Inhabited',
+    'Empty',
+  ]);
+  expect(page.items.map(({ otherMemberCount }) => otherMemberCount)).toEqual([
+    0, 1, 1, 0,
+  ]);
+  expect(page.quietRoomCount).toBe(1);
+});
+
+test("a stopped book gives the pile's preview", async () => {
+  const member = await server.createMember();
+  const { bookId, entryId } = await addBook(member, 'Too Long', 'reading');
+
+  await sendChanges(member, [{ type: 'stopReading', entryId }]);
+
+  expect(await member.api.chat.getRoom.query({ bookId })).toMatchObject({
+    access: 'preview',
+  });
+});
+
+test('no spoiler is folded for a member who is reading the book again', async () => {
+  const { ada, ben, benEntryId, room } = await createRoom(server);
+  await sendChanges(ben, [{ type: 'readAgain', entryId: benEntryId }]);
+
+  await sendMessage(ada, room, 'She leaves', { spoilerPercent: 100 });
+
+  expect(await fetchRooms(ben)).toMatchObject([
+    { lastMessage: { excerpt: 'She leaves' } },
+  ]);
+});
