@@ -17,13 +17,19 @@ test('the details come along, except a kind that is left out, and a five is offe
 }) => {
   const member = await openPreview(page, server, FILE);
 
+  await page
+    .getByText(
+      '1 rating, 1 review, 1 tag, 1 earlier read. Of these, members will see 1 rating.',
+    )
+    .click();
   await page.getByRole('switch', { name: '1 review' }).click();
   await expectAccessible(page);
+  await pressButton(page, 'Done');
   await importSelected(page, '1 book added');
   await pressButton(page, 'Choose my five');
 
   await expect(
-    page.getByRole('checkbox', { name: 'The Salt Road' }),
+    page.getByRole('button', { name: 'Add 1 book to my five' }),
   ).toBeVisible();
   expect((await fetchWheel(member)).shelf).toMatchObject([
     {

@@ -45,23 +45,23 @@ function omitEarlierReads(
   return target === 'pile' ? [] : candidates.slice(-1);
 }
 
-export function hasDetail(
+export function countDetails(
   row: ImportRow,
   target: EntryState,
   kind: DetailKind,
-): boolean {
+): number {
   switch (kind) {
     case 'ratings':
-      return row.details.rating !== null;
+      return Number(row.details.rating !== null);
     case 'reviews':
-      return row.details.review !== null;
+      return Number(row.details.review !== null);
     case 'notes':
-      return row.details.note !== null;
+      return Number(row.details.note !== null);
     case 'tags':
-      return row.details.tags.length > 0;
+      return row.details.tags.length;
     case 'earlierReads': {
       const reads = listReads(row, target);
-      return reads.length > omitEarlierReads(reads, target).length;
+      return reads.length - omitEarlierReads(reads, target).length;
     }
   }
 }

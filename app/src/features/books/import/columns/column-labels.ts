@@ -25,11 +25,11 @@ const FIELD_LABELS: Partial<Record<ImportField, string>> = {
   isPrivate: 'Private? (yes or no)',
 };
 
-export const COLUMN_CHOICES = [
-  null,
-  ...(Object.keys(FIELD_LABELS) as ImportField[]),
-];
-
 export function getFieldLabel(field: ImportField | null): string {
   return field === null ? 'Leave out' : (FIELD_LABELS[field] ?? 'Recognised');
 }
+
+export const FIELD_OPTIONS = [
+  null,
+  ...(Object.keys(FIELD_LABELS) as ImportField[]),
+].map((field) => ({ value: field, label: getFieldLabel(field) }));

@@ -8,7 +8,6 @@ import {
 } from '@book-lovers/core/imports/sheet-columns';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,15 +18,17 @@ import { SwitchRow } from '../../../../ui/controls/switch-row';
 import { Text } from '../../../../ui/controls/text';
 import { Notice } from '../../../../ui/layout/notice';
 import { Screen } from '../../../../ui/layout/screen';
+import { StepHeading } from '../../../../ui/layout/step-heading';
 import { Sheet } from '../../../../ui/overlays/sheet';
 import { SPACING } from '../../../../ui/theme';
+import { RadioList } from '../radio-list';
 import {
   getFileErrorMessage,
   useReadRows,
   type ImportFile,
   type TableFile,
 } from '../use-import-file';
-import { COLUMN_CHOICES, getFieldLabel } from './column-labels';
+import { FIELD_OPTIONS, getFieldLabel } from './column-labels';
 
 const styles = StyleSheet.create({
   field: {
@@ -117,15 +118,10 @@ export function ImportColumns({
         </>
       }
     >
-      <View>
-        <Text role="heading" variant="heading">
-          Which column is which?
-        </Text>
-        <Text color="textMuted">
-          Books need a title, and match best with an author. A status says where
-          each one goes.
-        </Text>
-      </View>
+      <StepHeading
+        title="Which column is which?"
+        message="Books need a title, and match best with an author."
+      />
       <View>
         {listSheetColumns(table).map((column) => (
           <ColumnRow
@@ -145,26 +141,15 @@ export function ImportColumns({
       </View>
       {editedColumn && (
         <Sheet title={editedColumn.name} onClose={() => setEditedColumn(null)}>
-          <View role="radiogroup">
-            {COLUMN_CHOICES.map((field) => (
-              <ListRow
-                key={field}
-                role="radio"
-                aria-checked={field === editedColumn.field}
-                trailing={
-                  field === editedColumn.field && (
-                    <Icon glyph={Check} size={18} color="pile" />
-                  )
-                }
-                onPress={() => {
-                  setTable(assignColumn(table, editedColumn.index, field));
-                  setEditedColumn(null);
-                }}
-              >
-                <Text>{getFieldLabel(field)}</Text>
-              </ListRow>
-            ))}
-          </View>
+          <RadioList
+            label="This column holds"
+            options={FIELD_OPTIONS}
+            value={editedColumn.field}
+            onChange={(field) => {
+              setTable(assignColumn(table, editedColumn.index, field));
+              setEditedColumn(null);
+            }}
+          />
         </Sheet>
       )}
     </Screen>

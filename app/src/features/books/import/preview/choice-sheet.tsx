@@ -8,10 +8,10 @@ import { ENTRY_STATES } from '@book-lovers/core/wheel/wheel-entry';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../../ui/controls/button';
-import { SegmentedControl } from '../../../../ui/controls/segmented-control';
 import { Sheet } from '../../../../ui/overlays/sheet';
 import { SwitchRow } from '../../../../ui/controls/switch-row';
 import { Text } from '../../../../ui/controls/text';
+import { RadioList } from '../radio-list';
 import type { ChoiceSubject } from './choice-controls';
 import type { ImportDraft } from './use-import-draft';
 
@@ -67,7 +67,7 @@ export function ChoiceSheet({
           ? 'Where should this book go?'
           : `Where should these ${formatCount(rowIndexes.length, 'book')} go?`}
       </Text>
-      <SegmentedControl
+      <RadioList
         label="Add to"
         options={TARGET_OPTIONS}
         value={target}

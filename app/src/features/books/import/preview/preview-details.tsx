@@ -1,87 +1,132 @@
 import {
   DETAIL_KINDS,
-  hasDetail,
+  countDetails,
   type DetailKind,
 } from '@book-lovers/core/imports/build-entries';
 import type { ImportRow } from '@book-lovers/core/imports/read-rows';
+import type { RowChoice } from '@book-lovers/core/imports/row-choices';
 import { formatCount } from '@book-lovers/core/text/format-count';
-import { useMemo, type ReactNode } from 'react';
+import { isEntryVisible } from '@book-lovers/core/wheel/entry-policy';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCurrentMember } from '../../../../state/session/use-current-member';
+import { Button } from '../../../../ui/controls/button';
+import { MenuRow } from '../../../../ui/controls/list-row';
 import { SwitchRow } from '../../../../ui/controls/switch-row';
-import { SectionHeading } from '../../../../ui/layout/section-heading';
+import { Sheet } from '../../../../ui/overlays/sheet';
 import type { ImportDraft } from './use-import-draft';
 
-const LABEL_FORMATTERS: Record<DetailKind, (rowCount: number) => string> = {
-  ratings: (rowCount) => formatCount(rowCount, 'rating'),
-  reviews: (rowCount) => formatCount(rowCount, 'review'),
-  notes: (rowCount) => formatCount(rowCount, 'note'),
-  tags: (rowCount) => `Tags on ${formatCount(rowCount, 'book')}`,
-  earlierReads: (rowCount) =>
-    `Earlier reads of ${formatCount(rowCount, 'book')}`,
+const NOUNS: Record<DetailKind, string> = {
+  ratings: 'rating',
+  reviews: 'review',
+  notes: 'note',
+  tags: 'tag',
+  earlierReads: 'earlier read',
 };
 
-function describeTextAudience(sharedCount: number): string {
-  return sharedCount > 0
-    ? `Members will see the ${sharedCount} that you had shown.`
-    : 'Only you, until you choose to show one.';
+interface Detail {
+  kind: DetailKind;
+  /** Such as "12 reviews". */
+  label: string;
+  /** How many of them other members will see. */
+  visibleCount: number;
 }
 
-function describeAudience(
+function isShown(
+  { details }: ImportRow,
   kind: DetailKind,
+  showsRatings: boolean,
+): boolean {
+  return {
+    ratings: showsRatings,
+    reviews: details.isReviewShared,
+    notes: details.isNoteShared,
+    tags: false,
+    earlierReads: false,
+  }[kind];
+}
+
+/** Lists the kinds of detail that the selected rows have. */
+function listDetails(
   rows: ImportRow[],
+  choices: RowChoice[],
   {
     isAllPrivate,
     showsRatings,
   }: { isAllPrivate: boolean; showsRatings: boolean },
-): string {
-  if (isAllPrivate) {
-    return 'Only you.';
-  }
-  switch (kind) {
-    case 'ratings':
-      return showsRatings
-        ? 'Members see them, except on private books.'
-        : 'Only you, while "Show my ratings" is off.';
-    case 'reviews':
-      return describeTextAudience(
-        rows.filter((row) => row.details.isReviewShared).length,
-      );
-    case 'notes':
-      return describeTextAudience(
-        rows.filter((row) => row.details.isNoteShared).length,
-      );
-    case 'tags':
-    case 'earlierReads':
-      return 'Only you.';
-  }
+): Detail[] {
+  const selection = rows.flatMap((row, rowIndex) => {
+    const { isSelected, target, isPrivate } = choices[rowIndex] ?? {};
+    return isSelected && target
+      ? { row, state: target, isPrivate: isAllPrivate || isPrivate === true }
+      : [];
+  });
+  return DETAIL_KINDS.flatMap((kind) => {
+    const items = selection.filter(
+      ({ row, state }) => countDetails(row, state, kind) > 0,
+    );
+    const count =
+      kind === 'tags'
+        ? new Set(items.flatMap(({ row }) => row.details.tags)).size
+        : items.reduce(
+            (sum, { row, state }) => sum + countDetails(row, state, kind),
+            0,
+          );
+    const visibleItems = items.filter(
+      (item) => isEntryVisible(item) && isShown(item.row, kind, showsRatings),
+    );
+    return count > 0
+      ? {
+          kind,
+          label: formatCount(count, NOUNS[kind]),
+          visibleCount: visibleItems.length,
+        }
+      : [];
+  });
 }
 
-/** Lists what the selected rows bring besides their books, and who will see it. */
+function summarizeDetails(details: Detail[]): string {
+  if (details.length === 0) {
+    return 'Only the books and their dates.';
+  }
+  const labels = details.map(({ label }) => label).join(', ');
+  const visibleLabels = details
+    .filter(({ visibleCount }) => visibleCount > 0)
+    .map(({ kind, visibleCount }) => formatCount(visibleCount, NOUNS[kind]));
+  return visibleLabels.length > 0
+    ? `${labels}. Of these, members will see ${visibleLabels.join(' and ')}.`
+    : `${labels}. Only you will see these.`;
+}
+
+function describeAudience({ kind, visibleCount }: Detail): string {
+  if (visibleCount > 0) {
+    return kind === 'ratings'
+      ? 'Members see them, except on private books.'
+      : `Members see the ${formatCount(visibleCount, NOUNS[kind])} that you had shown.`;
+  }
+  return kind === 'reviews' || kind === 'notes'
+    ? 'Only you see them, until you show one.'
+    : 'Only you see them.';
+}
+
+/** Says what the selected rows bring besides their books, and who will see it. */
 export function PreviewDetails({ draft }: { draft: ImportDraft }): ReactNode {
   const { showsRatings } = useCurrentMember();
+  const [isOpen, setIsOpen] = useState(false);
   const { contents, choices, options, updateOptions } = draft;
   const { isAllPrivate, omittedKinds } = options;
   const details = useMemo(
-    () =>
-      DETAIL_KINDS.map((kind) => ({
-        kind,
-        rows: contents.rows.filter((row, rowIndex) => {
-          const choice = choices[rowIndex];
-          return (
-            choice?.isSelected &&
-            choice.target &&
-            hasDetail(row, choice.target, kind)
-          );
-        }),
-      })).filter(({ rows }) => rows.length > 0),
-    [contents, choices],
+    () => listDetails(contents.rows, choices, { isAllPrivate, showsRatings }),
+    [contents, choices, isAllPrivate, showsRatings],
   );
+  const isIncluded = ({ kind }: Detail): boolean =>
+    !omittedKinds.includes(kind);
+  const closeSheet = (): void => setIsOpen(false);
 
-  function setIncluded(kind: DetailKind, isIncluded: boolean): void {
+  function setIncluded({ kind }: Detail, shouldInclude: boolean): void {
     const otherKinds = omittedKinds.filter((other) => other !== kind);
     updateOptions({
-      omittedKinds: isIncluded ? otherKinds : [...otherKinds, kind],
+      omittedKinds: shouldInclude ? otherKinds : [...otherKinds, kind],
     });
   }
 
@@ -89,24 +134,35 @@ export function PreviewDetails({ draft }: { draft: ImportDraft }): ReactNode {
     return null;
   }
   return (
-    <View>
-      <SectionHeading title="What comes along, and who sees it" />
-      {details.map(({ kind, rows }) => {
-        const isIncluded = !omittedKinds.includes(kind);
-        return (
-          <SwitchRow
-            key={kind}
-            label={LABEL_FORMATTERS[kind](rows.length)}
-            description={
-              isIncluded
-                ? describeAudience(kind, rows, { isAllPrivate, showsRatings })
-                : 'Left out. They stay on this device.'
-            }
-            value={isIncluded}
-            onValueChange={(value) => setIncluded(kind, value)}
-          />
-        );
-      })}
-    </View>
+    <>
+      <MenuRow
+        label="What comes along"
+        description={summarizeDetails(details.filter(isIncluded))}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title="What comes along"
+          onClose={closeSheet}
+          footer={<Button label="Done" onPress={closeSheet} />}
+        >
+          <View>
+            {details.map((detail) => (
+              <SwitchRow
+                key={detail.kind}
+                label={detail.label}
+                description={
+                  isIncluded(detail)
+                    ? describeAudience(detail)
+                    : 'Left out. They stay on this device.'
+                }
+                value={isIncluded(detail)}
+                onValueChange={(value) => setIncluded(detail, value)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -84,6 +84,7 @@ export function PreviewOptions({
       {omissions.length > 0 && <Notice message={omissions.join(' ')} />}
       <View>
         {columnsRow}
+        <PreviewDetails draft={draft} />
         <SwitchRow
           label="Keep all private"
           description={
@@ -112,9 +113,8 @@ export function PreviewOptions({
             onValueChange={(shouldFillIn) => updateOptions({ shouldFillIn })}
           />
         )}
+        <SelectAll draft={draft} onEdit={onEdit} />
       </View>
-      <PreviewDetails draft={draft} />
-      <SelectAll draft={draft} onEdit={onEdit} />
     </View>
   );
 }
