@@ -50,6 +50,20 @@ export function applyChange(
   }
 }
 
+/** Like `applyChange`, but a rule that throws refuses its change, so the queue moves on. */
+export function tryApplyChange(
+  entries: EntriesById,
+  change: WheelChange,
+  logError: (error: Error) => void,
+): ChangeResult {
+  try {
+    return applyChange(entries, change);
+  } catch (cause) {
+    logError(new Error(`The rule for ${change.type} threw`, { cause }));
+    return refuseChange('internalError');
+  }
+}
+
 function applyEntryEdit(entries: EntriesById, change: EntryEdit): ChangeResult {
   const entry = entries.get(change.entryId);
   if (!entry) {

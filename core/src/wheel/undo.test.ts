@@ -7,7 +7,7 @@ beforeEach(() => {
   wheel = createWheelModel();
   wheel.addBooks('pile', ['First', 'Second', 'Third'], '2024-01-05');
   wheel.addBooks('reading', ['Current'], '2024-03-10');
-  wheel.addBooks('shelf', ['Shelved'], '2024-02-01');
+  wheel.addBooks('shelf', ['Shelved', 'Spare'], '2024-02-01');
   wheel.applyInput({
     type: 'setPage',
     entryId: 'Current',
@@ -37,6 +37,7 @@ test.each([
   { type: 'moveToPile', entryId: 'Shelved' },
   { type: 'readAgain', entryId: 'Shelved' },
   { type: 'setPrivacy', entryId: 'Shelved', isPrivate: true },
+  { type: 'addToFive', entryId: 'Spare', replacedEntryId: 'Shelved' },
   { type: 'removeFromFive', entryId: 'Shelved' },
 ])('undoing $type on $entryId restores the whole wheel', (input) => {
   const entriesBefore = new Map(wheel.entries);

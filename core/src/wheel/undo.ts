@@ -80,6 +80,14 @@ export function createUndoInput(
         isPrivate,
         previousFiveSlot: fiveSlot,
       };
+    case 'addToFive':
+      return input.replacedEntryId
+        ? {
+            type: 'addToFive',
+            entryId: input.replacedEntryId,
+            replacedEntryId: entryId,
+          }
+        : null;
     case 'removeFromFive':
       return {
         type: 'addToFive',

@@ -7,7 +7,6 @@ import {
 import { calendarDateSchema, partialDateSchema } from '../dates/calendar-date';
 import { idSchema } from '../id-schema';
 import {
-  createNoteFormSchema,
   entryFieldsSchema,
   fiveSlotSchema,
   MAX_READ_COUNT,
@@ -224,5 +223,3 @@ export function isEntryEdit(change: WheelChange): change is EntryEdit {
 }
 
 export type PileDirection = ChangeOfType<'reorderPile'>['direction'];
-
-export const noteFormSchema = createNoteFormSchema(null);

@@ -1,3 +1,4 @@
+import { tryApplyChange } from '@book-lovers/core/wheel/apply-change';
 import {
   toReplacements,
   type EntryReplacements,
@@ -19,7 +20,6 @@ import {
   getBookTitle,
   listPendingChanges,
   replayChanges,
-  tryChange,
   type QueuedChange,
   type WheelRecords,
 } from './queued-change';
@@ -89,7 +89,7 @@ export class LocalWheel {
       if (duplicateRefusal) {
         return duplicateRefusal;
       }
-      const { refusal } = tryChange(entries, change);
+      const { refusal } = tryApplyChange(entries, change, console.error);
       // The server reports a privacy override, once it has saved the change.
       if (refusal !== null && !isPrivacyOverride(refusal)) {
         return createRefusal(refusal);

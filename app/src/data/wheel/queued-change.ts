@@ -1,9 +1,5 @@
-import { applyChange } from '@book-lovers/core/wheel/apply-change';
-import {
-  refuseChange,
-  updateEntries,
-  type ChangeResult,
-} from '@book-lovers/core/wheel/change-result';
+import { tryApplyChange } from '@book-lovers/core/wheel/apply-change';
+import { updateEntries } from '@book-lovers/core/wheel/change-result';
 import type { RefusalCode } from '@book-lovers/core/wheel/refusals';
 import type { RemovedEntry } from '@book-lovers/core/wheel/sync-protocol';
 import type { WheelChange } from '@book-lovers/core/wheel/wheel-change';
@@ -58,21 +54,6 @@ export function getTypedText(change: WheelChange): string | null {
   }
 }
 
-export const getTypedNote = getTypedText;
-
-/** A fault in a rule refuses its own change, and leaves the others alone. */
-export function tryChange(
-  entries: EntriesById,
-  change: WheelChange,
-): ChangeResult {
-  try {
-    return applyChange(entries, change);
-  } catch (error) {
-    console.error(`The rule for ${change.type} threw`, error);
-    return refuseChange('internalError');
-  }
-}
-
 export function replayChanges(
   records: WheelRecords,
   changes: WheelChange[],
@@ -84,7 +65,7 @@ export function replayChanges(
   const removals: [string, RemovedEntry][] = [];
   for (const change of changes) {
     const entry = change.type === 'removeEntry' && entries.get(change.entryId);
-    updateEntries(entries, tryChange(entries, change));
+    updateEntries(entries, tryApplyChange(entries, change, console.error));
     if (entry && !entries.has(entry.id)) {
       removals.push([entry.id, { entry, removedAt: change.createdAt }]);
     }

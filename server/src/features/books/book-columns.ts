@@ -1,5 +1,4 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
-import { toSearchTokens } from '@book-lovers/core/books/search-tokens';
 import { listStatesWith } from '@book-lovers/core/wheel/entry-policy';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -69,12 +68,3 @@ export const isBookPublic = sql<boolean>`(
     select true from visible_entry where visible_entry.book_id = book.id limit 1
   ) is not null
 )`;
-
-/** Whether each word of `query` starts a word of the `book` row's titles or authors. */
-export function matchesBookSearch(query: string): RawBuilder<boolean> {
-  // Tokens hold only letters and digits, so they cannot inject tsquery syntax.
-  const prefixQuery = toSearchTokens(query)
-    .map((token) => `'${token}':*`)
-    .join(' & ');
-  return sql<boolean>`book.search_vector @@ ${prefixQuery}::tsquery`;
-}

@@ -41,7 +41,7 @@ async function recordDuplicatesOf(
 }
 
 /** A book that is busy again joins the end of the queue, and waits for the next run. */
-async function refreshStaleBooks(database: Database): Promise<void> {
+export async function refreshStaleBooks(database: Database): Promise<void> {
   const { maxId } = await database
     .selectFrom('stale_book')
     .select(sql<number>`coalesce(max(id), 0)`.as('maxId'))

@@ -2,6 +2,7 @@ import { TRPCError } from '@trpc/server';
 import pg from 'pg';
 import type { ServerContext } from '../../platform/context';
 import type { DatabaseTransaction } from '../../platform/database/database';
+import { isBookPublic } from '../books/book-columns';
 import { mergeBookRows } from '../books/merge-books';
 import { mergeRooms } from '../chat/rooms/rewrite-rooms';
 import { mergeWheelEntries } from '../wheel/merge-wheel-entries';
@@ -25,6 +26,7 @@ async function lockBooks(
     .selectFrom('book')
     .select('id')
     .where('id', 'in', bookIds)
+    .where(isBookPublic)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
@@ -47,11 +49,11 @@ function isWriteConflict(error: unknown): boolean {
 }
 
 export async function mergeBooks(
-  { database, clock }: ServerContext,
+  { bulkDatabase, clock }: ServerContext,
   { sourceBookId, targetBookId }: BookMerge,
 ): Promise<void> {
   try {
-    await database.transaction().execute(async (transaction) => {
+    await bulkDatabase.transaction().execute(async (transaction) => {
       await lockBooks(transaction, [sourceBookId, targetBookId]);
       await mergeWheelEntries(transaction, {
         sourceBookId,

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getMaxLocalDate } from '@book-lovers/core/dates/calendar-date';
-import { applyChange } from '@book-lovers/core/wheel/apply-change';
+import {
+  applyChange,
+  tryApplyChange,
+} from '@book-lovers/core/wheel/apply-change';
 import type { ChangeResult } from '@book-lovers/core/wheel/change-result';
 import {
   addChangeMetadata,
@@ -21,6 +24,7 @@ import type {
   WheelChange,
 } from '@book-lovers/core/wheel/wheel-change';
 import type { EntriesById } from '@book-lovers/core/wheel/wheel-entry';
+import type { Logger } from 'pino';
 import {
   deriveEditedBook,
   isAddition,
@@ -138,6 +142,7 @@ async function storeResult(
 async function commitChange(
   write: WheelWrite,
   input: unknown,
+  applyRule = applyChange,
 ): Promise<Outcome> {
   const parsed = parseChange(input);
   if (!parsed.change) {
@@ -152,7 +157,7 @@ async function commitChange(
     write,
     change,
     entries,
-    applyChange(entries, change),
+    applyRule(entries, change),
   );
   const capacityRefusal = await reserveWheelCapacity(
     write,
@@ -169,6 +174,7 @@ async function commitChange(
 export async function commitChanges(
   scope: WheelScope,
   inputs: SyncRequest['changes'],
+  logger: Logger,
 ): Promise<Receipt[]> {
   const newInputs = new Map(inputs.map((input) => [input.id, input]));
   const storedReceipts = await listReceipts(scope, [...newInputs.keys()]);
@@ -183,7 +189,12 @@ export async function commitChanges(
   const write = await beginWheelWrite(transaction, memberId, now);
   const newReceipts: Receipt[] = [];
   for (const [changeId, input] of newInputs) {
-    newReceipts.push({ changeId, ...(await commitChange(write, input)) });
+    const outcome = await commitChange(write, input, (entries, change) =>
+      tryApplyChange(entries, change, (err) =>
+        logger.error({ err }, 'Wheel change refused'),
+      ),
+    );
+    newReceipts.push({ changeId, ...outcome });
   }
   await insertReceipts(write, newReceipts);
   return [...storedReceipts, ...newReceipts];

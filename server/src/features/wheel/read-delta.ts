@@ -58,12 +58,14 @@ export async function readDelta(
 ): Promise<ReplyContents> {
   const isNewer = sql<SqlBool>`version > ${sinceVersion}`;
   const tombstones = await listTombstones(scope, isNewer);
+  const deletedIds = tombstones.map(({ entryId }) => entryId);
   return {
     isSnapshot: false,
     entries: await listWheelEntries(scope.transaction, scope.memberId, isNewer),
     tombstones,
-    // Every removal leaves a tombstone.
     removedEntries:
-      tombstones.length > 0 ? await listRemovedEntries(scope, isNewer) : [],
+      deletedIds.length > 0
+        ? await listRemovedEntries(scope, sql`id = any(${deletedIds})`)
+        : [],
   };
 }

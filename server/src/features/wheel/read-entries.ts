@@ -1,34 +1,22 @@
-import type { StoredBook } from '@book-lovers/core/books/book';
-import type {
-  PublicEntry,
-  WheelEntry,
-} from '@book-lovers/core/wheel/wheel-entry';
-import {
-  sql,
-  type Expression,
-  type RawBuilder,
-  type SelectQueryBuilder,
-  type SqlBool,
-} from 'kysely';
+import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { formatTimestamp } from '../../platform/database/expressions';
-import type { Schema } from '../../platform/database/schema';
-import { bookJson, ownBookJson } from '../books/book-columns';
+import { ownBookJson } from '../books/book-columns';
 
-type CommonFields = Pick<
-  PublicEntry,
-  'id' | 'state' | 'pilePosition' | 'finishedOn' | 'fiveSlot'
-> & { book: StoredBook };
+const startedOn = sql<string | null>`
+  format_partial_date(started_at, started_precision)
+`;
+const finishedOn = sql<string | null>`
+  format_partial_date(finished_on, finished_precision)
+`;
 
-/** Selects private entries too: a caller that serves other members filters them. */
-export function selectWheelRows(
+/** Returns a member's own entries, private fields included, in no order. */
+export function listWheelEntries(
   database: Database,
   memberId: string,
-  book: RawBuilder<StoredBook> = bookJson,
-): SelectQueryBuilder<Schema, 'wheel_entry' | 'book', CommonFields> {
-  const finishedOn = sql<string | null>`
-    format_partial_date(finished_on, finished_precision)
-  `;
+  filter: Expression<SqlBool> = sql`true`,
+): Promise<WheelEntry[]> {
   return database
     .selectFrom('wheel_entry')
     .innerJoin('book', 'book.id', 'wheel_entry.book_id')
@@ -39,28 +27,11 @@ export function selectWheelRows(
     )
     .select([
       'wheel_entry.id',
-      book.as('book'),
+      ownBookJson.as('book'),
       'state',
       'pile_position as pilePosition',
       finishedOn.as('finishedOn'),
       'five.slot as fiveSlot',
-    ])
-    .where('wheel_entry.member_id', '=', memberId);
-}
-
-export { selectWheelRows as selectEntries };
-
-/** Returns a member's own entries, private fields included, in no order. */
-export function listWheelEntries(
-  database: Database,
-  memberId: string,
-  filter: Expression<SqlBool> = sql`true`,
-): Promise<WheelEntry[]> {
-  const startedOn = sql<string | null>`
-    format_partial_date(started_at, started_precision)
-  `;
-  return selectWheelRows(database, memberId, ownBookJson)
-    .select([
       'note',
       'is_note_shared as isNoteShared',
       'rating',
@@ -79,6 +50,7 @@ export function listWheelEntries(
       formatTimestamp<string>('moved_at').as('movedAt'),
       formatTimestamp<string | null>('last_prompted_at').as('lastPromptedAt'),
     ])
+    .where('wheel_entry.member_id', '=', memberId)
     .where(filter)
     .execute();
 }

@@ -41,7 +41,7 @@ async function stampChangedBooks(
 
 /** Applies the client's queued changes and returns what the client lacks. */
 export function syncWheel(
-  { database, clock }: ServerContext,
+  { database, clock, logger }: ServerContext,
   memberId: string,
   request: SyncRequest,
 ): Promise<SyncReply> {
@@ -53,7 +53,7 @@ export function syncWheel(
     const since = await findCursor(scope, cursor);
     await stampChangedBooks(scope, since?.booksCheckedAt ?? new Date(0));
     await acknowledgeReceipts(scope, acknowledgedChangeIds);
-    const receipts = await commitChanges(scope, changes);
+    const receipts = await commitChanges(scope, changes, logger);
     const contents =
       since === null
         ? await readSnapshot(scope)

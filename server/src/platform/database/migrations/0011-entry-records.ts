@@ -69,7 +69,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       version integer not null,
       primary key (member_id, id)
     );
-    create index on removed_entry (member_id, version);
     create index on removed_entry (book_id);
     create index on removed_entry (removed_at);
 
