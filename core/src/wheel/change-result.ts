@@ -39,5 +39,3 @@ export function updateEntries(
   removedEntryIds.forEach((entryId) => entries.delete(entryId));
   savedEntries.forEach((entry) => entries.set(entry.id, entry));
 }
-
-export { REFUSAL_MESSAGES as REFUSALS } from './refusals';

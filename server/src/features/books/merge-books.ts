@@ -2,8 +2,6 @@ import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../platform/database/database';
 import { refreshSharedBooks } from './shared-wording';
 
-export { detachIsbn } from './isbns';
-
 const REFERRING_TABLES = [
   'book_work_key',
   'book_isbn',
