@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { MemberClient } from '../../dev/member-client';
 import {
   addBook,
@@ -45,6 +45,7 @@ test('acceptance 5: Message is disabled with one shared book, and enabled after 
   await openTab(page, 'My wheel');
   await openBook(page, 'Emma');
   await pressButton(page, 'Mark read');
+  await pressButton(page, 'Done');
   await expect
     .poll(async () => listTitles((await fetchWheel(ada)).shelf))
     .toContain('Emma');
@@ -115,6 +116,7 @@ test('Shared leaves only the shared books on the wheel', async ({
   await addBooks(bea, ['Circe', 'Emma'], 'shelf');
   await addBook(ada, 'Circe', 'reading');
   await openAsMember(page, ada, `/people/${bea.id}`);
+  await page.getByRole('radio', { name: 'Their wheel' }).click();
   await expect(getBook(page, 'Emma')).toBeVisible();
 
   await page.getByRole('radio', { name: 'Shared' }).click();
@@ -125,7 +127,27 @@ test('Shared leaves only the shared books on the wheel', async ({
   );
 });
 
-test('a book on both piles drafts an invitation to read together', async ({
+test('a wheel opens on what the two have in common', async ({
+  page,
+  ada,
+  bea,
+}) => {
+  await addBooks(ada, ['Circe', 'Emma'], 'shelf', { rating: 5 });
+  await addBook(bea, 'Circe', 'shelf', { rating: 5 });
+  await addBook(bea, 'Emma', 'shelf', { rating: 2 });
+
+  await openAsMember(page, ada, `/people/${bea.id}`);
+
+  await expect(
+    page.getByRole('group', { name: 'You both loved' }).getByRole('link'),
+  ).toHaveAccessibleName('Circe');
+  await expect(
+    page.getByRole('group', { name: 'You disagree about' }).getByRole('button'),
+  ).toHaveAccessibleName(/Emma.*You 5 stars They 2 stars/);
+  await expectAccessible(page);
+});
+
+test('a book on both piles starts a group with that member', async ({
   page,
   ada,
   bea,
@@ -136,14 +158,35 @@ test('a book on both piles drafts an invitation to read together', async ({
   }
   await openAsMember(page, ada, `/people/${bea.id}`);
 
-  await page.getByRole('button', { name: '2 shared books' }).click();
-  await expect(page.getByText('On both your piles')).toBeVisible();
-  await expectAccessible(page);
-  await pressButton(page, 'Suggest reading Gilead together');
+  await pressButton(page, 'Read together: Gilead');
 
-  await expect(page.getByRole('textbox')).toHaveValue(
-    'Shall we read Gilead together?',
+  await expect(page.getByRole('checkbox', { name: 'Bea' })).toBeChecked();
+});
+
+test('a large wheel draws before all its books have arrived', async ({
+  page,
+  ada,
+  bea,
+}) => {
+  const titles = Array.from(
+    { length: 40 },
+    (_, index) => `Almanac ${index + 1}`,
   );
+  await addBooks(bea, ['Gilead', ...titles, 'Sula'], 'pile');
+  const heldRoutes: Route[] = [];
+  await page.route(
+    /getMemberWheel(?!Preview)/,
+    (route) => void heldRoutes.push(route),
+  );
+  await openAsMember(page, ada, `/people/${bea.id}`);
+
+  await expect(getBook(page, 'Gilead')).toHaveAccessibleName(/pile 1 of 42/);
+
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await heldRoutes[0].continue();
+  await pressButton(page, 'Search this wheel');
+  await page.keyboard.type('Sula');
+  await expect(page.getByRole('button', { name: /^Sula/ })).toBeVisible();
 });
 
 test("a link to the member's own wheel opens My wheel", async ({

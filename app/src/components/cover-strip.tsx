@@ -2,6 +2,7 @@ import type { StoredBook } from '@book-lovers/core/books/book';
 import { formatNumber } from '@book-lovers/core/text/format-count';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useBookLookups } from '../state/catalogue/use-book-lookups';
 import { Text } from '../ui/controls/text';
 import { Touchable } from '../ui/controls/touchable';
 import { Cover } from '../ui/cover/cover';
@@ -52,6 +53,7 @@ export function CoverStrip({
   totalCount = books.length,
 }: CoverStripProps): ReactNode {
   const openBookPage = useOpenBookPage();
+  useBookLookups(books);
   return (
     <Strip>
       {books.map((book) => (

@@ -58,8 +58,11 @@ export class Viewer {
 
   /** Includes the viewer. */
   countReaders(bookIndex: number): number {
-    const blockedCount = this.blockedReaderCounts.get(bookIndex) ?? 0;
-    return this.index.countReaders(bookIndex) - blockedCount;
+    const count = this.index.countReaders(bookIndex);
+    // Most members block nobody, and this is called for every book in the index.
+    return this.blockedReaderCounts.size === 0
+      ? count
+      : count - (this.blockedReaderCounts.get(bookIndex) ?? 0);
   }
 
   /** Packed entries, including the viewer's as others see it. */

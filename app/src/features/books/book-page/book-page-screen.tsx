@@ -9,6 +9,7 @@ import { QueryFallback } from '../../../components/query-fallback';
 import { useRefetchWhenSynced } from '../../../components/use-refetch-when-synced';
 import { classifyApiError } from '../../../data/api/api-error';
 import type { ScreenProps } from '../../../shell/routes';
+import { useBookDescriptionLookup } from '../../../state/catalogue/use-book-lookups';
 import { useTRPC } from '../../../state/connection/trpc';
 import { useWheel } from '../../../state/wheel/use-wheel';
 import { IconButton } from '../../../ui/controls/icon-button';
@@ -25,6 +26,7 @@ function LoadedBookPage({ page }: { page: BookPage }): ReactNode {
   const trpc = useTRPC();
   const queryClient = useQueryClient();
   const [isReporting, setIsReporting] = useState(false);
+  useBookDescriptionLookup(book);
 
   function refreshPage(): Promise<unknown> {
     const input = { bookId: book.id };

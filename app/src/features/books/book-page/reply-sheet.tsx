@@ -38,7 +38,7 @@ export function ReplySheet({
   // The drafts quote nothing, because the text may hold a spoiler.
   function openConversation(): void {
     onClose();
-    const draft = `About your ${subject} on ${book.title}: `;
+    const draft = `About your ${subject} ${subject === 'note' ? 'on' : 'of'} ${book.title}: `;
     navigation.navigate('Conversation', { memberId, draft });
   }
 

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { OfflineNotice } from '../../../components/offline-notice';
 import { QueryFallback } from '../../../components/query-fallback';
+import { useBookLookups } from '../../../state/catalogue/use-book-lookups';
 import { Button } from '../../../ui/controls/button';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';
 import { Text } from '../../../ui/controls/text';
@@ -68,10 +69,12 @@ const PAGE_SIZE = 15;
 
 function SuggestionRows({ value, suggestions }: SuggestionList): ReactNode {
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const shownSuggestions = suggestions.slice(0, rowCount);
+  useBookLookups(shownSuggestions.map(({ book }) => book));
   const Actions = value === 'pile' ? PileBookActions : NewBookActions;
   return (
     <View>
-      {suggestions.slice(0, rowCount).map((suggestion) => (
+      {shownSuggestions.map((suggestion) => (
         <SuggestionRow
           key={suggestion.book.id}
           suggestion={suggestion}

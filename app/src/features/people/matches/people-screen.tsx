@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { OfflineNotice } from '../../../components/offline-notice';
 import { PagedList } from '../../../components/paged-list';
 import { useRefetchWhenSynced } from '../../../components/use-refetch-when-synced';
+import { useHasUnseenActivity } from '../../../state/activity/use-has-unseen-activity';
 import { useTRPC } from '../../../state/connection/trpc';
 import { useWheel } from '../../../state/wheel/use-wheel';
 import { IconButton } from '../../../ui/controls/icon-button';
@@ -44,7 +45,7 @@ const useStyles = createStylesHook((colors) => ({
 function HeaderActions(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const hasUnseenActivity = false;
+  const hasUnseenActivity = useHasUnseenActivity();
   return (
     <>
       <View>

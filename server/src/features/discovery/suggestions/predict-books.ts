@@ -7,7 +7,7 @@ import { fitRidgeRegression, type SparseRow } from './ridge-regression';
 
 /** These two bound the cost of a request on a server of any size. */
 const MAX_NEIGHBOR_COUNT = 2000;
-const MAX_NEIGHBOR_ENTRY_COUNT = 300_000;
+const MAX_NEIGHBOR_ENTRY_COUNT = 200_000;
 const RIDGE_OPTIONS = { penalty: 6, iterationCount: 5 };
 
 export interface Prediction {
@@ -17,54 +17,64 @@ export interface Prediction {
   neighbors: number[];
 }
 
-type RowBuilder = (columns: Int32Array, affinities: Float32Array) => SparseRow;
-
-/**
- * The builder scales `affinities` in place to a unit vector. A rare book weighs
- * more, and n books by one author together weigh as much as one.
- */
-function createRowBuilder(viewer: Viewer): RowBuilder {
-  const { books } = viewer.index;
-  const authorCounts = new Uint16Array(books.authorKeys.ids.length);
-  const raritiesByCount = new Float32Array(viewer.index.members.ids.length + 1);
-
-  return (columns, values) => {
-    const authors = columns.map((book) => books.getAuthorIndex(book));
-    for (const author of authors) {
-      authorCounts[author] = (authorCounts[author] ?? 0) + 1;
-    }
-    authorCounts[NO_GROUP] = 1;
-
-    let squareSum = 0;
-    for (let offset = 0; offset < columns.length; offset += 1) {
-      const readerCount = viewer.countReaders(columns[offset] ?? 0);
-      raritiesByCount[readerCount] ||= getRarity(viewer, readerCount);
-      const value =
-        ((values[offset] ?? 0) * (raritiesByCount[readerCount] ?? 0)) /
-        Math.sqrt(authorCounts[authors[offset] ?? 0] ?? 1);
-      values[offset] = value;
-      squareSum += value * value;
-    }
-
-    const norm = Math.sqrt(squareSum) || 1;
-    for (let offset = 0; offset < columns.length; offset += 1) {
-      values[offset] = (values[offset] ?? 0) / norm;
-      authorCounts[authors[offset] ?? 0] = 0;
-    }
-    return { columns, values };
-  };
-}
+type RowScaler = (row: SparseRow) => void;
 
 function getRarity({ libraryCount }: Viewer, readerCount: number): number {
   const ratio = (libraryCount + 1) / Math.max(readerCount, 1);
   return Math.sqrt(Math.max(Math.log(ratio), 0));
 }
 
-function buildOwnRow(
-  { index }: Viewer,
-  ownBooks: OwnBook[],
-  buildRow: RowBuilder,
-): SparseRow {
+/**
+ * The function scales a row of affinities to a unit vector, in place. A rare
+ * book weighs more, and one author's books together weigh as much as one.
+ */
+function createRowScaler(viewer: Viewer): RowScaler {
+  const { books, members } = viewer.index;
+  // Dense copies fit the CPU's cache, which the random reads below depend on.
+  const rarities = new Float32Array(books.bookIds.ids.length);
+  const authors = new Int32Array(rarities.length);
+  const raritiesByCount = new Float32Array(members.ids.length + 1);
+  for (let book = 0; book < rarities.length; book += 1) {
+    const readerCount = viewer.countReaders(book);
+    raritiesByCount[readerCount] ||= getRarity(viewer, readerCount);
+    rarities[book] = raritiesByCount[readerCount] ?? 0;
+    authors[book] = books.getAuthorIndex(book);
+  }
+  const authorCounts = new Uint16Array(books.authorKeys.ids.length);
+  return (row) => scaleRow(row, rarities, authors, authorCounts);
+}
+
+/** `authorCounts` is scratch space, which is all zeros before and after. */
+function scaleRow(
+  { columns, values }: SparseRow,
+  rarities: Float32Array,
+  authors: Int32Array,
+  authorCounts: Uint16Array,
+): void {
+  for (let offset = 0; offset < columns.length; offset += 1) {
+    const author = authors[columns[offset] ?? 0] ?? NO_GROUP;
+    authorCounts[author] = (authorCounts[author] ?? 0) + 1;
+  }
+  authorCounts[NO_GROUP] = 1;
+
+  let squareSum = 0;
+  for (let offset = 0; offset < columns.length; offset += 1) {
+    const book = columns[offset] ?? 0;
+    const value =
+      ((values[offset] ?? 0) * (rarities[book] ?? 0)) /
+      Math.sqrt(authorCounts[authors[book] ?? NO_GROUP] ?? 1);
+    values[offset] = value;
+    squareSum += value * value;
+  }
+
+  const factor = squareSum > 0 ? 1 / Math.sqrt(squareSum) : 0;
+  for (let offset = 0; offset < columns.length; offset += 1) {
+    values[offset] = (values[offset] ?? 0) * factor;
+    authorCounts[authors[columns[offset] ?? 0] ?? NO_GROUP] = 0;
+  }
+}
+
+function buildOwnRow({ index }: Viewer, ownBooks: OwnBook[]): SparseRow {
   const affinities = new Map<number, number>();
   for (const ownBook of ownBooks) {
     const bookIndex = index.books.bookIds.findIndex(ownBook.bookId);
@@ -73,10 +83,10 @@ function buildOwnRow(
       affinities.set(bookIndex, affinity);
     }
   }
-  return buildRow(
-    Int32Array.from(affinities.keys()),
-    Float32Array.from(affinities.values()),
-  );
+  return {
+    columns: Int32Array.from(affinities.keys()),
+    values: Float32Array.from(affinities.values()),
+  };
 }
 
 function addAffinities(
@@ -107,27 +117,36 @@ function estimateSimilarities(viewer: Viewer, ownRow: SparseRow): Float32Array {
   return sums;
 }
 
+function fillRow({ columns, values }: SparseRow, library: Int32Array): void {
+  for (let offset = 0; offset < library.length; offset += 1) {
+    const entry = library[offset] ?? 0;
+    columns[offset] = getIndex(entry);
+    values[offset] = getAffinity(entry);
+  }
+}
+
+/** Returns the affinities of the first `neighbors` that fit MAX_NEIGHBOR_ENTRY_COUNT. */
 function buildNeighborRows(
-  viewer: Viewer,
+  { index }: Viewer,
   neighbors: number[],
-  buildRow: RowBuilder,
 ): SparseRow[] {
+  const columns = new Int32Array(MAX_NEIGHBOR_ENTRY_COUNT);
+  const values = new Float32Array(MAX_NEIGHBOR_ENTRY_COUNT);
   const rows: SparseRow[] = [];
-  let entryCount = 0;
+  let start = 0;
   for (const neighbor of neighbors) {
-    const library = viewer.index.getLibrary(neighbor);
-    entryCount += library.length;
-    if (entryCount > MAX_NEIGHBOR_ENTRY_COUNT) {
+    const library = index.getLibrary(neighbor);
+    const end = start + library.length;
+    if (end > MAX_NEIGHBOR_ENTRY_COUNT) {
       break;
     }
-    const columns = new Int32Array(library.length);
-    const affinities = new Float32Array(library.length);
-    for (let offset = 0; offset < library.length; offset += 1) {
-      const entry = library[offset] ?? 0;
-      columns[offset] = getIndex(entry);
-      affinities[offset] = getAffinity(entry);
-    }
-    rows.push(buildRow(columns, affinities));
+    const row = {
+      columns: columns.subarray(start, end),
+      values: values.subarray(start, end),
+    };
+    fillRow(row, library);
+    rows.push(row);
+    start = end;
   }
   return rows;
 }
@@ -137,8 +156,9 @@ function buildNeighborRows(
  * regression divides one weight among near-identical readers.
  */
 export function predictBooks(viewer: Viewer, ownBooks: OwnBook[]): Prediction {
-  const buildRow = createRowBuilder(viewer);
-  const ownRow = buildOwnRow(viewer, ownBooks, buildRow);
+  const scaleToUnitVector = createRowScaler(viewer);
+  const ownRow = buildOwnRow(viewer, ownBooks);
+  scaleToUnitVector(ownRow);
   const similarities = estimateSimilarities(viewer, ownRow);
   const neighbors = viewer.selectMembers(similarities, {
     limit: MAX_NEIGHBOR_COUNT,
@@ -147,7 +167,8 @@ export function predictBooks(viewer: Viewer, ownBooks: OwnBook[]): Prediction {
   ownRow.columns.forEach((book, offset) => {
     target[book] = ownRow.values[offset] ?? 0;
   });
-  const rows = buildNeighborRows(viewer, neighbors, buildRow);
+  const rows = buildNeighborRows(viewer, neighbors);
+  rows.forEach(scaleToUnitVector);
   return {
     bookScores: fitRidgeRegression(rows, target, RIDGE_OPTIONS),
     neighbors: neighbors.slice(0, rows.length),
