@@ -5,7 +5,7 @@ import { fetchRequestHandler } from '@trpc/server/adapters/fetch';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { getBearerToken } from './bearer-token';
-import type { RequestContext } from './trpc';
+import { assertSupportedProtocol, type RequestContext } from './trpc';
 
 type ProcedureRoute = { Body: string | undefined };
 
@@ -55,7 +55,12 @@ export async function registerTrpcRoutes(
       allowMethodOverride: true,
       createContext({ info }) {
         const [call] = info.calls;
-        request.procedureName = call?.procedure ? call.path : undefined;
+        if (call?.procedure) {
+          request.procedureName = call.path;
+        } else {
+          // An outdated app may call a procedure that has since been renamed.
+          assertSupportedProtocol(requestContext);
+        }
         return requestContext;
       },
       onError({ error, path }) {

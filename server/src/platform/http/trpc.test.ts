@@ -39,6 +39,15 @@ test('an outdated app is told to update before it can sign in', async () => {
   expect((await callProcedure('auth.requestCode', {})).status).toBe(412);
 });
 
+test('an outdated app that calls a removed procedure is told to update', async () => {
+  const { error } = await callProcedure(
+    'chat.listThreads',
+    await server.createMember(),
+  );
+
+  expect(error.message).toContain('Update the app');
+});
+
 test('a newer app is served', async () => {
   const member = await server.createMember();
 
