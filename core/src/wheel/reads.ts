@@ -23,7 +23,7 @@ export function findCurrentRead({ reads }: ReadHistory): Read | undefined {
 /** An undated read counts as "long ago", so a dated one is the later. */
 function findLatestFinishedRead(history: ReadHistory): Read | undefined {
   const reads = listFinishedReads(history);
-  return reads.findLast((read) => read.endedOn !== null) ?? reads.at(-1);
+  return reads.filter((read) => read.endedOn !== null).at(-1) ?? reads.at(-1);
 }
 
 /** Returns the read that the entry's state stands for. */
@@ -39,7 +39,7 @@ export function findMainRead(history: ReadHistory): Read | undefined {
 export function findLatestEndedRead(history: ReadHistory): Read | undefined {
   return (
     findLatestFinishedRead(history) ??
-    history.reads.findLast((read) => read.outcome !== null)
+    history.reads.filter((read) => read.outcome !== null).at(-1)
   );
 }
 
