@@ -1,6 +1,11 @@
 import { addBook, fetchWheel } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
-import { getSearchResult, searchBooks, submitBook } from './support/add-book';
+import {
+  enterBookByHand,
+  getSearchResult,
+  searchBooks,
+  submitBook,
+} from './support/add-book';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
@@ -208,7 +213,7 @@ test('a typed unknown ISBN is learned for a book that the member already has', a
   await pressButton(page, 'Find it by title');
   await searchBooks(page, 'quillfort');
   await getSearchResult(page, 'Quillfort').click();
-  await pressButton(page, 'OK');
+  await pressButton(page, 'Save the ISBN for this book');
 
   await expect
     .poll(() => member.api.catalogue.findBookByIsbn.query({ isbn13 }))
@@ -237,4 +242,88 @@ test('on a small phone, the toast lies between the new book and the controls', a
     .boundingBox();
   expect(toast.y).toBeGreaterThan(cover.y + cover.height);
   expect(toast.y + toast.height).toBeLessThan(addButton.y);
+});
+
+test('a long list of results can be continued', async ({ page, server }) => {
+  await openAsMember(page, await server.createMember(), '/add');
+  await searchBooks(page, 'steven king');
+  const results = page.getByRole('button', { name: 'Stephen King' });
+  await expect(results).toHaveCount(20);
+
+  await pressButton(page, 'Show more');
+
+  await expect(results.nth(20)).toBeAttached();
+});
+
+test("a result leads to its book's page", async ({ page, server }) => {
+  await openAsMember(page, await server.createMember(), '/add');
+  await searchBooks(page, 'catching fire');
+  await expect(getSearchResult(page, 'Catching Fire')).toContainText(
+    'Hunger Games, book 2',
+  );
+  await getSearchResult(page, 'Catching Fire').click();
+
+  await page.getByRole('link', { name: 'About this book' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Catching Fire' }),
+  ).toBeVisible();
+});
+
+test('a book typed by hand with a slip is offered its near match', async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await openAsMember(page, member, '/add');
+  await enterBookByHand(page, 'Vilette', 'Charlotte Bronte');
+  await expect(page.getByRole('dialog')).toContainText('Did you mean');
+  await expectAccessible(page);
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Villette' })
+    .click();
+
+  await expect
+    .poll(async () => (await fetchWheel(member)).pile)
+    .toMatchObject([{ book: { title: 'Villette', year: 1853 } }]);
+});
+
+test('a book added for a slot of the five fills that slot', async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await openAsMember(page, member, '/add?target=shelf&fiveSlot=3');
+  await searchBooks(page, 'villette');
+  await getSearchResult(page, 'Villette').click();
+
+  await pressButton(page, 'Add to my shelf');
+
+  await expect(page.getByText('Added to your five')).toBeVisible();
+  await expect
+    .poll(async () => (await fetchWheel(member)).shelf)
+    .toMatchObject([{ fiveSlot: 3 }]);
+});
+
+test('a refusal from the server replaces "Added to your shelf"', async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await openAsMember(page, member);
+  await openAddBook(page);
+  await searchBooks(page, 'villette');
+  await getSearchResult(page, 'Villette').click();
+  await addBook(
+    member,
+    { title: 'Villette', authors: ['Charlotte Brontë'] },
+    'pile',
+  );
+
+  await submitBook(page, 'Shelf');
+
+  await expect(page.getByText('Already on your wheel').first()).toBeVisible();
+  expect(await page.getByText('Added to your shelf').count()).toBe(0);
 });

@@ -3,6 +3,7 @@ import type { MemberClient } from '../../dev/member-client';
 import { addBook, fetchWheel, listTitles } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import {
+  enterBookByHand,
   getSearchResult,
   searchBooks,
   submitBook,
@@ -103,10 +104,7 @@ test('"Not this book" lets the member add the right one', async ({
   await submitIsbn(page, CATALOGUE_ISBN);
 
   await pressButton(page, 'Not this book');
-  await pressButton(page, 'Enter it by hand');
-  await page.getByRole('textbox', { name: 'Title', exact: true }).fill('Salt');
-  await page.getByRole('textbox', { name: 'Author' }).fill('Ann Lee');
-  await submitBook(page, 'Pile');
+  await enterBookByHand(page, 'Salt', 'Ann Lee');
 
   await expect
     .poll(async () => listTitles((await fetchWheel(member)).pile))
@@ -128,4 +126,88 @@ test('scanning a book that the member has says "Already on your wheel"', async (
 
   await expect(page.getByRole('dialog')).toContainText('Already on your wheel');
   await expectAccessible(page);
+});
+
+test.describe('an ISBN that a member gave to the wrong book', () => {
+  const wrongBook = {
+    title: 'Quillfort',
+    authors: ['Ann Lee'],
+    isbn13: UNKNOWN_ISBN,
+  };
+
+  function findBook(member: MemberClient) {
+    return member.api.catalogue.findBookByIsbn.query({ isbn13: UNKNOWN_ISBN });
+  }
+
+  test('is mended by the next member\'s "Not this book"', async ({
+    page,
+    server,
+  }) => {
+    await addBook(await server.createMember(), wrongBook);
+    const member = await server.createMember();
+    await openScanner(page, member);
+    await submitIsbn(page, UNKNOWN_ISBN);
+    await expect(page.getByRole('dialog')).toContainText(
+      'Is it the one in your hand?',
+    );
+
+    await pressButton(page, 'Not this book');
+    await enterBookByHand(page, 'Brinewater', 'Ann Lee');
+
+    await expect
+      .poll(() => findBook(member))
+      .toMatchObject({ title: 'Brinewater' });
+  });
+
+  test('is withdrawn by their own "Not this book"', async ({
+    page,
+    server,
+  }) => {
+    const member = await server.createMember();
+    await addBook(member, wrongBook);
+    await openScanner(page, member);
+    await submitIsbn(page, UNKNOWN_ISBN);
+
+    await pressButton(page, 'Not this book');
+
+    await expect.poll(() => findBook(member)).toBeNull();
+  });
+});
+
+test('OK on "You have this one" does not give the book the scanned ISBN', async ({
+  page,
+  server,
+}) => {
+  const member = await server.createMember();
+  await addBook(member, 'Quillfort');
+  await openScanner(page, member);
+  await submitIsbn(page, UNKNOWN_ISBN);
+  await searchBooks(page, 'quillfort');
+  await getSearchResult(page, 'Quillfort').click();
+
+  await pressButton(page, 'OK');
+  await pressButton(page, 'Cancel');
+  await submitIsbn(page, UNKNOWN_ISBN);
+
+  await expect(page.getByText('That ISBN is new to us')).toBeVisible();
+});
+
+test('a failed look-up says so, and can be tried again', async ({
+  page,
+  server,
+  browserMonitor,
+}) => {
+  browserMonitor.allowConsoleError(/502/);
+  await openScanner(page, await server.createMember());
+  await page.route(
+    '**/catalogue.findBookByIsbn*',
+    (route) => route.fulfill({ status: 502 }),
+    { times: 1 },
+  );
+
+  await submitIsbn(page, UNKNOWN_ISBN);
+
+  await expect(page.getByText("We couldn't look that ISBN up")).toBeVisible();
+  await pressButton(page, 'Try the ISBN again');
+  await expect(page.getByText('That ISBN is new to us')).toBeVisible();
 });

@@ -29,7 +29,8 @@ export type Completions = ReadonlyMap<string, string>;
 export interface NearQueryPlan {
   /** The strings to look up in the source's index. */
   candidates: string[];
-  createQuery: (completions: Completions) => SearchQuery;
+  /** Returns the queries to try, in order, until one has a match. */
+  createQueries: (completions: Completions) => SearchQuery[];
 }
 
 /** Replaces `wordCount` words of a query, from `index`. */
@@ -62,7 +63,7 @@ export function planNearQuery(
     suspectGroups.flat().map((word) => [word, listSpellings(word)]),
   );
 
-  function createQuery(completions: Completions): SearchQuery {
+  function createQueries(completions: Completions): SearchQuery[] {
     const isWord = (word: string): boolean =>
       isStopWord(word) || completions.get(word) === word;
     const listCorrections = (word: string): string[] => {
@@ -85,19 +86,20 @@ export function planNearQuery(
         .filter((respacing) => respacing.words.every(isWord))
         .map((respacing) => applyRespacing(words, respacing)),
     ];
-    const keys = queries.flatMap((query) => query.keys);
-    return {
+    const correctedQuery = {
       words,
-      keys: [...new Set([...keys, ...listPartKeys(text)])],
+      keys: [...new Set(queries.flatMap((query) => query.keys))],
       clauses: queries.flatMap((query) => query.clauses),
     };
+    const partQuery = { words, keys: listPartKeys(text), clauses: [] };
+    return [correctedQuery, partQuery].filter(({ keys }) => keys.length > 0);
   }
 
   return {
     candidates: respacings
       .flatMap((respacing) => respacing.words)
       .concat(...spellings.values()),
-    createQuery,
+    createQueries,
   };
 }
 

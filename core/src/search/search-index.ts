@@ -44,10 +44,16 @@ export async function searchIndex<Book extends SearchableBook>(
   }
   const completions = await index.completePrefixes(listPrefixes(query.words));
   const plan = planNearQuery(text, query, completions);
-  const nearQuery = plan.createQuery(
+  const nearQueries = plan.createQueries(
     await index.completePrefixes(plan.candidates),
   );
-  return findRankedMatches(index, nearQuery, pageCount);
+  for (const nearQuery of nearQueries) {
+    const nearMatches = await findRankedMatches(index, nearQuery, pageCount);
+    if (nearMatches.length > 0) {
+      return nearMatches;
+    }
+  }
+  return [];
 }
 
 /** Each page is ranked on its own, so that a further page never reorders the list. */

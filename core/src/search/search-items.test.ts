@@ -67,6 +67,12 @@ test('a slip that makes another known word is forgiven', () => {
   expect(searchTitles('jane austin', emma, 'Austin Stories')).toEqual(['Emma']);
 });
 
+test('a corrected title is preferred to the part before its colon', () => {
+  expect(
+    searchTitles('Salt: The Lnog Road', 'Salt', 'Salt: The Long Road'),
+  ).toEqual(['Salt: The Long Road']);
+});
+
 test('near matches are left out when the query matches as typed', () => {
   expect(searchTitles('stone', 'Stove', 'Stone')).toEqual(['Stone']);
 });

@@ -35,9 +35,10 @@ export function searchItems<Item>(
   }
   const completions = completePrefixes(documents, listPrefixes(query.words));
   const plan = planNearQuery(text, query, completions);
-  return findItems(
-    plan.createQuery(completePrefixes(documents, plan.candidates)),
-  );
+  const nearMatchLists = plan
+    .createQueries(completePrefixes(documents, plan.candidates))
+    .map(findItems);
+  return nearMatchLists.find((list) => list.length > 0) ?? [];
 }
 
 function completePrefixes(

@@ -30,3 +30,14 @@ export async function submitIsbn(page: Page, isbn: string) {
   await page.getByRole('textbox', { name: 'ISBN' }).fill(isbn);
   await pressButton(page, 'Find this book');
 }
+
+export async function enterBookByHand(
+  page: Page,
+  title: string,
+  author: string,
+) {
+  await pressButton(page, 'Enter it by hand');
+  await page.getByRole('textbox', { name: 'Title', exact: true }).fill(title);
+  await page.getByRole('textbox', { name: 'Author' }).fill(author);
+  await submitBook(page, 'Pile');
+}

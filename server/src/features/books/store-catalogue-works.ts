@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { joinTitle } from '@book-lovers/core/books/matching/title-wording';
 import { WorkMatcher } from '@book-lovers/core/books/matching/work-matcher';
 import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
 import type { DatabaseTransaction } from '../../platform/database/database';
@@ -32,7 +33,7 @@ interface ParsedRecord {
   record: CatalogueRecord;
   /** The work's title, and the edition's. */
   mainTitles: CandidateQuery[];
-  /** Its other titles, and each title with its authors' other names. */
+  /** Its other titles and its series form, and each title with its authors' other names. */
   alternativeTitles: CandidateQuery[];
 }
 
@@ -61,7 +62,10 @@ export async function storeCatalogueWorks(
 }
 
 function parseRecord(record: CatalogueRecord): ParsedRecord {
-  const { editionTitle, alternativeTitles, alternativeAuthors = [] } = record;
+  const { editionTitle, alternativeAuthors = [] } = record;
+  const alternativeTitles = [
+    ...new Set([...record.alternativeTitles, joinTitle(record)]),
+  ].filter((title) => title !== record.title);
   const titles = editionTitle ? [record.title, editionTitle] : [record.title];
   const toQueries = (texts: string[], authors: string[]): CandidateQuery[] =>
     texts.map((title) => ({

@@ -65,8 +65,9 @@ export function AddBookScreen({
       {question === null ? (
         <BookFinder
           {...flowProps}
-          // A scan or an import would end on the wheel, with the slot still empty.
+          // These lead to other screens, and would end with the slot still empty.
           shortcuts={fiveSlot === undefined && shortcuts}
+          showsSuggestions={fiveSlot === undefined}
           renderOwnedAction={renderFiveButton}
           onAskIsbn={setQuestion}
         />

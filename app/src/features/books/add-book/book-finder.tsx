@@ -37,8 +37,9 @@ const styles = StyleSheet.create({
 interface BookFinderProps extends AddFlowProps {
   /** Shown above the search field. */
   notice?: ReactNode;
-  /** Menu rows, shown with suggested books while the search field is empty. */
+  /** Menu rows, shown while the search field is empty. */
   shortcuts?: ReactNode;
+  showsSuggestions?: boolean;
   /** An unknown ISBN, which the entry of the chosen book is given. */
   unknownIsbn?: string | null;
   /** Called when the member offers to name the book of a typed ISBN. */
@@ -50,6 +51,7 @@ interface BookFinderProps extends AddFlowProps {
 export function BookFinder({
   notice,
   shortcuts,
+  showsSuggestions,
   unknownIsbn = null,
   onAskIsbn,
   renderOwnedAction,
@@ -127,7 +129,7 @@ export function BookFinder({
         />
       </>
     );
-    return shortcuts ? (
+    return showsSuggestions ? (
       <Suggestions header={menu} onSelect={selectBook} />
     ) : (
       <View style={styles.header}>{menu}</View>

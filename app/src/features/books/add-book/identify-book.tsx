@@ -1,8 +1,10 @@
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useSubmitChange } from '../../../state/wheel/use-submit-change';
 import { Button } from '../../../ui/controls/button';
+import { MenuRow } from '../../../ui/controls/list-row';
 import { Notice } from '../../../ui/layout/notice';
 import { useAndroidBack } from '../../../ui/overlays/use-android-back';
 import { BookFinder } from './book-finder';
@@ -42,23 +44,13 @@ export function IdentifyBook({
   }
 
   const notice = (
-    <>
-      <Notice
-        icon={ScanBarcode}
-        message={`${REASONS[reason]} Which book is it?`}
-        action={
-          <Button label="Cancel" variant="plain" isCompact onPress={onClose} />
-        }
-      />
-      {onRetry && (
-        <Button
-          label="Try the ISBN again"
-          variant="secondary"
-          isCompact
-          onPress={onRetry}
-        />
-      )}
-    </>
+    <Notice
+      icon={ScanBarcode}
+      message={`${REASONS[reason]} Which book is it?`}
+      action={
+        <Button label="Cancel" variant="plain" isCompact onPress={onClose} />
+      }
+    />
   );
   return (
     <BookFinder
@@ -66,6 +58,16 @@ export function IdentifyBook({
       {...finderProps}
       unknownIsbn={isbn13}
       notice={notice}
+      shortcuts={
+        onRetry && (
+          <MenuRow
+            label="Try the ISBN again"
+            icon={RotateCw}
+            trailing={null}
+            onPress={onRetry}
+          />
+        )
+      }
       renderOwnedAction={(entry) =>
         isbn13 !== null && (
           <Button

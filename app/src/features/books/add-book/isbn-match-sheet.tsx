@@ -48,7 +48,7 @@ export function IsbnMatchSheet({
       caution={
         book.isIsbnVerified
           ? undefined
-          : 'A member gave this book for that ISBN. Is it the one in your hand?'
+          : 'Another member linked that ISBN to this book. Is it the one in your hand?'
       }
       onReject={rejectBook}
     />

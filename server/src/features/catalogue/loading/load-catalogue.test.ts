@@ -179,6 +179,24 @@ test("a work matches its title with its author's other name", async () => {
   expect((await readBookRow(server, bookId)).source).toBe('bundled');
 });
 
+test('a work matches its title after its series', async () => {
+  await loadCatalogue(
+    context,
+    await writeCatalogue({
+      title: 'Neap',
+      series: 'Salt Moons',
+      seriesNumber: 2,
+    }),
+  );
+
+  const bookId = await resolveReference(server, {
+    title: 'Salt Moons: Neap',
+    authors,
+  });
+
+  expect((await readBookRow(server, bookId)).source).toBe('bundled');
+});
+
 describe('after a full catalogue, the starter list', () => {
   async function loadFullCatalogue() {
     const { context } = await startIsolatedServer();
