@@ -43,10 +43,14 @@ function findEndorsement(
   return isReading(entry) ? 'reading' : 'read';
 }
 
-/** Of the first member's best shared books, picks the one that most of `group` share. */
+/**
+ * Of the first member's best shared books, picks the one that most of `group`
+ * share. In a tie, the one that was cited longest ago keeps the reasons varied.
+ */
 function narrowToSharedBook(
   viewer: Viewer,
   group: Neighbor[],
+  citedBookIds: string[],
 ): { group: Neighbor[]; sharedBookId: string | null } {
   const sharedBooks = group
     .slice(0, 1)
@@ -60,7 +64,12 @@ function narrowToSharedBook(
         group: group.filter((member) => findEndorsement(member, bookIndex)),
       };
     })
-    .sort((first, second) => second.group.length - first.group.length);
+    .sort(
+      (first, second) =>
+        second.group.length - first.group.length ||
+        citedBookIds.lastIndexOf(first.sharedBookId) -
+          citedBookIds.lastIndexOf(second.sharedBookId),
+    );
   return best ?? { group, sharedBookId: null };
 }
 
@@ -69,6 +78,7 @@ export function findEndorsers(
   viewer: Viewer,
   neighbors: Neighbor[],
   bookIndex: number,
+  citedBookIds: string[],
 ): Endorsers | null {
   const readers: (Neighbor & { endorsement: Endorsement })[] = [];
   for (const neighbor of neighbors) {
@@ -90,6 +100,7 @@ export function findEndorsers(
   const { group, sharedBookId } = narrowToSharedBook(
     viewer,
     readers.filter((reader) => reader.endorsement === endorsement),
+    citedBookIds,
   );
   const { members } = viewer.index;
   return {

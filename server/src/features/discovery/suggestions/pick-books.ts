@@ -92,13 +92,15 @@ export function pickBooks(
   }));
 
   function pickBest(scores: Float32Array, limit: number): BookPick[] {
-    return selectTopIndexes(scores, books.bookIds.ids, { limit }).flatMap(
-      (book) => {
-        const endorsers = findEndorsers(viewer, libraries, book);
-        const bookId = books.bookIds.getId(book);
-        return endorsers ? { bookId, ...endorsers } : [];
-      },
-    );
+    const picks: BookPick[] = [];
+    for (const book of selectTopIndexes(scores, books.bookIds.ids, { limit })) {
+      const citedBookIds = picks.flatMap((pick) => pick.sharedBookId ?? []);
+      const endorsers = findEndorsers(viewer, libraries, book, citedBookIds);
+      if (endorsers) {
+        picks.push({ bookId: books.bookIds.getId(book), ...endorsers });
+      }
+    }
+    return picks;
   }
 
   return {
