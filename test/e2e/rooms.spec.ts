@@ -176,7 +176,7 @@ test('quiet rooms are folded away, and search also finds a pile preview', async 
   );
   await openAsMember(page, ben, '/rooms');
   const rows = page.getByRole('button', { name: 'Test Author' });
-  await expect(rows).toHaveText([/Salt Road.*1 other reader/]);
+  await expect(rows).toHaveText([/Salt Road.*You and 1 other/]);
 
   await page.getByRole('button', { name: 'Show 4 quiet rooms' }).click();
   await expect(rows).toHaveCount(5);

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import BookCopy from 'lucide-react-native/icons/book-copy';
 import UserX from 'lucide-react-native/icons/user-x';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../shell/routes';
@@ -64,7 +64,7 @@ export function ConversationScreen({
             {canWrite && (
               <IconButton
                 label="Read a book together"
-                icon={UsersRound}
+                icon={BookCopy}
                 onPress={() =>
                   navigation.navigate('NewGroup', { inviteeIds: [memberId] })
                 }

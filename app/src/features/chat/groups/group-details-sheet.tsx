@@ -6,6 +6,7 @@ import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Eye from 'lucide-react-native/icons/eye';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -27,12 +28,14 @@ import { Notice } from '../../../ui/layout/notice';
 import { Sheet, type SheetProps } from '../../../ui/overlays/sheet';
 import { ConfirmActionSheet } from '../../people/safety/confirm-action-sheet';
 import { AvatarLink } from '../timeline/avatar-link';
+import { useBookEntry } from '../timeline/use-channel-details';
 import { InviteePicker } from './invitee-picker';
+import { PRIVATE_BOOK_WARNING } from './joining-notice';
 import { formatMemberProgress } from './progress-line';
 import { ScheduleFields } from './schedule-fields';
 
 type Action =
-  | { kind: 'invite' | 'reschedule' | 'leave' }
+  | { kind: 'invite' | 'reschedule' | 'reveal' | 'leave' }
   | { kind: 'remove'; member: MemberSummary };
 
 interface GroupSheetProps {
@@ -124,6 +127,12 @@ function OverviewSheet({
   const { book, members, invitees, isHost } = group;
   const { memberId } = useSession();
   const openBookPage = useOpenBookPage();
+  // The book was made private after joining.
+  const isProgressWithheld =
+    useBookEntry(book.id)?.isPrivate &&
+    members.some(
+      ({ id, progressPercent }) => id === memberId && progressPercent === null,
+    );
   const people = [
     ...members.map((member) => ({
       ...member,
@@ -185,6 +194,13 @@ function OverviewSheet({
             onPress={() => onSelect({ kind: 'reschedule' })}
           />
         )}
+        {isProgressWithheld && (
+          <MenuRow
+            label="Show my progress"
+            icon={Eye}
+            onPress={() => onSelect({ kind: 'reveal' })}
+          />
+        )}
         <MenuRow
           label="Leave the group"
           icon={LogOut}
@@ -215,6 +231,22 @@ export function GroupDetailsSheet({
       return <InviteSheet group={group} onClose={closeAction} />;
     case 'reschedule':
       return <ScheduleSheet group={group} onClose={closeAction} />;
+    case 'reveal':
+      return (
+        <GroupFormSheet
+          title="Show your progress?"
+          submitLabel="Show it to the group"
+          sendRequest={(api) =>
+            api.chat.joinGroup.mutate({
+              groupId,
+              shouldRevealPrivateBook: true,
+            })
+          }
+          onClose={closeAction}
+        >
+          <Text>{PRIVATE_BOOK_WARNING}</Text>
+        </GroupFormSheet>
+      );
     case 'remove':
       return (
         <ConfirmActionSheet

@@ -1,24 +1,29 @@
 import type { Channel } from '@book-lovers/core/chat/channel';
+import { formatCount } from '@book-lovers/core/text/format-count';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { describeGroup } from '../../../components/book-groups';
 import type { ApiOutputs } from '../../../data/api/api-client';
+import { Button } from '../../../ui/controls/button';
 import { formatBadgeCount } from '../../../ui/controls/count-badge';
 import { Cover } from '../../../ui/cover/cover';
 import { ChannelRow } from '../timeline/channel-row';
 import { useBookEntry } from '../timeline/use-channel-details';
 import type { RoomSummary } from './use-rooms';
 
+type GroupSummary = ApiOutputs['chat']['listGroups'][number];
+
 const COVER_WIDTH = 44;
+const UNFOLDED_GROUP_COUNT = 4;
 
 export function RoomRow({ room }: { room: RoomSummary }): ReactNode {
   const navigation = useNavigation();
   const { book, access, otherMemberCount } = room;
   const details = [
     access === 'preview' && 'Preview',
-    otherMemberCount === 1 && '1 other reader',
+    otherMemberCount === 1 && 'You and 1 other',
     otherMemberCount > 1 &&
-      `${formatBadgeCount(otherMemberCount)} other readers`,
+      `You and ${formatBadgeCount(otherMemberCount)} others`,
   ];
   return (
     <ChannelRow
@@ -33,11 +38,7 @@ export function RoomRow({ room }: { room: RoomSummary }): ReactNode {
   );
 }
 
-export function GroupRow({
-  group,
-}: {
-  group: ApiOutputs['chat']['listGroups'][number];
-}): ReactNode {
+function GroupRow({ group }: { group: GroupSummary }): ReactNode {
   const navigation = useNavigation();
   const { id, book, inviter, activity } = group;
   return (
@@ -54,6 +55,33 @@ export function GroupRow({
       }
       onPress={() => navigation.navigate('Group', { groupId: id })}
     />
+  );
+}
+
+/** Folds the least recently active groups, but none that asks for attention. */
+export function GroupRows({ groups }: { groups: GroupSummary[] }): ReactNode {
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const shownGroups = groups.filter(
+    ({ inviter, activity }, index) =>
+      isUnfolded ||
+      index < UNFOLDED_GROUP_COUNT ||
+      inviter ||
+      activity?.unreadCount,
+  );
+  const foldedCount = groups.length - shownGroups.length;
+  return (
+    <>
+      {shownGroups.map((group) => (
+        <GroupRow key={group.id} group={group} />
+      ))}
+      {foldedCount > 0 && (
+        <Button
+          label={`Show ${formatCount(foldedCount, 'more group')}`}
+          variant="plain"
+          onPress={() => setIsUnfolded(true)}
+        />
+      )}
+    </>
   );
 }
 

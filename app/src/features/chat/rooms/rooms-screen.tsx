@@ -2,8 +2,8 @@ import { formatCount } from '@book-lovers/core/text/format-count';
 import { useNavigation } from '@react-navigation/native';
 import Armchair from 'lucide-react-native/icons/armchair';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineNotice } from '../../../components/offline-notice';
@@ -21,7 +21,7 @@ import { SCREEN_MARGIN, SPACING } from '../../../ui/theme';
 import { useStoredBookMatches } from '../timeline/book-picker-sheet';
 import { useUnsentChannels } from '../timeline/channel-row';
 import { useAllEntries } from '../timeline/use-channel-details';
-import { GroupRow, RoomRow, UnsentRoomRow } from './room-rows';
+import { GroupRows, RoomRow, UnsentRoomRow } from './room-rows';
 import { useRooms, type RoomListItem, type RoomSummary } from './use-rooms';
 
 const SEARCH_DELAY_MS = 200;
@@ -126,7 +126,7 @@ export function RoomsScreen(): ReactNode {
         entries.length > 0 && (
           <IconButton
             label="Start a reading group"
-            icon={UsersRound}
+            icon={Plus}
             onPress={() => navigation.navigate('NewGroup')}
           />
         )
@@ -160,9 +160,7 @@ export function RoomsScreen(): ReactNode {
             {shownGroups.length > 0 && !isSearching && (
               <SectionHeading title="Reading groups" />
             )}
-            {shownGroups.map((group) => (
-              <GroupRow key={group.id} group={group} />
-            ))}
+            <GroupRows groups={shownGroups} />
           </View>
         }
         getKey={getItemKey}
