@@ -3,7 +3,10 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyInstance } from 'fastify';
 import { pruneActivityEvents } from './features/activity/prune';
 import { pruneAuthRows } from './features/auth/prune';
-import { maintainSharedBooks } from './features/books/maintain-books';
+import {
+  maintainSharedBooks,
+  refreshStaleBooks,
+} from './features/books/maintain-books';
 import { registerDigestAdminRoute } from './features/digests/admin-route';
 import { sendDueDigests } from './features/digests/send-due-digests';
 import { sendEmailChangeNotices } from './features/members/email-change-notices';
@@ -50,6 +53,11 @@ const JOBS: ScheduledJob[] = [
     name: 'prune-activity',
     intervalMs: PRUNE_INTERVAL_MS,
     run: pruneActivityEvents,
+  },
+  {
+    name: 'refresh-books',
+    intervalMs: millisecondsInMinute,
+    run: ({ database }) => refreshStaleBooks(database),
   },
   { name: 'prune-auth', intervalMs: PRUNE_INTERVAL_MS, run: pruneAuthRows },
   {

@@ -16,6 +16,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: TAP_RADIUS * 2,
     height: TAP_RADIUS * 2,
+    userSelect: 'none',
   },
 });
 
