@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import BookCopy from 'lucide-react-native/icons/book-copy';
+import BookUser from 'lucide-react-native/icons/book-user';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -64,7 +64,7 @@ export function ConversationScreen({
             {canWrite && (
               <IconButton
                 label="Read a book together"
-                icon={BookCopy}
+                icon={BookUser}
                 onPress={() =>
                   navigation.navigate('NewGroup', { inviteeIds: [memberId] })
                 }

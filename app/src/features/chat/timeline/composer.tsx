@@ -162,7 +162,7 @@ export function Composer({
             placeholder:
               channel.kind === 'group' && spoilerPercent > 0
                 ? `Write at ${spoilerPercent}%`
-                : 'Write a message',
+                : 'Message',
             placeholderTextColor: colors.textMuted,
             maxFontSizeMultiplier: MAX_TEXT_SCALE,
             value: draft.body,
