@@ -6,8 +6,6 @@ import { Touchable } from '../ui/controls/touchable';
 import { MIN_TOUCH_SIZE, useColors } from '../ui/theme';
 import { formatRating } from './wheel-labels';
 
-export { formatRating };
-
 const STAR_NUMBERS = [1, 2, 3, 4, 5];
 /** In a 24 by 24 view box. */
 const STAR_PATH =

@@ -65,13 +65,19 @@ export function formatSeries({
 export function formatReadDates({
   startedOn,
   endedOn,
-}: Pick<Read, 'startedOn' | 'endedOn'>): string {
-  if (startedOn === null || startedOn === endedOn) {
-    return formatFinishDate(endedOn);
+  outcome,
+}: Omit<Read, 'id'>): string {
+  if (startedOn === null) {
+    return endedOn !== null || outcome === 'finished'
+      ? formatFinishDate(endedOn)
+      : 'no dates';
   }
   const start = formatPartialDate(startedOn);
-  return endedOn === null
-    ? `from ${start}`
+  if (endedOn === null) {
+    return `from ${start}`;
+  }
+  return startedOn === endedOn
+    ? `started and ${outcome} ${start}`
     : `${start} to ${formatPartialDate(endedOn)}`;
 }
 

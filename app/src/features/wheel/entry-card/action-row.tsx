@@ -8,6 +8,9 @@ import { SPACING } from '../../../ui/theme';
 /** The narrowest action at the default text size. Larger text wraps the row. */
 const MIN_ACTION_WIDTH = 48;
 
+/** Labels break here, which keeps neighbours apart on a narrow card. */
+const LAST_SPACE = / (?=(?:of )?\w+$)/;
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -20,7 +23,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
-  label: { fontSize: 11.5, lineHeight: 14 },
+  label: { fontSize: 12, lineHeight: 14 },
 });
 
 export interface EntryAction {
@@ -44,6 +47,7 @@ export function ActionRow({ actions, color }: ActionRowProps): ReactNode {
       {actions.map(({ label, icon: Glyph, onPress }, index) => (
         <Touchable
           key={index}
+          aria-label={label}
           onPress={onPress}
           style={[styles.action, { flexBasis }]}
         >
@@ -51,7 +55,7 @@ export function ActionRow({ actions, color }: ActionRowProps): ReactNode {
             <Glyph size={20} color={color} strokeWidth={1.5} />
           </View>
           <Text align="center" style={[styles.label, { color }]}>
-            {label}
+            {label.replace(LAST_SPACE, '\n')}
           </Text>
         </Touchable>
       ))}

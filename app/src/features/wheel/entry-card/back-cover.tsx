@@ -15,12 +15,14 @@ import { ActionRow, type EntryAction } from './action-row';
 import { Barcode } from './barcode';
 
 /** A longer title is set smaller, which leaves room for the actions. */
-const MAX_LARGE_TITLE_LENGTH = 36;
+const MAX_LARGE_TITLE_LENGTH = 22;
 
 const useStyles = createStylesHook((colors) => ({
   cloth: {
     flexShrink: 1,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.16)',
     borderRadius: 3,
     borderTopLeftRadius: 9,
     borderBottomLeftRadius: 9,

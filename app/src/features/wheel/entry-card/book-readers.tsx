@@ -27,8 +27,11 @@ const useStyles = createStylesHook((colors) => ({
     marginTop: SPACING.xs,
     backgroundColor: colors.outline,
   },
-  // As tall when loading as when loaded, so that no button moves under a finger.
-  readers: { minHeight: 80, justifyContent: 'center' },
+  readers: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginBottom: SPACING.xs,
+    justifyContent: 'center',
+  },
   avatars: { flexDirection: 'row', justifyContent: 'center' },
   avatar: {
     width: MIN_TOUCH_SIZE,
@@ -57,7 +60,7 @@ function describeReaders({ reading, shelf, pile }: Readers): string {
   ].filter(({ count }) => count > 0);
   const [first, ...others] = groups;
   if (!first) {
-    return 'No one else here has this book yet.';
+    return 'No other readers here yet.';
   }
   return [
     formatCount(

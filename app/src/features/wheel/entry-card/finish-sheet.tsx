@@ -47,6 +47,7 @@ export function FinishSheet({
   const form = useReviewForm(entry);
   const { submitChange, refusal } = useInlineSubmit();
   const serverRefusal = useEntryRefusal(entry.id);
+  const isRefused = serverRefusal !== null && entry.state !== 'shelf';
   const [isEditingDates, setIsEditingDates] = useState(false);
   const bookId = entry.book.id;
   const readers = useBookReaders(bookId).data;
@@ -56,13 +57,12 @@ export function FinishSheet({
   const dates = formatReadDates({
     startedOn: entry.startedOn,
     endedOn: entry.finishedOn,
+    outcome: 'finished',
   });
 
   const footer = (
     <>
-      {serverRefusal !== null && (
-        <Notice tone="error" message={serverRefusal} />
-      )}
+      {isRefused && <Notice tone="error" message={serverRefusal} />}
       <InlineRefusal refusal={form.refusal ?? refusal} />
       <View style={styles.buttons}>
         {undoInput && (
@@ -87,7 +87,7 @@ export function FinishSheet({
 
   return (
     <FormSheet
-      title="Finished"
+      title={isRefused ? 'Not saved' : 'Finished'}
       hasUnsavedText={form.isDirty}
       onClose={onClose}
       footer={footer}

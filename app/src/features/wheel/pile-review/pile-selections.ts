@@ -25,9 +25,10 @@ export function listQuickReads(pile: readonly WheelEntry[]): WheelEntry[] {
     .slice(0, QUICK_READ_COUNT);
 }
 
-/** Sorts by the time since a book was added or last kept, longest first. */
+/** Sorts by the time since a book was added or last kept, longest first, then from the pile's end. */
 export function listLongestWaiting(pile: readonly WheelEntry[]): WheelEntry[] {
-  return pile
+  return [...pile]
+    .reverse()
     .map((entry) => ({
       entry,
       sinceMs: Date.parse(entry.lastPromptedAt ?? entry.addedAt),
