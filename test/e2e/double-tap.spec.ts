@@ -4,7 +4,7 @@ import { doubleTap } from './support/double-tap';
 import { test as base } from './support/entry-fixtures';
 import { expect } from './support/fixtures';
 import { openAsMember } from './support/session';
-import { getBook } from './support/wheel';
+import { expectTopBook, getBook } from './support/wheel';
 
 const PHONE_SIZES = [
   { width: 390, height: 844 },
@@ -49,6 +49,18 @@ async function doubleTapMoreAction(page, name, dialogName) {
   await doubleTapButton(page, 'More', 'Ash');
   await doubleTapButton(page, name, dialogName);
 }
+
+test('both taps of a double tap count on "Next book"', async ({
+  page,
+  ada,
+}) => {
+  await addBooks(ada, ['Ash', 'Birch', 'Cedar', 'Dock'], 'pile');
+  await openAsMember(page, ada);
+
+  await doubleTapButton(page, 'Next book', null);
+
+  await expectTopBook(page, 'pile 3 of 4');
+});
 
 for (const viewport of PHONE_SIZES) {
   test.describe(`at ${viewport.width}×${viewport.height}, a double tap is one tap`, () => {

@@ -32,10 +32,13 @@ function repeatNextClick(intervalMs: number) {
 }
 
 /** The page's own timer makes the second tap, so the machine's load cannot delay it past the app's. */
-export async function doubleTap(target: Locator) {
+export async function doubleTap(
+  target: Locator,
+  position?: { x: number; y: number },
+) {
   const handle = await target
     .page()
     .evaluateHandle(repeatNextClick, TAP_INTERVAL_MS);
-  await target.click();
+  await target.click({ position });
   await handle.evaluate(({ secondClick }) => secondClick);
 }

@@ -1,13 +1,17 @@
+import type { Book } from '@book-lovers/core/books/book';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBookLookups } from '../../../state/catalogue/use-book-lookups';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '../../../ui/theme';
 import { ToastOutlet } from '../../../ui/overlays/toast';
 import { useContentWidth } from '../../../ui/layout/use-content-width';
 import { WheelControls } from './controls/wheel-controls';
+import { getMountRadius } from './geometry/rim-geometry';
 import { getStageScale, STAGE } from './geometry/stage-geometry';
 import { WheelStage } from './stage/wheel-stage';
 import { useLayoutSize } from './use-layout-size';
 import { WheelCaption } from './wheel-caption';
+import { listRimWindow } from './wheel-contents';
 import type { OwnerActions, RimState, SelectEntry } from './wheel-types';
 
 /** Below this height, the caption and the controls yield a row each to the stage. */
@@ -22,6 +26,16 @@ const styles = StyleSheet.create({
   display: { flex: 1, justifyContent: 'center', gap: SPACING.xs },
   stageArea: { flexShrink: 1, alignItems: 'center' },
 });
+
+/** The books whose covers are on the stage, or are about to turn face out. */
+function listFaceOutBooks({ contents, focusIndex, layout }: RimState): Book[] {
+  const rimItems = listRimWindow(contents, focusIndex, getMountRadius(layout));
+  return [
+    ...rimItems.map(({ entry }) => entry),
+    ...contents.five,
+    ...contents.reading,
+  ].flatMap((entry) => entry?.book ?? []);
+}
 
 interface WheelProps {
   rim: RimState;
@@ -41,6 +55,7 @@ export function Wheel({
   accessory,
   onSelectEntry,
 }: WheelProps): ReactNode {
+  useBookLookups(listFaceOutBooks(rim));
   const [size, handleLayout] = useLayoutSize();
   const [stageArea, handleStageAreaLayout] = useLayoutSize();
   const contentWidth = useContentWidth();

@@ -1,8 +1,8 @@
+import { listSearchTokens } from '@book-lovers/core/search/search-document';
 import {
-  listSearchTokens,
-  type SearchDocument,
-} from '@book-lovers/core/search/search-document';
-import { searchItems } from '@book-lovers/core/search/search-items';
+  createMatcher,
+  parseSearchQuery,
+} from '@book-lovers/core/search/search-query';
 import type { DisplayedEntry, WheelContents } from '../wheel-contents';
 import { applyListOptions, type ListOptions } from './list-options';
 
@@ -47,38 +47,41 @@ export function listSections(contents: WheelContents): ListSection[] {
 }
 
 /** Entries are immutable, so each is tokenized once, at the first search. */
-const documentsByEntry = new WeakMap<DisplayedEntry, SearchDocument>();
+const tokensByEntry = new WeakMap<DisplayedEntry, string[]>();
 
 /** Includes the title and authors, so that a query can mix them with a note's words. */
-function getNoteDocument(entry: DisplayedEntry): SearchDocument {
-  let document = documentsByEntry.get(entry);
-  if (!document) {
+function getNoteTokens(entry: DisplayedEntry): string[] {
+  let tokens = tokensByEntry.get(entry);
+  if (!tokens) {
     const { book, note, tags = [] } = entry;
-    const alternativeTitles = note === null ? tags : [note, ...tags];
-    document = { tokens: listSearchTokens({ ...book, alternativeTitles }) };
-    documentsByEntry.set(entry, document);
+    const texts = note === null ? tags : [note, ...tags];
+    tokens =
+      texts.length === 0
+        ? []
+        : listSearchTokens({ ...book, alternativeTitles: texts });
+    tokensByEntry.set(entry, tokens);
   }
-  return document;
+  return tokens;
 }
 
-/** `bookMatches` in their order, then the other `entries` whose note or tags match `query`. */
+/**
+ * `bookMatches` in their order, then the other `entries` whose note or tags match
+ * `text`. Those match exactly: with edit distance, "Dune" would find every "done".
+ */
 export function listSearchSections(
   entries: readonly DisplayedEntry[],
   bookMatches: readonly DisplayedEntry[],
-  query: string,
+  text: string,
 ): ListSection[] {
+  const query = parseSearchQuery(text);
+  const isMatch = query && createMatcher(query);
   const matchedEntries = new Set(bookMatches);
-  const annotatedEntries = entries.filter(
-    (entry) =>
-      !matchedEntries.has(entry) &&
-      (entry.note !== null || Boolean(entry.tags?.length)),
+  const noteMatches = entries.filter(
+    (entry) => !matchedEntries.has(entry) && isMatch?.(getNoteTokens(entry)),
   );
   return [
     { title: 'Best matches', entries: bookMatches },
-    {
-      title: 'In notes and tags',
-      entries: searchItems(annotatedEntries, query, getNoteDocument),
-    },
+    { title: 'In notes and tags', entries: noteMatches },
   ];
 }
 

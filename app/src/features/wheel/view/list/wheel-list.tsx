@@ -3,8 +3,15 @@ import { useScrollToTop } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  useCallback,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
+import { useBookLookups } from '../../../../state/catalogue/use-book-lookups';
 import { IconButton } from '../../../../ui/controls/icon-button';
 import { Text } from '../../../../ui/controls/text';
 import { SearchField } from '../../../../ui/forms/search-field';
@@ -92,7 +99,19 @@ export function WheelList({
   const { sectionTitles, sectionTitle, unfilteredEntries, items } =
     useListState(contents, selection);
   const isLoading = hasUnloadedEntries(contents);
+  const [visibleItems, setVisibleItems] = useState<ViewToken<ListItem>[]>([]);
+  useBookLookups(
+    visibleItems.flatMap(({ item }) =>
+      item.type === 'entry' ? item.entry.book : [],
+    ),
+  );
   useScrollToTop(listRef);
+  // FlatList does not allow this callback to change.
+  const trackVisibleItems = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<ListItem>[] }) =>
+      setVisibleItems(viewableItems),
+    [],
+  );
 
   function changeSelection(changes: Partial<ListSelection>): void {
     setSelection({ ...selection, ...changes });
@@ -168,6 +187,7 @@ export function WheelList({
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         windowSize={LIST_WINDOW_SIZE}
+        onViewableItemsChanged={trackVisibleItems}
         refreshControl={refreshControl}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
