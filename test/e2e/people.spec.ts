@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createReader, createReaders } from '../support/people-helpers';
-import { addBook } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { openTab, pressButton } from './support/navigation';
+import { openTab } from './support/navigation';
 import { openAsMember } from './support/session';
 
 function getMatchRows(page: Page) {
