@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import {
   createCorrespondent,
@@ -11,7 +12,11 @@ import {
   exportMemberData,
 } from '../../../../test/support/imports-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
-import { addBook, listTitles } from '../../../../test/support/wheel-helpers';
+import {
+  addBook,
+  listTitles,
+  removeEntry,
+} from '../../../../test/support/wheel-helpers';
 
 const server = await startSharedServer();
 const ada = await createCorrespondent(server, 'Ada');
@@ -31,7 +36,23 @@ await sendMessage(
   'Marker in a room',
 );
 await sendMessage(ada, toConversationChannel(ben), 'Marker to Ben');
-await sendMessage(ben, toConversationChannel(ada), 'Marker to Ada');
+const reply = await sendMessage(
+  ben,
+  toConversationChannel(ada),
+  'Marker to Ada',
+);
+await ada.api.chat.setReaction.mutate({ messageId: reply.id, kind: 'heart' });
+await ada.api.chat.createGroup.mutate({
+  requestId: randomUUID(),
+  bookId: ada.entries[0].bookId,
+  schedule: { startsOn: null, finishesOn: null },
+  inviteeIds: [ben.id],
+});
+await ada.api.activity.followMember.mutate({ memberId: ben.id });
+await removeEntry(ada, (await addBook(ada, 'Marker Removed', 'pile')).entryId);
+await ada.api.people.dismissSuggestion.mutate({
+  bookId: (await addBook(ben, 'Marker Dismissed')).bookId,
+});
 await ada.api.members.sendFeedback.mutate({ body: 'Marker feedback' });
 await ada.api.moderation.createReport.mutate({
   target: { kind: 'member', memberId: cleo.id },
@@ -51,6 +72,7 @@ test('the export has every kind of data that the member created', async () => {
           book: { title: 'Marker Diary' },
           note: 'Marker note',
           isPrivate: true,
+          reads: [{ outcome: null }],
         },
       ],
     },
@@ -60,6 +82,11 @@ test('the export has every kind of data that the member created', async () => {
       { conversationWith: 'Ben', isSentByMe: true, body: 'Marker to Ben' },
       { conversationWith: 'Ben', isSentByMe: false, body: 'Marker to Ada' },
     ],
+    removedEntries: [{ entry: { book: { title: 'Marker Removed' } } }],
+    following: [{ displayName: 'Ben' }],
+    dismissedSuggestions: [{ title: 'Marker Dismissed' }],
+    readingGroups: [{ book: 'Winter Orchard' }],
+    reactions: [{ kind: 'heart' }],
     blockedMembers: [{ displayName: 'Cleo' }],
     reports: [{ reportedMember: 'Cleo', details: 'Marker report' }],
     feedback: [{ body: 'Marker feedback' }],

@@ -4,8 +4,10 @@ import { createImportRequest } from '../../../../test/support/imports-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
 import {
   addBook,
+  createAddInput,
   fetchWheel,
   listTitles,
+  tryChanges,
 } from '../../../../test/support/wheel-helpers';
 
 const server = await startSharedServer();
@@ -195,4 +197,13 @@ describe('an attempt that replaces another', () => {
       { rating: null, isBookPinned: false },
     ]);
   });
+});
+
+test('a private add that was still queued during an import makes the book private', async () => {
+  const member = await server.createMember();
+  await importBook(member, {});
+
+  await tryChanges(member, [{ ...createAddInput('Tides'), isPrivate: true }]);
+
+  expect((await fetchWheel(member)).pile).toMatchObject([{ isPrivate: true }]);
 });

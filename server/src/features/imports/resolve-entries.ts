@@ -76,13 +76,12 @@ async function resolveBookIds(
     const id = entry.isBookPinned
       ? findPinnedBookId(entry.book)
       : entry.book.id;
-    return {
-      ...entry.book,
+    return Object.assign({}, entry.book, {
       id,
       isSeparate:
         entry.isSeparate === true || (entry.isBookPinned && id === null),
       isPrivate: !isEntryVisible(entry),
-    };
+    });
   });
   return resolveBooks(scope.transaction, references, scope.memberId);
 }
@@ -110,8 +109,8 @@ export async function resolveEntries(
   return mapInSlices(entries, (entry, index) => {
     const isRestored =
       entry.addedAt !== undefined && entry.addedAt < importedAt;
-    const fields = {
-      ...entry,
+    // In Node 20, adding keys after a spread is several times slower.
+    const fields = Object.assign({}, entry, {
       reads: entry.reads?.map((read) => ({ id: randomUUID(), ...read })),
       isBookPinned: entry.isBookPinned === true || entry.isSeparate,
       addedAt: isRestored ? entry.addedAt : importedAt,
@@ -120,10 +119,10 @@ export async function resolveEntries(
       movedAt: new Date(
         Math.max(firstMovedAt.getTime() - 1 - index, 0),
       ).toISOString(),
-    };
+    });
     return {
       id: randomUUID(),
-      book: toBook({ ...entry.book, id: bookIds[index] }),
+      book: { ...toBook(entry.book), id: bookIds[index] ?? null },
       ...createEntryFields(fields, importedAt, lastPosition + 1 + index),
     };
   });

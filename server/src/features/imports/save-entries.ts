@@ -45,7 +45,7 @@ export async function saveImportedEntries(
   const ownEntries = await listWheelEntries(
     write.transaction,
     write.memberId,
-    sql`(wheel_entry.book_id = any(${bookIds}) or five.slot is not null)`,
+    sql`(wheel_entry.book_id in (select unnest(${bookIds}::uuid[])) or five.slot is not null)`,
   );
   const ownEntriesByBookId: EntriesByBookId = new Map(
     ownEntries.map((entry) => [entry.book.id, entry]),

@@ -15,7 +15,7 @@ import {
 } from '@book-lovers/core/imports/row-choices';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { useMemo, useRef, useState } from 'react';
-import { useFindEntry } from '../../../../state/wheel/use-wheel';
+import { useFindEntry, useWheel } from '../../../../state/wheel/use-wheel';
 import type { ImportFile } from '../use-import-file';
 import type { RequestContents } from '../use-import-mutations';
 
@@ -40,6 +40,10 @@ export interface ImportDraft {
 /** Holds the member's decisions about one file. */
 export function useImportDraft(file: ImportFile): ImportDraft {
   const findEntry = useFindEntry();
+  const { pile, reading, shelf, stopped } = useWheel();
+  const hasEntries = [pile, reading, shelf, stopped].some(
+    (entries) => entries.length > 0,
+  );
   const [choices, setChoices] = useState(() =>
     file.contents.rows.map(createDefaultChoice),
   );
@@ -52,7 +56,7 @@ export function useImportDraft(file: ImportFile): ImportDraft {
   const request = useRef<RequestContents>(null);
   // Not updated later: a sync may bring the books of an attempt whose reply was lost.
   const [ownEntries] = useState(() =>
-    file.contents.rows.map((row) => findEntry(row.book)),
+    hasEntries ? file.contents.rows.map((row) => findEntry(row.book)) : [],
   );
 
   const { dateOrder } = options;

@@ -120,14 +120,6 @@ export function ImportSummary({
             />
           )}
           <Button label="See my wheel" onPress={onDone} />
-          {addedCount + filledCount > 0 && (
-            <Button
-              label="Undo this import"
-              variant="plain"
-              isDisabled={attempts.stage !== null}
-              onPress={() => setOpenView('undo')}
-            />
-          )}
         </>
       }
     >
@@ -155,6 +147,14 @@ export function ImportSummary({
         </View>
       </View>
       {notices.length > 0 && <Notice message={notices.join(' ')} />}
+      {addedCount + filledCount > 0 && (
+        <Button
+          label="Undo this import"
+          variant="plain"
+          isDisabled={attempts.stage !== null}
+          onPress={() => setOpenView('undo')}
+        />
+      )}
       {openView === 'undo' && (
         <UndoImportSheet
           importId={importId}
