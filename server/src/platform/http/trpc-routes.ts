@@ -1,13 +1,29 @@
-import { PROTOCOL_VERSION_HEADER } from '@book-lovers/core/protocol-version';
+import {
+  isSupportedProtocolVersion,
+  PROTOCOL_VERSION_HEADER,
+  UPDATE_REQUIRED_MESSAGE,
+} from '@book-lovers/core/protocol-version';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { AnyTRPCRouter } from '@trpc/server';
 import { fetchRequestHandler } from '@trpc/server/adapters/fetch';
+import { TRPC_ERROR_CODES_BY_KEY } from '@trpc/server/rpc';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { getBearerToken } from './bearer-token';
-import { assertSupportedProtocol, type RequestContext } from './trpc';
+import type { RequestContext } from './trpc';
 
 type ProcedureRoute = { Body: string | undefined };
+
+/** tRPC refuses a removed procedure before any middleware can check the version. */
+const UPDATE_REQUIRED_ERROR = {
+  message: UPDATE_REQUIRED_MESSAGE,
+  code: TRPC_ERROR_CODES_BY_KEY.PRECONDITION_FAILED,
+  data: {
+    code: 'PRECONDITION_FAILED',
+    httpStatus: 412,
+    isUpdateRequired: true,
+  },
+};
 
 export interface TrpcRouteOptions {
   router: AnyTRPCRouter;
@@ -55,12 +71,7 @@ export async function registerTrpcRoutes(
       allowMethodOverride: true,
       createContext({ info }) {
         const [call] = info.calls;
-        if (call?.procedure) {
-          request.procedureName = call.path;
-        } else {
-          // An outdated app may call a procedure that has since been renamed.
-          assertSupportedProtocol(requestContext);
-        }
+        request.procedureName = call?.procedure ? call.path : undefined;
         return requestContext;
       },
       onError({ error, path }) {
@@ -73,6 +84,14 @@ export async function registerTrpcRoutes(
         }
       },
     });
+    if (
+      response.status === 404 &&
+      !isSupportedProtocolVersion(requestContext.protocolVersion)
+    ) {
+      return reply
+        .code(UPDATE_REQUIRED_ERROR.data.httpStatus)
+        .send({ error: UPDATE_REQUIRED_ERROR });
+    }
     return reply
       .code(response.status)
       .header('cache-control', 'no-store')
