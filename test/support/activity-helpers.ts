@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describeLine } from '@book-lovers/core/activity/describe-line';
 import { format } from 'date-fns/format';
 import type { MemberClient } from '../../dev/member-client';
@@ -45,4 +46,19 @@ export async function createInvitee(
 export function finishBook(member: MemberClient, title: string, fields = {}) {
   const finishedOn = format(new Date(), 'yyyy-MM-dd');
   return addBook(member, title, 'shelf', { finishedOn, ...fields });
+}
+
+/** Starts a reading group, and returns its channel. */
+export async function inviteToRead(
+  host: MemberClient,
+  invitee: MemberClient,
+  bookId: string,
+) {
+  const { groupId } = await host.api.chat.createGroup.mutate({
+    requestId: randomUUID(),
+    bookId,
+    schedule: { startsOn: null, finishesOn: null },
+    inviteeIds: [invitee.id],
+  });
+  return { kind: 'group' as const, id: groupId };
 }

@@ -49,7 +49,10 @@ const ENTRY_CONDITIONS = {
   ) is null)`,
 } satisfies Partial<Record<EventKind, Fragment>>;
 
-/** Scalar subqueries keep the planner from hashing every entry of a book. */
+/**
+ * Scalar subqueries force index probes. With joins, the planner may read every
+ * entry of a book, or every suspended member, for each event.
+ */
 function selectEntryEvents(
   viewerId: string,
   kind: keyof typeof ENTRY_CONDITIONS,
@@ -67,7 +70,7 @@ function selectEntryEvents(
         where entry.member_id = activity_event.member_id
           and entry.book_id = activity_event.book_id
       )
-      and ${isVisibleTo(viewerId, sql.ref('activity_event.member_id'))}
+      and (select ${isVisibleTo(viewerId, sql.ref('activity_event.member_id'))})
   `;
 }
 
@@ -138,11 +141,18 @@ function createFollowSources(viewerId: string): LineSource[] {
   ];
 }
 
-function createRoomSource(kind: LineKind, rows: Fragment): LineSource {
+function createRoomSource(
+  kind: LineKind,
+  rows: Fragment,
+  since: Date,
+): LineSource {
   const roomId = sql`coalesce(group_id, book_id)`;
   return {
     kind,
-    subjects: sql`select distinct ${roomId} from ${rows} as room_event`,
+    subjects: sql`
+      select distinct ${roomId} from ${rows} as room_event
+      where created_at > ${since}
+    `,
     events: sql`select * from ${rows} as room_event where ${roomId} = subject.id`,
   };
 }
@@ -174,12 +184,16 @@ function createOwnSources(viewerId: string): LineSource[] {
   ];
 }
 
-export function createLineSources(viewerId: string): LineSource[] {
+export function createLineSources(viewerId: string, since: Date): LineSource[] {
   return [
     ...createBookSources(viewerId),
     ...createFollowSources(viewerId),
     ...createOwnSources(viewerId),
-    createRoomSource('reply', selectRepliesTo(viewerId)),
-    createRoomSource('groupInvitation', selectGroupInvitations(viewerId)),
+    createRoomSource('reply', selectRepliesTo(viewerId), since),
+    createRoomSource(
+      'groupInvitation',
+      selectGroupInvitations(viewerId),
+      since,
+    ),
   ];
 }

@@ -6,7 +6,12 @@ import {
   fetchSentences,
   finishBook,
   followMember,
+  inviteToRead,
 } from '../../../../test/support/activity-helpers';
+import {
+  sendMessage,
+  toRoomChannel,
+} from '../../../../test/support/chat-helpers';
 import {
   createImportRequest,
   createNumberedTitles,
@@ -170,6 +175,41 @@ describe('followed members', () => {
 
     expect(await fetchSentences(ada)).toEqual([
       expect.stringMatching(/^Ben imported Volume .* and more\.$/),
+    ]);
+  });
+});
+
+describe('rooms and groups', () => {
+  async function createReaders() {
+    const { ada, ben } = await createStrangers();
+    await addBooks(ada, ['Emma', 'Dune']);
+    const [{ bookId }] = await addBooks(ben, ['Emma', 'Dune']);
+    return { ada, ben, room: toRoomChannel(bookId) };
+  }
+
+  test('replies in one room are one line, which leads to the newest', async () => {
+    const { ada, ben, room } = await createReaders();
+    const { id: replyToId } = await sendMessage(ada, room, 'Any good?');
+    await sendMessage(ben, room, 'Yes.', { replyToId });
+    const reply = await sendMessage(ben, room, 'Very.', { replyToId });
+
+    const { items } = await ada.api.activity.listActivity.query({});
+
+    expect(items).toMatchObject([{ messageId: reply.id }]);
+    expect(await fetchSentences(ada)).toEqual([
+      'Ben replied to you in the room for Emma.',
+    ]);
+  });
+
+  test('a group invitation is a line that leads to the group', async () => {
+    const { ada, ben, room } = await createReaders();
+    const group = await inviteToRead(ben, ada, room.id);
+
+    const { items } = await ada.api.activity.listActivity.query({});
+
+    expect(items).toMatchObject([{ groupId: group.id }]);
+    expect(await fetchSentences(ada)).toEqual([
+      'Ben invited you to read Emma together.',
     ]);
   });
 });

@@ -119,8 +119,8 @@ export async function listLines(
   database: Database,
   filter: LineFilter,
 ): Promise<ActivityLine[]> {
-  const { viewerId, cursor, limit } = filter;
-  const sources = createLineSources(viewerId);
+  const { viewerId, since, cursor, limit } = filter;
+  const sources = createLineSources(viewerId, since);
   const lineTimes = sources.map((source) => selectLineTimes(source, filter));
   const eventsByKind = sources.map(
     (source) =>
@@ -192,7 +192,7 @@ export async function hasUnseenActivity(
   const retentionStart = getRetentionStart(until);
   const seenAt = (await findSeenAt(database, viewerId)) ?? retentionStart;
   const period = { since: max([seenAt, retentionStart]), until };
-  const lineTimes = createLineSources(viewerId).map((source) =>
+  const lineTimes = createLineSources(viewerId, period.since).map((source) =>
     selectLineTimes(source, period),
   );
   const { rows } = await sql`

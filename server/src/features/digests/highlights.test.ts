@@ -4,6 +4,10 @@ import {
   finishBook,
   followMember,
 } from '../../../../test/support/activity-helpers';
+import {
+  sendMessage,
+  toRoomChannel,
+} from '../../../../test/support/chat-helpers';
 import { startDigestFixture } from '../../../../test/support/digest-fixture';
 import { addBook } from '../../../../test/support/wheel-helpers';
 
@@ -12,7 +16,8 @@ const { server, smtp, sendDigests, createSubscriber } =
 
 /** The sentences about books and invites in each mail to `subscriber`. */
 async function receiveSentences(subscriber) {
-  await sendDigests({ ignoreSchedule: true });
+  const { failedCount } = await sendDigests({ ignoreSchedule: true });
+  expect(failedCount).toBe(0);
   return smtp
     .listMails(subscriber.email)
     .map(({ text }) => text.match(/^.*(“|your invite).*$/gm));
@@ -55,4 +60,15 @@ test('a member and book are listed together once', async () => {
   expect(await receiveSentences(subscriber)).toEqual([
     ['Ada shelved “Emma”.', 'Ada finished “Dune”.'],
   ]);
+});
+
+test("a reply in the room of the recipient's private book is omitted", async () => {
+  const subscriber = await createSubscriber([]);
+  const ada = await server.createMember('Ada');
+  const room = toRoomChannel((await addBook(ada, 'Emma')).bookId);
+  await addBook(subscriber, 'Emma', 'shelf', { isPrivate: true });
+  const { id: replyToId } = await sendMessage(subscriber, room, 'Any good?');
+  await sendMessage(ada, room, 'Yes.', { replyToId });
+
+  expect(await receiveSentences(subscriber)).toEqual([]);
 });

@@ -4,6 +4,7 @@ import type {
 } from '@book-lovers/core/activity/activity-line';
 import { max } from 'date-fns/max';
 import type { Database } from '../../platform/database/database';
+import { matchAny } from '../../platform/database/expressions';
 import { listLines } from '../activity/list-activity';
 import type { Recipient } from './recipients';
 import type { ShelfNews } from './shelf-news';
@@ -63,6 +64,26 @@ function removeRepeatedPairs(
   });
 }
 
+/** A mail never names a book that its recipient keeps private. */
+async function removePrivateBookLines(
+  database: Database,
+  memberId: string,
+  lines: ActivityLine[],
+): Promise<ActivityLine[]> {
+  const bookIds = lines.flatMap(({ books }) => books.map(({ id }) => id));
+  const entries = await database
+    .selectFrom('wheel_entry')
+    .select('book_id')
+    .where('member_id', '=', memberId)
+    .where('book_id', '=', matchAny(bookIds))
+    .where('is_private', '=', true)
+    .execute();
+  const privateIds = new Set(entries.map((entry) => entry.book_id));
+  return lines.filter(
+    ({ books }) => !books.some(({ id }) => privateIds.has(id)),
+  );
+}
+
 /** The best Activity lines since the previous digest or the opt-in. */
 export async function collectHighlights(
   database: Database,
@@ -76,8 +97,9 @@ export async function collectHighlights(
     until: now,
     limit: MAX_CANDIDATE_COUNT,
   });
+  const publicLines = await removePrivateBookLines(database, memberId, lines);
   const rankedLines = HIGHLIGHT_KINDS.flatMap((kind) =>
-    lines.filter((line) => line.kind === kind),
+    publicLines.filter((line) => line.kind === kind),
   );
   return removeRepeatedPairs(rankedLines, news).slice(0, MAX_HIGHLIGHT_COUNT);
 }

@@ -4,6 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 import type { MemberClient } from '../../../../dev/member-client';
 import type { ScratchServerOptions } from '../../../../dev/scratch-server';
+import { inviteToRead } from '../../../../test/support/activity-helpers';
 import {
   fetchBodies,
   sendMessage,
@@ -130,6 +131,40 @@ test('a report on a room message names the room', async () => {
   expect(await fetchReports(admin)).toMatchObject([{ bookTitle: 'Dune' }]);
 });
 
+test('an admin removes a reported message from a group that they are not in', async () => {
+  const { admin, ada, ben, room } = await createClub();
+  const group = await inviteToRead(ada, ben, room.id);
+  await ben.api.chat.joinGroup.mutate({ groupId: group.id });
+  await sendReport(ada, await postMessage(ben, group));
+
+  await admin.api.moderation.removeReportedMessage.mutate({ reportId: 1 });
+
+  expect(await fetchReports(admin)).toMatchObject([
+    { subject: 'groupMessage', bookTitle: 'Dune' },
+  ]);
+  expect(await fetchBodies(ada, group)).toEqual([]);
+});
+
+test('nobody outside a group can report its message', async () => {
+  const { admin, ada, ben, room } = await createClub();
+  const target = await postMessage(ben, await inviteToRead(ben, ada, room.id));
+
+  await expect(sendReport(admin, target)).rejects.toThrow(
+    "This message isn't available.",
+  );
+});
+
+test('suspending a member hides their group messages', async () => {
+  const { admin, ada, ben, room } = await createClub();
+  const group = await inviteToRead(ada, ben, room.id);
+  await ben.api.chat.joinGroup.mutate({ groupId: group.id });
+  await postMessage(ben, group);
+
+  await admin.api.moderation.suspendMember.mutate({ memberId: ben.id });
+
+  expect(await fetchBodies(ada, group)).toEqual([]);
+});
+
 test('a report that is sent twice at once is listed once', async () => {
   const { admin, ada, ben, room } = await createClub();
   const target = await postMessage(ben, room);
@@ -164,6 +199,7 @@ test("a second member's report on the same target sends no second mail", async (
 test('a report shows an admin the room messages of a member who blocks them, and no private ones', async () => {
   const { admin, ada, ben, room } = await createClub();
   await sendMessage(ben, { kind: 'conversation', id: ada.id }, 'Between us');
+  await sendMessage(ben, await inviteToRead(ben, ada, room.id), 'In our group');
   await sendReport(ada, await postMessage(ben, room));
   await blockMember(ben, admin);
 
