@@ -94,9 +94,7 @@ test('an invited member sees the inviter, follows them and ticks one of their bo
   ).toBeVisible();
 
   await pressButton(page, "Tap the ones you've read");
-  await expect(
-    page.getByRole('heading', { name: "Which of Ada's books have you read?" }),
-  ).toBeVisible();
+  await expect(page.getByText("These are Ada's books.")).toBeVisible();
   await page.getByRole('checkbox', { name: 'Salzwiesen' }).click();
   await pressButton(page, 'Next');
   await pressButton(page, 'Add 1 book to my shelf');

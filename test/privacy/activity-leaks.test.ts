@@ -51,7 +51,7 @@ test('a visible member appears in every kind of line', async () => {
   const { vera } = await createCommunity();
 
   expect(await fetchSentences(vera)).toEqual([
-    'Olga imported Ulysses.',
+    'Olga imported books to their wheel.',
     'Olga finished Kindred.',
     'Olga started Beloved.',
     'Olga reviewed Circe, which you love.',

@@ -1,4 +1,7 @@
+import { truncateText } from '../text/truncate-text';
 import type { ActivityLine } from './activity-line';
+
+const MAX_SHOWN_TITLE_LENGTH = 60;
 
 /** A run of text that the app and the digest each style in their own way. */
 export interface TextSpan {
@@ -24,9 +27,14 @@ function listNames({ members, hasMore }: ActivityLine): SentencePart[] {
   return joinItems(hasMore ? [...names, 'others'] : names);
 }
 
+function shortenTitle(title: string): string {
+  const shortTitle = truncateText(title, MAX_SHOWN_TITLE_LENGTH);
+  return shortTitle === title ? title : `${shortTitle}…`;
+}
+
 function listTitles({ books, hasMore }: ActivityLine): SentencePart[] {
   const titles = books.map<TextSpan>(({ title }) => ({
-    text: title,
+    text: shortenTitle(title),
     role: 'title',
   }));
   return joinItems(hasMore ? [...titles, 'more'] : titles);
@@ -51,7 +59,7 @@ function listSentenceParts(line: ActivityLine): SentencePart[] {
     case 'followedFinished':
       return [...name, ' finished ', ...titles, '.'];
     case 'followedImported':
-      return [...name, ' imported ', ...titles, '.'];
+      return [...name, ' imported books to their wheel.'];
     case 'reply': {
       const room = line.groupId ? 'your group' : 'the room';
       return [...names, ` replied to you in ${room} for `, ...title, '.'];

@@ -1,8 +1,7 @@
-import {
-  MAX_LINE_ITEM_COUNT,
-  type EventKind,
-  type HiddenTextKind,
-  type LineKind,
+import type {
+  EventKind,
+  HiddenTextKind,
+  LineKind,
 } from '@book-lovers/core/activity/activity-line';
 import { MIN_LOVED_RATING } from '@book-lovers/core/discovery/ratings';
 import { sql, type Expression } from 'kysely';
@@ -104,7 +103,7 @@ function createBookSources(viewerId: string): LineSource[] {
   ];
 }
 
-/** The first few books of each import that are still visible on the wheel. */
+/** The first book of each import that is still visible on the wheel. */
 const importEvents = sql`
   select job.member_id, imported.book_id, job.created_at
   from import_job as job
@@ -115,7 +114,7 @@ const importEvents = sql`
       select true from public_entry as entry
       where entry.member_id = job.member_id and entry.book_id = job_book.book_id
     )
-    limit ${MAX_LINE_ITEM_COUNT + 1}
+    limit 1
   ) as imported
   where job.member_id = subject.id and job.removed_count is null
 `;

@@ -174,7 +174,7 @@ describe('followed members', () => {
     await ben.api.imports.importBooks.mutate(request);
 
     expect(await fetchSentences(ada)).toEqual([
-      expect.stringMatching(/^Ben imported Volume .* and more\.$/),
+      'Ben imported books to their wheel.',
     ]);
   });
 });

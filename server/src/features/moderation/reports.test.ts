@@ -1,65 +1,20 @@
-import type { Channel } from '@book-lovers/core/chat/channel';
-import type { ReportTarget } from '@book-lovers/core/moderation/report';
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
-import type { MemberClient } from '../../../../dev/member-client';
-import type { ScratchServerOptions } from '../../../../dev/scratch-server';
 import { inviteToRead } from '../../../../test/support/activity-helpers';
 import {
   fetchBodies,
   sendMessage,
 } from '../../../../test/support/chat-helpers';
+import { blockMember } from '../../../../test/support/people-helpers';
 import {
-  blockMember,
-  createAdmin,
-  createReader,
-} from '../../../../test/support/people-helpers';
-import { startIsolatedServer } from '../../../../test/support/test-server';
-import { addBook } from '../../../../test/support/wheel-helpers';
+  createClub,
+  fetchReports,
+  postMessage,
+  reportMember,
+  resolveReport,
+  sendReport,
+} from '../../../../test/support/report-helpers';
 import { pruneResolvedReports } from './prune';
-
-async function createClub(options?: ScratchServerOptions) {
-  const server = await startIsolatedServer(options);
-  const admin = await createAdmin(server);
-  const ada = await createReader(server, 'Ada', ['Emma', 'Dune']);
-  const ben = await createReader(server, 'Ben', ['Emma']);
-  const { bookId } = await addBook(ben, 'Dune');
-  const room: Channel = { kind: 'room', id: bookId };
-  return { server, admin, ada, ben, room };
-}
-
-async function postMessage(author: MemberClient, channel: Channel) {
-  const { id } = await sendMessage(author, channel, 'Buy my pills');
-  return { kind: 'message' as const, messageId: id };
-}
-
-function sendReport(
-  reporter: MemberClient,
-  target: ReportTarget,
-  details = 'Third time today.',
-) {
-  return reporter.api.moderation.createReport.mutate({
-    target,
-    reason: 'spam',
-    details,
-  });
-}
-
-function reportMember(reporter: MemberClient, reported: MemberClient) {
-  return sendReport(reporter, { kind: 'member', memberId: reported.id });
-}
-
-async function fetchReports(admin: MemberClient, { isResolved = false } = {}) {
-  const page = await admin.api.moderation.listReports.query({ isResolved });
-  return page.items;
-}
-
-function resolveReport(admin: MemberClient, reportId: number) {
-  return admin.api.moderation.setReportResolved.mutate({
-    reportId,
-    isResolved: true,
-  });
-}
 
 test('a report on a member keeps their name and bio as they were', async () => {
   const { admin, ada, ben } = await createClub();

@@ -83,7 +83,7 @@ function FiveOffer({ navigation }: ScreenProps<'ChooseFive'>): ReactNode {
       <StepHeading
         align="center"
         title="Now, your five"
-        message={`Five books that say something about you, framed in gold on your wheel.${hasOffer ? ' Tap a cover to change our guess.' : ''}`}
+        message={`Five books that say something about you, framed in gold on your wheel.${hasOffer ? ' Here is our guess. Tap a cover to change it.' : ''}`}
       />
     </>
   );

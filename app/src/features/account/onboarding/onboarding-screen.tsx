@@ -30,6 +30,7 @@ function PopularBooksStep({
     <ReadBooksStep
       {...stepProps}
       title="Tap the ones you've read"
+      message="They go on your shelf, where other members can see them."
       books={popularBooks.data}
       fallback={<QueryFallback query={popularBooks} />}
       footer={
@@ -76,7 +77,8 @@ export function OnboardingScreen({
   if (step === 'inviter-books' && hasInviterStep) {
     return (
       <ReadBooksStep
-        title={`Which of ${inviter?.member.displayName}'s books have you read?`}
+        title="Which have you read too?"
+        message={`These are ${inviter?.member.displayName}'s books. The ones you tap go on your shelf, where other members can see them.`}
         books={inviter?.books}
         fallback={<LoadingState />}
         footer={

@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
 
 interface ReadBooksStepProps {
   title: string;
+  message: string;
   books: Book[] | undefined;
   /** Shown while `books` is undefined. */
   fallback: ReactNode;
@@ -34,6 +35,7 @@ interface ReadBooksStepProps {
 
 export function ReadBooksStep({
   title,
+  message,
   books,
   fallback,
   footer,
@@ -69,11 +71,7 @@ export function ReadBooksStep({
           items={items}
           columnCount={3}
           header={
-            <StepHeading
-              align="center"
-              title={title}
-              message="They go on your shelf, where other members can see them."
-            />
+            <StepHeading align="center" title={title} message={message} />
           }
         />
       ) : (

@@ -100,7 +100,7 @@ export function ActivityRow({ line, isNew }: ActivityRowProps): ReactNode {
     >
       <View style={styles.content}>
         <View style={styles.texts}>
-          <Text variant="prose" numberOfLines={6} style={styles.sentence}>
+          <Text variant="prose" style={styles.sentence}>
             {spans.map(({ text, role }, index) => (
               <NativeText key={index} style={styles[role]}>
                 {text}
