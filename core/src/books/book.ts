@@ -31,7 +31,7 @@ export interface StoredBook extends Book {
 }
 
 export const MAX_PAGE_COUNT = 100_000;
-export const MAX_SERIES_NUMBER = 9999;
+const MAX_SERIES_NUMBER = 9999;
 
 export const pageCountSchema = z.int().min(1).max(MAX_PAGE_COUNT);
 
@@ -64,8 +64,6 @@ export const bookFactsSchema = z.object({
   seriesNumber: z.number().min(0).max(MAX_SERIES_NUMBER).nullish(),
   pageCount: pageCountSchema.nullish(),
 });
-
-export type BookFacts = z.infer<typeof bookFactsSchema>;
 
 /** What the client knows of a book. The server resolves it to one row. */
 export const bookReferenceSchema = bookFactsSchema.extend({

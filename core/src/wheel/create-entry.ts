@@ -16,7 +16,7 @@ const IMPLIED_ENDED_READ_ID = '00000000-0000-4000-8000-000000000001';
 const IMPLIED_CURRENT_READ_ID = '00000000-0000-4000-8000-000000000002';
 
 /** Lists the reads of a record that has only a state and one pair of dates. */
-export function listImpliedReads({
+function listImpliedReads({
   state,
   startedOn = null,
   finishedOn = null,
@@ -95,15 +95,17 @@ export function createEntryFields(
   pilePosition: number,
 ): EntryFields {
   const { isPrivate, note = null, review = null } = fields;
-  const history = reconcileReads(
+  const { state, reads, startedOn, finishedOn } = reconcileReads(
     { state: fields.state },
     fields.reads ?? listImpliedReads(fields),
   );
-  const { state } = history;
   const isPartlyRead = state === 'reading' || state === 'stopped';
   const defaultProgress = state === 'shelf' ? MAX_PROGRESS : 0;
   return {
-    ...history,
+    state,
+    reads,
+    startedOn,
+    finishedOn,
     pilePosition: state === 'pile' ? pilePosition : null,
     fiveSlot: canFillFiveSlot({ state, isPrivate })
       ? (fields.fiveSlot ?? null)

@@ -73,7 +73,7 @@ export const timestampSchema = z.iso
 
 export const fiveSlotSchema = z.int().min(1).max(FIVE_SLOT_COUNT);
 export const pageSchema = z.int().min(0).max(MAX_PAGE_COUNT);
-export const ratingSchema = z.number().min(0.25).max(5).multipleOf(0.25);
+const ratingSchema = z.number().min(0.25).max(5).multipleOf(0.25);
 
 export const tagsSchema = z
   .array(

@@ -23,15 +23,13 @@ const combinedFieldsSchema = entryFieldsSchema.pick({
   reads: true,
 });
 
-type BookRecord = Pick<WheelEntry, 'state' | 'finishedOn'>;
-
 interface SharedText {
   text: string | null;
   isShared: boolean;
 }
 
 /** True in a tie. */
-export function isPreferred(entry: BookRecord, other: BookRecord): boolean {
+function isPreferred(entry: WheelEntry, other: WheelEntry): boolean {
   return entry.state === other.state
     ? (entry.finishedOn ?? '') >= (other.finishedOn ?? '')
     : STATE_PRECEDENCE[entry.state] > STATE_PRECEDENCE[other.state];

@@ -4,7 +4,7 @@ import { idSchema } from '../id-schema';
 import type { RefusalCode } from './refusals';
 import type { WheelEntry } from './wheel-entry';
 
-export const MAX_CHANGES_PER_SYNC = 20;
+const MAX_CHANGES_PER_SYNC = 20;
 
 /** Half of the server's body limit. The largest single change is also under that limit. */
 const MAX_BATCH_BYTES = 256 * 1024;

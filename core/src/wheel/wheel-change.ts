@@ -221,5 +221,3 @@ export type EntryEdit = Exclude<
 export function isEntryEdit(change: WheelChange): change is EntryEdit {
   return NON_EDIT_TYPES.every((type) => type !== change.type);
 }
-
-export type PileDirection = ChangeOfType<'reorderPile'>['direction'];

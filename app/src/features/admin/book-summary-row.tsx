@@ -23,7 +23,7 @@ export function formatDistinction({
     book.year,
     isMemberMade ? 'added by a member' : 'from a catalogue',
     `on ${formatCount(holderCount, 'wheel')}`,
-    `no. ${book.id.slice(0, SHORT_ID_LENGTH)}`,
+    `#${book.id.slice(0, SHORT_ID_LENGTH)}`,
   ]
     .filter(Boolean)
     .join(' · ');

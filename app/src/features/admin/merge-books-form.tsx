@@ -20,7 +20,7 @@ export function MergeBooksForm(): ReactNode {
     <>
       <Text color="textMuted">
         When one book is listed twice, its readers can't find each other.
-        Merging keeps their notes, fives and room messages.
+        Merging keeps their reads, notes and room messages.
       </Text>
       <BookPicker
         label="The duplicate"

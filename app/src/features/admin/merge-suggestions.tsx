@@ -14,7 +14,12 @@ import { MergeConfirmation } from './merge-confirmation';
 
 const styles = StyleSheet.create({
   pair: { gap: SPACING.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: SPACING.sm,
+  },
 });
 
 function PairCard({ source, target }: DuplicatePair): ReactNode {
@@ -41,6 +46,7 @@ function PairCard({ source, target }: DuplicatePair): ReactNode {
         />
         <Button
           label="Different books"
+          variant="secondary"
           isCompact
           isBusy={dismissal.isPending}
           onPress={() =>

@@ -6,14 +6,11 @@ import {
   WorkMatcher,
   type WorkQuery,
 } from '@book-lovers/core/books/matching/work-matcher';
-import {
-  createWorkSignature,
-  toExactKey,
-} from '@book-lovers/core/books/matching/work-signature';
+import { createWorkSignature } from '@book-lovers/core/books/matching/work-signature';
 import { listSearchTokens } from '@book-lovers/core/search/search-document';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../platform/database/database';
-import { matchAny } from '../../platform/database/expressions';
+import { findExactBookIds } from './exact-matches';
 import {
   loadCandidates,
   loadTitleCandidates,
@@ -30,23 +27,29 @@ export interface ResolvableReference extends BookReference {
   isPrivate?: boolean;
 }
 
-type ReferenceQuery = Book &
-  WorkQuery &
+type NormalizedReference = Book &
   Pick<ResolvableReference, 'isSeparate' | 'isPrivate'>;
+
+type ReferenceQuery = NormalizedReference & WorkQuery;
 
 interface NewBook {
   id: string;
   query: ReferenceQuery;
 }
 
-function toReferenceQuery(reference: ResolvableReference): ReferenceQuery {
+function normalizeReference(
+  reference: ResolvableReference,
+): NormalizedReference {
   const book = toBook(reference);
   return Object.assign(book, {
     isbn13: book.isbn13 && toIsbn13(book.isbn13),
-    signature: createWorkSignature(book),
     isSeparate: reference.isSeparate,
     isPrivate: reference.isPrivate,
   });
+}
+
+function toReferenceQuery(reference: NormalizedReference): ReferenceQuery {
+  return { signature: createWorkSignature(reference), ...reference };
 }
 
 /** Returns the id of the stored book that `reference` names, and creates nothing. */
@@ -55,7 +58,7 @@ export async function findBookId(
   reference: BookReference,
   owner: CandidateOwner,
 ): Promise<string | undefined> {
-  const query = toReferenceQuery(reference);
+  const query = toReferenceQuery(normalizeReference(reference));
   const matcher = new WorkMatcher<string>();
   await loadCandidates(transaction, matcher, [query], owner);
   return matcher.find(query);
@@ -72,12 +75,32 @@ export async function resolveBooks(
   ignoredEntryId?: string,
 ): Promise<string[]> {
   const owner = memberId ? { memberId, ignoredEntryId } : undefined;
+  const books = await mapInSlices(references, normalizeReference);
+  const exactIds = await findExactBookIds(
+    transaction,
+    books.filter(
+      ({ id, workKey, isSeparate }) => !id && !workKey && !isSeparate,
+    ),
+    owner,
+  );
+  const otherBooks = books.filter((book) => !exactIds.has(book));
+  const otherIds = await matchOrCreateBooks(transaction, otherBooks, owner);
+  const matchedIds = new Map(
+    otherBooks.map((book, index) => [book, otherIds[index]]),
+  );
+  return books.flatMap(
+    (book) => exactIds.get(book) ?? matchedIds.get(book) ?? [],
+  );
+}
+
+async function matchOrCreateBooks(
+  transaction: DatabaseTransaction,
+  references: NormalizedReference[],
+  owner: CandidateOwner | undefined,
+): Promise<string[]> {
   const queries = await mapInSlices(references, toReferenceQuery);
   const matchableQueries = queries.filter((query) => !query.isSeparate);
   const matcher = new WorkMatcher<string>();
-  if (owner) {
-    await pointAtOwnBooks(transaction, matchableQueries, owner);
-  }
   await loadCandidates(transaction, matcher, matchableQueries, owner);
 
   const findMatch = (query: ReferenceQuery): string | undefined =>
@@ -130,37 +153,6 @@ function offerToLaterQueries(
   }
   if (isbn13) {
     matcher.addIsbn(isbn13, { signature, value: bookId, isVerified: false });
-  }
-}
-
-/**
- * Sets the id of each query whose facts are exactly those of one of the owner's
- * entries, so that importing a row again respects "Not this book".
- */
-async function pointAtOwnBooks(
-  transaction: DatabaseTransaction,
-  queries: ReferenceQuery[],
-  { memberId, ignoredEntryId }: CandidateOwner,
-): Promise<void> {
-  const typedQueries = queries.filter(({ id, workKey }) => !id && !workKey);
-  if (typedQueries.length === 0) {
-    return;
-  }
-  const rows = await transaction
-    .selectFrom('wheel_entry')
-    .select(['book_id', 'title', 'authors', 'isbn13', 'series'])
-    .select('series_number as seriesNumber')
-    .where('member_id', '=', memberId)
-    .where('id', 'is distinct from', ignoredEntryId ?? null)
-    .where('title', '=', matchAny(typedQueries.map(({ title }) => title)))
-    .$narrowType<{ title: string; authors: string[] }>()
-    .execute();
-  const bookIds = new Map(
-    rows.map((row) => [`${toExactKey(row)}${row.isbn13}`, row.book_id]),
-  );
-  for (const query of typedQueries) {
-    query.id =
-      bookIds.get(`${query.signature.exactKey}${query.isbn13}`) ?? null;
   }
 }
 

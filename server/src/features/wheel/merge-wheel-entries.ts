@@ -74,7 +74,12 @@ async function combineMemberEntries(
     write.memberId,
     sql`book_id in (${sourceBookId}, ${targetBookId})`,
   );
-  const mergedEntry = entries.reduce(mergeEntries);
+  // In a tie, the entry of the book that stays is the one that is kept.
+  const mergedEntry = entries.reduce((first, second) =>
+    first.book.id === targetBookId
+      ? mergeEntries(first, second)
+      : mergeEntries(second, first),
+  );
   if (!canStoreMergedEntry(mergedEntry)) {
     throw new TRPCError({
       code: 'CONFLICT',
