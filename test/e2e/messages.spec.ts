@@ -7,7 +7,7 @@ import {
   toConversationChannel,
   toRoomChannel,
 } from '../support/chat-helpers';
-import { addBook, removeEntry } from '../support/wheel-helpers';
+import { removeEntry } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { getMessage, getMessageInput, submitMessage } from './support/chat';
 import { expect, test } from './support/fixtures';

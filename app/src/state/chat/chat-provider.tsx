@@ -36,7 +36,7 @@ export function ChatProvider({ children }: { children: ReactNode }): ReactNode {
         createUuid,
         serverUrl: connection.serverUrl,
         createWebSocket: (url) => new WebSocket(url),
-        onConnectionLost: () => probeServer(connection),
+        onConnectionLost: () => void probeServer(connection),
         hasPendingWheelChanges: () =>
           listPendingChanges(wheelState.getState().queue).length > 0,
       }),

@@ -13,7 +13,7 @@ import { getChannelViewer } from '../../access/room-access';
 import { resolveBookId } from '../../books/redirects';
 import { listPublicBooks } from '../messages/message-query';
 import { enforceStrangerLimit } from '../messages/send-limits';
-import { assertWriteAccess, lockWriter } from '../messages/write-access';
+import { assertMayMessage, lockWriter } from '../messages/write-access';
 import {
   addGroupMember,
   endMembership,
@@ -43,10 +43,7 @@ async function assertInvitable(
   inviteeIds: string[],
 ): Promise<void> {
   for (const id of inviteeIds) {
-    await assertWriteAccess(transaction, memberId, {
-      kind: 'conversation',
-      id,
-    });
+    await assertMayMessage(transaction, memberId, id);
   }
   await enforceStrangerLimit(transaction, memberId, {
     recipientIds: inviteeIds,

@@ -7,7 +7,8 @@ import { publishNotification } from '../../../platform/database/notifications';
 import { selectMemberships } from '../../access/room-access';
 import {
   INBOX_CHANGED_CHANNEL,
-  selectUnreadRoomMessages,
+  lastReadSequence,
+  selectVisibleRoomMessages,
   unreadDirectMessages,
 } from './unread-messages';
 
@@ -76,7 +77,7 @@ export async function getUnreadState(
   memberId: string,
   { kind, id }: Channel,
 ): Promise<UnreadState> {
-  const unreadRoomMessages = selectUnreadRoomMessages(memberId);
+  const roomMessages = selectVisibleRoomMessages(memberId);
   const query =
     kind === 'conversation'
       ? sql<UnreadState>`
@@ -90,14 +91,15 @@ export async function getUnreadState(
       : sql<UnreadState>`
           select
             (
-              select sequence from ${unreadRoomMessages} as unread
+              select sequence from ${roomMessages} as visible
+              where is_unread and sequence > ${lastReadSequence}
               order by sequence
               limit 1
             ) as "firstUnreadSequence",
             array(
               select json_build_object('id', id, 'sequence', sequence)
-              from ${unreadRoomMessages} as unread
-              where reply_to_member_id = ${memberId}
+              from ${roomMessages} as visible
+              where is_unread and reply_to_member_id = ${memberId}
               order by sequence
               limit ${MAX_LISTED_REPLY_COUNT}
             ) as "unreadReplies"

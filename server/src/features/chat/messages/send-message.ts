@@ -5,7 +5,10 @@ import { sql } from 'kysely';
 import type { Clock } from '../../../platform/clock';
 import type { ServerContext } from '../../../platform/context';
 import type { DatabaseTransaction } from '../../../platform/database/database';
-import { listChannelViewers } from '../../access/room-access';
+import {
+  listChannelViewers,
+  type ChannelViewer,
+} from '../../access/room-access';
 import { resolveBookId } from '../../books/redirects';
 import { findViewerMessage, listPublicBooks } from './message-query';
 import { enforceMessageRateLimit, enforceStrangerLimit } from './send-limits';
@@ -19,7 +22,7 @@ import {
   type Stream,
 } from './stream';
 import {
-  assertWriteAccess,
+  getChannelWriter,
   lockAgainstDeletion,
   lockWriter,
 } from './write-access';
@@ -166,18 +169,21 @@ async function insertMessage(
     .execute();
 }
 
+/** Returns the sender's view of the channel, which a retry may no longer have. */
 async function storeMessage(
   scope: SendScope,
   message: NewMessage,
-): Promise<void> {
+): Promise<ChannelViewer | undefined> {
   const { transaction, clock, senderId, channel } = scope;
   await lockWriter(transaction, senderId);
   if (await isStoredOrDiscarded(scope, message.id)) {
-    return;
+    const [viewer] = await listChannelViewers(transaction, channel, [senderId]);
+    return viewer;
   }
   await enforceMessageRateLimit(transaction, senderId, clock.now());
-  await assertWriteAccess(transaction, senderId, channel);
+  const viewer = await getChannelWriter(transaction, senderId, channel);
   await insertMessage(scope, message);
+  return viewer;
 }
 
 /**
@@ -195,7 +201,7 @@ export async function sendMessage(
     id: kind === 'room' ? await resolveBookId(database, id) : id,
   };
   const stream = toStream(senderId, channel);
-  await queueSend(stream, () =>
+  const viewer = await queueSend(stream, () =>
     database
       .transaction()
       .execute((transaction) =>
@@ -205,7 +211,6 @@ export async function sendMessage(
         ),
       ),
   );
-  const [viewer] = await listChannelViewers(database, channel, [senderId]);
   const stored =
     viewer &&
     (await findViewerMessage(database, viewer, {

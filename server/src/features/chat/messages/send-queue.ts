@@ -9,10 +9,10 @@ const queuesByStreamKey = new Map<string, PQueue>();
  * Sends to one stream wait for its counter's row lock. Queuing them here stops a
  * busy room from holding every pooled connection, which would stall delivery.
  */
-export function queueSend(
+export function queueSend<Result>(
   stream: Stream,
-  send: () => Promise<void>,
-): Promise<void> {
+  send: () => Promise<Result>,
+): Promise<Result> {
   const streamKey = getStreamKey(stream);
   let queue = queuesByStreamKey.get(streamKey);
   if (!queue) {

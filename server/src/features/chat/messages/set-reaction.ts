@@ -1,11 +1,10 @@
 import type { Message, ReactionKind } from '@book-lovers/core/chat/message';
 import type { Database } from '../../../platform/database/database';
-import { getChannelViewer } from '../../access/room-access';
 import { createMessageNotFoundError } from './delete-message';
 import { findViewerMessage } from './message-query';
 import { findVisibleMessage } from './read-messages';
 import { nextSequence, STREAM_TABLES, withNextSequence } from './stream';
-import { assertWriteAccess, lockWriter } from './write-access';
+import { getChannelWriter, lockWriter } from './write-access';
 
 /** Replaces the member's one reaction to a message. A null `kind` removes it. */
 export function setReaction(
@@ -20,8 +19,7 @@ export function setReaction(
       throw createMessageNotFoundError();
     }
     const { channel, streamKind, streamId } = target;
-    await assertWriteAccess(transaction, memberId, channel);
-    const viewer = await getChannelViewer(transaction, memberId, channel);
+    const viewer = await getChannelWriter(transaction, memberId, channel);
 
     const { messages, reactionKey } = STREAM_TABLES[streamKind];
     await withNextSequence(transaction, streamKind, streamId)

@@ -17,12 +17,24 @@ export const unreadDirectMessages = sql`(
     )}
 )`;
 
+// As a join, the planner compares each of a member's rooms with each marker.
+const markerSequence = sql`(
+  select last_read_sequence from room_read_marker as marker
+  where marker.member_id = membership.member_id
+    and marker.room_id = membership.room_id
+)`;
+
 /** The messages that a member sees in the room of the query's `membership`. */
 export function selectVisibleRoomMessages(
   memberId: string,
 ): RawBuilder<unknown> {
   return sql`(
-    select id, sequence, member_id as author_id, reply_to_member_id, created_at
+    select
+      id, sequence, reply_to_member_id, created_at,
+      member_id is distinct from ${memberId} and coalesce(
+        sequence > ${markerSequence},
+        created_at >= membership.unread_since
+      ) as is_unread
     from room_message
     where room_message.room_id = membership.room_id
       and deleted_sequence is null
@@ -31,12 +43,9 @@ export function selectVisibleRoomMessages(
   )`;
 }
 
-const lastReadSequence = sql`coalesce(
-  (
-    select last_read_sequence from room_read_marker as marker
-    where marker.member_id = membership.member_id
-      and marker.room_id = membership.room_id
-  ),
+/** No message up to here is unread, so a search for the first one starts after it. */
+export const lastReadSequence = sql`coalesce(
+  ${markerSequence},
   (
     select sequence from room_message as earlier
     where earlier.room_id = membership.room_id
@@ -46,13 +55,3 @@ const lastReadSequence = sql`coalesce(
   ),
   0
 )`;
-
-/** Those of `selectVisibleRoomMessages` that the member has not read or written. */
-export function selectUnreadRoomMessages(
-  memberId: string,
-): RawBuilder<unknown> {
-  return sql`(
-    select * from ${selectVisibleRoomMessages(memberId)} as visible
-    where sequence > ${lastReadSequence} and author_id is distinct from ${memberId}
-  )`;
-}

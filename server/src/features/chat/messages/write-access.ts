@@ -2,7 +2,7 @@ import type { Channel } from '@book-lovers/core/chat/channel';
 import { TRPCError } from '@trpc/server';
 import type { DatabaseTransaction } from '../../../platform/database/database';
 import { getConversationAccess } from '../../access/conversation-access';
-import { getChannelViewer } from '../../access/room-access';
+import { getChannelViewer, type ChannelViewer } from '../../access/room-access';
 import { createUnauthorizedError } from '../../auth/procedures';
 
 /**
@@ -38,29 +38,38 @@ export async function lockAgainstDeletion(
   return members.map(({ id }) => id);
 }
 
+/** Throws unless the member may send a direct message to `recipientId`. */
+export async function assertMayMessage(
+  transaction: DatabaseTransaction,
+  memberId: string,
+  recipientId: string,
+): Promise<void> {
+  await lockAgainstDeletion(transaction, [recipientId]);
+  const { refusal } = await getConversationAccess(
+    transaction,
+    memberId,
+    recipientId,
+  );
+  if (refusal) {
+    throw new TRPCError({ code: 'FORBIDDEN', message: refusal });
+  }
+}
+
 /** Throws unless the member may send and react in `channel`. */
-export async function assertWriteAccess(
+export async function getChannelWriter(
   transaction: DatabaseTransaction,
   memberId: string,
   channel: Channel,
-): Promise<void> {
+): Promise<ChannelViewer> {
   if (channel.kind === 'conversation') {
-    await lockAgainstDeletion(transaction, [channel.id]);
-    const { refusal } = await getConversationAccess(
-      transaction,
-      memberId,
-      channel.id,
-    );
-    if (refusal) {
-      throw new TRPCError({ code: 'FORBIDDEN', message: refusal });
-    }
-    return;
+    await assertMayMessage(transaction, memberId, channel.id);
   }
-  const { level } = await getChannelViewer(transaction, memberId, channel);
-  if (level !== 'full') {
+  const viewer = await getChannelViewer(transaction, memberId, channel);
+  if (viewer.level !== 'full') {
     throw new TRPCError({
       code: 'FORBIDDEN',
       message: 'Start reading this book to join the conversation.',
     });
   }
+  return viewer;
 }

@@ -13,10 +13,7 @@ import {
 import { selectGroupInvitations } from '../activity-sources';
 import { messageJson } from '../messages/message-query';
 import { createBookRoom } from '../messages/stream';
-import {
-  selectUnreadRoomMessages,
-  selectVisibleRoomMessages,
-} from '../messages/unread-messages';
+import { selectVisibleRoomMessages } from '../messages/unread-messages';
 
 /** Counting stops here, where a badge shows "99+". */
 const MAX_UNREAD_COUNT = 100;
@@ -47,19 +44,8 @@ function selectLatestMessages(
   memberId: string,
   limit: number,
 ): RawBuilder<unknown> {
-  // As a join, the planner compares each of a member's rooms with each marker.
-  const lastReadSequence = sql`(
-    select last_read_sequence from room_read_marker as marker
-    where marker.member_id = ${memberId} and marker.room_id = membership.room_id
-  )`;
   return sql`(
-    select
-      id,
-      created_at,
-      author_id is distinct from ${memberId} and coalesce(
-        sequence > ${lastReadSequence},
-        created_at >= membership.unread_since
-      ) as is_unread
+    select id, created_at, is_unread
     from ${selectVisibleRoomMessages(memberId)} as visible
     order by sequence desc
     -- Given a known limit near the average room's size, the planner sorts every
@@ -101,8 +87,8 @@ export function selectActivityJson(memberId: string): RawBuilder<ActivityRow> {
       where has_unread and is_unread
     ),
     'hasUnreadReply', has_unread and exists (
-      select from ${selectUnreadRoomMessages(memberId)} as unread
-      where reply_to_member_id = ${memberId}
+      select from ${selectVisibleRoomMessages(memberId)} as visible
+      where is_unread and reply_to_member_id = ${memberId}
     )
   )`;
 }
