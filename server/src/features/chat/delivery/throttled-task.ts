@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
-/** A slow run is followed by a long pause, which leaves time for other work. */
-const PAUSE_TO_RUN_RATIO = 3;
+/** Keeps a task to a tenth of the time, until the pause reaches MAX_PAUSE_MS. */
+const PAUSE_TO_RUN_RATIO = 9;
 const MAX_PAUSE_MS = 100;
 const RETRY_DELAY_MS = 500;
 
