@@ -255,9 +255,10 @@ test('the second tap of a double tap on a cover runs no action', async ({
   await expect(card).toBeHidden();
   const coverBox = await getBook(page, 'Ash').boundingBox();
 
+  // A point of the cover over which the star appears.
   await doubleTap(getBook(page, 'Ash'), {
     x: starBox.x + starBox.width / 2 - coverBox.x,
-    y: starBox.y + starBox.height / 2 - coverBox.y,
+    y: starBox.y + starBox.height - 4 - coverBox.y,
   });
   await pressButton(page, 'Close');
 
