@@ -26,7 +26,7 @@ test('blocking from a wheel removes the member from People', async ({
 }) => {
   // The closing screen refetches the wheel, which the block now hides.
   browserMonitor.allowConsoleError(
-    /404.*(getMemberWheel|getConversationAccess)/,
+    /404.*(getMemberWheel|getCommonBooks|getConversationAccess)/,
   );
   const ada = await createReader(server, 'Ada', ['Emma']);
   await createReader(server, 'Ben', ['Emma']);
@@ -40,7 +40,13 @@ test('blocking from a wheel removes the member from People', async ({
   await expectAccessible(page);
   await pressButton(page, 'Block');
 
-  await expect(page.getByText('Add books to find people.')).toBeVisible();
+  await expect(page).toHaveURL('/people');
+  await expect(
+    page.getByRole('heading', { name: 'People', exact: true }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Ben(?! is blocked)/ }),
+  ).toBeHidden();
 });
 
 test('a member is unblocked from Profile', async ({ page, server }) => {
