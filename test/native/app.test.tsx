@@ -141,6 +141,7 @@ test("a room shows another member's message", async () => {
 
 test("a shared book on another member's wheel turns round", async () => {
   await launchAsMember(ada, `people/${ben.id}`);
+  await pressControl('radio', 'Their wheel');
   await layOutWheel();
 
   await pressControl('button', /^The Salt Road.*shared$/);

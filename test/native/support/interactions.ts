@@ -7,6 +7,8 @@ import {
 } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { DeviceEventEmitter } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 /** Of several matches, the last is the topmost: sheets render after their screen. */
 export async function pressControl(role, name) {
@@ -59,4 +61,16 @@ export async function signOut() {
   await screen.findByRole('heading', { name: 'Sign out?' });
   await pressControl('button', 'Sign out');
   await screen.findByRole('button', { name: 'Sign in' });
+}
+
+/** Runs the pan gesture around `element` to its end. */
+export function dragGesture(element, translation) {
+  let detector = element;
+  while (detector.type !== GestureDetector) {
+    detector = detector.parent;
+  }
+  const events = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END].map(
+    (state) => ({ state, ...translation }),
+  );
+  act(() => fireGestureHandler(detector.props.gesture, events));
 }
