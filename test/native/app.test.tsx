@@ -78,6 +78,7 @@ test("going back from onboarding's grid keeps its selection", async () => {
 
 test('the other tabs render for a signed-in member', async () => {
   await launchAsMember(ada);
+  await screen.findByText('The Salt Road');
 
   for (const name of ['People', 'Rooms', 'Messages', 'Profile']) {
     await openTab(name);
