@@ -122,7 +122,7 @@ test('sign-out warns of a draft from before a restart', async ({
   await getMessageInput(page).fill('Half a thought');
   await expect
     .poll(() => listStoredKeys(page))
-    .toContainEqual(expect.stringMatching(/draft$/));
+    .toContainEqual(expect.stringContaining('/draft/'));
   await page.goto('/profile');
 
   await pressButton(page, 'Sign out');
