@@ -57,6 +57,11 @@ function selectEntryEvents(
   kind: keyof typeof ENTRY_CONDITIONS,
   subjectColumn: 'book_id' | 'member_id',
 ): Fragment {
+  // A member is a subject only through `followed_members`, which omits hidden ones.
+  const isMemberVisible =
+    subjectColumn === 'member_id'
+      ? sql`true`
+      : sql`(select ${isVisibleTo(viewerId, sql.ref('activity_event.member_id'))})`;
   return sql`
     select member_id, book_id, created_at
     from activity_event
@@ -69,7 +74,7 @@ function selectEntryEvents(
         where entry.member_id = activity_event.member_id
           and entry.book_id = activity_event.book_id
       )
-      and (select ${isVisibleTo(viewerId, sql.ref('activity_event.member_id'))})
+      and ${isMemberVisible}
   `;
 }
 
@@ -82,12 +87,21 @@ function selectOwnBooks(viewerId: string, condition: Fragment): Fragment {
   `;
 }
 
+/** The WITH clause that every query of the sources must start with. */
+export function defineWatchLists(viewerId: string): Fragment {
+  return sql`
+    with current_book as (${selectOwnBooks(viewerId, ENTRY_CONDITIONS.started)}),
+      loved_book as (${selectOwnBooks(viewerId, isEntryLoved)}),
+      followed_member as (select member_id from followed_members(${viewerId}))
+  `;
+}
+
 function createBookSources(viewerId: string): LineSource[] {
-  const lovedBooks = selectOwnBooks(viewerId, isEntryLoved);
+  const lovedBooks = sql`select book_id from loved_book`;
   return [
     {
       kind: 'bookStarted',
-      subjects: selectOwnBooks(viewerId, ENTRY_CONDITIONS.started),
+      subjects: sql`select book_id from current_book`,
       events: selectEntryEvents(viewerId, 'started', 'book_id'),
     },
     {
@@ -120,7 +134,7 @@ const importEvents = sql`
 `;
 
 function createFollowSources(viewerId: string): LineSource[] {
-  const subjects = sql`select member_id from followed_members(${viewerId})`;
+  const subjects = sql`select member_id from followed_member`;
   return [
     {
       kind: 'followedStarted',
@@ -128,7 +142,7 @@ function createFollowSources(viewerId: string): LineSource[] {
       // The viewer's current reads have `bookStarted` lines.
       events: sql`
         ${selectEntryEvents(viewerId, 'started', 'member_id')}
-        and book_id not in (${selectOwnBooks(viewerId, ENTRY_CONDITIONS.started)})
+        and book_id not in (select book_id from current_book)
       `,
     },
     {

@@ -15,7 +15,11 @@ import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
 import { formatTimestamp } from '../../platform/database/expressions';
 import { bookJson } from '../books/book-columns';
-import { createLineSources, type LineSource } from './line-sources';
+import {
+  createLineSources,
+  defineWatchLists,
+  type LineSource,
+} from './line-sources';
 
 const PAGE_SIZE = 30;
 
@@ -131,6 +135,7 @@ export async function listLines(
     : sql`true`;
 
   const { rows } = await sql<LineRow>`
+    ${defineWatchLists(viewerId)}
     select
       key,
       kind,
@@ -196,6 +201,7 @@ export async function hasUnseenActivity(
     selectLineTimes(source, period),
   );
   const { rows } = await sql`
+    ${defineWatchLists(viewerId)}
     ${sql.join(lineTimes, sql` union all `)} limit 1
   `.execute(database);
   return rows.length > 0;
