@@ -11,7 +11,7 @@ const WORD_TOKEN = /^[\p{L}\p{N}]/u;
 const SCHEMA = `
   CREATE TABLE work (
     popularity_rank INTEGER PRIMARY KEY,
-    search_text TEXT NOT NULL, -- the work's search tokens, each after a space
+    search_text TEXT NOT NULL, -- the work's search tokens, each between spaces
     work_key TEXT NOT NULL,
     title TEXT NOT NULL,
     alternative_titles TEXT NOT NULL, -- JSON array
@@ -85,7 +85,7 @@ function insertWorks(
     const isbns = work.isbns.filter((isbn) => !insertedIsbns.has(isbn));
     insertWork.run([
       popularityRank,
-      tokens.map((token) => ` ${token}`).join(''),
+      ` ${tokens.join(' ')} `,
       work.workKey,
       work.title,
       JSON.stringify(work.alternativeTitles),

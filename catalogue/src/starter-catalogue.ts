@@ -39,7 +39,7 @@ export async function readStarterWorks(
   );
   return works
     .toSorted((a, b) => a.tier - b.tier || a.year - b.year)
-    .map(({ tier: _tier, ...work }) => ({
+    .map((work) => ({
       ...work,
       alternativeAuthors: work.authors.flatMap(
         (name) => otherNamesByName.get(name) ?? [],

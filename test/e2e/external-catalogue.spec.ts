@@ -2,15 +2,18 @@ import {
   createOpenLibraryConfig,
   openStubServer,
 } from '../support/stub-server';
+import { addBook } from '../support/wheel-helpers';
 import { getSearchResult, searchBooks } from './support/add-book';
 import { test as base, expect } from './support/fixtures';
 import { pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
+import { getBook } from './support/wheel';
 
 const WORK = {
   key: '/works/OL7W',
   title: 'Quillfort',
   author_name: ['Ann Lee'],
+  cover_i: 42,
 };
 
 /** Open Library knows one work, and fails for any other query. */
@@ -18,7 +21,7 @@ const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
   serverOptions: async ({}, use) => {
     const openLibrary = await openStubServer((url) =>
-      url.searchParams.get('q') === 'quillfort'
+      url.searchParams.get('q')?.includes('quillfort')
         ? { body: { docs: [WORK] } }
         : { status: 500 },
     );
@@ -54,4 +57,25 @@ test('a failing catalogue leaves manual entry on offer', async ({
   await expect(
     page.getByRole('button', { name: 'Enter it by hand' }),
   ).toBeVisible();
+});
+
+test('a member-made book gains its cover on an open wheel', async ({
+  page,
+  server,
+  browserMonitor,
+}) => {
+  // The stub has no image.
+  browserMonitor.allowConsoleError(/502.*\/covers\/42/);
+  const member = await server.createMember();
+  await addBook(
+    member,
+    { title: 'Quillfort', authors: ['Ann Lee'] },
+    'reading',
+  );
+
+  await openAsMember(page, member);
+
+  await expect(
+    getBook(page, 'Quillfort', 'Reading').locator('img'),
+  ).toHaveAttribute('src', /\/covers\/42$/);
 });

@@ -9,10 +9,6 @@ const DIACRITICS = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u065f]/g;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const TYPOGRAPHIC_APOSTROPHES = /[‘’ʼʻ´]/g;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
-/** The rest of a word after an elision, such as "etranger" in "l'etranger". */
-const WORD_AFTER_ELISION = /(?<=\b[a-z]')[a-z]+/g;
-/** Kana and Han are written without spaces, so each character is a token. */
-const UNSPACED_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff]/g;
 
 /** Letters that Unicode normalization does not decompose. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -53,17 +49,6 @@ export function foldText(text: string): string {
 /** Splits the output of `foldText` into words. An apostrophe does not end a word. */
 export function splitWords(foldedText: string): string[] {
   return foldedText.replaceAll("'", '').match(WORD) ?? [];
-}
-
-/**
- * Returns the distinct tokens of a title, a name or a query. A book matches a
- * query when every query token is a prefix of one of the book's tokens.
- */
-export function toSearchTokens(text: string): string[] {
-  const foldedText = foldText(text).replace(UNSPACED_CHARACTER, ' $& ');
-  const elidedWords = foldedText.match(WORD_AFTER_ELISION) ?? [];
-  const words = [...splitWords(foldedText), ...elidedWords];
-  return [...new Set(words.map(truncateKey))];
 }
 
 export function truncateKey(key: string): string {

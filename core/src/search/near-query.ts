@@ -2,6 +2,7 @@
 import {
   createSearchQuery,
   listPrefixes,
+  WORD_END,
   type Clause,
   type SearchQuery,
 } from './search-query';
@@ -15,10 +16,14 @@ import { listSpellings, listSplits } from './spellings';
 
 /** In a shorter query, one slip changes too much. */
 const MIN_QUERY_LENGTH = 4;
+/** A query of only such short words has too many corrections to be worth trying. */
+const MAX_SHORT_WORD_LENGTH = 2;
 /** From this length on, the last word may be both mistyped and unfinished. */
 const MIN_UNFINISHED_WORD_LENGTH = 5;
 /** A query with more unknown words is about a book that the source lacks. */
 const MAX_UNKNOWN_WORD_COUNT = 2;
+/** Bounds the combinations of two words' corrections that are tried as whole titles. */
+const MAX_KEY_COUNT = 100;
 
 /** Separates a title from its subtitle, series or author. */
 const PART_SEPARATOR = /[:([]| [-–—] | by /i;
@@ -54,6 +59,7 @@ export function planNearQuery(
   const unknownWords = prefixes.filter((word) => !typedCompletions.has(word));
   const isForgivable =
     words.join('').length >= MIN_QUERY_LENGTH &&
+    prefixes.some((word) => word.length > MAX_SHORT_WORD_LENGTH) &&
     unknownWords.length <= MAX_UNKNOWN_WORD_COUNT;
   const suspectGroups = isForgivable
     ? groupSuspects(prefixes, unknownWords)
@@ -70,9 +76,10 @@ export function planNearQuery(
       const isUnfinished =
         word === words[words.length - 1] &&
         word.length >= MIN_UNFINISHED_WORD_LENGTH;
-      const corrections = spellings
-        .get(word)
-        ?.filter(isUnfinished ? (prefix) => completions.has(prefix) : isWord);
+      const candidates = spellings.get(word) ?? [];
+      const corrections = isUnfinished
+        ? candidates.filter((prefix) => completions.has(prefix))
+        : candidates.filter(isWord).map((correction) => correction + WORD_END);
       return [...new Set(corrections)];
     };
     const queries = [
@@ -155,15 +162,18 @@ function correctWords(
 ): SearchQuery {
   let wordLists = [words];
   for (const [suspect, corrections] of correctionsByWord) {
-    wordLists = wordLists.flatMap((list) =>
-      corrections.map((correction) =>
-        list.map((word) => (word === suspect ? correction : word)),
-      ),
-    );
+    wordLists = wordLists
+      .flatMap((list) =>
+        corrections.map((correction) =>
+          list.map((word) => (word === suspect ? correction.trimEnd() : word)),
+        ),
+      )
+      .slice(0, MAX_KEY_COUNT);
   }
-  const clause: Clause = listPrefixes(words).map(
-    (prefix) => correctionsByWord.get(prefix) ?? [prefix],
-  );
+  // The terms that are cheapest to test go first.
+  const clause: Clause = listPrefixes(words)
+    .map((prefix) => correctionsByWord.get(prefix) ?? [prefix])
+    .sort((a, b) => a.length - b.length);
   return {
     words,
     keys: wordLists.map((list) => toTitleKey(convertNumbers(list))),

@@ -15,7 +15,7 @@ export const MAX_EXACT_MATCH_COUNT = 200;
 /** A database of search tokens: the bundled SQLite file, or the server's table. */
 export interface SearchIndex<Book extends SearchableBook> {
   /**
-   * Returns the first `limit` matches of the query's clauses, and the first
+   * Returns at least the first `limit` matches of the query's clauses, and the first
    * `MAX_EXACT_MATCH_COUNT` of its keys. They are distinct, best-known first.
    */
   findMatches: (

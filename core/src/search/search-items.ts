@@ -21,7 +21,10 @@ export function searchItems<Item>(
   if (!query) {
     return text.trim() === '' ? items : [];
   }
-  const documents = items.map((item) => ({ ...getDocument(item), item }));
+  const documents = items.map((item) => {
+    const { tokens, book } = getDocument(item);
+    return { tokens, book, item };
+  });
 
   function findItems(currentQuery: SearchQuery): Item[] {
     const isMatch = createMatcher(currentQuery);
@@ -33,29 +36,30 @@ export function searchItems<Item>(
   if (matches.length > 0) {
     return matches;
   }
-  const completions = completePrefixes(documents, listPrefixes(query.words));
+  const vocabulary = new Set<string>();
+  for (const { tokens } of documents) {
+    tokens.forEach((token) => vocabulary.add(token));
+  }
+  const completions = completePrefixes(vocabulary, listPrefixes(query.words));
   const plan = planNearQuery(text, query, completions);
   const nearMatchLists = plan
-    .createQueries(completePrefixes(documents, plan.candidates))
+    .createQueries(completePrefixes(vocabulary, plan.candidates))
     .map(findItems);
   return nearMatchLists.find((list) => list.length > 0) ?? [];
 }
 
 function completePrefixes(
-  documents: SearchDocument[],
+  vocabulary: Set<string>,
   prefixes: string[],
 ): Completions {
   const prefixSet = new Set(prefixes);
   const lengths = [...new Set(prefixes.map((prefix) => prefix.length))];
   const completions = new Map<string, string>();
-  for (const token of new Set(documents.flatMap(({ tokens }) => tokens))) {
+  for (const word of vocabulary) {
     for (const length of lengths) {
-      const prefix = token.slice(0, length);
-      if (
-        prefixSet.has(prefix) &&
-        token <= (completions.get(prefix) ?? token)
-      ) {
-        completions.set(prefix, token);
+      const prefix = length <= word.length ? word.slice(0, length) : '';
+      if (prefixSet.has(prefix) && word <= (completions.get(prefix) ?? word)) {
+        completions.set(prefix, word);
       }
     }
   }

@@ -13,6 +13,9 @@ const MAX_WORD_COUNT = 30;
 const MAX_TERM_COUNT = 12;
 const VOLUME_LABELS = new Set(['book', 'no', 'part', 'vol', 'volume']);
 
+/** Ends a prefix that must be a whole token. */
+export const WORD_END = ' ';
+
 /** Matches a document if any of these prefixes starts one of its tokens. */
 export type Term = string[];
 /** Matches a document if all of its terms do. */
@@ -69,12 +72,17 @@ export function listKeyTokens({ keys }: SearchQuery): string[] {
   return keys.flatMap((key) => [TITLE_MARK + key, SERIES_MARK + key]);
 }
 
+function hasPrefix(token: string, prefix: string): boolean {
+  // The first comparison rejects most tokens cheaply.
+  return token[0] === prefix[0] && (token + WORD_END).startsWith(prefix);
+}
+
 export function matchesClause(
   clause: Clause,
   tokens: readonly string[],
 ): boolean {
   return clause.every((term) =>
-    term.some((prefix) => tokens.some((token) => token.startsWith(prefix))),
+    term.some((prefix) => tokens.some((token) => hasPrefix(token, prefix))),
   );
 }
 

@@ -1,5 +1,4 @@
 import type { Book } from '@book-lovers/core/books/book';
-import type { Completions } from '@book-lovers/core/search/near-query';
 import {
   MAX_EXACT_MATCH_COUNT,
   SEARCH_PAGE_SIZE,
@@ -31,18 +30,19 @@ const MAX_CACHED_RESULT_COUNT = 16;
 /** SQLite's value of LIMIT for all rows. */
 const NO_LIMIT = -1;
 
-/** All the matches of a clause. */
-interface CompleteResult {
+interface ClauseResult {
   clause: Clause;
+  /** The first matches, in rank order. */
   works: BundledWork[];
+  isComplete: boolean;
 }
 
 /**
  * The bundled file as a search index. A keystroke usually narrows the previous
- * query, so once a result is complete, later ones are filtered from it.
+ * query, so its matches can often be filtered from a recent result.
  */
 export class BundledIndex implements SearchIndex<Book> {
-  private readonly completeResults: CompleteResult[] = [];
+  private readonly recentResults: ClauseResult[] = [];
 
   readonly completePrefixes = cacheCompletions((prefixes) =>
     selectCompletions(this.database, prefixes),
@@ -80,12 +80,15 @@ export class BundledIndex implements SearchIndex<Book> {
     clause: Clause,
     limit: number,
   ): Promise<BundledWork[]> {
-    const broaderResult = this.completeResults.find((result) =>
+    const isMatch = ({ tokens }: BundledWork): boolean =>
+      matchesClause(clause, tokens);
+    const broaderResult = this.recentResults.find((result) =>
       isNarrower(clause, result.clause),
     );
-    const works =
-      broaderResult?.works ?? (await this.loadCandidates(clause, limit));
-    return works.filter(({ tokens }) => matchesClause(clause, tokens));
+    const knownWorks = broaderResult?.works.filter(isMatch) ?? [];
+    return broaderResult?.isComplete || knownWorks.length >= limit
+      ? knownWorks
+      : (await this.loadCandidates(clause, limit)).filter(isMatch);
   }
 
   /** Loads every work of a rare prefix if `clause` has one, and else its first matches. */
@@ -95,7 +98,7 @@ export class BundledIndex implements SearchIndex<Book> {
   ): Promise<BundledWork[]> {
     const rareTerm = clause.find(
       ([prefix = '', ...others]) =>
-        others.length === 0 && !this.workCountByPrefix.has(prefix),
+        others.length === 0 && !this.workCountByPrefix.has(prefix.trimEnd()),
     );
     return rareTerm
       ? this.loadMatches([rareTerm], NO_LIMIT)
@@ -107,10 +110,12 @@ export class BundledIndex implements SearchIndex<Book> {
     limit: number,
   ): Promise<BundledWork[]> {
     const works = await this.selectClauseMatches(clause, limit);
-    if (works.length !== limit) {
-      this.completeResults.unshift({ clause, works });
-      this.completeResults.splice(MAX_CACHED_RESULT_COUNT);
-    }
+    this.recentResults.unshift({
+      clause,
+      works,
+      isComplete: works.length !== limit,
+    });
+    this.recentResults.splice(MAX_CACHED_RESULT_COUNT);
     return works;
   }
 
@@ -135,7 +140,9 @@ export class BundledIndex implements SearchIndex<Book> {
     const workCounts = clause.map((term) =>
       term.reduce(
         (sum, prefix) =>
-          sum + (this.workCountByPrefix.get(prefix) ?? RARE_PREFIX_WORK_COUNT),
+          sum +
+          (this.workCountByPrefix.get(prefix.trimEnd()) ??
+            RARE_PREFIX_WORK_COUNT),
         0,
       ),
     );
@@ -150,7 +157,9 @@ export class BundledIndex implements SearchIndex<Book> {
 function isNarrower(clause: Clause, broaderClause: Clause): boolean {
   return broaderClause.every((broaderTerm) =>
     clause.some((term) =>
-      term.every((prefix) => matchesClause([broaderTerm], [prefix])),
+      term.every((prefix) =>
+        broaderTerm.some((broaderPrefix) => prefix.startsWith(broaderPrefix)),
+      ),
     ),
   );
 }

@@ -32,7 +32,8 @@ const SELECT_WORKS = `
     series_number, genre, year, isbn13, cover_file, cover_id
   FROM work`;
 
-const HAS_PREFIX = 'token BETWEEN value AND value || char(0x10FFFF)';
+/** For a prefix that ends in `WORD_END`, the range holds only that word. */
+const HAS_PREFIX = 'token BETWEEN rtrim(value) AND value || char(0x10FFFF)';
 
 /** `clauses` is the SQL that follows `FROM work`. */
 export async function selectWorks(
@@ -124,7 +125,7 @@ export async function selectCompletions(
 function toWork(row: WorkRow): BundledWork {
   return {
     popularityRank: row.popularity_rank,
-    tokens: row.search_text.slice(1).split(' '),
+    tokens: row.search_text.trim().split(' '),
     book: {
       id: null,
       workKey: row.work_key,

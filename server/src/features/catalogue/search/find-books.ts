@@ -7,6 +7,7 @@ import {
 } from '@book-lovers/core/search/search-index';
 import {
   listKeyTokens,
+  WORD_END,
   type Clause,
   type SearchQuery,
 } from '@book-lovers/core/search/search-query';
@@ -14,6 +15,10 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { matchAny } from '../../../platform/database/expressions';
 import { bookJson, isBookPublic } from '../../books/book-columns';
+
+const SCANNED_BOOK_COUNT = 2000;
+/** A clause with more prefixes than this is selective. */
+const MAX_COMMON_PREFIX_COUNT = 2;
 
 /** Searches the public books. See `searchIndex` for the order and the paging. */
 export async function searchBooks(
@@ -52,32 +57,69 @@ async function findMatches(
   query: SearchQuery,
   limit: number,
 ): Promise<BookDocument<StoredBook>[]> {
-  // Tokens hold no quote or backslash, so they cannot inject tsquery syntax.
-  const keyQuery = listKeyTokens(query).map((token) => `'${token}'`);
-  const clauseQuery = query.clauses.map(formatClause);
+  const keyQuery = listKeyTokens(query).map(quoteToken).join(' | ');
+  const idLists = [
+    selectIndexedIds(keyQuery, MAX_EXACT_MATCH_COUNT),
+    ...query.clauses.map((clause) => selectClauseIds(clause, limit)),
+  ];
   const { rows } = await sql<BookDocument<StoredBook>>`
     select ${bookJson} as book, tsvector_to_array(search_vector) as tokens
     from book
-    where id = any(
-      ${selectMatchIds(keyQuery.join(' | '), MAX_EXACT_MATCH_COUNT)}
-      || ${selectMatchIds(clauseQuery.join(' | '), limit)}
-    )
+    where id = any(${sql.join(idLists, sql` || `)})
     order by popularity_rank, id
   `.execute(database);
   return rows;
 }
 
-function formatClause(clause: Clause): string {
-  return clause
-    .map((term) => `(${term.map((prefix) => `'${prefix}':*`).join(' | ')})`)
-    .join(' & ');
+/** Tokens hold no quote or backslash, so they cannot inject tsquery syntax. */
+function quoteToken(token: string): string {
+  return `'${token}'`;
 }
 
-function selectMatchIds(tsquery: string, limit: number): RawBuilder<string[]> {
+function formatPrefix(prefix: string): string {
+  return prefix.endsWith(WORD_END)
+    ? quoteToken(prefix.trimEnd())
+    : `${quoteToken(prefix)}:*`;
+}
+
+/** The index would sort all books of a common prefix, so the best-known are tried first. */
+function selectClauseIds(clause: Clause, limit: number): RawBuilder<string[]> {
+  const tsquery = clause
+    .map((term) => `(${term.map(formatPrefix).join(' | ')})`)
+    .join(' & ');
+  const indexedIds = selectIndexedIds(tsquery, limit);
+  if (clause.flat().length > MAX_COMMON_PREFIX_COUNT) {
+    return indexedIds;
+  }
+  return sql`coalesce((
+    select array_agg(id) from (
+      select id from (
+        select id, source, search_vector from book
+        order by popularity_rank, id limit ${SCANNED_BOOK_COUNT}
+      ) as book
+      where search_vector @@ ${tsquery}::tsquery and ${isBookPublic}
+      limit ${limit}
+    ) as best_known
+    having count(*) = ${limit}
+  ), ${indexedIds})`;
+}
+
+/**
+ * The planner overestimates prefixes, and would scan the table in rank order. A
+ * materialized query, with `tsquery` hidden in a subquery, stays on the index.
+ */
+function selectIndexedIds(
+  tsquery: string,
+  limit: number,
+): RawBuilder<string[]> {
   return sql`array(
-    select id from book
-    where search_vector @@ ${tsquery}::tsquery and ${isBookPublic}
-    order by popularity_rank, id
+    with matched_book as materialized (
+      select id, source, popularity_rank from book
+      where search_vector @@ (select ${tsquery}::tsquery)
+    )
+    select id
+    from (select id, source from matched_book order by popularity_rank, id offset 0) as book
+    where ${isBookPublic}
     limit ${limit}
   )`;
 }
