@@ -24,12 +24,14 @@ function isSameRead(first: Read, second: Read): boolean {
 function createUndoMoveInput(
   before: WheelEntry,
   after: WheelEntry,
+  undoneChangeId: string | undefined,
 ): ChangeInput {
   const { state, pilePosition, fiveSlot, progress, progressPage } = before;
   const { movedAt, lastPromptedAt } = before;
   return {
     type: 'undoMove',
     entryId: before.id,
+    undoneChangeId,
     expectedState: after.state,
     previous: {
       state,
@@ -54,7 +56,7 @@ function createUndoMoveInput(
  * after it. Returns null for a change that has no Undo.
  */
 export function createUndoInput(
-  input: ChangeInput,
+  input: ChangeInput & { id?: string },
   before: WheelEntry,
   after: WheelEntry = before,
 ): ChangeInput | null {
@@ -68,17 +70,22 @@ export function createUndoInput(
     case 'stopReading':
     case 'moveToPile':
     case 'keepOnPile':
-      return createUndoMoveInput(before, after);
+      return createUndoMoveInput(before, after, input.id);
     case 'reorderPile':
       return input.direction === 'front'
-        ? createUndoMoveInput(before, after)
-        : { ...input, direction: OPPOSITE_DIRECTIONS[input.direction] };
+        ? createUndoMoveInput(before, after, input.id)
+        : {
+            type: 'reorderPile',
+            entryId,
+            direction: OPPOSITE_DIRECTIONS[input.direction],
+          };
     case 'setPrivacy':
       return {
         type: 'setPrivacy',
         entryId,
         isPrivate,
         previousFiveSlot: fiveSlot,
+        undoneChangeId: input.id,
       };
     case 'addToFive':
       return input.replacedEntryId

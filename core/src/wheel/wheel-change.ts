@@ -90,6 +90,7 @@ const stateChangeSchemas = [
   entryChangeSchema.extend({ type: z.literal('moveToPile') }),
   entryChangeSchema.extend({
     type: z.literal('undoMove'),
+    undoneChangeId: idSchema.optional(),
     /** The state that the move produced. */
     expectedState: fields.state,
     previous: entryFieldsSchema.pick({
@@ -155,6 +156,7 @@ const fieldChangeSchemas = [
   }),
   entryChangeSchema.extend({
     type: z.literal('setPrivacy'),
+    undoneChangeId: idSchema.optional(),
     isPrivate: fields.isPrivate,
     /** For an Undo: the slot that making the book private emptied. */
     previousFiveSlot: fields.fiveSlot.default(null),

@@ -59,9 +59,12 @@ export class WheelStore {
   }
 
   /** Resolves once the change is stored: to null, or to why it was refused. */
-  async submitChange(input: ChangeInput): Promise<Refusal | null> {
+  async submitChange(
+    input: ChangeInput,
+    changeId = this.options.createUuid(),
+  ): Promise<Refusal | null> {
     const { change, refusal: invalidReason } = parseChange(
-      addChangeMetadata(input, this.options.createUuid(), new Date()),
+      addChangeMetadata(input, changeId, new Date()),
     );
     if (!change) {
       return invalidReason;

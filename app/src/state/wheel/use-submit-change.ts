@@ -3,6 +3,7 @@ import { createUndoInput } from '@book-lovers/core/wheel/undo';
 import type { ChangeInput } from '@book-lovers/core/wheel/wheel-change';
 import type { WheelEntry } from '@book-lovers/core/wheel/wheel-entry';
 import { useMemo } from 'react';
+import { useDevices } from '../../devices/devices-context';
 import { useShowToast } from '../../ui/overlays/toast';
 import { useWheelContext } from './wheel-provider';
 
@@ -35,6 +36,7 @@ const MOVE_TYPES = new Set<ChangeInput['type']>([
 
 export function useSubmitChange(): SubmitChange {
   const { store, lastMove, confirmedEntryIds } = useWheelContext();
+  const { createUuid } = useDevices();
   const showToast = useShowToast();
 
   return useMemo(() => {
@@ -49,7 +51,8 @@ export function useSubmitChange(): SubmitChange {
         onRefusal = ({ message }): void => showToast({ message, key: entryId }),
       } = options;
       const entry = getEntry(entryId);
-      const refusal = await store.submitChange(input);
+      const id = createUuid();
+      const refusal = await store.submitChange(input, id);
       if (refusal) {
         onRefusal(refusal);
         return false;
@@ -59,7 +62,7 @@ export function useSubmitChange(): SubmitChange {
         lastMove.setState({ movedEntry: { entryId } });
       }
       const undoInput = entry
-        ? createUndoInput(input, entry, getEntry(entryId))
+        ? createUndoInput({ ...input, id }, entry, getEntry(entryId))
         : null;
       if (confirmation) {
         const action = undoInput
@@ -72,5 +75,5 @@ export function useSubmitChange(): SubmitChange {
       return true;
     };
     return submitChange;
-  }, [store, lastMove, confirmedEntryIds, showToast]);
+  }, [store, lastMove, confirmedEntryIds, createUuid, showToast]);
 }

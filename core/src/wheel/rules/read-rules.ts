@@ -1,3 +1,4 @@
+import { hasDayPrecision } from '../../dates/calendar-date';
 import {
   NO_EFFECT,
   refuseChange,
@@ -15,7 +16,7 @@ import {
   withSavedReads,
 } from '../reads';
 import type { ChangeOfType } from '../wheel-change';
-import type { WheelEntry } from '../wheel-entry';
+import type { Read, WheelEntry } from '../wheel-entry';
 import { toEndedState } from './state-rules';
 
 /** An edit of its history can move a book between the shelf and "Didn't finish". */
@@ -54,6 +55,21 @@ export function setDates(
   return saveHistory(withReads(entry, reads));
 }
 
+/** Two devices that record one read give it two ids, of which the server keeps the first. */
+function findStoredRead({ reads }: WheelEntry, read: Read): Read | undefined {
+  const isIdentifiable =
+    read.endedOn === null
+      ? read.outcome === null
+      : hasDayPrecision(read.endedOn);
+  return (
+    reads.find(({ id }) => id === read.id) ??
+    reads.find(
+      ({ outcome, endedOn }) =>
+        isIdentifiable && outcome === read.outcome && endedOn === read.endedOn,
+    )
+  );
+}
+
 /** Only a change of state opens or ends the current read; this sets just its start. */
 export function saveRead(
   entry: WheelEntry,
@@ -62,9 +78,11 @@ export function saveRead(
   if (hasFutureRead([read], localDate)) {
     return refuseChange('futureDate');
   }
-  const storedRead = entry.reads.find(({ id }) => id === read.id);
+  const storedRead = findStoredRead(entry, read);
   if (read.outcome !== null && storedRead?.outcome !== null) {
-    return saveHistory(withSavedReads(entry, [read]));
+    return saveHistory(
+      withSavedReads(entry, [{ ...read, id: storedRead?.id ?? read.id }]),
+    );
   }
   if (!storedRead) {
     return refuseChange('entryChanged');

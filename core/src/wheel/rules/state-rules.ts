@@ -85,7 +85,10 @@ export function markRead(
   if (hasFutureDate(change, change.localDate)) {
     return refuseChange('futureDate');
   }
-  if (entry.state === 'shelf' && entry.finishedOn !== null) {
+  if (
+    entry.state === 'shelf' &&
+    (entry.finishedOn !== null || endedOn === null)
+  ) {
     return NO_EFFECT;
   }
   const existingRead =

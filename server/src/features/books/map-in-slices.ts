@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const SLICE_DURATION_MS = 2;
+const SLICE_DURATION_MS = 0.25;
 
 /** Like `Array.prototype.map`, but yields to the event loop between time slices. */
 export async function mapInSlices<Item, Result>(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { getMaxLocalDate } from '@book-lovers/core/dates/calendar-date';
 import {
   applyChange,
@@ -33,7 +34,12 @@ import {
 } from './entry-books';
 import { recordEntryEvents } from './entry-events';
 import { findReplacements } from './read-delta';
-import { insertReceipts, listReceipts } from './receipts';
+import {
+  insertReceipts,
+  listReceipts,
+  wasIneffective,
+  type NewReceipt,
+} from './receipts';
 import {
   deleteRemovedRow,
   removeEntries,
@@ -48,7 +54,7 @@ import {
 import { loadWorkingSet } from './working-set';
 import { clearRedirect, deleteEntries, writeEntries } from './write-entries';
 
-type Outcome = Omit<Receipt, 'changeId'>;
+type Outcome = Omit<NewReceipt, 'changeId'>;
 
 /** After these, undoing an import still removes the entry that it added. */
 const PASSIVE_CHANGE_TYPES = new Set<WheelChange['type']>([
@@ -139,14 +145,36 @@ async function storeResult(
   }
 }
 
+function hasEffect(
+  entries: EntriesById,
+  { savedEntries, removedEntryIds }: ChangeResult,
+): boolean {
+  return (
+    removedEntryIds.length > 0 ||
+    savedEntries.some(
+      (entry) => !isDeepStrictEqual(entry, entries.get(entry.id)),
+    )
+  );
+}
+
 async function commitChange(
   write: WheelWrite,
   input: unknown,
+  newReceipts: NewReceipt[] = [],
   applyRule = applyChange,
 ): Promise<Outcome> {
   const parsed = parseChange(input);
   if (!parsed.change) {
-    return { refusal: parsed.refusal.code };
+    return { refusal: parsed.refusal.code, hadEffect: false };
+  }
+  // Another device had already made the undone change, and did not undo it.
+  const undoneChangeId =
+    'undoneChangeId' in parsed.change && parsed.change.undoneChangeId;
+  if (
+    undoneChangeId &&
+    (await wasIneffective(write, undoneChangeId, newReceipts))
+  ) {
+    return { refusal: 'entryChanged', hadEffect: false };
   }
   const change = await resolveChangeIds(
     write,
@@ -164,10 +192,14 @@ async function commitChange(
     measureGrowth(entries, result),
   );
   if (capacityRefusal) {
-    return { refusal: capacityRefusal };
+    return { refusal: capacityRefusal, hadEffect: false };
   }
   await storeResult(write, change, entries, result);
-  return { refusal: result.refusal, duplicateEntryId: result.duplicateEntryId };
+  return {
+    refusal: result.refusal,
+    duplicateEntryId: result.duplicateEntryId,
+    hadEffect: hasEffect(entries, result),
+  };
 }
 
 /** Commits each change at most once ever, and returns a receipt for each. */
@@ -187,17 +219,24 @@ export async function commitChanges(
 
   const { transaction, memberId, now } = scope;
   const write = await beginWheelWrite(transaction, memberId, now);
-  const newReceipts: Receipt[] = [];
+  const newReceipts: NewReceipt[] = [];
   for (const [changeId, input] of newInputs) {
-    const outcome = await commitChange(write, input, (entries, change) =>
-      tryApplyChange(entries, change, (err) =>
-        logger.error({ err }, 'Wheel change refused'),
-      ),
+    const outcome = await commitChange(
+      write,
+      input,
+      newReceipts,
+      (entries, change) =>
+        tryApplyChange(entries, change, (err) =>
+          logger.error({ err }, 'Wheel change refused'),
+        ),
     );
     newReceipts.push({ changeId, ...outcome });
   }
   await insertReceipts(write, newReceipts);
-  return [...storedReceipts, ...newReceipts];
+  return [
+    ...storedReceipts,
+    ...newReceipts.map(({ hadEffect: _hadEffect, ...receipt }) => receipt),
+  ];
 }
 
 /** Makes a change on a member's behalf, inside the caller's transaction. Locks their row. */

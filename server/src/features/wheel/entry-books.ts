@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import type { Book } from '@book-lovers/core/books/book';
 import { hasSameIdentity } from '@book-lovers/core/books/book-wording';
 import {
   createWorkSignature,
@@ -19,12 +20,15 @@ import type {
   EntriesById,
   WheelEntry,
 } from '@book-lovers/core/wheel/wheel-entry';
+import { sql } from 'kysely';
 import { isBookPublic } from '../books/book-columns';
+import { recordDuplicatePair } from '../books/duplicate-pairs';
 import {
   findBookId,
   resolveBooks,
   type ResolvableReference,
 } from '../books/resolve-books';
+import { getBookId } from './entry-rows';
 import { findRemovedRow } from './removed-entries';
 import type { WheelScope } from './wheel-write';
 
@@ -105,6 +109,75 @@ export async function resolveAddedBook(
   return { ...change, book: { ...change.book, id } };
 }
 
+/** Whether the member has written in a member-made book's room, or is in one of its groups. */
+async function hasJoinedDiscussion(
+  { transaction, memberId }: WheelScope,
+  bookId: string,
+): Promise<boolean> {
+  const { rows } = await sql`
+    select from room join book on book.id = room.book_id
+    where book.id = ${bookId} and book.source = 'manual' and (
+      exists (
+        select from room_message
+        where room_id = room.id and member_id = ${memberId}
+      ) or exists (
+        select from group_member
+        where group_id = room.id and member_id = ${memberId}
+      )
+    )
+    limit 1
+  `.execute(transaction);
+  return rows.length > 0;
+}
+
+/** A correction that names no other book does not take the member out of a discussion. */
+async function findCorrectedBookId(
+  scope: WheelScope,
+  before: WheelEntry,
+  facts: ResolvableReference & Book,
+): Promise<string> {
+  const bookId = getBookId(before);
+  if (
+    isSameWork(createWorkSignature(before.book), createWorkSignature(facts))
+  ) {
+    return resolveWithFallback(scope, before.id, facts, bookId);
+  }
+  // An ISBN that the member left unchanged would lead back to the previous work.
+  const newFacts =
+    facts.isbn13 === before.book.isbn13 ? { ...facts, isbn13: null } : facts;
+  const owner = { memberId: scope.memberId, ignoredEntryId: before.id };
+  const matchedId = await findBookId(scope.transaction, newFacts, owner);
+  if (matchedId) {
+    return matchedId;
+  }
+  return (await hasJoinedDiscussion(scope, bookId))
+    ? bookId
+    : resolveBook(scope, before.id, facts);
+}
+
+/**
+ * While the entry was hidden, others may have made a public book of the same
+ * work. If joining it would abandon a discussion, an admin merges the two instead.
+ */
+async function findRevealedBookId(
+  scope: WheelScope,
+  before: WheelEntry,
+  reference: ResolvableReference,
+): Promise<string> {
+  const bookId = getBookId(before);
+  const publicBookId = await resolveWithFallback(
+    scope,
+    before.id,
+    reference,
+    bookId,
+  );
+  if (publicBookId !== bookId && (await hasJoinedDiscussion(scope, bookId))) {
+    await recordDuplicatePair(scope.transaction, bookId, publicBookId);
+    return bookId;
+  }
+  return publicBookId;
+}
+
 async function findEditedBookId(
   scope: WheelScope,
   change: EntryEdit,
@@ -120,17 +193,14 @@ async function findEditedBookId(
     return before.book.id;
   }
   if (!hasSameIdentity(before.book, after.book)) {
-    const facts = { ...reference, id: null, workKey: null };
-    return isSameWork(
-      createWorkSignature(before.book),
-      createWorkSignature(facts),
-    )
-      ? resolveWithFallback(scope, after.id, facts, before.book.id)
-      : resolveBook(scope, after.id, facts);
+    return findCorrectedBookId(scope, before, {
+      ...reference,
+      id: null,
+      workKey: null,
+    });
   }
-  // While the entry was hidden, others may have made a public book of the same work.
   return isEntryVisible(after) && !isEntryVisible(before)
-    ? resolveWithFallback(scope, after.id, reference, before.book.id)
+    ? findRevealedBookId(scope, before, reference)
     : before.book.id;
 }
 

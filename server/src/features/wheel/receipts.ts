@@ -21,15 +21,37 @@ export async function listReceipts(
   }));
 }
 
+export interface NewReceipt extends Receipt {
+  hadEffect: boolean;
+}
+
+/** Whether the change was committed, earlier or in `newReceipts`, and changed nothing. */
+export async function wasIneffective(
+  { transaction, memberId }: WheelScope,
+  changeId: string,
+  newReceipts: NewReceipt[],
+): Promise<boolean> {
+  const receipt =
+    newReceipts.find((other) => other.changeId === changeId) ??
+    (await transaction
+      .selectFrom('wheel_receipt')
+      .select('had_effect as hadEffect')
+      .where('member_id', '=', memberId)
+      .where('change_id', '=', changeId)
+      .executeTakeFirst());
+  return receipt?.hadEffect === false;
+}
+
 export async function insertReceipts(
   { transaction, memberId }: WheelScope,
-  receipts: Receipt[],
+  receipts: NewReceipt[],
 ): Promise<void> {
-  const rows = receipts.map(({ changeId, refusal, duplicateEntryId }) => ({
+  const rows = receipts.map((receipt) => ({
     member_id: memberId,
-    change_id: changeId,
-    refusal,
-    duplicate_entry_id: duplicateEntryId ?? null,
+    change_id: receipt.changeId,
+    refusal: receipt.refusal,
+    duplicate_entry_id: receipt.duplicateEntryId ?? null,
+    had_effect: receipt.hadEffect,
   }));
   await transaction.insertInto('wheel_receipt').values(rows).execute();
 }

@@ -72,7 +72,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on removed_entry (book_id);
     create index on removed_entry (removed_at);
 
-    alter table wheel_receipt add duplicate_entry_id uuid;
+    alter table wheel_receipt
+      add duplicate_entry_id uuid,
+      add had_effect boolean not null default true;
     update wheel_receipt set refusal = case refusal
       when 'Already on your wheel' then 'alreadyOnWheel'
       when 'This book is no longer on your wheel.' then 'entryMissing'

@@ -84,25 +84,33 @@ async function createTables(database: Kysely<unknown>): Promise<void> {
   `.execute(database);
 }
 
-/** A sole holder wrote the book's wording. With several, a remark may be anyone's. */
+/**
+ * A sole holder wrote the book's wording. With several, a remark may be anyone's,
+ * and the year and ISBN are kept unless a private entry may have supplied them.
+ */
 async function copyWording(
   database: Kysely<unknown>,
   books: MemberMadeBook[],
 ): Promise<void> {
   const rows = books.map(({ id, title, authors }) => {
-    const shared = splitTitle(toPublicTitle(title));
+    const own = splitTitle(title);
+    const shared = own.series
+      ? { ...own, title: toPublicTitle(own.title) }
+      : splitTitle(toPublicTitle(title));
     const tokens = listSearchTokens({ ...shared, authors });
-    return { id, own: splitTitle(title), shared, tokens };
+    return { id, own, shared, tokens };
   });
   await sql`
     with input as (
-      select id, shared, tokens, is_sole, book.authors, book.year,
+      select id, shared, tokens, keeps_facts, book.authors, book.year,
         case when is_sole then own else shared end as copied
       from json_to_recordset(${JSON.stringify(rows)})
         as input (id uuid, own json, shared json, tokens text[])
       join book using (id)
       cross join lateral (
-        select count(*) = 1 as is_sole from wheel_entry where book_id = book.id
+        select count(*) = 1 as is_sole,
+          count(*) = 1 or not bool_or(is_private) as keeps_facts
+        from wheel_entry where book_id = book.id
       ) as holders
     ), updated_entries as (
       update wheel_entry set
@@ -110,7 +118,7 @@ async function copyWording(
         series = copied ->> 'series',
         series_number = (copied ->> 'seriesNumber')::real,
         authors = input.authors,
-        year = case when is_sole then input.year end
+        year = case when keeps_facts then input.year end
       from input
       where book_id = input.id
     )
@@ -118,8 +126,8 @@ async function copyWording(
       title = shared ->> 'title',
       series = shared ->> 'series',
       series_number = (shared ->> 'seriesNumber')::real,
-      year = case when is_sole then book.year end,
-      isbn13 = case when is_sole then book.isbn13 end,
+      year = case when keeps_facts then book.year end,
+      isbn13 = case when keeps_facts then book.isbn13 end,
       search_vector = case
         when (select true from visible_entry where book_id = book.id limit 1)
         then array_to_tsvector(tokens) else '' end
@@ -155,6 +163,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         where other.book_id = wheel_entry.book_id
           and other.member_id <> wheel_entry.member_id
       );
+    update wheel_entry set isbn13 = book.isbn13
+    from book
+    join book_isbn on (book_isbn.book_id, book_isbn.isbn13) = (book.id, book.isbn13)
+    where book.id = wheel_entry.book_id and book.source = 'manual';
     delete from book_isbn where not is_verified;
     alter table book_isbn drop is_verified;
 

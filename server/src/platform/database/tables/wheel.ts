@@ -99,6 +99,7 @@ interface WheelReceiptTable {
   change_id: string;
   refusal: RefusalCode | null;
   duplicate_entry_id: string | null;
+  had_effect: Generated<boolean>;
   /** When the client reported that it will not send the change again. */
   acknowledged_at: Date | null;
 }
