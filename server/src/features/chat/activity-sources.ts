@@ -1,7 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import { bookRoomMemberships, groupMemberships } from '../access/room-access';
 import { isVisibleTo } from '../access/visibility';
-import { isBookPublic } from '../books/book-columns';
+
+export { selectGroupInvitations } from '../access/group-invitations';
 
 interface ReplyRow {
   message_id: string;
@@ -10,14 +11,6 @@ interface ReplyRow {
   book_id: string;
   /** Null in a book's own room. */
   group_id: string | null;
-  created_at: Date;
-}
-
-interface InvitationRow {
-  group_id: string;
-  /** Who invited. */
-  member_id: string;
-  book_id: string;
   created_at: Date;
 }
 
@@ -39,22 +32,5 @@ export function selectRepliesTo(viewerId: string): RawBuilder<ReplyRow> {
       and ${isVisibleTo(viewerId, sql.ref('reply.member_id'))}
       and (${hasAccess(bookRoomMemberships)} or ${hasAccess(groupMemberships)})
       and room_id not in (select room_id from room_mute where member_id = ${viewerId})
-  )`;
-}
-
-/** The invitations that await a member's answer, while they may see the inviter and the book. */
-export function selectGroupInvitations(
-  viewerId: string,
-): RawBuilder<InvitationRow> {
-  return sql`(
-    select group_id, invited_by as member_id, book_id, invited_at as created_at
-    from group_member
-    join room on room.id = group_id
-    join book on book.id = room.book_id
-    where member_id = ${viewerId}
-      and status = 'invited'
-      and invited_by is not null
-      and ${isBookPublic}
-      and ${isVisibleTo(viewerId, sql.ref('group_member.invited_by'))}
   )`;
 }

@@ -6,7 +6,7 @@ import { toFoldedPreview } from '@book-lovers/core/chat/spoilers';
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
-import { limitToPage, toListPage, type ListPage } from '../list-page';
+import { limitToPage, toListPage, type ListPage } from '../messages/list-page';
 import { messageJson } from '../messages/message-query';
 import { unreadDirectMessages } from '../messages/unread-messages';
 

@@ -16,7 +16,7 @@ import {
 } from '../../access/room-access';
 import { isVisibleTo } from '../../access/visibility';
 import { bookJson, isBookPublic, ownBookJson } from '../../books/book-columns';
-import { selectGroupInvitations } from '../activity-sources';
+import { selectGroupInvitations } from '../../access/group-invitations';
 import {
   selectActiveMemberships,
   selectActivityJson,

@@ -20,5 +20,5 @@ export function queueSend<Result>(
     queue.once('idle', () => queuesByStreamKey.delete(streamKey));
     queuesByStreamKey.set(streamKey, queue);
   }
-  return queue.add(send);
+  return queue.add(send, { throwOnTimeout: true });
 }

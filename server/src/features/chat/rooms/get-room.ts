@@ -13,7 +13,7 @@ import {
 import { isVisibleTo } from '../../access/visibility';
 import { ownBookJson } from '../../books/book-columns';
 import { resolveBookId } from '../../books/redirects';
-import { limitToPage, toListPage, type ListPage } from '../list-page';
+import { limitToPage, toListPage, type ListPage } from '../messages/list-page';
 import { isMutedBy } from './room-activity';
 
 const MAX_LISTED_MEMBER_COUNT = 20;

@@ -6,7 +6,7 @@ import {
   type AccessLevel,
 } from '../../access/room-access';
 import { ownBookJson } from '../../books/book-columns';
-import { limitToPage, toListPage, type ListPage } from '../list-page';
+import { limitToPage, toListPage, type ListPage } from '../messages/list-page';
 import {
   isMutedBy,
   selectActiveMemberships,

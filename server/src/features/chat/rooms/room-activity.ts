@@ -10,7 +10,7 @@ import {
   getChannelViewer,
   groupMemberships,
 } from '../../access/room-access';
-import { selectGroupInvitations } from '../activity-sources';
+import { selectGroupInvitations } from '../../access/group-invitations';
 import { messageJson } from '../messages/message-query';
 import { createBookRoom } from '../messages/stream';
 import { selectVisibleRoomMessages } from '../messages/unread-messages';
