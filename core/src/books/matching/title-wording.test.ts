@@ -19,6 +19,7 @@ describe('splitTitle', () => {
     'Akira (Volume 2)',
     'Seven Dead (British Library Crime Classics)',
     'Diaries (London, 1931)',
+    'Tides (lent by Sarah, 12)',
     '(Gulls, #3)',
   ])('leaves %s whole', (title) => {
     expect(splitTitle(title)).toEqual({
@@ -46,6 +47,8 @@ describe('toPublicTitle', () => {
     ['After the Split (from Ann): A Guide', 'After the Split: A Guide'],
     ['After the Split (Volume Two) (ward 7)', 'After the Split (Volume Two)'],
     ['After the Split (2, from Ann)', 'After the Split'],
+    ['After the Split (from Dave (my sponsor) in May)', 'After the Split'],
+    ['After the Split (from my lawyer', 'After the Split'],
     ['離婚のあと（弁護士から）', '離婚のあと'],
   ])('removes the remark from %s', (title, expected) => {
     expect(toPublicTitle(title)).toBe(expected);
@@ -57,6 +60,7 @@ describe('toPublicTitle', () => {
     'The (Former) Teaser, Vol. 1',
     '(Un)arranged Marriage',
     '[untitled]',
+    'Diaries (1915-1919)',
   ])('keeps %s', (title) => {
     expect(toPublicTitle(title)).toBe(title);
   });
