@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { sendChanges } from '../../dev/wheel-client';
+import { upsertIsbns } from '../../server/src/features/books/book-rows';
 import { suspendMember } from '../../server/src/features/moderation/suspensions';
 import {
   createImportRequest,
@@ -78,4 +79,40 @@ test("an import's review, note, tags and hidden rating do not reach another memb
 
   expect(wheelJson).toContain('Tides');
   expect(wheelJson).not.toMatch(/Secret|:4\.25/);
+});
+
+function importBook(member, book) {
+  return member.api.imports.importBooks.mutate(
+    createImportRequest([book.title], { book }),
+  );
+}
+
+test('an import does not publish a private book whose title was corrected', async () => {
+  const member = await server.createMember();
+  const book = {
+    title: 'Leavng Home',
+    authors: ['Ann Other'],
+    isbn13: '9791000000022',
+  };
+  const { entryId } = await addBook(member, book, 'shelf', { isPrivate: true });
+  await sendChanges(member, [
+    { type: 'editBook', entryId, book: { ...book, title: 'Leaving Home' } },
+  ]);
+
+  expect(await importBook(member, book)).toMatchObject({ addedCount: 0 });
+});
+
+test("an import does not publish a private book through a catalogue's later ISBN", async () => {
+  const member = await server.createMember();
+  const book = { title: 'After the Affair', authors: ['Ann Other'] };
+  const isbn13 = '9791000000039';
+  await addBook(member, book, 'shelf', { isPrivate: true });
+  const { bookId } = await addBook(await server.createMember(), book);
+  await server.context.database
+    .transaction()
+    .execute((transaction) => upsertIsbns(transaction, [{ isbn13, bookId }]));
+
+  expect(await importBook(member, { ...book, isbn13 })).toMatchObject({
+    addedCount: 0,
+  });
 });

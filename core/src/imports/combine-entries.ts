@@ -64,6 +64,20 @@ export function mergeImportedEntries(
   );
 }
 
+/** Leaves out a last read that may be the one which the member has yet to end here. */
+function listEarlierReads(entry: WheelEntry, imported: WheelEntry): Read[] {
+  const hasEnded = ({ state }: WheelEntry): boolean =>
+    state === 'shelf' || state === 'stopped';
+  if (hasEnded(entry) || !hasEnded(imported)) {
+    return imported.reads;
+  }
+  const openedOn =
+    (entry.state === 'reading' ? entry.startedOn : null) ?? entry.addedAt;
+  const endedOn = imported.reads[imported.reads.length - 1]?.endedOn;
+  const isEarlier = endedOn && endedOn < openedOn.slice(0, endedOn.length);
+  return isEarlier ? imported.reads : imported.reads.slice(0, -1);
+}
+
 /** Adds what `entry` lacks from `imported`. Nothing is overwritten, and no text is shown. */
 export function fillInEntry(
   entry: WheelEntry,
@@ -74,6 +88,8 @@ export function fillInEntry(
       ...entry,
       book: {
         ...entry.book,
+        year: entry.book.year ?? imported.book.year,
+        isbn13: entry.book.isbn13 ?? imported.book.isbn13,
         pageCount: entry.book.pageCount ?? imported.book.pageCount,
       },
       rating: entry.rating ?? imported.rating,
@@ -84,7 +100,10 @@ export function fillInEntry(
       fiveSlot:
         entry.fiveSlot ?? (canFillFiveSlot(entry) ? imported.fiveSlot : null),
     },
-    combineReads(entry.reads, imported.reads).slice(0, MAX_READ_COUNT),
+    combineReads(entry.reads, listEarlierReads(entry, imported)).slice(
+      0,
+      MAX_READ_COUNT,
+    ),
   );
   if (entry.note === null && imported.note !== null) {
     filled.note = imported.note;

@@ -12,7 +12,14 @@ import {
 
 const server = await startSharedServer();
 
+const BOOK = {
+  title: 'Tides',
+  authors: ['Test Author'],
+  year: 1999,
+  isbn13: '9791000000015',
+};
 const DETAILS = {
+  book: BOOK,
   state: 'shelf',
   rating: 4,
   review: 'Theirs',
@@ -68,6 +75,31 @@ describe('a book that is already on the wheel', () => {
       { endedOn: '2024-03' },
     ]);
   });
+
+  test('gains the year and the ISBN that it lacks', async () => {
+    const { member } = await createOwner();
+
+    await importBook(member, DETAILS);
+
+    expect((await fetchWheel(member)).shelf).toMatchObject([{ book: BOOK }]);
+  });
+
+  test.each([
+    ['2024-03-09', [null]],
+    [null, [null]],
+    ['2020-01-09', ['finished', null]],
+  ])(
+    'in reading since March 2024, with a row finished on %s, has the outcomes %j',
+    async (finishedOn, expected) => {
+      const member = await server.createMember();
+      await addBook(member, 'Tides', 'reading', { startedOn: '2024-03-01' });
+
+      await importBook(member, { state: 'shelf', finishedOn });
+
+      const [{ reads }] = (await fetchWheel(member)).reading;
+      expect(reads.map((read) => read.outcome)).toEqual(expected);
+    },
+  );
 
   test('is unchanged if the member declines', async () => {
     const { member } = await createOwner();
@@ -133,6 +165,21 @@ describe('undo', () => {
     const { importId } = await importBook(member, DETAILS);
 
     await member.api.imports.undoImport.mutate({ importId });
+
+    expect(await fetchWheel(member)).toEqual(wheel);
+  });
+
+  test('of two imports of one file takes back what the first filled in', async () => {
+    const { member } = await createOwner();
+    const wheel = await fetchWheel(member);
+    const results = [
+      await importBook(member, DETAILS),
+      await importBook(member, DETAILS),
+    ];
+
+    for (const { importId } of results) {
+      await member.api.imports.undoImport.mutate({ importId });
+    }
 
     expect(await fetchWheel(member)).toEqual(wheel);
   });

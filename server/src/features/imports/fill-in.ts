@@ -11,11 +11,16 @@ import { measureEntries, reserveWheelCapacity } from '../wheel/wheel-capacity';
 import { createRefusalError, type WheelWrite } from '../wheel/wheel-write';
 import { writeEntries } from '../wheel/write-entries';
 
+type FlatEntry = WheelEntry &
+  Pick<WheelEntry['book'], 'year' | 'isbn13' | 'pageCount'>;
+
 /** The fields that are filled in, and undone, together. */
-const FIELD_GROUPS: (keyof WheelEntry | 'pageCount')[][] = [
+const FIELD_GROUPS: (keyof FlatEntry)[][] = [
   ['rating'],
   ['tags'],
   ['fiveSlot'],
+  ['year'],
+  ['isbn13'],
   ['pageCount'],
   ['note', 'isNoteShared'],
   ['review', 'isReviewShared', 'isReviewSpoiler'],
@@ -31,9 +36,9 @@ export interface EntryUpdate {
 }
 
 function readField(entry: WheelEntry, field: string): unknown {
-  return field === 'pageCount'
-    ? entry.book.pageCount
-    : entry[field as keyof WheelEntry];
+  return field in entry
+    ? entry[field as keyof WheelEntry]
+    : entry.book[field as keyof WheelEntry['book']];
 }
 
 function serializeFields(entry: WheelEntry, fields: string[]): string {
@@ -109,26 +114,36 @@ export async function saveEntryUpdates(
   await writeUpdates(write, updates);
 }
 
-function revertEntry(entry: WheelEntry, fills: ImportFill[]): WheelEntry {
-  const reverted = { ...entry, pageCount: entry.book.pageCount };
-  for (const fill of fills) {
-    if (hashFields(entry, Object.keys(fill.previous)) === fill.hash) {
-      Object.assign(reverted, fill.previous);
-    }
-  }
-  const { pageCount, ...fields } = reconcileReads(reverted, reverted.reads);
-  return {
-    ...fields,
-    book: { ...entry.book, pageCount },
-    fiveSlot: canFillFiveSlot(fields) ? fields.fiveSlot : null,
-  };
+function restoreFields(
+  entry: WheelEntry,
+  previous: Partial<FlatEntry>,
+): WheelEntry {
+  const { book } = entry;
+  const {
+    year = book.year,
+    isbn13 = book.isbn13,
+    pageCount = book.pageCount,
+    ...fields
+  } = previous;
+  return { ...entry, ...fields, book: { ...book, year, isbn13, pageCount } };
 }
 
-/** Reverts each of `fills` that the member has not edited since, except on `keptBookIds`. */
+/** `fills` are newest first, since one may have been made on top of another. */
+function revertEntry(entry: WheelEntry, fills: ImportFill[]): WheelEntry {
+  let reverted = entry;
+  for (const fill of fills) {
+    if (hashFields(reverted, Object.keys(fill.previous)) === fill.hash) {
+      reverted = restoreFields(reverted, fill.previous);
+    }
+  }
+  const fields = reconcileReads(reverted, reverted.reads);
+  return canFillFiveSlot(fields) ? fields : { ...fields, fiveSlot: null };
+}
+
+/** Reverts each of `fills` that the member has not edited since. */
 export async function revertFills(
   write: WheelWrite,
   fills: ImportFill[],
-  keptBookIds: Pick<Set<string | null>, 'has'>,
 ): Promise<void> {
   const fillsByEntryId = new Map<string, ImportFill[]>();
   for (const fill of fills) {
@@ -140,12 +155,9 @@ export async function revertFills(
     write.memberId,
     sql`wheel_entry.id = any(${[...fillsByEntryId.keys()]})`,
   );
-  const updates = await mapInSlices(
-    entries.filter((entry) => !keptBookIds.has(entry.book.id)),
-    (before) => ({
-      before,
-      after: revertEntry(before, fillsByEntryId.get(before.id) ?? []),
-    }),
-  );
+  const updates = await mapInSlices(entries, (before) => ({
+    before,
+    after: revertEntry(before, fillsByEntryId.get(before.id) ?? []),
+  }));
   await writeUpdates(write, updates);
 }

@@ -7,7 +7,10 @@ import { sql, type Selectable } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
 import { matchAny } from '../../platform/database/expressions';
-import type { ImportJobTable } from '../../platform/database/tables/imports';
+import type {
+  ImportFill,
+  ImportJobTable,
+} from '../../platform/database/tables/imports';
 import {
   beginWheelWrite,
   type WheelScope,
@@ -22,6 +25,12 @@ type UndoableJob = Pick<
   Selectable<ImportJobTable>,
   'id' | 'fills' | 'removed_count' | 'created_at'
 >;
+
+interface ImportChanges {
+  /** The entries that the import added, and that are unchanged since. */
+  entryIds: string[];
+  fills: ImportFill[];
+}
 
 /** Lists the member's latest imports that added or filled in a book, newest first. */
 export async function listImports(
@@ -80,18 +89,22 @@ async function findLaterImportIds(
   return new Map(rows.map((row) => [row.book_id, row.id]));
 }
 
-/** Gives entries to `importId`, whose own undo will then remove them. */
-async function transferEntries(
+/** Gives entries and fills to `importId`, whose own undo will then remove them. */
+async function transferChanges(
   { transaction, memberId }: WheelScope,
-  entryIds: string[],
+  { entryIds, fills }: ImportChanges,
   importId: string,
 ): Promise<void> {
+  const filledCount = new Set(fills.map((fill) => fill.entryId)).size;
   await sql`
     with transferred as (
       update wheel_entry set import_job_id = ${importId}
       where member_id = ${memberId} and id = any(${entryIds})
     )
-    update import_job set inherited_count = inherited_count + ${entryIds.length}
+    update import_job set
+      inherited_count = inherited_count + ${entryIds.length},
+      filled_count = filled_count + ${filledCount},
+      fills = fills || ${JSON.stringify(fills)}::jsonb
     where member_id = ${memberId} and id = ${importId}
   `.execute(transaction);
 }
@@ -106,34 +119,42 @@ async function undoJob(
   }
   const { transaction, memberId } = write;
   const laterImportIds = await findLaterImportIds(write, job);
-  // A change to an entry clears its `import_job_id`.
   const rows = await transaction
     .selectFrom('wheel_entry')
-    .select(['id', 'book_id'])
+    .select(['id', 'book_id', 'import_job_id'])
     .where('member_id', '=', memberId)
-    .where('import_job_id', '=', job.id)
     .execute();
-  const listEntryIds = (laterImportId?: string): string[] =>
-    rows
-      .filter((row) => laterImportIds.get(row.book_id) === laterImportId)
-      .map((row) => row.id);
+  const laterImportIdsByEntryId = new Map(
+    rows.map((row) => [row.id, laterImportIds.get(row.book_id)]),
+  );
+  // A change to an entry clears its `import_job_id`.
+  const addedEntryIds = rows
+    .filter((row) => row.import_job_id === job.id)
+    .map((row) => row.id);
 
-  for (const laterImportId of new Set(
-    rows.flatMap((row) => laterImportIds.get(row.book_id) ?? []),
-  )) {
-    await transferEntries(write, listEntryIds(laterImportId), laterImportId);
+  function listChanges(laterImportId: string | undefined): ImportChanges {
+    const isListed = (entryId: string): boolean =>
+      laterImportIdsByEntryId.get(entryId) === laterImportId;
+    return {
+      entryIds: addedEntryIds.filter(isListed),
+      fills: job.fills.filter((fill) => isListed(fill.entryId)),
+    };
   }
-  const removedEntryIds = listEntryIds(undefined);
-  const removedCount = removedEntryIds.length;
-  await deleteEntries(write, removedEntryIds);
-  await revertFills(write, job.fills, laterImportIds);
+
+  for (const laterImportId of new Set(laterImportIds.values())) {
+    await transferChanges(write, listChanges(laterImportId), laterImportId);
+  }
+  const { entryIds, fills } = listChanges(undefined);
+  const removedCount = entryIds.length;
+  await deleteEntries(write, entryIds);
+  await revertFills(write, fills);
   await transaction
     .updateTable('import_job')
     .set({ status, removed_count: removedCount, fills: '[]' })
     .where('member_id', '=', memberId)
     .where('id', '=', job.id)
     .execute();
-  return { removedCount, keptCount: rows.length - removedCount };
+  return { removedCount, keptCount: addedEntryIds.length - removedCount };
 }
 
 /** Undoes the earlier attempts at an import that arrived, and unlists them. */

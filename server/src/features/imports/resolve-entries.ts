@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { BookReference } from '@book-lovers/core/books/book';
 import { toBook } from '@book-lovers/core/books/book-wording';
-import { toExactKey } from '@book-lovers/core/books/matching/work-signature';
+import { WorkMatcher } from '@book-lovers/core/books/matching/work-matcher';
+import {
+  createWorkSignature,
+  toExactKey,
+} from '@book-lovers/core/books/matching/work-signature';
 import type { ImportEntry } from '@book-lovers/core/imports/import-protocol';
 import { createEntryFields } from '@book-lovers/core/wheel/create-entry';
 import { isEntryVisible } from '@book-lovers/core/wheel/entry-policy';
@@ -67,22 +71,78 @@ async function loadPinnedBookFinder(
       : (ownIdsByKey.get(toExactKey(book)) ?? null);
 }
 
+/**
+ * Returns a function that gives a row the id of the member's private book, even
+ * after a corrected title or a new catalogue match. Otherwise the row would
+ * publish a second copy. Any other row keeps its own id.
+ */
+async function loadPrivateBookFinder({
+  transaction,
+  memberId,
+}: WheelScope): Promise<(book: BookReference) => BookReference['id']> {
+  // A public entry that shares its ISBN with a private one must keep its own row.
+  const entries = await listWheelEntries(
+    transaction,
+    memberId,
+    sql`(is_private or wheel_entry.isbn13 in (
+      select isbn13 from wheel_entry where member_id = ${memberId} and is_private
+    ))`,
+  );
+  if (entries.length === 0) {
+    return (book) => book.id;
+  }
+  const matcher = new WorkMatcher<string | null>();
+  await mapInSlices(entries, ({ book, isPrivate, isBookPinned }) => {
+    const signature = createWorkSignature(book);
+    if (!isBookPinned) {
+      matcher.addTitle(signature, book.id);
+    }
+    if (isPrivate && book.isbn13) {
+      matcher.addIsbn(book.isbn13, {
+        signature,
+        value: book.id,
+        isVerified: true,
+      });
+    }
+  });
+  const ownRows = await transaction
+    .selectFrom('wheel_entry')
+    .select('book_id')
+    .where('member_id', '=', memberId)
+    .execute();
+  ownRows.forEach((row) => matcher.addId(row.book_id, row.book_id));
+
+  return (book) => {
+    const { id, isbn13 } = book;
+    const signature = createWorkSignature(book);
+    return (
+      matcher.find({ signature, id }) ??
+      matcher.findByTrustedIdentifier({ signature, isbn13 }) ??
+      id
+    );
+  };
+}
+
 async function resolveBookIds(
   scope: WheelScope,
   entries: ImportEntry[],
 ): Promise<string[]> {
   const findPinnedBookId = await loadPinnedBookFinder(scope, entries);
-  const references = entries.map((entry): ResolvableReference => {
-    const id = entry.isBookPinned
-      ? findPinnedBookId(entry.book)
-      : entry.book.id;
-    return Object.assign({}, entry.book, {
-      id,
-      isSeparate:
-        entry.isSeparate === true || (entry.isBookPinned && id === null),
-      isPrivate: !isEntryVisible(entry),
-    });
-  });
+  const findPrivateBookId = await loadPrivateBookFinder(scope);
+  const references = await mapInSlices(
+    entries,
+    (entry): ResolvableReference => {
+      const id = entry.isBookPinned
+        ? findPinnedBookId(entry.book)
+        : findPrivateBookId(entry.book);
+      return Object.assign({}, entry.book, {
+        id,
+        isSeparate:
+          entry.isSeparate === true || (entry.isBookPinned && id === null),
+        isPrivate: !isEntryVisible(entry),
+      });
+    },
+  );
   return resolveBooks(scope.transaction, references, scope.memberId);
 }
 
