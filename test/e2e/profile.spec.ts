@@ -203,7 +203,7 @@ test('a notice shows while the server answers 502, and goes by itself', async ({
     route.fulfill({ status: 502, body: 'Bad Gateway' }),
   );
   await openAsMember(page, await server.createMember('Ada'), '/profile');
-  const notice = page.getByText('Our server is having trouble');
+  const notice = page.getByText('Our server is having trouble').first();
   await expect(notice).toBeVisible();
 
   await page.unrouteAll();

@@ -8,13 +8,16 @@ import { createStylesHook, SPACING } from '../ui/theme';
 const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
   link: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '50%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -21,6 +21,7 @@ export type ApiErrorKind =
 
 const MESSAGES: Partial<Record<ApiErrorKind, string>> = {
   offline: "You're offline. Try again when you're back online.",
+  unavailable: 'Our server is having trouble. Please try again in a moment.',
   storage: "That couldn't be saved on this device. Is its storage full?",
   bug: 'Something went wrong in the app. If it happens again, please send us feedback.',
 };

@@ -4,6 +4,9 @@ import { Text } from './text';
 import { createStylesHook, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme';
 import { Touchable } from './touchable';
 
+/** The segments share one row, where larger text would break inside a word. */
+const MAX_LABEL_SCALE = 1.4;
+
 const useStyles = createStylesHook((colors) => ({
   track: {
     flexDirection: 'row',
@@ -52,6 +55,7 @@ export function SegmentedControl<Value extends string | number>({
             <Text
               variant="label"
               align="center"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               color={isSelected ? 'text' : 'textMuted'}
             >
               {option.label}

@@ -3,7 +3,10 @@ import type {
   HiddenTextKind,
   LineKind,
 } from '@book-lovers/core/activity/activity-line';
-import { MIN_LOVED_RATING } from '@book-lovers/core/discovery/ratings';
+import {
+  MAX_DISLIKED_RATING,
+  MIN_LOVED_RATING,
+} from '@book-lovers/core/discovery/ratings';
 import { sql, type Expression } from 'kysely';
 import { isVisibleTo } from '../access/visibility';
 import {
@@ -31,13 +34,14 @@ export interface LineSource {
 const isEntryLoved = sql`(
   entry.rating >= ${sql.lit(MIN_LOVED_RATING)} or entry.id = any (array(
     select entry_id from five_slot where five_slot.member_id = entry.member_id
-  ))
+  )) and coalesce(entry.rating > ${sql.lit(MAX_DISLIKED_RATING)}, true)
 )`;
 
 /** What the `public_entry` row must show now for its event to be visible. */
 const ENTRY_CONDITIONS = {
   started: sql`entry.state = 'reading'`,
-  finished: sql`entry.state = 'shelf'`,
+  finished: sql`entry.state = 'shelf' and entry.finished_on
+    >= date_trunc('month', activity_event.created_at - interval '30 days')`,
   reviewed: sql`entry.review is not null`,
   // A member who loved and reviewed a book is named once, for the review.
   loved: sql`${isEntryLoved} and (entry.review is null or (

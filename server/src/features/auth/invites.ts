@@ -11,7 +11,7 @@ import { consumeRateLimit } from '../../platform/rate-limits';
 import { INVITE_CHECKS_PER_IP } from './sign-in-limits';
 
 /** A member who installed the app first can still add the invite this late. */
-const NEW_MEMBER_DAYS = 7;
+export const NEW_MEMBER_DAYS = 7;
 
 /**
  * At 100,000 members, one code in 8 million collides. The unique index then

@@ -125,3 +125,29 @@ describe('pruning', () => {
     expect(await isKeptByPruning(bookId)).toBe(true);
   });
 });
+
+test("a deleted member's private book goes once its room has no message", async () => {
+  const member = await server.createMember();
+  const { bookId } = await addBook(member, 'My Own Memoir', 'shelf', {
+    isPrivate: true,
+  });
+  const { id: messageId } = await sendMessage(
+    member,
+    toRoomChannel(bookId),
+    'Note to self',
+  );
+  await member.api.chat.deleteMessage.mutate({ messageId });
+  await member.api.members.deleteAccount.mutate({
+    shouldEraseRoomMessages: false,
+  });
+
+  await maintainSharedBooks(database);
+
+  expect(
+    await database
+      .selectFrom('book')
+      .select('id')
+      .where('id', '=', bookId)
+      .execute(),
+  ).toEqual([]);
+});

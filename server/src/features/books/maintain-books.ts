@@ -77,12 +77,17 @@ async function pruneUnusedBooks(database: Database): Promise<number> {
           and not exists (select from removed_entry where book_id = book.id)
           and not exists (
             select from room
-            where book_id = book.id and (last_sequence > 0 or room.id <> book.id)
+            where book_id = book.id and (room.id <> book.id or exists (
+              select from room_message
+              where room_id = room.id and deleted_sequence is null
+            ))
           )
           and not exists (select from room_message where card_book_id = book.id)
           and not exists (select from direct_message where card_book_id = book.id)
         limit ${BATCH_SIZE}
         for update skip locked
+      ), deleted_tombstones as (
+        delete from room_message where room_id in (table unused)
       ), deleted_events as (
         delete from shelf_event where book_id in (table unused)
       )
@@ -94,10 +99,23 @@ async function pruneUnusedBooks(database: Database): Promise<number> {
   return prunedCount;
 }
 
+/** A group's rows count towards the daily limit on invitations, so they stay for a day. */
+async function pruneEmptyGroups(database: Database): Promise<void> {
+  await sql`
+    delete from room using reading_group
+    where room.id = reading_group.id and not exists (
+      select from group_member
+      where group_id = room.id
+        and (status = 'joined' or invited_at > now() - interval '1 day')
+    )
+  `.execute(database);
+}
+
 /** The worker's job. See docs/shared-books.md. */
 export async function maintainSharedBooks(
   database: Database,
 ): Promise<{ prunedCount: number }> {
   await refreshStaleBooks(database);
+  await pruneEmptyGroups(database);
   return { prunedCount: await pruneUnusedBooks(database) };
 }

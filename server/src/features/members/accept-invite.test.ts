@@ -49,3 +49,13 @@ test("a blocker's invite looks unknown to the blocked member", async () => {
     "That invite doesn't work.",
   );
 });
+
+test("opening the invite of one's own invitee records no inviter", async () => {
+  const founder = await server.createMember();
+  const friend = await server.createMember();
+  await acceptInvite(friend, founder);
+
+  await acceptInvite(founder, friend);
+
+  expect(await readInviterId(server, founder.email)).toBeNull();
+});

@@ -1,11 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { expect, test, vi } from 'vitest';
+import { createMemberClient } from '../../../../dev/member-client';
 import {
   getIncorrectCode,
   readSignInCode,
   signInByEmail,
 } from '../../../../test/support/sign-in-helpers';
 import { startSharedServer } from '../../../../test/support/test-server';
+import { runAdminCommand } from './admin-commands';
 import { sendEmailChangeNotices } from './email-change-notices';
 
 const NOTICE_SUBJECT = 'Your Book Lovers Social address has changed';
@@ -115,4 +117,39 @@ test("the member's current address is refused", async () => {
   await expect(
     api.members.requestEmailChange.mutate({ email }),
   ).rejects.toThrow("That's already your address.");
+});
+
+test('a review account cannot change its address', async () => {
+  const email = 'reviewer@books.example';
+  await runAdminCommand(server.context, ['reviewer-code', email]);
+  const { api } = await createMemberClient(server.context, server.url, {
+    email,
+    displayName: 'Reviewer',
+  });
+
+  await expect(
+    api.members.requestEmailChange.mutate({ email: 'other@books.example' }),
+  ).rejects.toThrow('A review account keeps its address.');
+});
+
+test("a new address does not inherit the old one's digest failures", async () => {
+  const { member, confirmChange } = await startChange();
+  const { database } = server.context;
+  await member.api.digests.updatePreferences.mutate({
+    isEnabled: true,
+    frequency: 'daily',
+  });
+  await database
+    .updateTable('digest_recipient')
+    .set({ failure_count: 4, next_attempt_at: new Date('2999-01-01') })
+    .execute();
+
+  await confirmChange();
+
+  expect(
+    await database
+      .selectFrom('digest_recipient')
+      .select(['failure_count', 'next_attempt_at'])
+      .execute(),
+  ).toEqual([{ failure_count: 0, next_attempt_at: null }]);
 });

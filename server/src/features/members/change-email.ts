@@ -5,7 +5,9 @@ import { isUniqueViolation } from '../../platform/database/database';
 import type { RequestContext } from '../../platform/http/trpc';
 import { getCurrentMember } from '../auth/current-member';
 import { mailCode, redeemCode } from '../auth/mailed-codes';
+import { findReviewerCode } from '../auth/reviewer-codes';
 import { attemptStoredCode, deleteCodes } from '../auth/stored-codes';
+import { releaseRecipient } from '../digests/recipients';
 import {
   queueEmailChangeNotice,
   sendEmailChangeNotices,
@@ -22,7 +24,14 @@ export async function requestEmailChange(
   memberId: string,
   newEmail: string,
 ): Promise<void> {
-  if ((await getCurrentMember(context, memberId)).email === newEmail) {
+  const { email } = await getCurrentMember(context, memberId);
+  if (await findReviewerCode(context, email)) {
+    throw new TRPCError({
+      code: 'FORBIDDEN',
+      message: 'A review account keeps its address.',
+    });
+  }
+  if (email === newEmail) {
     throw new TRPCError({
       code: 'BAD_REQUEST',
       message: "That's already your address.",
@@ -77,6 +86,7 @@ export async function confirmEmailChange(
       await deleteCodes(context, subject);
       await deleteCodes(context, oldEmail);
       await updateEmail(context, memberId, newEmail);
+      await releaseRecipient(context.database, memberId, { failure_count: 0 });
       await queueEmailChangeNotice(context, memberId, oldEmail);
     },
   });

@@ -46,7 +46,12 @@ export function InviteSection(): ReactNode {
         <InviteQrCode inviteLink={inviteLink} size={66} />
         <View style={styles.summaryText}>
           <Text variant="name">Invite friends</Text>
-          <Text variant="caption" color="textMuted">
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {inviteLink.replace(URL_SCHEME, '')}
           </Text>
         </View>

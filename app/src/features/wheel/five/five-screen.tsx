@@ -19,7 +19,7 @@ const COLUMN_GAP = SPACING.md;
 const MAX_SLOT_WIDTH = 110;
 
 const styles = StyleSheet.create({
-  heading: { marginTop: 'auto' },
+  heading: { marginTop: 'auto', paddingHorizontal: SPACING.xl },
   hint: { marginBottom: 'auto' },
   slots: {
     alignSelf: 'center',
@@ -75,7 +75,7 @@ export function FiveScreen({ navigation }: ScreenProps<'Five'>): ReactNode {
   return (
     <Screen title="My five" isScrollable footer={buttons}>
       <Text variant="heading" align="center" style={styles.heading}>
-        Five books that say{'\n'}something about you
+        Five books that say something about you
       </Text>
       <View style={[styles.slots, { width: gridWidth }]}>
         {five.map((entry, index) => (

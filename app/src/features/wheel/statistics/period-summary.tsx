@@ -48,7 +48,8 @@ function formatFootnote(finishes: Finish[], summary: ReadingSummary): string {
     rereadCount > 0 && `Includes ${formatCount(rereadCount, 're-read')}.`,
     undatedCount > 0 &&
       `${formatCount(undatedCount, 'read has', 'reads have')} no date.`,
-    summary.unknownLengthCount > 0 &&
+    summary.pageCount > 0 &&
+      summary.unknownLengthCount > 0 &&
       `${formatCount(summary.unknownLengthCount, 'book has', 'books have')} no page count.`,
   ]
     .filter(Boolean)
