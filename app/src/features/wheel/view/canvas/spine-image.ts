@@ -8,10 +8,8 @@ import {
   type SkPaint,
   type SkRect,
 } from '@shopify/react-native-skia';
-import {
-  getCoverDesign,
-  shortenTitle,
-} from '../../../../ui/cover/cover-design';
+import { shortenTitle } from '../../../../ui/cover/cover-design';
+import type { CoverPalette } from '../../../../ui/cover/cover-palettes';
 import { fitText } from '../../../../ui/cover/fit-text';
 import { FONTS } from '../../../../ui/theme';
 import { SPINE_SIZE } from '../geometry/rim-geometry';
@@ -21,7 +19,7 @@ import type { SpineFonts } from './use-spine-fonts';
 /** A transparent border in stage units, which antialiases the rotated edges. */
 export const SPINE_IMAGE_MARGIN = 1;
 
-const PIXELS_PER_UNIT = 4;
+const PIXELS_PER_UNIT = 3;
 const MISSING_GLYPH_ID = 0;
 const TITLE_INSET = 6.5;
 const TITLE_LINE_HEIGHT = 1.05;
@@ -58,15 +56,20 @@ function drawTitle(
   lines.forEach((text, index) => {
     const centerY = (index - (lines.length - 1) / 2) * TITLE_LINE_HEIGHT * em;
     if (font.getGlyphIDs(text).includes(MISSING_GLYPH_ID)) {
+      // The painter's cost grows with the font size, so it draws in pixels.
+      const pixelScale = (fontSize * PIXELS_PER_UNIT) / em;
+      canvas.save();
+      canvas.scale(1 / pixelScale, 1 / pixelScale);
       paintLine(canvas, {
         text,
         x: 0,
-        centerY,
+        centerY: centerY * pixelScale,
         align: 'center',
         fontFamily: FONTS.serifBold,
-        fontSize: em,
+        fontSize: em * pixelScale,
         color,
       });
+      canvas.restore();
     } else {
       const x = -font.getTextWidth(text) / 2;
       canvas.drawText(text, x, centerY + BASELINE_OFFSET * em, paint, font);
@@ -94,6 +97,7 @@ function drawShading(canvas: SkCanvas, paint: SkPaint, bounds: SkRect): void {
  */
 export function renderSpineImage(
   book: Book,
+  palette: CoverPalette,
   fonts: SpineFonts | null,
 ): SkImage | null {
   const { width } = SPINE_SIZE;
@@ -105,7 +109,6 @@ export function renderSpineImage(
   if (!surface) {
     return null;
   }
-  const { palette } = getCoverDesign(book);
   const bounds = { x: 0, y: 0, width, height };
   const paint = Skia.Paint();
   const canvas = surface.getCanvas();
