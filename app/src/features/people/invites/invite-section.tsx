@@ -46,12 +46,7 @@ export function InviteSection(): ReactNode {
         <InviteQrCode inviteLink={inviteLink} size={66} />
         <View style={styles.summaryText}>
           <Text variant="name">Invite friends</Text>
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
+          <Text variant="caption" color="textMuted">
             {inviteLink.replace(URL_SCHEME, '')}
           </Text>
         </View>

@@ -19,7 +19,8 @@ import {
 const MAX_YEAR_BAR_COUNT = 12;
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  figure: { flexGrow: 1 },
 });
 
 function listMonthBars({ countsByMonth }: ReadingSummary): Bar[] {
@@ -79,6 +80,7 @@ export function PeriodSummary({
         {listFigures(summary).map(({ value, label }) => (
           <View
             key={label}
+            style={styles.figure}
             accessible
             role="img"
             aria-label={`${value} ${label}`}
