@@ -7,6 +7,9 @@ import { selectTopIndexes } from './index/select-top';
 import type { PeopleIndex } from './people-index';
 import { waitForIndex } from './wait-for-index';
 
+/** About how many readers an approximate search for similar members visits. */
+const SCAN_BUDGET = 400_000;
+
 /** What the index lacks, because it applies to one member only. */
 interface PrivateFacts {
   blockedIds: string[];
@@ -65,16 +68,29 @@ export class Viewer {
       : count - (this.blockedReaderCounts.get(bookIndex) ?? 0);
   }
 
-  /** Packed entries, including the viewer's as others see it. */
-  listReaders(bookIndex: number): Int32Array {
-    return this.index
-      .getReaders(bookIndex)
-      .filter((reader) => !this.blockedIndexes.has(getIndex(reader)));
+  isBlocked(memberIndex: number): boolean {
+    return this.blockedIndexes.has(memberIndex);
+  }
+
+  /**
+   * An approximate search skips the books with more readers than this. They cost
+   * the most and say the least.
+   */
+  getMaxScannedReaderCount(bookIndexes: Int32Array): number {
+    let totalCount = 0;
+    const counts = bookIndexes.map((book) => this.countReaders(book)).sort();
+    for (const count of counts) {
+      totalCount += count;
+      if (totalCount >= SCAN_BUDGET) {
+        return count;
+      }
+    }
+    return Infinity;
   }
 
   /** Returns the best members' indexes, after zeroing the viewer and the blocked in `scores`. */
   selectMembers(
-    scores: Float32Array,
+    scores: Float32Array | Uint16Array,
     options: Parameters<typeof selectTopIndexes>[2],
   ): number[] {
     for (const memberIndex of [this.memberIndex, ...this.blockedIndexes]) {

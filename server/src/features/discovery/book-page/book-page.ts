@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { bookJson, isBookPublic, ownBookJson } from '../../books/book-columns';
 import { resolveBookId } from '../../books/redirects';
-import { getRating } from '../index/packed-entry';
+import { getIndex, getRating } from '../index/packed-entry';
 import type { Viewer } from '../viewer';
 
 /** The one error for a missing book and a private one. */
@@ -37,12 +37,19 @@ function summarizeRatings(
   bookId: string,
 ): RatingSummary | null {
   const bookIndex = viewer.index.books.bookIds.findIndex(bookId);
-  const readers = bookIndex === undefined ? [] : viewer.listReaders(bookIndex);
-  const ratings = Array.from(readers, getRating).filter((rating) => rating > 0);
-  const sum = ratings.reduce((total, rating) => total + rating, 0);
-  return ratings.length > 0
-    ? { average: sum / ratings.length, count: ratings.length }
-    : null;
+  if (bookIndex === undefined) {
+    return null;
+  }
+  let sum = 0;
+  let count = 0;
+  for (const reader of viewer.index.getReaders(bookIndex)) {
+    const rating = getRating(reader);
+    if (rating > 0 && !viewer.isBlocked(getIndex(reader))) {
+      sum += rating;
+      count += 1;
+    }
+  }
+  return count > 0 ? { average: sum / count, count } : null;
 }
 
 /** A book that is not public has a page only for its holders, in their own wording. */

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { isVisibleTo } from '../../access/visibility';
+import { getIndex } from '../index/packed-entry';
 import { scoreTaste } from '../matches/score-members';
 import type { Viewer } from '../viewer';
 
@@ -17,8 +18,12 @@ export const RANK_ORDER = sql`is_followed desc, taste_rank, member_id`;
 
 /** The CTE `familiar`: the members whom the viewer follows, or is closest to in taste. */
 export function defineFamiliarMembers(viewer: Viewer): RawBuilder<unknown> {
+  const scores = scoreTaste(
+    viewer,
+    viewer.getMaxScannedReaderCount(viewer.library.map(getIndex)),
+  );
   const closeIds = viewer
-    .selectMembers(scoreTaste(viewer), { limit: CLOSE_MEMBER_COUNT })
+    .selectMembers(scores, { limit: CLOSE_MEMBER_COUNT })
     .map((memberIndex) => viewer.index.members.getId(memberIndex));
   return sql`familiar as materialized (
     select member_id, followed.member_id is not null as is_followed, taste_rank

@@ -14,7 +14,7 @@ const FIVE_BIT = 0b100_0000;
 const READING_BIT = 0b010_0000;
 /** The rating in quarter stars. Zero is unrated. */
 const RATING_MASK = 0b001_1111;
-const QUARTERS_PER_STAR = 4;
+export const QUARTERS_PER_STAR = 4;
 
 export interface EntryMarks {
   rating: number | null;
@@ -40,9 +40,14 @@ export function getIndex(entry: number): number {
   return entry >> MARK_BIT_COUNT;
 }
 
+/** Zero is unrated. */
+export function getQuarters(entry: number): number {
+  return entry & RATING_MASK;
+}
+
 /** In stars. Zero is unrated. */
 export function getRating(entry: number): number {
-  return (entry & RATING_MASK) / QUARTERS_PER_STAR;
+  return getQuarters(entry) / QUARTERS_PER_STAR;
 }
 
 export function isReading(entry: number): boolean {

@@ -9,7 +9,7 @@ interface SelectOptions {
  * breaks a tie, so that every process gives the same order.
  */
 export function selectTopIndexes(
-  scores: Float32Array,
+  scores: Float32Array | Uint16Array,
   ids: readonly string[],
   { limit, after = { score: Infinity, id: '' } }: SelectOptions,
 ): number[] {

@@ -7,7 +7,7 @@ import type { Database } from '../../../platform/database/database';
 import { getVisibleMember } from '../../access/visibility';
 import { bookJson } from '../../books/book-columns';
 import { getRating, isLoved, isReading } from '../index/packed-entry';
-import { findBooks } from '../look-up';
+import { findRecords } from '../find-records';
 import type { Viewer } from '../viewer';
 import {
   listSharedBooks,
@@ -37,15 +37,15 @@ function getGroup({ viewerEntry, memberEntry }: SharedBook): SharedGroup {
 
 async function sampleSharedBooks(
   database: Database,
+  viewerId: string,
   sharedBooks: SharedBook[],
   group: SharedGroup,
 ): Promise<BookSample> {
   const groupBooks = sharedBooks.filter((book) => getGroup(book) === group);
   const bestBooks = selectBestReasons(groupBooks, SAMPLE_SIZE);
-  const booksById = await findBooks(
-    database,
-    bestBooks.map(({ bookId }) => bookId),
-  );
+  const { booksById } = await findRecords(database, viewerId, {
+    bookIds: bestBooks.map(({ bookId }) => bookId),
+  });
   return {
     totalCount: groupBooks.length,
     items: bestBooks.flatMap(({ bookId, viewerEntry, memberEntry }) => {
@@ -97,10 +97,10 @@ export async function getCommonBooks(
   );
   const [bothLoved, bothReading, disagreements, otherShared, onBothPiles] =
     await Promise.all([
-      sampleSharedBooks(database, books, 'bothLoved'),
-      sampleSharedBooks(database, books, 'bothReading'),
-      sampleSharedBooks(database, books, 'disagreements'),
-      sampleSharedBooks(database, books, 'otherShared'),
+      sampleSharedBooks(database, viewer.id, books, 'bothLoved'),
+      sampleSharedBooks(database, viewer.id, books, 'bothReading'),
+      sampleSharedBooks(database, viewer.id, books, 'disagreements'),
+      sampleSharedBooks(database, viewer.id, books, 'otherShared'),
       sampleBooksOnBothPiles(database, viewer.id, memberId),
     ]);
   return {

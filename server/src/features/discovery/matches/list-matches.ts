@@ -1,6 +1,6 @@
 import type { MatchPage, MatchQuery } from '@book-lovers/core/people/match';
 import type { Database } from '../../../platform/database/database';
-import { findBooks, findVisibleMembers } from '../look-up';
+import { findRecords } from '../find-records';
 import type { Viewer } from '../viewer';
 import { countSharedBooks, scoreTaste } from './score-members';
 import {
@@ -48,17 +48,12 @@ export async function listMatches(
 ): Promise<MatchPage> {
   const ranking = rankMembers(viewer, query, MATCH_PAGE_SIZE + 1);
   const page = ranking.slice(0, MATCH_PAGE_SIZE);
-  const [membersById, booksById] = await Promise.all([
-    findVisibleMembers(
-      database,
-      viewer.id,
-      page.map(({ memberId }) => memberId),
+  const { membersById, booksById } = await findRecords(database, viewer.id, {
+    memberIds: page.map(({ memberId }) => memberId),
+    bookIds: page.flatMap(({ bestBooks }) =>
+      bestBooks.map(({ bookId }) => bookId),
     ),
-    findBooks(
-      database,
-      page.flatMap(({ bestBooks }) => bestBooks.map(({ bookId }) => bookId)),
-    ),
-  ]);
+  });
 
   const items = page.flatMap(({ memberId, sharedCount, bestBooks }) => {
     const member = membersById.get(memberId);

@@ -8,8 +8,8 @@ import { COVERS_PER_MATCH } from './list-matches';
 const MAX_READER_COUNT = 10;
 
 /**
- * The newest discoverable members who have read something, but share no book
- * with the viewer. They fill a short People list.
+ * The newest discoverable members who have read something, less any who share a
+ * book with the viewer. They fill an empty People list.
  */
 export async function listOtherReaders(
   database: Database,
@@ -33,15 +33,19 @@ export async function listOtherReaders(
         order by moved_at desc, book_id
       )) as books,
       null as reason
-    from member
-    where id <> ${viewerId}
-      and is_discoverable
-      and ${isVisibleTo(viewerId, sql.ref('member.id'))}
-      -- Scalar subqueries, because the planner may run EXISTS by hashing every entry.
-      and (select true from shareable_entry where member_id = member.id limit 1)
-      and (select true from shared_books(${viewerId}, member.id) limit 1) is null
+    from (
+      select id, display_name, created_at
+      from member
+      where id <> ${viewerId}
+        and is_discoverable
+        and ${isVisibleTo(viewerId, sql.ref('member.id'))}
+        -- A scalar subquery, because the planner may run EXISTS by hashing every entry.
+        and (select true from shareable_entry where member_id = member.id limit 1)
+      order by created_at desc, id
+      limit ${MAX_READER_COUNT}
+    ) as member
+    where (select true from shared_books(${viewerId}, member.id) limit 1) is null
     order by created_at desc, id
-    limit ${MAX_READER_COUNT}
   `.execute(database);
   return rows;
 }

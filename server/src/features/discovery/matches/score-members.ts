@@ -4,7 +4,13 @@ import {
   summarizeLibrary,
   WEIGHT_SCALE,
 } from '../index/library-summary';
-import { getIndex, getRating, isInFive } from '../index/packed-entry';
+import {
+  getIndex,
+  getQuarters,
+  getRating,
+  isInFive,
+  QUARTERS_PER_STAR,
+} from '../index/packed-entry';
 import type { Viewer } from '../viewer';
 
 /** docs/people.md gives the formula. */
@@ -22,25 +28,29 @@ export const TASTE = {
   gapPenalty: 2,
 };
 
-/** Sums over the books that each member shares with the viewer, by member index. */
-interface TasteSums {
-  sharedCounts: Uint16Array;
-  weights: Uint32Array;
-  ratedCounts: Uint16Array;
-  /** In stars. Sums of quarters are exact. */
-  gaps: Float32Array;
-}
+/** The mean gap is rounded down to thousandths of a star, to index GAP_FACTORS. */
+export const GAP_SCALE = 1000;
+const GAP_FACTORS = Float64Array.from({ length: 5 * GAP_SCALE }, (_, gap) =>
+  Math.exp((-TASTE.gapPenalty * gap) / GAP_SCALE),
+);
+
+/* A member's four sums over the shared books are adjacent, in one cache line. */
+const SUMS_PER_MEMBER = 4;
+const SHARED_COUNT = 0;
+const WEIGHT = 1;
+const RATED_COUNT = 2;
+const GAP_QUARTERS = 3;
 
 /** Returns the number of shared books, by member index. */
-export function countSharedBooks({ index, library }: Viewer): Float32Array {
-  const counts = new Float32Array(index.members.ids.length);
+export function countSharedBooks({ index, library }: Viewer): Uint16Array {
+  const counts = new Uint16Array(index.members.ids.length);
   for (const entry of library) {
     incrementCounts(counts, index.getReaders(getIndex(entry)));
   }
   return counts;
 }
 
-function incrementCounts(counts: Float32Array, readers: Int32Array): void {
+function incrementCounts(counts: Uint16Array, readers: Int32Array): void {
   for (let offset = 0; offset < readers.length; offset += 1) {
     const member = getIndex(readers[offset] ?? 0);
     counts[member] = (counts[member] ?? 0) + 1;
@@ -48,78 +58,88 @@ function incrementCounts(counts: Float32Array, readers: Int32Array): void {
 }
 
 function addBookToSums(
-  { sharedCounts, weights, ratedCounts, gaps }: TasteSums,
+  sums: Int32Array,
   readers: Int32Array,
   weight: number,
-  ownRating: number,
+  ownQuarters: number,
 ): void {
   const fiveWeight = weight * TASTE.fiveFactor;
   for (let offset = 0; offset < readers.length; offset += 1) {
     const reader = readers[offset] ?? 0;
-    const member = getIndex(reader);
-    const rating = getRating(reader);
-    sharedCounts[member] = (sharedCounts[member] ?? 0) + 1;
-    weights[member] =
-      (weights[member] ?? 0) + (isInFive(reader) ? fiveWeight : weight);
-    if (ownRating > 0 && rating > 0) {
-      ratedCounts[member] = (ratedCounts[member] ?? 0) + 1;
-      gaps[member] = (gaps[member] ?? 0) + Math.abs(ownRating - rating);
+    const start = getIndex(reader) * SUMS_PER_MEMBER;
+    const quarters = getQuarters(reader);
+    addToSum(sums, start + SHARED_COUNT, 1);
+    addToSum(sums, start + WEIGHT, isInFive(reader) ? fiveWeight : weight);
+    if (ownQuarters > 0 && quarters > 0) {
+      addToSum(sums, start + RATED_COUNT, 1);
+      addToSum(sums, start + GAP_QUARTERS, Math.abs(ownQuarters - quarters));
     }
   }
 }
 
-function sumSharedBooks(viewer: Viewer): TasteSums {
+function addToSum(sums: Int32Array, index: number, value: number): void {
+  sums[index] = (sums[index] ?? 0) + value;
+}
+
+function sumSharedBooks(viewer: Viewer, maxReaderCount: number): Int32Array {
   const { index, library, libraryCount } = viewer;
-  const memberCount = index.members.ids.length;
-  const sums = {
-    sharedCounts: new Uint16Array(memberCount),
-    weights: new Uint32Array(memberCount),
-    ratedCounts: new Uint16Array(memberCount),
-    gaps: new Float32Array(memberCount),
-  };
+  const sums = new Int32Array(index.members.ids.length * SUMS_PER_MEMBER);
   const seriesCounts = countSeriesBooks(index.books, library);
   for (const entry of library) {
     const book = getIndex(entry);
-    const rating = getRating(entry);
+    const readerCount = viewer.countReaders(book);
+    if (readerCount > maxReaderCount) {
+      continue;
+    }
     const seriesCount = seriesCounts.get(index.books.getSeriesIndex(book)) ?? 1;
-    const weight =
-      (rating || TASTE.defaultRating) *
-      (isInFive(entry) ? TASTE.fiveFactor : 1) *
-      Math.sqrt(Math.log(1 + libraryCount / viewer.countReaders(book))) *
-      seriesCount ** (SERIES_EXPONENT - 1);
-    const scaledWeight = Math.ceil(weight * WEIGHT_SCALE);
-    addBookToSums(sums, index.getReaders(book), scaledWeight, rating);
+    const weight = Math.ceil(
+      (getRating(entry) || TASTE.defaultRating) *
+        (isInFive(entry) ? TASTE.fiveFactor : 1) *
+        Math.sqrt(Math.log(1 + libraryCount / readerCount)) *
+        seriesCount ** (SERIES_EXPONENT - 1) *
+        WEIGHT_SCALE,
+    );
+    addBookToSums(sums, index.getReaders(book), weight, getQuarters(entry));
   }
   return sums;
 }
 
-/** Returns the score of "Closest taste" by member index, or zero without a shared book. */
-export function scoreTaste(viewer: Viewer): Float32Array {
-  const { sharedCounts, weights, ratedCounts, gaps } = sumSharedBooks(viewer);
+/**
+ * Returns the score of "Closest taste" by member index, or zero without a shared
+ * book. Books with more than `maxReaderCount` readers are left out.
+ */
+export function scoreTaste(
+  viewer: Viewer,
+  maxReaderCount = Infinity,
+): Float32Array {
+  const sums = sumSharedBooks(viewer, maxReaderCount);
   const { size, meanRating, meanSquareRating } = viewer.index.summaries;
+  const { damping, priorBookCount, meanGapPerRmsGap } = TASTE;
   const own = summarizeLibrary(viewer.index.books, viewer.library);
-  const scores = new Float32Array(sharedCounts.length);
+  const scores = new Float32Array(sums.length / SUMS_PER_MEMBER);
 
   for (let member = 0; member < scores.length; member += 1) {
-    const sharedCount = sharedCounts[member] ?? 0;
+    const start = member * SUMS_PER_MEMBER;
+    const sharedCount = sums[start + SHARED_COUNT] ?? 0;
     if (sharedCount === 0) {
       continue;
     }
-    // The gap between two unrelated ratings, from each member's own habits.
+    // The gap between two unrelated ratings, from each member's mean and variance.
     const expectedGap =
-      TASTE.meanGapPerRmsGap *
+      meanGapPerRmsGap *
       Math.sqrt(
         own.meanSquareRating +
           (meanSquareRating[member] ?? 0) -
           2 * own.meanRating * (meanRating[member] ?? 0),
       );
+    const gapSum = (sums[start + GAP_QUARTERS] ?? 0) / QUARTERS_PER_STAR;
     const meanGap =
-      ((gaps[member] ?? 0) + TASTE.priorBookCount * expectedGap) /
-      ((ratedCounts[member] ?? 0) + TASTE.priorBookCount);
+      (gapSum + priorBookCount * expectedGap) /
+      ((sums[start + RATED_COUNT] ?? 0) + priorBookCount);
     scores[member] =
-      ((weights[member] ?? 0) / Math.sqrt(size[member] ?? 1)) *
-      (sharedCount / (sharedCount + TASTE.damping)) *
-      Math.exp(-TASTE.gapPenalty * meanGap);
+      ((sums[start + WEIGHT] ?? 0) / Math.sqrt(size[member] ?? 1)) *
+      (sharedCount / (sharedCount + damping)) *
+      (GAP_FACTORS[Math.floor(meanGap * GAP_SCALE)] ?? 0);
   }
   return scores;
 }

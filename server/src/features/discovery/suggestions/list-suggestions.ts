@@ -4,7 +4,7 @@ import type {
 } from '@book-lovers/core/discovery/suggestion';
 import type { Database } from '../../../platform/database/database';
 import { toAuthorKey } from '../index/book-table';
-import { findBooks, findVisibleMembers } from '../look-up';
+import { findRecords } from '../find-records';
 import type { Viewer } from '../viewer';
 import { suggestByKnownAuthors, suggestFromCatalogue } from './fallbacks';
 import { suggestNextInSeries } from './next-in-series';
@@ -23,13 +23,13 @@ async function describePicks(
 ): Promise<Suggestion[]> {
   const listNamedIds = ({ memberIds }: BookPick): string[] =>
     memberIds.slice(0, NAMED_MEMBER_COUNT);
-  const [membersById, booksById] = await Promise.all([
-    findVisibleMembers(database, viewerId, picks.flatMap(listNamedIds)),
-    findBooks(database, [
+  const { membersById, booksById } = await findRecords(database, viewerId, {
+    memberIds: picks.flatMap(listNamedIds),
+    bookIds: [
       ...picks.map(({ bookId }) => bookId),
       ...picks.flatMap(({ sharedBookId }) => sharedBookId ?? []),
-    ]),
-  ]);
+    ],
+  });
 
   return picks.flatMap((pick) => {
     const book = booksById.get(pick.bookId);

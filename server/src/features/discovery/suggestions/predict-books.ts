@@ -105,10 +105,14 @@ function addAffinities(
 function estimateSimilarities(viewer: Viewer, ownRow: SparseRow): Float32Array {
   const { index } = viewer;
   const sums = new Float32Array(index.members.ids.length);
+  const maxReaderCount = viewer.getMaxScannedReaderCount(ownRow.columns);
   ownRow.columns.forEach((book, offset) => {
-    const rarity = getRarity(viewer, viewer.countReaders(book));
-    const weight = (ownRow.values[offset] ?? 0) * rarity;
-    addAffinities(sums, index.getReaders(book), weight);
+    const readerCount = viewer.countReaders(book);
+    if (readerCount <= maxReaderCount) {
+      const weight =
+        (ownRow.values[offset] ?? 0) * getRarity(viewer, readerCount);
+      addAffinities(sums, index.getReaders(book), weight);
+    }
   });
   const sizes = index.summaries.size;
   for (let member = 0; member < sums.length; member += 1) {
