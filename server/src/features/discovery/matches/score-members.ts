@@ -34,12 +34,30 @@ const GAP_FACTORS = Float64Array.from({ length: 5 * GAP_SCALE }, (_, gap) =>
   Math.exp((-TASTE.gapPenalty * gap) / GAP_SCALE),
 );
 
-/* A member's four sums over the shared books are adjacent, in one cache line. */
-const SUMS_PER_MEMBER = 4;
-const SHARED_COUNT = 0;
-const WEIGHT = 1;
-const RATED_COUNT = 2;
-const GAP_QUARTERS = 3;
+/*
+ * A tally holds three sums in one double, which halves the time of a scan: 16
+ * bits of shared books, 16 bits of books that both rated, and their gaps above.
+ */
+const COUNT_BIT_COUNT = 16;
+const COUNT_MASK = 0xffff;
+const RATED_UNIT = 2 ** COUNT_BIT_COUNT;
+const GAP_UNIT = RATED_UNIT ** 2;
+const QUARTER_COUNTS = { length: 5 * QUARTERS_PER_STAR + 1 };
+
+/** One book's tally, by the two members' ratings in quarter stars. */
+const BOOK_TALLIES = Array.from(QUARTER_COUNTS, (_, own) =>
+  Float64Array.from(QUARTER_COUNTS, (_, theirs) =>
+    own > 0 && theirs > 0
+      ? 1 + RATED_UNIT + Math.abs(own - theirs) * GAP_UNIT
+      : 1,
+  ),
+);
+
+/** Sums over the books that each member shares with the viewer, by member index. */
+interface TasteSums {
+  tallies: Float64Array;
+  weights: Int32Array;
+}
 
 /** Returns the number of shared books, by member index. */
 export function countSharedBooks({ index, library }: Viewer): Uint16Array {
@@ -58,32 +76,29 @@ function incrementCounts(counts: Uint16Array, readers: Int32Array): void {
 }
 
 function addBookToSums(
-  sums: Int32Array,
+  { tallies, weights }: TasteSums,
   readers: Int32Array,
   weight: number,
   ownQuarters: number,
 ): void {
+  const bookTallies = BOOK_TALLIES[ownQuarters] ?? new Float64Array(0);
   const fiveWeight = weight * TASTE.fiveFactor;
   for (let offset = 0; offset < readers.length; offset += 1) {
     const reader = readers[offset] ?? 0;
-    const start = getIndex(reader) * SUMS_PER_MEMBER;
-    const quarters = getQuarters(reader);
-    addToSum(sums, start + SHARED_COUNT, 1);
-    addToSum(sums, start + WEIGHT, isInFive(reader) ? fiveWeight : weight);
-    if (ownQuarters > 0 && quarters > 0) {
-      addToSum(sums, start + RATED_COUNT, 1);
-      addToSum(sums, start + GAP_QUARTERS, Math.abs(ownQuarters - quarters));
-    }
+    const member = getIndex(reader);
+    tallies[member] =
+      (tallies[member] ?? 0) + (bookTallies[getQuarters(reader)] ?? 0);
+    weights[member] =
+      (weights[member] ?? 0) + (isInFive(reader) ? fiveWeight : weight);
   }
 }
 
-function addToSum(sums: Int32Array, index: number, value: number): void {
-  sums[index] = (sums[index] ?? 0) + value;
-}
-
-function sumSharedBooks(viewer: Viewer, maxReaderCount: number): Int32Array {
+function sumSharedBooks(viewer: Viewer, maxReaderCount: number): TasteSums {
   const { index, library, libraryCount } = viewer;
-  const sums = new Int32Array(index.members.ids.length * SUMS_PER_MEMBER);
+  const sums = {
+    tallies: new Float64Array(index.members.ids.length),
+    weights: new Int32Array(index.members.ids.length),
+  };
   const seriesCounts = countSeriesBooks(index.books, library);
   for (const entry of library) {
     const book = getIndex(entry);
@@ -112,15 +127,15 @@ export function scoreTaste(
   viewer: Viewer,
   maxReaderCount = Infinity,
 ): Float32Array {
-  const sums = sumSharedBooks(viewer, maxReaderCount);
+  const { tallies, weights } = sumSharedBooks(viewer, maxReaderCount);
   const { size, meanRating, meanSquareRating } = viewer.index.summaries;
   const { damping, priorBookCount, meanGapPerRmsGap } = TASTE;
   const own = summarizeLibrary(viewer.index.books, viewer.library);
-  const scores = new Float32Array(sums.length / SUMS_PER_MEMBER);
+  const scores = new Float32Array(tallies.length);
 
   for (let member = 0; member < scores.length; member += 1) {
-    const start = member * SUMS_PER_MEMBER;
-    const sharedCount = sums[start + SHARED_COUNT] ?? 0;
+    const tally = tallies[member] ?? 0;
+    const sharedCount = tally & COUNT_MASK;
     if (sharedCount === 0) {
       continue;
     }
@@ -132,12 +147,12 @@ export function scoreTaste(
           (meanSquareRating[member] ?? 0) -
           2 * own.meanRating * (meanRating[member] ?? 0),
       );
-    const gapSum = (sums[start + GAP_QUARTERS] ?? 0) / QUARTERS_PER_STAR;
+    const ratedCount = tally >>> COUNT_BIT_COUNT;
+    const gapSum = Math.floor(tally / GAP_UNIT) / QUARTERS_PER_STAR;
     const meanGap =
-      (gapSum + priorBookCount * expectedGap) /
-      ((sums[start + RATED_COUNT] ?? 0) + priorBookCount);
+      (gapSum + priorBookCount * expectedGap) / (ratedCount + priorBookCount);
     scores[member] =
-      ((sums[start + WEIGHT] ?? 0) / Math.sqrt(size[member] ?? 1)) *
+      ((weights[member] ?? 0) / Math.sqrt(size[member] ?? 1)) *
       (sharedCount / (sharedCount + damping)) *
       (GAP_FACTORS[Math.floor(meanGap * GAP_SCALE)] ?? 0);
   }

@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { bookJson, isBookPublic } from '../../books/book-columns';
 import { getOwnAffinity, UNRATED_AFFINITY } from './affinity';
-import type { OwnBook } from './own-books';
+import { isOwnWork, type OwnBook } from './own-books';
 
 /** The number of favourite authors, and of favourite genres. */
 const MAX_FAVORITE_COUNT = 5;
@@ -60,12 +60,10 @@ export async function suggestByKnownAuthors(
       const books = await listPopularBooks(
         database,
         sql`authors[1] = ${key} and id <> all(${ownBookIds})`,
-        1,
+        CANDIDATE_COUNT,
       );
-      return books.map((book) => ({
-        book,
-        reason: { kind: 'author', ownTitle },
-      }));
+      const book = books.find((candidate) => !isOwnWork(ownBooks, candidate));
+      return book ? [{ book, reason: { kind: 'author', ownTitle } }] : [];
     }),
   );
   return lists.flat();

@@ -193,3 +193,12 @@ test('the first member gets ten authors by genre, and more by their own', async 
     { book: { authors: ['Jane Austen'] }, reason: { kind: 'author' } },
   ]);
 });
+
+test("another member's copy of the viewer's private book is not suggested", async () => {
+  const server = await startIsolatedServer();
+  const viewer = await server.createMember();
+  await addBook(viewer, 'Ash', 'shelf', { isPrivate: true });
+  await createReader(server, 'Ben', ['Ash']);
+
+  expect((await fetchSuggestions(viewer)).byKnownAuthors).toEqual([]);
+});

@@ -1,3 +1,8 @@
+import type { StoredBook } from '@book-lovers/core/books/book';
+import {
+  createWorkSignature,
+  isSameWork,
+} from '@book-lovers/core/books/matching/work-signature';
 import type { EntryState } from '@book-lovers/core/wheel/wheel-entry';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
@@ -49,6 +54,20 @@ export async function listOwnBooks(
     order by read_on desc nulls last, book.id
   `.execute(database);
   return rows;
+}
+
+/** A private entry can keep a book id of its own, so the wording is compared too. */
+export function isOwnWork(ownBooks: OwnBook[], book: StoredBook): boolean {
+  const signature = createWorkSignature(book);
+  return ownBooks.some(
+    (own) =>
+      own.bookId === book.id ||
+      (own.authors[0] === book.authors[0] &&
+        isSameWork(
+          createWorkSignature({ ...own, series: own.seriesKey }),
+          signature,
+        )),
+  );
 }
 
 /** Does nothing for a missing book or a private one, which then look alike. */
