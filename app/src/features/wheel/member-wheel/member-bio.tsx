@@ -16,10 +16,16 @@ const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.md,
   },
-  texts: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  texts: {
+    flexGrow: 1,
+    flexBasis: '33%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
   bio: { fontSize: 14, lineHeight: 19 },
 });
 
