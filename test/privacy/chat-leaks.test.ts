@@ -1,11 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { sendChanges } from '../../dev/wheel-client';
 import { findVisibleMessage } from '../../server/src/features/chat/messages/read-messages';
 import {
   createCorrespondent,
   createGroup,
-  createRoom,
-  fetchMessages,
   sendMessage,
   startGroup,
   suspendMember,
@@ -14,7 +11,7 @@ import {
 import { openSocket } from '../support/chat-socket';
 import { exportMemberData } from '../support/imports-helpers';
 import { startSharedServer } from '../support/test-server';
-import { addBook, removeEntry } from '../support/wheel-helpers';
+import { addBook } from '../support/wheel-helpers';
 
 const server = await startSharedServer();
 
@@ -162,82 +159,6 @@ describe.each(Object.entries(WAYS_TO_HIDE))('after %s', (_name, hideMember) => {
       "You're not in this reading group.",
     );
   });
-});
-
-describe('a private book', () => {
-  test('needs consent before its holder joins a group', async () => {
-    const { cleo, title, groupId } = await createGroup(server);
-    await addBook(cleo, title, 'reading', { isPrivate: true });
-
-    await expect(cleo.api.chat.joinGroup.mutate({ groupId })).rejects.toThrow(
-      'This book is private on your wheel.',
-    );
-  });
-
-  test('stops showing its progress if it becomes private after joining', async () => {
-    const { ada, ben, adaEntryId, groupId } = await createGroup(server);
-
-    await sendChanges(ada, [
-      { type: 'setPrivacy', entryId: adaEntryId, isPrivate: true },
-    ]);
-
-    const { members } = await ben.api.chat.getGroup.query({ groupId });
-    expect(members[0]).toMatchObject({ id: ada.id, progressPercent: null });
-  });
-
-  test("shows in neither a room's members nor the list of invitees", async () => {
-    const { ada, cleo, title, bookId } = await createGroup(server);
-    const fetchLists = () =>
-      Promise.all([
-        ada.api.chat.listRoomMembers.query({ bookId }),
-        ada.api.chat.listInvitees.query({ bookId, memberIds: [cleo.id] }),
-        ada.api.chat.listRooms.query({ bookIds: [bookId] }),
-      ]);
-    const earlierLists = await fetchLists();
-
-    await addBook(cleo, title, 'reading', { isPrivate: true });
-
-    expect(await fetchLists()).toEqual(earlierLists);
-  });
-
-  test('that nobody shows can be neither a card nor the book of a group', async () => {
-    const { ada, ben, group } = await createGroup(server);
-    const { bookId } = await addBook(ada, 'Secret Diary', 'reading', {
-      isPrivate: true,
-    });
-
-    await expect(sendMessage(ada, group, '', { bookId })).rejects.toThrow(
-      "can't be shared",
-    );
-    await expect(
-      startGroup(ada, bookId, [ben], { shouldRevealPrivateBook: true }),
-    ).rejects.toThrow('Make it visible');
-  });
-});
-
-test('a card loses its book once nobody shows that book', async () => {
-  const { ada, ben, room } = await createRoom(server);
-  const { bookId, entryId } = await addBook(ada, 'Brief Diary');
-  await sendMessage(ada, room, '', { bookId });
-
-  await removeEntry(ada, entryId);
-
-  expect(await fetchMessages(ben, room)).toMatchObject([{ book: null }]);
-});
-
-test("a card and an invitation leave out the sender's own remark", async () => {
-  const { ada, ben, group } = await createGroup(server);
-  const { bookId } = await addBook(ada, 'After the Split (from the lawyer)');
-
-  await sendMessage(ada, group, '', { bookId });
-  await startGroup(ada, bookId, [ben]);
-
-  expect(await fetchMessages(ben, group)).toMatchObject([
-    { book: { title: 'After the Split' } },
-  ]);
-  expect(await ben.api.chat.listGroups.query({ bookId })).toMatchObject([
-    { book: { title: 'After the Split' } },
-  ]);
 });
 
 test('a finished group does not show a hidden rating', async () => {

@@ -58,6 +58,8 @@ export interface ReadingGroup {
   inviter: MemberSummary | null;
   /** The viewer may invite, remove and reschedule: the creator, or their successor. */
   isHost: boolean;
+  /** The members whom the host cannot see. Zero for everyone else. */
+  hiddenMemberCount: number;
   /** The viewer has finished the book, or the finish date has passed. */
   isDone: boolean;
   isMuted: boolean;

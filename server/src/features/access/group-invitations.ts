@@ -10,6 +10,14 @@ interface InvitationRow {
   created_at: Date;
 }
 
+/** Whether the query's `group_member` was invited by someone now hidden from them. */
+export const isInvitationVoid = sql<boolean>`(
+  group_member.status = 'invited' and (
+    group_member.invited_by is null
+    or not ${isVisibleTo(sql.ref('group_member.member_id'), sql.ref('group_member.invited_by'))}
+  )
+)`;
+
 /** The invitations that await a member's answer, while they may see the inviter and the book. */
 export function selectGroupInvitations(
   viewerId: string,
@@ -21,8 +29,8 @@ export function selectGroupInvitations(
     join book on book.id = room.book_id
     where member_id = ${viewerId}
       and status = 'invited'
-      and invited_by is not null
+      and not ${isInvitationVoid}
       and ${isBookPublic}
-      and ${isVisibleTo(viewerId, sql.ref('group_member.invited_by'))}
+      and not book.is_title_hidden
   )`;
 }

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { bookRoomMemberships, groupMemberships } from '../access/room-access';
 import { isVisibleTo } from '../access/visibility';
+import { isBookPublic } from '../books/book-columns';
 
 export { selectGroupInvitations } from '../access/group-invitations';
 
@@ -31,6 +32,13 @@ export function selectRepliesTo(viewerId: string): RawBuilder<ReplyRow> {
       and deleted_sequence is null
       and ${isVisibleTo(viewerId, sql.ref('reply.member_id'))}
       and (${hasAccess(bookRoomMemberships)} or ${hasAccess(groupMemberships)})
+      and (
+        select ${isBookPublic} or exists (
+          select from wheel_entry as own
+          where own.member_id = ${viewerId} and own.book_id = book.id
+        )
+        from book where book.id = reply.book_id
+      )
       and room_id not in (select room_id from room_mute where member_id = ${viewerId})
   )`;
 }

@@ -22,6 +22,7 @@ import {
   createGroup,
   inviteToGroup,
   removeGroupMember,
+  removeHiddenGroupMembers,
   setGroupSchedule,
 } from './groups/host-group';
 import { listInvitees } from './groups/list-invitees';
@@ -162,6 +163,12 @@ export const chatRouter = createRouter({
   removeGroupMember: memberProcedure
     .input(groupInputSchema.extend({ memberId: idSchema }))
     .mutation(({ ctx, input }) => removeGroupMember(ctx, ctx.memberId, input)),
+
+  removeHiddenGroupMembers: memberProcedure
+    .input(groupInputSchema)
+    .mutation(({ ctx, input }) =>
+      removeHiddenGroupMembers(ctx, ctx.memberId, input.groupId),
+    ),
 
   joinGroup: memberProcedure
     .input(

@@ -33,6 +33,7 @@ export function createChatExamples({ memberId, bookId, messageId, text }) {
     'chat.listRooms': { bookIds: [bookId], cursor: 0 },
     'chat.markChannelRead': { channel, sequence: 1 },
     'chat.removeGroupMember': { groupId, memberId },
+    'chat.removeHiddenGroupMembers': { groupId },
     'chat.sendMessage': {
       id: randomUUID(),
       channel,

@@ -3,8 +3,8 @@ import {
   type ReadingGroup,
 } from '@book-lovers/core/chat/reading-group';
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
+import { formatCount } from '@book-lovers/core/text/format-count';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Eye from 'lucide-react-native/icons/eye';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -16,107 +16,29 @@ import { formatSchedule } from '../../../components/book-groups';
 import { BookRow } from '../../../components/book-row';
 import { Stars } from '../../../components/stars';
 import { useOpenBookPage } from '../../../components/use-open-book-page';
-import type { ApiClient } from '../../../data/api/api-client';
-import { getErrorMessage } from '../../../data/api/api-error';
-import { useTRPC, useTRPCClient } from '../../../state/connection/trpc';
 import { useSession } from '../../../state/session/session-provider';
-import { Button } from '../../../ui/controls/button';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { ListRow, MenuRow } from '../../../ui/controls/list-row';
 import { Text } from '../../../ui/controls/text';
-import { Notice } from '../../../ui/layout/notice';
-import { Sheet, type SheetProps } from '../../../ui/overlays/sheet';
+import { Sheet } from '../../../ui/overlays/sheet';
 import { ConfirmActionSheet } from '../../people/safety/confirm-action-sheet';
 import { AvatarLink } from '../timeline/avatar-link';
 import { useBookEntry } from '../timeline/use-channel-details';
-import { InviteePicker } from './invitee-picker';
 import { PRIVATE_BOOK_WARNING } from './joining-notice';
 import { formatMemberProgress } from './progress-line';
-import { ScheduleFields } from './schedule-fields';
+import {
+  GroupFormSheet,
+  InviteSheet,
+  ScheduleSheet,
+  type GroupSheetProps,
+} from './group-forms';
 
 type Action =
-  | { kind: 'invite' | 'reschedule' | 'reveal' | 'leave' }
+  | { kind: 'invite' | 'reschedule' | 'reveal' | 'removeHidden' | 'leave' }
   | { kind: 'remove'; member: MemberSummary };
 
-interface GroupSheetProps {
-  group: ReadingGroup;
-  onClose: () => void;
-}
-
-interface GroupFormSheetProps extends SheetProps {
-  submitLabel: string;
-  isDisabled?: boolean;
-  sendRequest: (api: ApiClient) => Promise<void>;
-}
-
-function GroupFormSheet({
-  submitLabel,
-  isDisabled,
-  sendRequest,
-  ...sheetProps
-}: GroupFormSheetProps): ReactNode {
-  const api = useTRPCClient();
-  const trpc = useTRPC();
-  const queryClient = useQueryClient();
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: () => sendRequest(api),
-    async onSuccess() {
-      await queryClient.invalidateQueries(trpc.chat.getGroup.pathFilter());
-      sheetProps.onClose();
-    },
-  });
-  const footer = (
-    <>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      <Button
-        label={submitLabel}
-        isDisabled={isDisabled}
-        isBusy={isPending}
-        onPress={() => mutate()}
-      />
-    </>
-  );
-  return <Sheet {...sheetProps} footer={footer} />;
-}
-
-function InviteSheet({ group, onClose }: GroupSheetProps): ReactNode {
-  const [inviteeIds, setInviteeIds] = useState<string[]>([]);
-  const excludedIds = [...group.members, ...group.invitees].map(({ id }) => id);
-  return (
-    <GroupFormSheet
-      title="Invite people"
-      submitLabel="Invite"
-      isDisabled={inviteeIds.length === 0}
-      sendRequest={(api) =>
-        api.chat.inviteToGroup.mutate({ groupId: group.id, inviteeIds })
-      }
-      onClose={onClose}
-    >
-      <InviteePicker
-        bookId={group.book.id}
-        selectedIds={inviteeIds}
-        excludedIds={excludedIds}
-        maxCount={MAX_GROUP_SIZE - excludedIds.length}
-        onChange={setInviteeIds}
-      />
-    </GroupFormSheet>
-  );
-}
-
-function ScheduleSheet({ group, onClose }: GroupSheetProps): ReactNode {
-  const [schedule, setSchedule] = useState(group.schedule);
-  return (
-    <GroupFormSheet
-      title="Change the dates"
-      submitLabel="Save dates"
-      sendRequest={(api) =>
-        api.chat.setGroupSchedule.mutate({ groupId: group.id, schedule })
-      }
-      onClose={onClose}
-    >
-      <ScheduleFields value={schedule} onChange={setSchedule} />
-    </GroupFormSheet>
-  );
+function describeHiddenMembers({ hiddenMemberCount }: ReadingGroup): string {
+  return `${formatCount(hiddenMemberCount, 'member')} you can't see`;
 }
 
 function OverviewSheet({
@@ -180,6 +102,13 @@ function OverviewSheet({
             )}
           </ListRow>
         ))}
+        {group.hiddenMemberCount > 0 && (
+          <MenuRow
+            label={`Remove ${describeHiddenMembers(group)}`}
+            icon={UserMinus}
+            onPress={() => onSelect({ kind: 'removeHidden' })}
+          />
+        )}
         {isHost && people.length < MAX_GROUP_SIZE && (
           <MenuRow
             label="Invite people"
@@ -261,6 +190,22 @@ export function GroupDetailsSheet({
                 groupId,
                 memberId: action.member.id,
               }),
+          }}
+          onClose={closeAction}
+          onSuccess={onClose}
+        />
+      );
+    case 'removeHidden':
+      return (
+        <ConfirmActionSheet
+          action={{
+            title: `Remove ${describeHiddenMembers(group)}?`,
+            message:
+              'A block or a suspension hides them from you. They will no longer see the group.',
+            confirmLabel: 'Remove',
+            successMessage: 'Removed from the group.',
+            sendRequest: (api) =>
+              api.chat.removeHiddenGroupMembers.mutate({ groupId }),
           }}
           onClose={closeAction}
           onSuccess={onClose}

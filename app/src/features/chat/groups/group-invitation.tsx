@@ -17,8 +17,7 @@ import { Notice } from '../../../ui/layout/notice';
 import { Screen } from '../../../ui/layout/screen';
 import { SPACING } from '../../../ui/theme';
 import { AvatarLink } from '../timeline/avatar-link';
-import { useBookEntry } from '../timeline/use-channel-details';
-import { JoiningNotice } from './joining-notice';
+import { JoiningNotice, useBookHolding } from './joining-notice';
 
 const styles = StyleSheet.create({
   content: {
@@ -38,7 +37,6 @@ export function GroupInvitation({ group }: { group: ReadingGroup }): ReactNode {
   const openBookPage = useOpenBookPage();
   const refreshRooms = useRefreshRooms();
   const syncWheel = useSyncWheel();
-  const entry = useBookEntry(book.id);
   const joining = useMutation(
     trpc.chat.joinGroup.mutationOptions({
       // The server must first have any queued change to this book's entry.
@@ -54,18 +52,22 @@ export function GroupInvitation({ group }: { group: ReadingGroup }): ReactNode {
       },
     }),
   );
+  const holding = useBookHolding(book, joining.error);
   const error = joining.error ?? declining.error;
 
   const footer = (
     <>
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      <JoiningNotice entry={entry} />
+      <JoiningNotice {...holding} />
       <Button
         label="Join the group"
         isBusy={joining.isPending}
         isDisabled={declining.isPending}
         onPress={() =>
-          joining.mutate({ groupId, shouldRevealPrivateBook: entry?.isPrivate })
+          joining.mutate({
+            groupId,
+            shouldRevealPrivateBook: holding.isPrivate,
+          })
         }
       />
       <Button

@@ -189,16 +189,11 @@ export function GroupProgress({
       />
       {entry?.state !== 'shelf' && (
         <View style={styles.status}>
-          <View style={styles.schedule}>
-            {scheduledPercent !== null && (
-              <Text variant="caption" color="pile">
-                Schedule: {scheduledPercent}% by today
-              </Text>
-            )}
-            <Text variant="caption" color="textMuted">
-              {formatSchedule(group.schedule) ?? 'At your own pace'}
-            </Text>
-          </View>
+          <Text variant="caption" color="pile" style={styles.schedule}>
+            {scheduledPercent === null
+              ? (formatSchedule(group.schedule) ?? 'At your own pace')
+              : `Schedule: ${scheduledPercent}% by today`}
+          </Text>
           {entry && <OwnProgress entry={entry} />}
         </View>
       )}

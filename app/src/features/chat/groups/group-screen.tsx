@@ -8,14 +8,17 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useEffect, useState, type ReactNode } from 'react';
 import { QueryFallback } from '../../../components/query-fallback';
+import { useOpenBookPage } from '../../../components/use-open-book-page';
 import type { ScreenProps } from '../../../shell/routes';
 import { useChatClient } from '../../../state/chat/chat-provider';
 import { useTimeline } from '../../../state/chat/use-channel';
 import { useTRPC } from '../../../state/connection/trpc';
 import { useSession } from '../../../state/session/session-provider';
 import { useSyncWheel } from '../../../state/wheel/use-wheel';
+import { Button } from '../../../ui/controls/button';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { EmptyState } from '../../../ui/layout/empty-state';
+import { Notice } from '../../../ui/layout/notice';
 import { Screen } from '../../../ui/layout/screen';
 import { ClosedChannel } from '../timeline/closed-channel';
 import { Composer } from '../timeline/composer';
@@ -42,6 +45,14 @@ function JoinedGroup({
   const channel = { kind: 'group', id: group.id } as const;
   const timeline = useTimeline(channel, messageId);
   const entry = useBookEntry(book.id);
+  const openBookPage = useOpenBookPage();
+  const { memberId } = useSession();
+  // Just after joining, the server has an entry that the device has yet to sync.
+  const isBookMissing =
+    !entry &&
+    members.some(
+      ({ id, progressPercent }) => id === memberId && progressPercent === null,
+    );
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const openDetails = (): void => setAreDetailsOpen(true);
   const progress = entry && getSpoilerProgress(entry);
@@ -83,7 +94,21 @@ function JoinedGroup({
         timeline={timeline}
         progress={progress}
         defaultSpoilerPercent={entry && getProgressPercent(entry)}
-      />
+      >
+        {isBookMissing && (
+          <Notice
+            message="This book isn't on your wheel, so your messages aren't folded unless you mark them."
+            action={
+              <Button
+                label="Add it"
+                variant="plain"
+                isCompact
+                onPress={() => openBookPage(book)}
+              />
+            }
+          />
+        )}
+      </Composer>
       {areDetailsOpen && (
         <GroupDetailsSheet
           group={group}

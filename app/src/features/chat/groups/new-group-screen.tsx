@@ -23,7 +23,7 @@ import { BookPickerSheet } from '../timeline/book-picker-sheet';
 import { useBookEntry } from '../timeline/use-channel-details';
 import { useToday } from '../timeline/use-today';
 import { InviteePicker } from './invitee-picker';
-import { JoiningNotice } from './joining-notice';
+import { JoiningNotice, useBookHolding } from './joining-notice';
 import { ScheduleFields } from './schedule-fields';
 
 const DEFAULT_DURATION_DAYS = 28;
@@ -58,10 +58,11 @@ export function NewGroupScreen({
       onSuccess: ({ groupId }) => navigation.replace('Group', { groupId }),
     }),
   );
+  const holding = useBookHolding(book, creation.error);
 
   function createGroup(): void {
     if (bookId) {
-      const shouldRevealPrivateBook = entry?.isPrivate;
+      const shouldRevealPrivateBook = holding.isPrivate;
       creation.mutate({
         requestId,
         bookId,
@@ -77,7 +78,7 @@ export function NewGroupScreen({
       {creation.error && (
         <Notice tone="error" message={getErrorMessage(creation.error)} />
       )}
-      {book && <JoiningNotice entry={entry} />}
+      {book && <JoiningNotice {...holding} />}
       <Button
         label="Start the group"
         isDisabled={!book || inviteeIds.length === 0}

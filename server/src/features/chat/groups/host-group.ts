@@ -8,35 +8,21 @@ import { TRPCError } from '@trpc/server';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../../platform/context';
-import type { DatabaseTransaction } from '../../../platform/database/database';
+import { isInvitationVoid } from '../../access/group-invitations';
 import { getChannelViewer } from '../../access/room-access';
 import { resolveBookId } from '../../books/redirects';
-import { listPublicBooks } from '../messages/message-query';
 import { enforceStrangerLimit } from '../messages/send-limits';
 import { assertMayMessage, lockWriter } from '../messages/write-access';
 import {
   addGroupMember,
   endMembership,
+  getPublicBook,
   lockGroup,
   type GroupScope,
 } from './membership';
-import { findHostId } from './read-groups';
+import { findHostId, listHiddenMemberIds } from './read-groups';
 
 const MAX_NEW_GROUPS_PER_DAY = 10;
-
-/** Invitees see the book, so it must have wording that any member may see. */
-async function assertBookPublic(
-  transaction: DatabaseTransaction,
-  bookId: string,
-): Promise<void> {
-  if ((await listPublicBooks(transaction, [bookId])).length === 0) {
-    throw new TRPCError({
-      code: 'NOT_FOUND',
-      message:
-        'Other members have no way to see this book. Make it visible on your wheel first.',
-    });
-  }
-}
 
 async function assertInvitable(
   { transaction, memberId, now }: Omit<GroupScope, 'groupId'>,
@@ -56,6 +42,12 @@ async function insertInvitations(
   { transaction, memberId, groupId, now }: GroupScope,
   inviteeIds: string[],
 ): Promise<void> {
+  await transaction
+    .updateTable('group_member')
+    .set({ status: 'left' })
+    .where('group_id', '=', groupId)
+    .where(isInvitationVoid)
+    .execute();
   const invitation = {
     status: 'invited',
     invited_by: memberId,
@@ -127,7 +119,7 @@ export function createGroup(
 
     const now = clock.now();
     const bookId = await resolveBookId(transaction, request.bookId);
-    await assertBookPublic(transaction, bookId);
+    await getPublicBook(transaction, bookId);
     await enforceNewGroupLimit({ transaction, memberId, now });
     await assertInvitable({ transaction, memberId, now }, inviteeIds);
 
@@ -160,7 +152,7 @@ function runAsHost(
   changeGroup: (scope: GroupScope) => Promise<unknown>,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    // Only the host's own departure changes the host, and it waits for this lock.
+    // The host's own departure or suspension waits for this lock.
     await lockWriter(transaction, memberId);
     await getChannelViewer(transaction, memberId, {
       kind: 'group',
@@ -184,7 +176,7 @@ export function inviteToGroup(
   return runAsHost(context, { memberId, groupId }, async (scope) => {
     await assertInvitable(scope, inviteeIds);
     const { bookId } = await lockGroup(scope);
-    await assertBookPublic(scope.transaction, bookId);
+    await getPublicBook(scope.transaction, bookId);
     await insertInvitations(scope, inviteeIds);
   });
 }
@@ -198,6 +190,24 @@ export function removeGroupMember(
   return runAsHost(context, { memberId: hostId, groupId }, (scope) =>
     endMembership({ ...scope, memberId }),
   );
+}
+
+/** The host cannot see these members, and so cannot name them. */
+export function removeHiddenGroupMembers(
+  context: ServerContext,
+  hostId: string,
+  groupId: string,
+): Promise<void> {
+  return runAsHost(context, { memberId: hostId, groupId }, async (scope) => {
+    const memberIds = await listHiddenMemberIds(
+      scope.transaction,
+      hostId,
+      groupId,
+    );
+    for (const memberId of memberIds) {
+      await endMembership({ ...scope, memberId });
+    }
+  });
 }
 
 export function setGroupSchedule(

@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import type { StoredBook } from '@book-lovers/core/books/book';
 import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../../platform/context';
 import type { DatabaseTransaction } from '../../../platform/database/database';
 import { createGroupNotFoundError } from '../../access/room-access';
+import { bookJson, isBookPublic } from '../../books/book-columns';
+import { findBookId } from '../../books/resolve-books';
 import { addBookToPile } from '../../wheel/add-book-to-pile';
+import { commitServerChange } from '../../wheel/commit-changes';
+import { createRefusalError } from '../../wheel/wheel-write';
 import { lockWriter } from '../messages/write-access';
 import { listGroups } from './read-groups';
 
@@ -51,19 +57,19 @@ async function enforceMembershipLimit({
   }
 }
 
-/** Makes the member a member, and adds the book to their pile if they lack it. */
-export async function addGroupMember(
-  scope: GroupScope,
-  {
-    bookId,
-    shouldRevealPrivateBook,
-  }: { bookId: string; shouldRevealPrivateBook: boolean },
-): Promise<void> {
-  const { transaction, memberId, groupId, now } = scope;
-  await enforceMembershipLimit(scope);
+interface JoinRequest {
+  bookId: string;
+  shouldRevealPrivateBook: boolean;
+}
+
+/** Throws for a private entry, unless the member has agreed to reveal it. */
+async function findRevealableEntry(
+  { transaction, memberId }: GroupScope,
+  { bookId, shouldRevealPrivateBook }: JoinRequest,
+): Promise<{ id: string } | undefined> {
   const entry = await transaction
     .selectFrom('wheel_entry')
-    .select('is_private')
+    .select(['id', 'is_private'])
     .where('member_id', '=', memberId)
     .where('book_id', '=', bookId)
     .executeTakeFirst();
@@ -74,9 +80,82 @@ export async function addGroupMember(
         'This book is private on your wheel. Joining would show the group that you have it, and how far you are.',
     });
   }
-  if (!entry) {
-    await addBookToPile(scope, bookId);
+  return entry;
+}
+
+/** Invitees see a group's book and copy its wording, so it must be public. */
+export async function getPublicBook(
+  transaction: DatabaseTransaction,
+  bookId: string,
+): Promise<StoredBook> {
+  const row = await transaction
+    .selectFrom('book')
+    .select([bookJson.as('book'), 'is_title_hidden'])
+    .where('id', '=', bookId)
+    .where(isBookPublic)
+    .executeTakeFirst();
+  if (!row) {
+    throw new TRPCError({
+      code: 'NOT_FOUND',
+      message:
+        'Other members have no way to see this book. Make it visible on your wheel first.',
+    });
   }
+  if (row.is_title_hidden) {
+    throw new TRPCError({
+      code: 'FORBIDDEN',
+      message:
+        "An admin has hidden this book's title, so nobody can be invited to read it.",
+    });
+  }
+  return row.book;
+}
+
+async function ensureEntry(
+  scope: GroupScope,
+  request: JoinRequest,
+): Promise<void> {
+  if (await findRevealableEntry(scope, request)) {
+    return;
+  }
+  const { transaction, memberId } = scope;
+  const book = await getPublicBook(transaction, request.bookId);
+  // A private entry that predates the public book has a book id of its own.
+  const facts = { ...book, id: null, workKey: null, isbn13: null };
+  const ownBookId = await findBookId(transaction, facts, { memberId });
+  const entry = ownBookId
+    ? await findRevealableEntry(scope, { ...request, bookId: ownBookId })
+    : undefined;
+  if (!entry && !request.shouldRevealPrivateBook) {
+    return addBookToPile(scope, book.id);
+  }
+  // Consent without an entry means that the device holds a private one, unsynced.
+  const refusal = await commitServerChange(
+    scope,
+    entry
+      ? { type: 'chooseBook', entryId: entry.id, book }
+      : {
+          type: 'addBook',
+          entryId: randomUUID(),
+          book,
+          state: 'pile',
+          isPrivate: true,
+        },
+  );
+  if (refusal) {
+    throw createRefusalError(refusal);
+  }
+}
+
+/** Makes the member a member, and adds the book to their pile if they lack it. */
+export async function addGroupMember(
+  scope: GroupScope,
+  request: JoinRequest,
+): Promise<void> {
+  const { transaction, memberId, groupId, now } = scope;
+  const { shouldRevealPrivateBook } = request;
+  await enforceMembershipLimit(scope);
+  await ensureEntry(scope, request);
   await sql`
     insert into group_member
       (group_id, member_id, status, invited_at, reveals_private_book, join_order)

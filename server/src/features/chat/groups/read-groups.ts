@@ -14,9 +14,12 @@ import {
   getChannelViewer,
   groupMemberships,
 } from '../../access/room-access';
-import { isVisibleTo } from '../../access/visibility';
+import { isActiveMember, isVisibleTo } from '../../access/visibility';
 import { bookJson, isBookPublic, ownBookJson } from '../../books/book-columns';
-import { selectGroupInvitations } from '../../access/group-invitations';
+import {
+  isInvitationVoid,
+  selectGroupInvitations,
+} from '../../access/group-invitations';
 import {
   selectActiveMemberships,
   selectActivityJson,
@@ -64,6 +67,7 @@ function selectVisibleMembers(
     select * from group_member
     where group_id = ${groupId}
       and status <> 'left'
+      and not ${isInvitationVoid}
       and ${isVisibleTo(viewerId, sql.ref('group_member.member_id'))}
   )`;
 }
@@ -119,7 +123,7 @@ export async function listGroups(
   }));
 }
 
-/** The creator while they stay, and then the member who joined first. */
+/** The creator, or else the first to have joined. Never a suspended member. */
 export async function findHostId(
   database: Database,
   groupId: string,
@@ -129,10 +133,29 @@ export async function findHostId(
     .select('member_id')
     .where('group_id', '=', groupId)
     .where('status', '=', 'joined')
+    .where(isActiveMember(sql.ref('group_member.member_id')))
     .orderBy('join_order')
     .limit(1)
     .executeTakeFirst();
   return host?.member_id;
+}
+
+/** The joined members whom a block or a suspension hides from the viewer. */
+export async function listHiddenMemberIds(
+  database: Database,
+  viewerId: string,
+  groupId: string,
+): Promise<string[]> {
+  const members = await database
+    .selectFrom('group_member')
+    .select('member_id')
+    .where('group_id', '=', groupId)
+    .where('status', '=', 'joined')
+    .where((builder) =>
+      builder.not(isVisibleTo(viewerId, sql.ref('group_member.member_id'))),
+    )
+    .execute();
+  return members.map((member) => member.member_id);
 }
 
 async function listMembers(
@@ -182,12 +205,17 @@ export async function getGroup(
     schedule.finishesOn < clock.now().toISOString().slice(0, 10);
   const isDone =
     isMember && (isPastFinish || viewer.progressPercent === WHOLE_BOOK_PERCENT);
+  const isHost = (await findHostId(database, groupId)) === viewerId;
+  const hiddenIds = isHost
+    ? await listHiddenMemberIds(database, viewerId, groupId)
+    : [];
   return {
     id,
     book,
     schedule,
     inviter,
-    isHost: (await findHostId(database, groupId)) === viewerId,
+    isHost,
+    hiddenMemberCount: hiddenIds.length,
     isDone,
     isMuted: summary.activity?.isMuted ?? false,
     members: rows

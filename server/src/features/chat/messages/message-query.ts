@@ -16,7 +16,7 @@ import {
 } from '../../../platform/database/expressions';
 import type { Schema } from '../../../platform/database/schema';
 import type { ChannelViewer } from '../../access/room-access';
-import { isVisibleTo } from '../../access/visibility';
+import { isActiveMember } from '../../access/visibility';
 import { bookJson, isBookPublic } from '../../books/book-columns';
 import { STREAM_TABLES, type Stream } from './stream';
 
@@ -61,9 +61,7 @@ export function isShownIn(
   kind: Stream['kind'],
   memberIdColumn: string,
 ): RawBuilder<boolean> {
-  return kind === 'room'
-    ? isVisibleTo(sql`null`, sql.ref(memberIdColumn))
-    : sql`true`;
+  return kind === 'room' ? isActiveMember(sql.ref(memberIdColumn)) : sql`true`;
 }
 
 /** Starts a query of the messages that are neither deleted nor hidden from all. */

@@ -59,6 +59,16 @@ describe('a reply to the member', () => {
     expect(await fetchRooms(ben)).toMatchObject([{ hasUnreadReply: true }]);
   });
 
+  test('stays flagged when the member sends without reading', async () => {
+    const { ben, room } = await createReply();
+
+    await sendMessage(ben, room, 'From the outbox');
+
+    expect(await fetchRooms(ben)).toMatchObject([
+      { unreadCount: 2, hasUnreadReply: true },
+    ]);
+  });
+
   test('is not flagged once it is read', async () => {
     const { ben, room } = await createReply();
 

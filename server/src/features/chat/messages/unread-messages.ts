@@ -30,7 +30,7 @@ export function selectVisibleRoomMessages(
 ): RawBuilder<unknown> {
   return sql`(
     select
-      id, sequence, reply_to_member_id, created_at,
+      id, sequence, member_id as author_id, reply_to_member_id, created_at,
       member_id is distinct from ${memberId} and coalesce(
         sequence > ${markerSequence},
         created_at >= membership.unread_since

@@ -45,7 +45,7 @@ function selectLatestMessages(
   limit: number,
 ): RawBuilder<unknown> {
   return sql`(
-    select id, created_at, is_unread
+    select id, author_id, created_at, is_unread
     from ${selectVisibleRoomMessages(memberId)} as visible
     order by sequence desc
     -- Given a known limit near the average room's size, the planner sorts every
@@ -64,8 +64,16 @@ export function selectActiveMemberships(
       membership.*,
       latest.id as message_id,
       latest.created_at as active_at,
-      latest.is_unread is true and level = 'full' and not ${isMutedBy(memberId)}
-        as has_unread
+      level = 'full' and not ${isMutedBy(memberId)} and case
+        -- The outbox may have sent it without the room being read.
+        when latest.author_id = ${memberId} then (
+          select is_unread from ${selectVisibleRoomMessages(memberId)} as visible
+          where author_id is distinct from ${memberId}
+          order by sequence desc
+          limit 1
+        )
+        else latest.is_unread
+      end is true as has_unread
     from ${memberships} as membership
     left join lateral ${selectLatestMessages(memberId, 1)} as latest on true
     where member_id = ${memberId}
