@@ -7,7 +7,7 @@ import { useSyncWheel, useWheel } from '../../../state/wheel/use-wheel';
 import { Button } from '../../../ui/controls/button';
 import { EmptyState } from '../../../ui/layout/empty-state';
 import { Screen } from '../../../ui/layout/screen';
-import { CardScreen } from './card/card-screen';
+import { CardScreen } from '../share-card/card-screen';
 import { createFiveCard, formatSharedFive } from './shared-five';
 
 const TITLE = 'Share my five';

@@ -1,8 +1,8 @@
 import type { Book } from '@book-lovers/core/books/book';
 import { shortenTitle } from '../../../ui/cover/cover-design';
-import { drawLine } from './card/card-lines';
-import type { CardCanvas } from './card/card-text';
-import type { CardContent } from './card/draw-card';
+import { drawLine } from '../share-card/card-lines';
+import type { CardCanvas } from '../share-card/card-text';
+import type { CardContent } from '../share-card/draw-card';
 
 const LIST_CENTER_Y = 872;
 const LIST_ROW_HEIGHT = 80;

@@ -6,7 +6,7 @@ import { useCurrentMember } from '../../../state/session/use-current-member';
 import { useSyncWheel, useWheel } from '../../../state/wheel/use-wheel';
 import { EmptyState } from '../../../ui/layout/empty-state';
 import { Screen } from '../../../ui/layout/screen';
-import { CardScreen } from '../five/card/card-screen';
+import { CardScreen } from '../share-card/card-screen';
 import { summarizeReading } from './summarize-reading';
 import { useFinishes } from './use-finishes';
 import { createYearCard, formatSharedYear } from './year-card';

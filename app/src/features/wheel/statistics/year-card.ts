@@ -1,9 +1,9 @@
 import { Skia } from '@shopify/react-native-skia';
 import { LIGHT_COLORS } from '../../../ui/theme';
-import { CARD_MARGIN, CARD_SIZE, drawLine } from '../five/card/card-lines';
-import type { CardCanvas } from '../five/card/card-text';
-import type { CardContent } from '../five/card/draw-card';
-import { createFill } from '../five/card/paints';
+import { CARD_MARGIN, CARD_SIZE, drawLine } from '../share-card/card-lines';
+import type { CardCanvas } from '../share-card/card-text';
+import type { CardContent } from '../share-card/draw-card';
+import { createFill } from '../share-card/paints';
 import { formatMonthName, listFigures } from './reading-labels';
 import type { ReadingSummary } from './summarize-reading';
 

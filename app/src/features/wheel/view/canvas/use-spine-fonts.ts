@@ -2,8 +2,8 @@ import { loadData, Skia, type SkFont } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 import { FONT_ASSETS } from '../../../../ui/font-assets';
 import { FONTS } from '../../../../ui/theme';
-import type { LinePainter } from '../../five/card/card-text';
-import { createLinePainter } from '../../five/card/line-painter';
+import type { LinePainter } from '../../share-card/card-text';
+import { createLinePainter } from '../../share-card/line-painter';
 
 /** Large, so that hinted glyph advances stay accurate when scaled down. */
 const REFERENCE_FONT_SIZE = 64;

@@ -1,5 +1,5 @@
-import { fitText, LINE_HEIGHT_RATIO } from '../../../../ui/cover/fit-text';
-import { FONTS, LIGHT_COLORS, type ColorName } from '../../../../ui/theme';
+import { fitText, LINE_HEIGHT_RATIO } from '../../../ui/cover/fit-text';
+import { FONTS, LIGHT_COLORS, type ColorName } from '../../../ui/theme';
 import { drawText, type CardCanvas } from './card-text';
 
 /** In pixels. 4:5 is the tallest shape that social feeds show uncropped. */

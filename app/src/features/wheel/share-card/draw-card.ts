@@ -1,6 +1,6 @@
 import type { Book } from '@book-lovers/core/books/book';
 import { Skia } from '@shopify/react-native-skia';
-import { LIGHT_COLORS, type ColorName } from '../../../../ui/theme';
+import { LIGHT_COLORS, type ColorName } from '../../../ui/theme';
 import { CARD_MARGIN, CARD_SIZE, drawLine, QR_SIZE } from './card-lines';
 import type { CardCanvas } from './card-text';
 import type { CardCover } from './draw-cover';

@@ -8,13 +8,13 @@ import {
   type SkCanvas,
   type SkImage,
 } from '@shopify/react-native-skia';
-import { COVER_SIZE } from '../../../../ui/cover/cover-design';
+import { COVER_SIZE } from '../../../ui/cover/cover-design';
 import {
   createCoverDrawing,
   type CoverShape,
-} from '../../../../ui/cover/cover-drawing';
-import { parseSvgPath } from '../../../../ui/parse-svg-path';
-import { FONTS } from '../../../../ui/theme';
+} from '../../../ui/cover/cover-drawing';
+import { parseSvgPath } from '../../../ui/parse-svg-path';
+import { FONTS } from '../../../ui/theme';
 import { drawText, type CardCanvas } from './card-text';
 import { createFill } from './paints';
 

@@ -4,7 +4,7 @@ import {
   TextAlign,
   type SkTypefaceFontProvider,
 } from '@shopify/react-native-skia';
-import { FONT_ASSETS } from '../../../../ui/font-assets';
+import { FONT_ASSETS } from '../../../ui/font-assets';
 import { getLineBoxLeft, LINE_BOX_WIDTH, type LinePainter } from './card-text';
 
 async function loadFontProvider(): Promise<SkTypefaceFontProvider> {

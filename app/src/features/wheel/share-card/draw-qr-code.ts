@@ -1,6 +1,6 @@
 import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { create as createQrCode } from 'qrcode';
-import { LIGHT_COLORS } from '../../../../ui/theme';
+import { LIGHT_COLORS } from '../../../ui/theme';
 import { createFill } from './paints';
 
 /** The blank margin that the QR standard requires, in modules. */

@@ -1,8 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import {
-  LINE_HEIGHT_RATIO,
-  type FittedText,
-} from '../../../../ui/cover/fit-text';
+import { LINE_HEIGHT_RATIO, type FittedText } from '../../../ui/cover/fit-text';
 
 /** A line is laid out in a box this wide, so that it never wraps. */
 export const LINE_BOX_WIDTH = 1400;

@@ -1,5 +1,5 @@
 import { loadData, Skia, type SkImage } from '@shopify/react-native-skia';
-import { getCoverSource } from '../../../../ui/cover/cover-source';
+import { getCoverSource } from '../../../ui/cover/cover-source';
 
 const DOWNLOAD_TIMEOUT_MS = 8000;
 

@@ -1,6 +1,6 @@
 import { BlurStyle, Skia } from '@shopify/react-native-skia';
-import { COVER_SIZE } from '../../../../ui/cover/cover-design';
-import { LIGHT_COLORS } from '../../../../ui/theme';
+import { COVER_SIZE } from '../../../ui/cover/cover-design';
+import { LIGHT_COLORS } from '../../../ui/theme';
 import type { CardCanvas } from './card-text';
 import { drawCover, type CardCover } from './draw-cover';
 import { createFill, createStroke } from './paints';

@@ -4,7 +4,7 @@ import {
   Skia,
   type SkCanvas,
 } from '@shopify/react-native-skia';
-import { FONTS } from '../../../../ui/theme';
+import { FONTS } from '../../../ui/theme';
 import {
   getLineBoxLeft,
   LINE_BOX_WIDTH,
