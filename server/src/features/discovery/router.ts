@@ -20,12 +20,17 @@ import { getMemberWheel, getMemberWheelPreview } from './member-wheel';
 import type { PeopleIndex } from './people-index';
 import { listSuggestions } from './suggestions/list-suggestions';
 import { dismissSuggestion, restoreSuggestion } from './suggestions/own-books';
-import { loadViewer } from './viewer';
+import { loadViewer } from './index/viewer';
+import { waitForIndex } from './wait-for-index';
 
 export function createPeopleRouter(peopleIndex: PeopleIndex) {
   /** Provides `ctx.viewer`. */
   const viewerProcedure = memberProcedure.use(async ({ ctx, next }) => {
-    const viewer = await loadViewer(ctx.database, peopleIndex, ctx.memberId);
+    const viewer = await loadViewer(
+      ctx.database,
+      waitForIndex(peopleIndex),
+      ctx.memberId,
+    );
     return next({ ctx: { viewer } });
   });
   /** For the calls whose cost grows with a whole wheel. */
@@ -88,7 +93,7 @@ export function createPeopleRouter(peopleIndex: PeopleIndex) {
       async ({ ctx: { database, memberId } }) =>
         listSuggestions(
           database,
-          await loadViewer(database, peopleIndex, memberId),
+          await loadViewer(database, waitForIndex(peopleIndex), memberId),
         ),
     ),
 

@@ -10,7 +10,7 @@ import type { Database } from '../../../platform/database/database';
 import { bookJson, isBookPublic, ownBookJson } from '../../books/book-columns';
 import { resolveBookId } from '../../books/redirects';
 import { getIndex, getRating } from '../index/packed-entry';
-import type { Viewer } from '../viewer';
+import type { Viewer } from '../index/viewer';
 
 /** The one error for a missing book and a private one. */
 function createBookNotFoundError(): TRPCError {

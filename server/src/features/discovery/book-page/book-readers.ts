@@ -11,7 +11,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { getConversationAccess } from '../../access/conversation-access';
 import { listSharedBooks } from '../matches/shared-books';
-import type { Viewer } from '../viewer';
+import type { Viewer } from '../index/viewer';
 import {
   defineFamiliarMembers,
   RANK_ORDER,

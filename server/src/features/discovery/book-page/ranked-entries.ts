@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { isVisibleTo } from '../../access/visibility';
 import { getIndex } from '../index/packed-entry';
 import { scoreTaste } from '../matches/score-members';
-import type { Viewer } from '../viewer';
+import type { Viewer } from '../index/viewer';
 
 /** A book's other holders follow these in the order of their ids. */
 const CLOSE_MEMBER_COUNT = 300;

@@ -7,8 +7,8 @@ import type { Database } from '../../../platform/database/database';
 import { getVisibleMember } from '../../access/visibility';
 import { bookJson } from '../../books/book-columns';
 import { getRating, isLoved, isReading } from '../index/packed-entry';
-import { findRecords } from '../find-records';
-import type { Viewer } from '../viewer';
+import { findRecords } from '../index/find-records';
+import type { Viewer } from '../index/viewer';
 import {
   listSharedBooks,
   selectBestReasons,

@@ -1,7 +1,7 @@
 import type { MatchPage, MatchQuery } from '@book-lovers/core/people/match';
 import type { Database } from '../../../platform/database/database';
-import { findRecords } from '../find-records';
-import type { Viewer } from '../viewer';
+import { findRecords } from '../index/find-records';
+import type { Viewer } from '../index/viewer';
 import { countSharedBooks, scoreTaste } from './score-members';
 import {
   listSharedBooks,

@@ -11,7 +11,7 @@ import {
   isInFive,
   QUARTERS_PER_STAR,
 } from '../index/packed-entry';
-import type { Viewer } from '../viewer';
+import type { Viewer } from '../index/viewer';
 
 /** docs/people.md gives the formula. */
 export const TASTE = {

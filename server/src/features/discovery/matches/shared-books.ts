@@ -9,7 +9,7 @@ import {
   isLoved,
   isReading,
 } from '../index/packed-entry';
-import type { Viewer } from '../viewer';
+import type { Viewer } from '../index/viewer';
 
 /** On a large server, a book is rare while at most this share of members has it. */
 export const MAX_RARE_READER_SHARE = 0.02;

@@ -10,7 +10,7 @@ import {
   isReading,
 } from '../index/packed-entry';
 import { listSharedBooks, selectBestReasons } from '../matches/shared-books';
-import type { Viewer } from '../viewer';
+import type { Viewer } from '../index/viewer';
 
 /** A reason speaks only for the book's most similar readers. */
 const MAX_ENDORSER_COUNT = 20;

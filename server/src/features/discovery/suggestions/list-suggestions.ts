@@ -4,8 +4,8 @@ import type {
 } from '@book-lovers/core/discovery/suggestion';
 import type { Database } from '../../../platform/database/database';
 import { toAuthorKey } from '../index/book-table';
-import { findRecords } from '../find-records';
-import type { Viewer } from '../viewer';
+import { findRecords } from '../index/find-records';
+import type { Viewer } from '../index/viewer';
 import { suggestByKnownAuthors, suggestFromCatalogue } from './fallbacks';
 import { suggestNextInSeries } from './next-in-series';
 import { listOwnBooks, type OwnBook } from './own-books';

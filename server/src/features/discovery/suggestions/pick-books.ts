@@ -1,6 +1,6 @@
 import { NO_GROUP, toAuthorKey, type BookTable } from '../index/book-table';
 import { selectTopIndexes } from '../index/select-top';
-import type { Viewer } from '../viewer';
+import type { Viewer } from '../index/viewer';
 import { findEndorsers, type Endorsers } from './find-endorsers';
 import type { OwnBook } from './own-books';
 import { predictBooks } from './predict-books';

@@ -1,6 +1,6 @@
 import { NO_GROUP } from '../index/book-table';
 import { getIndex } from '../index/packed-entry';
-import type { Viewer } from '../viewer';
+import type { Viewer } from '../index/viewer';
 import { getAffinity, getOwnAffinity } from './affinity';
 import type { OwnBook } from './own-books';
 import { fitRidgeRegression, type SparseRow } from './ridge-regression';

@@ -1,10 +1,10 @@
 import type { StoredBook } from '@book-lovers/core/books/book';
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { sql } from 'kysely';
-import type { Database } from '../../platform/database/database';
-import { matchAny } from '../../platform/database/expressions';
-import { isVisibleTo } from '../access/visibility';
-import { bookJson } from '../books/book-columns';
+import type { Database } from '../../../platform/database/database';
+import { matchAny } from '../../../platform/database/expressions';
+import { isVisibleTo } from '../../access/visibility';
+import { bookJson } from '../../books/book-columns';
 
 interface Records {
   membersById: Map<string, MemberSummary>;

@@ -1,11 +1,9 @@
 import { sql } from 'kysely';
-import type { Database } from '../../platform/database/database';
-import { selectBlockedIds } from '../access/visibility';
-import type { LibraryIndex } from './index/library-index';
-import { getIndex, isInFive, isReading, packEntry } from './index/packed-entry';
-import { selectTopIndexes } from './index/select-top';
-import type { PeopleIndex } from './people-index';
-import { waitForIndex } from './wait-for-index';
+import type { Database } from '../../../platform/database/database';
+import { selectBlockedIds } from '../../access/visibility';
+import type { LibraryIndex } from './library-index';
+import { getIndex, isInFive, isReading, packEntry } from './packed-entry';
+import { selectTopIndexes } from './select-top';
 
 /** About how many readers an approximate search for similar members visits. */
 const SCAN_BUDGET = 400_000;
@@ -120,11 +118,11 @@ function readPrivateFacts(
 
 export async function loadViewer(
   database: Database,
-  peopleIndex: PeopleIndex,
+  freshIndex: Promise<LibraryIndex>,
   viewerId: string,
 ): Promise<Viewer> {
   const [index, privateFacts] = await Promise.all([
-    waitForIndex(peopleIndex),
+    freshIndex,
     readPrivateFacts(database, viewerId),
   ]);
   return new Viewer(index, viewerId, privateFacts);
