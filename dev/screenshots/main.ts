@@ -23,22 +23,29 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
 
 async function captureScreens(
   page: Page,
-  { getBook, getMember }: DemoCommunity,
+  { getMember }: DemoCommunity,
 ): Promise<void> {
   await openAsMember(page, getMember('ada'));
   await page.getByRole('button', { name: 'Keep', exact: true }).click();
   await page.getByRole('button', { name: /^Now/ }).click();
   await saveScreenshot(page, 'wheel');
 
-  await page.getByRole('tab', { name: 'People' }).click();
+  await page
+    .getByRole('button', { name: /^Piranesi by/ })
+    .first()
+    .click();
+  await saveScreenshot(page, 'back-of-a-book');
+
+  await page.goto('/people');
   await saveScreenshot(page, 'people');
 
-  await page.goto(`/rooms/${getBook('Piranesi').id}`);
-  await saveScreenshot(page, 'room');
-
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.goto(`/people/${getMember('mei').id}`);
-  await saveScreenshot(page, 'member-wheel');
+  await page.goto('/rooms');
+  await page
+    .getByRole('button', { name: /Middlemarch/ })
+    .first()
+    .click();
+  await saveScreenshot(page, 'group');
 }
 
 await ensureWebBuild();

@@ -76,10 +76,15 @@ describe('jobs', () => {
     await worker.close();
 
     expect(worker.listCompletedJobs()).toEqual([
+      'maintain-books',
+      'prune-activity',
       'prune-auth',
       'prune-reports',
       'prune-wheel',
+      'refresh-books',
+      'send-address-notices',
       'send-digests',
+      'send-report-mails',
     ]);
   });
 
@@ -94,8 +99,8 @@ describe('jobs', () => {
 
     expect(await countRows('session')).toBe(1);
     expect(await countRows('sign_in_code')).toBe(1);
-    // One for the current address and one for the client's IP address.
-    expect(await countRows('rate_limit_counter')).toBe(2);
+    // One each for the current address, the client's IP address, and the two together.
+    expect(await countRows('rate_limit_counter')).toBe(3);
   });
 });
 

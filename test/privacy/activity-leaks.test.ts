@@ -9,7 +9,6 @@ import {
 } from '../support/activity-helpers';
 import { createImportRequest } from '../support/imports-helpers';
 import { blockMember } from '../support/people-helpers';
-import { fetchInviteCode } from '../support/sign-in-helpers';
 import { startIsolatedServer } from '../support/test-server';
 import { addBook, fetchWheel } from '../support/wheel-helpers';
 
@@ -18,9 +17,13 @@ async function createCommunity() {
   const server = await startIsolatedServer();
   const vera = await server.createMember('Vera');
   const olga = await createInvitee(server, 'Olga', vera);
-  await vera.api.members.acceptInvite.mutate({
-    inviteCode: await fetchInviteCode(olga),
-  });
+  // The API refuses mutual invites. Here they put Olga on both of Vera's lists.
+  await server.context.database
+    .updateTable('member')
+    .set({ invited_by: olga.id })
+    .where('id', '=', vera.id)
+    .execute();
+  await vera.api.activity.followMember.mutate({ memberId: olga.id });
   await followMember(vera, olga);
   for (const member of [vera, olga]) {
     await addBook(member, 'Emma', 'reading');
