@@ -62,10 +62,11 @@ test('a failing catalogue leaves manual entry on offer', async ({
 test('a member-made book gains its cover on an open wheel', async ({
   page,
   server,
-  browserMonitor,
 }) => {
-  // The stub has no image.
-  browserMonitor.allowConsoleError(/502.*\/covers\/42/);
+  // The stub has no image, and one that fails to load is removed.
+  await page.route('**/covers/42', (route) =>
+    route.fulfill({ path: 'app/assets/covers/austen-emma.webp' }),
+  );
   const member = await server.createMember();
   await addBook(
     member,
