@@ -161,12 +161,10 @@ test('after a reconnection, the list is sent to the first missed message', async
 
   device.client.socket.connect();
 
-  await expect
-    .poll(chat.timeline.state.getState)
-    .toMatchObject({
-      scrollTarget: { kind: 'firstUnread' },
-      history: { firstUnreadSequence: 2 },
-    });
+  await expect.poll(chat.timeline.state.getState).toMatchObject({
+    scrollTarget: { kind: 'firstUnread' },
+    history: { firstUnreadSequence: 2 },
+  });
 });
 
 describe('the read marker', () => {

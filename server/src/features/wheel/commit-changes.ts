@@ -235,7 +235,11 @@ export async function commitChanges(
   await insertReceipts(write, newReceipts);
   return [
     ...storedReceipts,
-    ...newReceipts.map(({ hadEffect: _hadEffect, ...receipt }) => receipt),
+    ...newReceipts.map(({ changeId, refusal, duplicateEntryId }) => ({
+      changeId,
+      refusal,
+      duplicateEntryId,
+    })),
   ];
 }
 
