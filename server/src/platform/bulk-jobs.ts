@@ -2,6 +2,10 @@ import { TRPCError } from '@trpc/server';
 import { CallLimiter } from './call-limiter';
 import type { ServerContext } from './context';
 import type { Database } from './database/database';
+import {
+  LOW_PRIORITY_PLUGIN,
+  yieldToInteractiveCalls,
+} from './interactive-priority';
 
 const MAX_WAITING_JOB_COUNT = 24;
 /** Every queued import holds its request body in this process's memory. */
@@ -45,11 +49,12 @@ async function enqueueJob<Result>(
   }
 
   const enqueuedAtMs = performance.now();
-  function startJob(): Promise<Result> {
+  async function startJob(): Promise<Result> {
     if (performance.now() - enqueuedAtMs > MAX_WAIT_MS) {
       throw createBusyError();
     }
-    return run(bulkDatabase);
+    await yieldToInteractiveCalls();
+    return run(bulkDatabase.withPlugin(LOW_PRIORITY_PLUGIN));
   }
 
   queuedByteCount += inputByteCount;

@@ -11,6 +11,7 @@ import {
   INTERACTIVE_LIMITS,
   MAINTENANCE_LIMITS,
 } from './database/pool';
+import { trackInteractivePool } from './interactive-priority';
 import type { Mailer } from './mail/mailer';
 
 const BULK_JOB_CONCURRENCY = 2;
@@ -56,6 +57,7 @@ export async function openContext(
   await runWithoutTimeouts(dependencies, migrateDatabase);
 
   const pool = createPool(config.databaseUrl, INTERACTIVE_LIMITS, logger);
+  trackInteractivePool(pool);
   const database = createDatabase(pool);
   // Kysely's `destroy` ends the pool only after a first query through it.
   await database.selectNoFrom((eb) => eb.lit(1).as('one')).execute();

@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
+import { yieldToInteractiveCalls } from '../../platform/interactive-priority';
 
-const SLICE_DURATION_MS = 0.25;
+const SLICE_DURATION_MS = 4;
 
-/** Like `Array.prototype.map`, but yields to the event loop between time slices. */
+/** Like `Array.prototype.map`, but yields to interactive calls between time slices. */
 export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item, index: number) => Result,
@@ -11,7 +11,7 @@ export async function mapInSlices<Item, Result>(
   let sliceEndMs = performance.now() + SLICE_DURATION_MS;
   for (const item of items) {
     if (performance.now() > sliceEndMs) {
-      await setImmediate();
+      await yieldToInteractiveCalls();
       sliceEndMs = performance.now() + SLICE_DURATION_MS;
     }
     results.push(mapItem(item, results.length));
