@@ -1,6 +1,7 @@
 import { PAGE_NAMES } from '@book-lovers/core/members/terms';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Text } from '../../../ui/controls/text';
 import { Screen } from '../../../ui/layout/screen';
 import { SectionHeading } from '../../../ui/layout/section-heading';
 import { HouseRules } from './house-rules';
@@ -16,6 +17,10 @@ export function HouseRulesScreen(): ReactNode {
           <PageRow key={name} name={name} />
         ))}
       </View>
+      <Text variant="caption" color="textMuted">
+        The emblems on drawn covers are by Lorc, Delapouite and the other
+        artists of game-icons.net, recoloured, under CC BY 3.0.
+      </Text>
     </Screen>
   );
 }
