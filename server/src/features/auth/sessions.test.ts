@@ -48,6 +48,15 @@ test('a session expires after 365 days', async () => {
   await expect(fetchCurrentMember(token)).rejects.toThrow('Please sign in.');
 });
 
+test('a session that has been used also expires', async () => {
+  const { token } = await server.createMember();
+  await fetchCurrentMember(token);
+
+  server.clock.advanceTime(365 * millisecondsInDay);
+
+  await expect(fetchCurrentMember(token)).rejects.toThrow('Please sign in.');
+});
+
 test("a deleted account's token is refused with isAccountDeleted", async () => {
   const member = await server.createMember();
   const { token } = await signInByEmail(server, member.email);

@@ -1,8 +1,9 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
-import { jwtVerify, SignJWT, type CryptoKey, type JWTPayload } from 'jose';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
+import { withPreparedStatements } from '../../platform/database/prepared-statements';
+import { signToken, verifyToken } from './session-tokens';
 
 const SESSION_LIFETIME_MS = 365 * millisecondsInDay;
 
@@ -14,24 +15,6 @@ export interface Session {
   memberId: string;
   displayName: string | null;
   isAdmin: boolean;
-}
-
-const signingKeysBySecret = new Map<string, CryptoKey>();
-
-/** Given the secret's bytes, jose would import the key again for each request. */
-async function getSigningKey({ config }: ServerContext): Promise<CryptoKey> {
-  let key = signingKeysBySecret.get(config.secret);
-  if (!key) {
-    key = await crypto.subtle.importKey(
-      'raw',
-      new TextEncoder().encode(config.secret),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify'],
-    );
-    signingKeysBySecret.set(config.secret, key);
-  }
-  return key;
 }
 
 /** Inserts a session row and returns the JWT that names it. */
@@ -46,31 +29,7 @@ export async function createSession(
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  return new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(memberId)
-    .setJti(session.id)
-    .setExpirationTime(expiresAt)
-    .sign(await getSigningKey(context));
-}
-
-/** Returns no claims for a missing, forged or expired token. */
-async function readClaims(
-  context: ServerContext,
-  token: string | null,
-): Promise<JWTPayload> {
-  if (!token) {
-    return {};
-  }
-  try {
-    const { payload } = await jwtVerify(token, await getSigningKey(context), {
-      algorithms: ['HS256'],
-      currentDate: context.clock.now(),
-    });
-    return payload;
-  } catch {
-    return {};
-  }
+  return signToken(context, { sessionId: session.id, memberId, expiresAt });
 }
 
 /** Returns undefined unless `token` is valid and its member is not suspended. */
@@ -78,11 +37,11 @@ export async function findSession(
   context: ServerContext,
   token: string | null,
 ): Promise<Session | undefined> {
-  const { jti: sessionId } = await readClaims(context, token);
-  if (!sessionId) {
+  const claims = await verifyToken(context, token);
+  if (!claims) {
     return undefined;
   }
-  return context.database
+  return withPreparedStatements(context.database)
     .selectFrom('session')
     .innerJoin('member', 'member.id', 'session.member_id')
     .select([
@@ -91,7 +50,7 @@ export async function findSession(
       'member.display_name as displayName',
       'member.is_admin as isAdmin',
     ])
-    .where('session.id', '=', sessionId)
+    .where('session.id', '=', claims.sessionId)
     .where('member.suspended_at', 'is', null)
     .executeTakeFirst();
 }
@@ -140,14 +99,14 @@ export async function isTokenOfDeletedAccount(
   context: ServerContext,
   token: string | null,
 ): Promise<boolean> {
-  const { jti: sessionId } = await readClaims(context, token);
-  if (!sessionId) {
+  const claims = await verifyToken(context, token);
+  if (!claims) {
     return false;
   }
   const session = await context.database
     .selectFrom('deleted_account_session')
     .select('id')
-    .where('id', '=', sessionId)
+    .where('id', '=', claims.sessionId)
     .executeTakeFirst();
   return session !== undefined;
 }
@@ -157,14 +116,14 @@ export async function isTokenOfSuspendedAccount(
   context: ServerContext,
   token: string | null,
 ): Promise<boolean> {
-  const { sub: memberId } = await readClaims(context, token);
-  if (!memberId) {
+  const claims = await verifyToken(context, token);
+  if (!claims) {
     return false;
   }
   const member = await context.database
     .selectFrom('member')
     .select('id')
-    .where('id', '=', memberId)
+    .where('id', '=', claims.memberId)
     .where('suspended_at', 'is not', null)
     .executeTakeFirst();
   return member !== undefined;

@@ -1,8 +1,7 @@
 import { TRPCError } from '@trpc/server';
-import type { PostgresPoolClient } from 'kysely';
 import PQueue from 'p-queue';
 import type pg from 'pg';
-import { createDatabase, type Database } from './database';
+import { createDatabase, type Database, type PoolClient } from './database';
 import { CONNECTION_TIMEOUT_MS } from './pool';
 
 const MAX_CONNECTIONS_PER_CALLER = 3;
@@ -56,7 +55,7 @@ export class ConnectionQuota {
   private async acquireClient(
     callerId: string,
     procedureName: string,
-  ): Promise<PostgresPoolClient> {
+  ): Promise<PoolClient> {
     const requestedAtMs = performance.now();
     const releaseCallerPermit = await this.callers.acquirePermit(callerId);
     const releaseProcedurePermit =

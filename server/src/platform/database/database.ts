@@ -1,10 +1,15 @@
 import {
   Kysely,
   PostgresDialect,
-  type PostgresPool,
+  type PostgresPoolClient,
+  type QueryCompiler,
   type Transaction,
 } from 'kysely';
 import pg from 'pg';
+import {
+  findStatementName,
+  StatementNamingCompiler,
+} from './prepared-statements';
 import type { Schema } from './schema';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -16,8 +21,36 @@ const LOCK_NOT_AVAILABLE = '55P03';
 export type Database = Kysely<Schema>;
 export type DatabaseTransaction = Transaction<Schema>;
 
-export function createDatabase(pool: PostgresPool): Database {
-  return new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
+export type PoolClient = Pick<pg.PoolClient, 'query' | 'release'>;
+
+class StatementNamingDialect extends PostgresDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return new StatementNamingCompiler();
+  }
+}
+
+/** pg prepares a statement that has a name. Kysely itself passes none. */
+function toKyselyClient(client: PoolClient): PostgresPoolClient {
+  const runQuery = (text: string, values: unknown[]): Promise<unknown> =>
+    client.query({ text, values, name: findStatementName(text) });
+  return {
+    // The type's other overload is for cursors, which no dialect here has.
+    query: runQuery as PostgresPoolClient['query'],
+    release: (shouldDestroy) => client.release(shouldDestroy),
+  };
+}
+
+export function createDatabase(pool: {
+  connect(): Promise<PoolClient>;
+  end(): Promise<void>;
+}): Database {
+  const dialect = new StatementNamingDialect({
+    pool: {
+      connect: async () => toKyselyClient(await pool.connect()),
+      end: () => pool.end(),
+    },
+  });
+  return new Kysely<Schema>({ dialect });
 }
 
 export function isUniqueViolation(error: unknown, constraint: string): boolean {

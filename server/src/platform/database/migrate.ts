@@ -18,6 +18,7 @@ import * as conversation from './migrations/0015-conversation';
 import * as activity from './migrations/0016-activity';
 import * as reportedTexts from './migrations/0017-reported-texts';
 import * as discovery from './migrations/0018-discovery';
+import * as queryPlans from './migrations/0019-query-plans';
 
 /** Append only: a released migration is never edited or renamed. */
 const MIGRATIONS = {
@@ -39,6 +40,7 @@ const MIGRATIONS = {
   '0016-activity': activity,
   '0017-reported-texts': reportedTexts,
   '0018-discovery': discovery,
+  '0019-query-plans': queryPlans,
 };
 
 /** Safe to run concurrently: kysely takes an advisory lock for the transaction. */

@@ -12,6 +12,8 @@ const PLANNER_OPTIONS = [
 
 /** A timeout of 0 means none, as in PostgreSQL. */
 export interface PoolLimits {
+  /** This many stay open when idle, with their prepared statements. */
+  minConnectionCount: number;
   maxConnectionCount: number;
   lockTimeoutMs: number;
   statementTimeoutMs: number;
@@ -21,6 +23,7 @@ export interface PoolLimits {
 }
 
 export const INTERACTIVE_LIMITS: PoolLimits = {
+  minConnectionCount: 3,
   maxConnectionCount: 10,
   lockTimeoutMs: 4000,
   statementTimeoutMs: 15_000,
@@ -29,6 +32,7 @@ export const INTERACTIVE_LIMITS: PoolLimits = {
 };
 
 export const BULK_LIMITS: PoolLimits = {
+  minConnectionCount: 0,
   maxConnectionCount: 4,
   lockTimeoutMs: 30_000,
   statementTimeoutMs: 60_000,
@@ -37,6 +41,7 @@ export const BULK_LIMITS: PoolLimits = {
 };
 
 export const MAINTENANCE_LIMITS: PoolLimits = {
+  minConnectionCount: 0,
   maxConnectionCount: 4,
   lockTimeoutMs: 0,
   statementTimeoutMs: 0,
@@ -88,6 +93,7 @@ export function createPool(
 ): pg.Pool {
   const pool = new pg.Pool({
     ...createConnectionOptions(databaseUrl),
+    min: limits.minConnectionCount,
     max: limits.maxConnectionCount,
     lock_timeout: limits.lockTimeoutMs,
     statement_timeout: limits.statementTimeoutMs,

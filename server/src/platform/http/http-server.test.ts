@@ -82,7 +82,7 @@ test('X-Forwarded-For is ignored when no proxy is trusted', async () => {
   expect(await getApiStatus(url, '192.0.2.2')).toBe(429);
 });
 
-test('a client that disconnects before a compressed response is not logged as an error', async () => {
+test('a client that disconnects before a streamed response is not logged as an error', async () => {
   const logger = server.context.logger.child({});
   const logError = vi.spyOn(logger, 'error');
   const app = await createHttpServer({ ...server.context, logger });
@@ -92,7 +92,7 @@ test('a client that disconnects before a compressed response is not logged as an
   app.post('/slow', { onError }, async (request) => {
     controller.abort();
     await once(request.socket, 'close');
-    return 'text '.repeat(1000);
+    return 'text '.repeat(20_000);
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 

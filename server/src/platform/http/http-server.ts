@@ -11,6 +11,8 @@ import { registerRequestLog } from './request-log';
 const DEFAULT_BODY_LIMIT_BYTES = 512 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+/** Up to this size, compressing takes less time than setting up a zlib stream. */
+const SYNC_COMPRESSION_LIMIT_BYTES = 64 * 1024;
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'self'"],
@@ -86,6 +88,7 @@ export async function createHttpServer(
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    syncThreshold: SYNC_COMPRESSION_LIMIT_BYTES,
     zlibOptions: { level: 1 },
   });
 
