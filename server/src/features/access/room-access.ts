@@ -4,6 +4,8 @@ import { listStatesWith } from '@book-lovers/core/wheel/entry-policy';
 import { TRPCError } from '@trpc/server';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { matchAny } from '../../platform/database/expressions';
+import { withPreparedStatements } from '../../platform/database/prepared-statements';
 
 export const PREVIEW_MESSAGE_COUNT = 20;
 
@@ -75,33 +77,54 @@ export function createGroupNotFoundError(): TRPCError {
   });
 }
 
-/** Omits the members who have no access. */
-export async function listChannelViewers(
-  database: Database,
+/** `memberIds` is the right operand of `=`: one id, or `any(…)`. */
+function selectChannelViewers(
   { kind, id }: Channel,
-  memberIds: string[],
-): Promise<ChannelViewer[]> {
+  memberIds: string | RawBuilder<string>,
+): RawBuilder<ChannelViewer> {
   // A conversation is derived from the viewer's own id, so they belong to it.
   const viewers =
     kind === 'conversation'
       ? sql`
-          select member_id, 'full' as level, array[]::uuid[] as blocked_ids
-          from unnest(${memberIds}::uuid[]) as member_id
+          select id as member_id, 'full' as level, array[]::uuid[] as blocked_ids
+          from member
         `
       : sql`
           select member_id, level, blocked_members(member_id) as blocked_ids
           from ${selectMemberships(kind)} as membership
-          where room_id = ${id} and member_id = any(${memberIds})
+          where room_id = ${id}
         `;
-  const { rows } = await sql<ChannelViewer>`
+  return sql`
     select
       member_id as "memberId",
       level,
       blocked_ids as "blockedIds",
       level || ':' || chat_epoch(member_id) as epoch
     from (${viewers}) as viewer
-  `.execute(database);
+    where member_id = ${memberIds}
+  `;
+}
+
+/** Omits the members who have no access. */
+export async function listChannelViewers(
+  database: Database,
+  channel: Channel,
+  memberIds: string[],
+): Promise<ChannelViewer[]> {
+  const query = selectChannelViewers(channel, matchAny(memberIds));
+  const { rows } = await query.execute(database);
   return rows;
+}
+
+/** Returns undefined if the member has no access. */
+export async function findChannelViewer(
+  database: Database,
+  memberId: string,
+  channel: Channel,
+): Promise<ChannelViewer | undefined> {
+  const query = selectChannelViewers(channel, memberId);
+  const { rows } = await query.execute(withPreparedStatements(database));
+  return rows[0];
 }
 
 export async function getChannelViewer(
@@ -109,7 +132,7 @@ export async function getChannelViewer(
   memberId: string,
   channel: Channel,
 ): Promise<ChannelViewer> {
-  const [viewer] = await listChannelViewers(database, channel, [memberId]);
+  const viewer = await findChannelViewer(database, memberId, channel);
   if (!viewer) {
     throw channel.kind === 'group'
       ? createGroupNotFoundError()

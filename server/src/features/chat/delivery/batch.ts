@@ -1,6 +1,7 @@
 import type { ChannelChanges } from '@book-lovers/core/chat/socket-protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
+import { withPreparedStatements } from '../../../platform/database/prepared-statements';
 import {
   PREVIEW_MESSAGE_COUNT,
   type AccessLevel,
@@ -49,14 +50,14 @@ export async function readBatch(
     select head.*, (
       select json_agg(${messageJson} order by sequence)
       from chat_message
-      where kind = ${stream.kind}
+      where kind = ${sql.lit(stream.kind)}
         and stream_id = head.id
         and revision > greatest(${oldestCursor}, "lastSequence" - ${MAX_CURSOR_LAG.full})
         and revision <= "lastSequence"
         and ${isShownIn(stream.kind, 'author_id')}
     ) as rows
     from (${selectStreamHead(stream)}) as head
-  `.execute(database);
+  `.execute(withPreparedStatements(database));
   const [head] = result.rows;
   const rows = head?.rows ?? [];
   const liveRows = rows.filter(({ isDeleted }) => !isDeleted);

@@ -18,6 +18,7 @@ import {
   sendFrame,
   type Connection,
 } from './connection';
+import { NotifiedSequence } from './notified-sequence';
 import { ThrottledTask } from './throttled-task';
 import { verifySessions } from './verify-sessions';
 
@@ -44,12 +45,12 @@ interface Subscription {
  *
  * Access is cached. PostgreSQL delivers notifications in commit order, so once a
  * sequence's notification has arrived, so has that of every earlier revocation.
- * A batch that ends past the notified sequence is checked against the database.
+ * A batch whose notification does not arrive is checked against the database.
  */
 export class StreamFeed {
   readonly delivery: ThrottledTask;
   private readonly subscriptions = new Map<Connection, Subscription>();
-  private notifiedSequence: number | undefined;
+  private readonly notifiedSequence = new NotifiedSequence();
 
   constructor(
     private readonly context: ServerContext,
@@ -89,7 +90,7 @@ export class StreamFeed {
 
   /** `sequence` is undefined when notifications may have been lost. */
   handleNotification(sequence: number | undefined): void {
-    this.notifiedSequence = sequence;
+    this.notifiedSequence.setSequence(sequence);
     this.delivery.requestRun();
   }
 
@@ -137,7 +138,9 @@ export class StreamFeed {
     );
     const { database } = this.context;
     const batch = await readBatch(database, this.stream, oldestCursor);
-    const isNotified = batch.lastSequence <= (this.notifiedSequence ?? -1);
+    const isNotified = await this.notifiedSequence.waitForSequence(
+      batch.lastSequence,
+    );
     // After the batch, so that it reflects any block that precedes a message.
     await this.checkAccess(
       subscriptions.filter(

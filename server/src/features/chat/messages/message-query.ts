@@ -72,7 +72,7 @@ export function selectMessages(
   return database
     .selectFrom('chat_message')
     .select(messageJson.as('message'))
-    .where('kind', '=', kind)
+    .where('kind', '=', sql.lit(kind))
     .where('deleted_sequence', 'is', null)
     .where(isShownIn(kind, 'author_id'));
 }

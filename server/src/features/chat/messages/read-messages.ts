@@ -7,8 +7,8 @@ import type {
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import {
+  findChannelViewer,
   getChannelViewer,
-  listChannelViewers,
   PREVIEW_MESSAGE_COUNT,
 } from '../../access/room-access';
 import {
@@ -213,7 +213,7 @@ export async function findVisibleMessage(
     return undefined;
   }
   const { channel, streamKind: kind } = location;
-  const [viewer] = await listChannelViewers(database, channel, [viewerId]);
+  const viewer = await findChannelViewer(database, viewerId, channel);
   let message: Message | undefined;
   if (viewer?.level === 'full') {
     message = await findViewerMessage(database, viewer, { kind, messageId });

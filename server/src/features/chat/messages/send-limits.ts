@@ -1,7 +1,7 @@
 import { TRPCError } from '@trpc/server';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../../../platform/database/database';
 
 // Both limits count stored rows under the sender's row lock, so they hold
@@ -9,18 +9,18 @@ import type { DatabaseTransaction } from '../../../platform/database/database';
 const MAX_MESSAGES_PER_MINUTE = 30;
 const MAX_STRANGERS_PER_DAY = 20;
 
-export async function enforceMessageRateLimit(
-  transaction: DatabaseTransaction,
+export function countRecentMessages(
   senderId: string,
   now: Date,
-): Promise<void> {
-  const { messageCount } = await transaction
-    .selectFrom('chat_message')
-    .select(({ fn }) => fn.countAll<number>().as('messageCount'))
-    .where('author_id', '=', senderId)
-    .where('created_at', '>', subMinutes(now, 1))
-    .executeTakeFirstOrThrow();
-  if (messageCount >= MAX_MESSAGES_PER_MINUTE) {
+): RawBuilder<number> {
+  return sql`(
+    select count(*) from chat_message
+    where author_id = ${senderId} and created_at > ${subMinutes(now, 1)}
+  )`;
+}
+
+export function enforceMessageRateLimit(recentMessageCount: number): void {
+  if (recentMessageCount >= MAX_MESSAGES_PER_MINUTE) {
     throw new TRPCError({
       code: 'TOO_MANY_REQUESTS',
       message: "You're sending very quickly. Try again in a minute.",

@@ -5,17 +5,18 @@ import { sql } from 'kysely';
 import type { Clock } from '../../../platform/clock';
 import type { ServerContext } from '../../../platform/context';
 import type { DatabaseTransaction } from '../../../platform/database/database';
+import { withPreparedStatements } from '../../../platform/database/prepared-statements';
 import {
-  listChannelViewers,
+  findChannelViewer,
   type ChannelViewer,
 } from '../../access/room-access';
 import { resolveBookId } from '../../books/redirects';
 import { findViewerMessage, listPublicBooks } from './message-query';
 import { enforceMessageRateLimit, enforceStrangerLimit } from './send-limits';
 import { queueSend } from './send-queue';
+import { readSendState } from './send-state';
 import {
   createBookRoom,
-  findStreamHead,
   nextSequence,
   toStream,
   withNextSequence,
@@ -33,31 +34,6 @@ interface SendScope {
   senderId: string;
   channel: Channel;
   stream: Stream;
-}
-
-/** Throws if `messageId` belongs to another author or another stream. */
-async function isStoredOrDiscarded(
-  { transaction, senderId, stream }: SendScope,
-  messageId: string,
-): Promise<boolean> {
-  const { rows } = await sql<{ authorId: string; streamId: string | null }>`
-    select author_id as "authorId", stream_id as "streamId"
-    from chat_message where id = ${messageId}
-    union all
-    select member_id, null
-    from discarded_message where member_id = ${senderId} and id = ${messageId}
-  `.execute(transaction);
-  const [known] = rows;
-  if (known?.streamId) {
-    const head = await findStreamHead(transaction, stream);
-    if (known.authorId !== senderId || known.streamId !== head?.id) {
-      throw new TRPCError({
-        code: 'CONFLICT',
-        message: "That message couldn't be sent. Please write it again.",
-      });
-    }
-  }
-  return known !== undefined;
 }
 
 /** Returns the id of the new `room` or `conversation` row. */
@@ -128,11 +104,10 @@ async function resolveCardBookId(
 
 async function insertMessage(
   scope: SendScope,
+  streamId: string,
   { id, body, spoilerPercent, replyToId, bookId }: NewMessage,
 ): Promise<void> {
   const { transaction, clock, senderId, stream } = scope;
-  const head = await findStreamHead(transaction, stream);
-  const streamId = head?.id ?? (await createStreamHead(scope));
   const original = replyToId
     ? await findOriginal(scope, streamId, replyToId)
     : undefined;
@@ -174,15 +149,21 @@ async function storeMessage(
   scope: SendScope,
   message: NewMessage,
 ): Promise<ChannelViewer | undefined> {
-  const { transaction, clock, senderId, channel } = scope;
+  const { transaction, clock, senderId, channel, stream } = scope;
   await lockWriter(transaction, senderId);
-  if (await isStoredOrDiscarded(scope, message.id)) {
-    const [viewer] = await listChannelViewers(transaction, channel, [senderId]);
-    return viewer;
+  const state = await readSendState(transaction, {
+    senderId,
+    stream,
+    messageId: message.id,
+    now: clock.now(),
+  });
+  if (state.isRetry) {
+    return findChannelViewer(transaction, senderId, channel);
   }
-  await enforceMessageRateLimit(transaction, senderId, clock.now());
+  enforceMessageRateLimit(state.recentMessageCount);
   const viewer = await getChannelWriter(transaction, senderId, channel);
-  await insertMessage(scope, message);
+  const streamId = state.streamId ?? (await createStreamHead(scope));
+  await insertMessage(scope, streamId, message);
   return viewer;
 }
 
@@ -191,10 +172,12 @@ async function storeMessage(
  * been deleted, or whose channel the sender can no longer read.
  */
 export async function sendMessage(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   senderId: string,
   message: NewMessage,
 ): Promise<Message | null> {
+  const { clock } = context;
+  const database = withPreparedStatements(context.database);
   const { kind, id } = message.channel;
   const channel: Channel = {
     kind,
