@@ -31,11 +31,14 @@ export interface LineSource {
   events: Fragment;
 }
 
-const isEntryLoved = sql`(
-  entry.rating >= ${sql.lit(MIN_LOVED_RATING)} or entry.id = any (array(
-    select entry_id from five_slot where five_slot.member_id = entry.member_id
-  )) and coalesce(entry.rating > ${sql.lit(MAX_DISLIKED_RATING)}, true)
-)`;
+/** With a constant `ownerId`, the five is read once and not for each entry. */
+function isEntryLoved(ownerId: string | Fragment): Fragment {
+  return sql`(
+    entry.rating >= ${sql.lit(MIN_LOVED_RATING)} or entry.id = any (array(
+      select entry_id from five_slot where five_slot.member_id = ${ownerId}
+    )) and coalesce(entry.rating > ${sql.lit(MAX_DISLIKED_RATING)}, true)
+  )`;
+}
 
 /** What the `public_entry` row must show now for its event to be visible. */
 const ENTRY_CONDITIONS = {
@@ -44,7 +47,7 @@ const ENTRY_CONDITIONS = {
     >= date_trunc('month', activity_event.created_at - interval '30 days')`,
   reviewed: sql`entry.review is not null`,
   // A member who loved and reviewed a book is named once, for the review.
-  loved: sql`${isEntryLoved} and (entry.review is null or (
+  loved: sql`${isEntryLoved(sql.ref('entry.member_id'))} and (entry.review is null or (
     select true from activity_event as review_event
     where review_event.member_id = entry.member_id
       and review_event.book_id = entry.book_id
@@ -70,7 +73,7 @@ function selectEntryEvents(
     select member_id, book_id, created_at
     from activity_event
     where ${sql.ref(subjectColumn)} = subject.id
-      and kind = ${kind}
+      and kind = ${sql.lit(kind)}
       and member_id <> ${viewerId}
       and (
         select ${ENTRY_CONDITIONS[kind]}
@@ -87,7 +90,7 @@ function selectOwnBooks(viewerId: string, condition: Fragment): Fragment {
     select book_id from wheel_entry as entry
     where member_id = ${viewerId} and not is_private and ${condition}
     order by moved_at desc, book_id
-    limit ${MAX_WATCHED_BOOK_COUNT}
+    limit ${sql.lit(MAX_WATCHED_BOOK_COUNT)}
   `;
 }
 
@@ -95,7 +98,7 @@ function selectOwnBooks(viewerId: string, condition: Fragment): Fragment {
 export function defineWatchLists(viewerId: string): Fragment {
   return sql`
     with current_book as (${selectOwnBooks(viewerId, ENTRY_CONDITIONS.started)}),
-      loved_book as (${selectOwnBooks(viewerId, isEntryLoved)}),
+      loved_book as (${selectOwnBooks(viewerId, isEntryLoved(viewerId))}),
       followed_member as (select member_id from followed_members(${viewerId}))
   `;
 }
@@ -195,7 +198,7 @@ function createOwnSources(viewerId: string): LineSource[] {
       subjects,
       events: sql`
         select member_id, book_id, created_at from activity_event
-        where member_id = ${viewerId} and kind = ${kind}
+        where member_id = ${viewerId} and kind = ${sql.lit(kind)}
       `,
     })),
   ];

@@ -241,6 +241,37 @@ test('paging returns each of 70 lines with one timestamp once', async () => {
   expect(pagedTitles.sort()).toEqual(titles.sort());
 });
 
+test('a page of recent lines still names their older events', async () => {
+  const { server, ada, ben } = await createStrangers();
+  const titles = createNumberedTitles('Volume', 31);
+  await addBooks(ada, titles, 'reading');
+  await addBooks(ben, titles, 'reading');
+  server.clock.advanceTime(10 * millisecondsInDay);
+  await addBooks(await server.createMember('Cy'), titles, 'reading');
+
+  const { items } = await ada.api.activity.listActivity.query({});
+
+  expect(items[0].members).toMatchObject([
+    { displayName: 'Cy' },
+    { displayName: 'Ben' },
+  ]);
+});
+
+test('older lines fill a page that has few recent ones', async () => {
+  const { server, ada, ben } = await createStrangers();
+  await addBooks(ada, ['Moss Road', 'Salt Road'], 'reading');
+  await addBook(ben, 'Moss Road', 'reading');
+  server.clock.advanceTime(10 * millisecondsInDay);
+  await addBook(ben, 'Salt Road', 'reading');
+
+  const { items } = await ada.api.activity.listActivity.query({});
+
+  expect(items.map(({ books }) => books[0].title)).toEqual([
+    'Salt Road',
+    'Moss Road',
+  ]);
+});
+
 describe('unseen activity', () => {
   test('marking the newest line as seen leaves nothing unseen', async () => {
     const { ada, ben } = await createFriends();

@@ -10,10 +10,12 @@ import type { StoredBook } from '@book-lovers/core/books/book';
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
+import { subDays } from 'date-fns/subDays';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/database/database';
 import { formatTimestamp } from '../../platform/database/expressions';
+import { withPreparedStatements } from '../../platform/database/prepared-statements';
 import { bookJson } from '../books/book-columns';
 import {
   createLineSources,
@@ -22,6 +24,7 @@ import {
 } from './line-sources';
 
 const PAGE_SIZE = 30;
+const RECENT_DAY_COUNT = 2;
 
 interface Period {
   /** Exclusive. */
@@ -33,6 +36,8 @@ interface LineFilter extends Period {
   viewerId: string;
   limit: number;
   cursor?: ActivityCursor | null;
+  /** Omits the lines with no event after this. Defaults to `since`. */
+  newestSince?: Date;
 }
 
 interface LineEvent {
@@ -62,7 +67,7 @@ function selectNewestEvents(
     select * from (${events}) as source_event
     where created_at > ${since} and created_at <= ${until}
     order by created_at desc
-    limit ${limit}
+    limit ${sql.lit(limit)}
   )`;
 }
 
@@ -123,9 +128,11 @@ export async function listLines(
   database: Database,
   filter: LineFilter,
 ): Promise<ActivityLine[]> {
-  const { viewerId, since, cursor, limit } = filter;
+  const { viewerId, since, until, newestSince = since, cursor, limit } = filter;
   const sources = createLineSources(viewerId, since);
-  const lineTimes = sources.map((source) => selectLineTimes(source, filter));
+  const lineTimes = sources.map((source) =>
+    selectLineTimes(source, { since: max([since, newestSince]), until }),
+  );
   const eventsByKind = sources.map(
     (source) =>
       sql`when ${sql.lit(source.kind)} then ${selectLineEvents(source, filter)}`,
@@ -145,11 +152,26 @@ export async function listLines(
       select * from (${sql.join(lineTimes, sql` union all `)}) as line
       where ${isAfterCursor}
       order by occurred_at desc, key desc
-      limit ${limit}
+      limit ${sql.lit(limit)}
     ) as subject
     order by occurred_at desc, key desc
-  `.execute(database);
+  `.execute(withPreparedStatements(database));
   return rows.map(toActivityLine);
+}
+
+/** A busy feed fills a page from a few days, which saves checking every older line. */
+async function listPageLines(
+  database: Database,
+  filter: LineFilter,
+): Promise<ActivityLine[]> {
+  const pageEnd = filter.cursor?.occurredAt ?? filter.until;
+  const recentLines = await listLines(database, {
+    ...filter,
+    newestSince: subDays(pageEnd, RECENT_DAY_COUNT),
+  });
+  return recentLines.length === filter.limit
+    ? recentLines
+    : listLines(database, filter);
 }
 
 async function findSeenAt(
@@ -171,7 +193,7 @@ export async function listActivity(
 ): Promise<ActivityPage> {
   const until = clock.now();
   const seenAt = await findSeenAt(database, viewerId);
-  const lines = await listLines(database, {
+  const lines = await listPageLines(database, {
     viewerId,
     since: getRetentionStart(until),
     until,
@@ -203,7 +225,7 @@ export async function hasUnseenActivity(
   const { rows } = await sql`
     ${defineWatchLists(viewerId)}
     ${sql.join(lineTimes, sql` union all `)} limit 1
-  `.execute(database);
+  `.execute(withPreparedStatements(database));
   return rows.length > 0;
 }
 
