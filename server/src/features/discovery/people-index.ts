@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import type { ServerContext } from '../../platform/context';
 import { coalesceCalls } from './index/coalesce-calls';
 import { LibraryIndex } from './index/library-index';
@@ -14,6 +15,8 @@ const REFRESH_INTERVAL_MS = 2000;
 /** Each batch is one short statement, and blocks the event loop for milliseconds. */
 const MEMBERS_PER_BATCH = 200;
 const BOOKS_PER_BATCH = 1000;
+/** PostgreSQL reads the next batches while this process indexes one. */
+const BATCH_CONCURRENCY = 3;
 
 export interface PeopleIndex {
   /** Resolves once the index holds every write committed before this call. */
@@ -29,31 +32,46 @@ export function startPeopleIndex({
   logger,
 }: ServerContext): PeopleIndex {
   let index = new LibraryIndex();
+  let loadedBookCount = 0;
   let checkpoint: Checkpoint | undefined;
   const shutdown = new AbortController();
 
-  function* iterateBatches(ids: string[], size: number): Generator<string[]> {
-    for (let start = 0; start < ids.length; start += size) {
-      shutdown.signal.throwIfAborted();
-      yield ids.slice(start, start + size);
+  async function loadInBatches(
+    ids: string[],
+    batchSize: number,
+    loadBatch: (batch: string[]) => Promise<void>,
+  ): Promise<void> {
+    const tasks = [];
+    for (let start = 0; start < ids.length; start += batchSize) {
+      tasks.push(() => {
+        shutdown.signal.throwIfAborted();
+        return loadBatch(ids.slice(start, start + batchSize));
+      });
+    }
+    const queue = new PQueue({ concurrency: BATCH_CONCURRENCY });
+    try {
+      await queue.addAll(tasks);
+    } finally {
+      // After a failure, a batch still running could overwrite the next refresh.
+      queue.clear();
+      await queue.onIdle();
     }
   }
 
-  async function loadBooks(bookIds: string[]): Promise<void> {
-    for (const batch of iterateBatches(bookIds, BOOKS_PER_BATCH)) {
+  function loadBooks(bookIds: string[]): Promise<void> {
+    return loadInBatches(bookIds, BOOKS_PER_BATCH, async (batch) => {
       index.setBooks(await readBooks(database, batch));
-    }
+    });
   }
 
   async function loadLibraries(memberIds: string[]): Promise<void> {
-    for (const batch of iterateBatches(memberIds, MEMBERS_PER_BATCH)) {
+    await loadInBatches(memberIds, MEMBERS_PER_BATCH, async (batch) => {
       const libraries = await readLibraries(database, batch);
-      const newBookIds = libraries.flatMap(({ bookIds }) =>
-        bookIds.filter((bookId) => !index.hasBook(bookId)),
-      );
-      await loadBooks([...new Set(newBookIds)]);
       libraries.forEach((library) => index.setLibrary(library));
-    }
+    });
+    const newBookIds = index.books.bookIds.ids.slice(loadedBookCount);
+    await loadBooks(newBookIds);
+    loadedBookCount += newBookIds.length;
   }
 
   // A batch may read writes later than the new checkpoint. The next refresh
@@ -68,6 +86,7 @@ export function startPeopleIndex({
     } else {
       checkpoint = undefined;
       index = new LibraryIndex();
+      loadedBookCount = 0;
       await loadLibraries(await readMemberIds(database));
       index.finishLoad();
     }

@@ -3,6 +3,7 @@ import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { matchAny } from '../../../platform/database/expressions';
+import { withPreparedStatements } from '../../../platform/database/prepared-statements';
 import { isVisibleTo } from '../../access/visibility';
 import { bookJson } from '../../books/book-columns';
 
@@ -26,7 +27,7 @@ export async function findRecords(
   viewerId: string,
   { memberIds = [], bookIds }: { memberIds?: string[]; bookIds: string[] },
 ): Promise<Records> {
-  const { members, books } = await database
+  const { members, books } = await withPreparedStatements(database)
     .selectNoFrom([
       sql<MemberSummary[]>`to_json(array(
         select json_build_object('id', id, 'displayName', display_name)

@@ -27,7 +27,7 @@ export class LibraryIndex {
   readonly books = new BookTable();
   /** A column for each field, by member index: a scan of objects misses the cache. */
   readonly summaries: Record<keyof LibrarySummary, number[]> = {
-    size: [],
+    sizeFactor: [],
     meanRating: [],
     meanSquareRating: [],
   };
@@ -50,7 +50,7 @@ export class LibraryIndex {
     readerIndexes.forEach((memberIndex) => this.updateSummary(memberIndex));
   }
 
-  /** Each of the library's books must have been passed to `setBooks`. */
+  /** A new book has no author or series until it is passed to `setBooks`. */
   setLibrary(library: Library): void {
     const readingBookIds = new Set(library.readingBookIds);
     const fiveBookIds = new Set(library.fiveBookIds);
@@ -76,7 +76,7 @@ export class LibraryIndex {
     });
   }
 
-  /** Builds the reader lists. Later writes keep them up to date. */
+  /** Builds the reader lists and the summaries. Later writes keep them up to date. */
   finishLoad(): void {
     const readerCounts = this.books.bookIds.ids.map(() => 0);
     for (const memberIndex of this.members.ids.keys()) {
@@ -90,6 +90,7 @@ export class LibraryIndex {
       for (const entry of this.getLibrary(memberIndex)) {
         readerLists.addValue(getIndex(entry), replaceIndex(entry, memberIndex));
       }
+      this.updateSummary(memberIndex);
     }
     this.readerLists = readerLists;
   }
@@ -113,6 +114,13 @@ export class LibraryIndex {
     return this.readerLists?.getLength(bookIndex) ?? 0;
   }
 
+  /** Returns `countReaders` of every book, by book index. */
+  copyReaderCounts(): Int32Array {
+    const bookCount = this.books.bookIds.ids.length;
+    const counts = this.readerLists?.getLengths(bookCount);
+    return counts?.slice() ?? new Int32Array(bookCount);
+  }
+
   private setEntries(memberIndex: number, entries: Int32Array): void {
     const { readerLists } = this;
     const oldEntries = this.getLibrary(memberIndex);
@@ -133,7 +141,7 @@ export class LibraryIndex {
 
   private updateSummary(memberIndex: number): void {
     const summary = summarizeLibrary(this.books, this.getLibrary(memberIndex));
-    this.summaries.size[memberIndex] = summary.size;
+    this.summaries.sizeFactor[memberIndex] = summary.sizeFactor;
     this.summaries.meanRating[memberIndex] = summary.meanRating;
     this.summaries.meanSquareRating[memberIndex] = summary.meanSquareRating;
   }

@@ -11,8 +11,8 @@ export const RATING_PRIOR = { count: 5, mean: 3.9, meanSquare: 16 };
 export const WEIGHT_SCALE = 1000;
 
 export interface LibrarySummary {
-  /** The number of books, with each series discounted. */
-  size: number;
+  /** One over the root of the number of books, with each series discounted. */
+  sizeFactor: number;
   meanRating: number;
   meanSquareRating: number;
 }
@@ -51,7 +51,7 @@ export function summarizeLibrary(
     squareSum += rating * rating;
   }
   return {
-    size: scaledSize / WEIGHT_SCALE,
+    sizeFactor: scaledSize > 0 ? 1 / Math.sqrt(scaledSize / WEIGHT_SCALE) : 0,
     meanRating: sum / ratingCount,
     meanSquareRating: squareSum / ratingCount,
   };

@@ -74,14 +74,17 @@ export function isLiked(entry: number): boolean {
   return getRating(entry) >= MIN_LIKED_RATING || isLoved(entry);
 }
 
-/** Precomputes `getValue`, which must depend on the entry's marks alone. */
+export function getMarks(entry: number): number {
+  return entry & MARK_MASK;
+}
+
+/** Precomputes `getValue` for each result of `getMarks`. */
 export function tabulateByMarks(
   getValue: (entry: number) => number,
-): (entry: number) => number {
-  const values = Float64Array.from({ length: MARK_MASK + 1 }, (_, marks) =>
+): Float64Array {
+  return Float64Array.from({ length: MARK_MASK + 1 }, (_, marks) =>
     getValue(marks),
   );
-  return (entry) => values[entry & MARK_MASK] ?? 0;
 }
 
 /** Binary search of `library`, which is sorted by book index. */

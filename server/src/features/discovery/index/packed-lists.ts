@@ -1,3 +1,5 @@
+import { IntegerColumn } from './integer-column';
+
 const GROWTH_FACTOR = 1.25;
 
 function addHeadroom(length: number): number {
@@ -13,22 +15,22 @@ export class PackedLists {
   private buffer = new Int32Array(0);
   private usedLength = 0;
   private readonly offsets: number[] = [];
-  private readonly lengths: number[];
+  private readonly lengths = new IntegerColumn();
   private readonly capacities: number[];
 
   /** Reserves room, so that no list moves until it exceeds its expected length. */
   constructor(expectedLengths: number[] = []) {
-    this.lengths = expectedLengths.map(() => 0);
     this.capacities = expectedLengths.map(addHeadroom);
     this.compactBuffer();
   }
 
   getLength(listIndex: number): number {
-    return this.lengths[listIndex] ?? 0;
+    return this.lengths.getValue(listIndex);
   }
 
-  getLengths(): readonly number[] {
-    return this.lengths;
+  /** Returns a view of the lengths of the first `listCount` lists. */
+  getLengths(listCount: number): Int32Array {
+    return this.lengths.getValues(listCount);
   }
 
   /** Returns a view, which the next write to any list invalidates. */
@@ -42,7 +44,7 @@ export class PackedLists {
       this.moveList(listIndex, values.length);
     }
     this.buffer.set(values, this.getOffset(listIndex));
-    this.lengths[listIndex] = values.length;
+    this.lengths.setValue(listIndex, values.length);
   }
 
   addValue(listIndex: number, value: number): void {
@@ -51,7 +53,7 @@ export class PackedLists {
       this.moveList(listIndex, addHeadroom(length + 1));
     }
     this.buffer[this.getOffset(listIndex) + length] = value;
-    this.lengths[listIndex] = length + 1;
+    this.lengths.setValue(listIndex, length + 1);
   }
 
   /** `value` must be in the list. */
@@ -59,7 +61,7 @@ export class PackedLists {
     const values = this.getValues(listIndex);
     const valueIndex = values.indexOf(value);
     values.copyWithin(valueIndex, valueIndex + 1);
-    this.lengths[listIndex] = values.length - 1;
+    this.lengths.setValue(listIndex, values.length - 1);
   }
 
   private getOffset(listIndex: number): number {

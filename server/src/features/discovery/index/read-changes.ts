@@ -2,6 +2,10 @@ import { listStatesWith } from '@book-lovers/core/wheel/entry-policy';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { matchAny } from '../../../platform/database/expressions';
+import {
+  hideFromPlanner,
+  withPreparedStatements,
+} from '../../../platform/database/prepared-statements';
 import { isActiveMember } from '../../access/visibility';
 import type { IndexedBook } from './book-table';
 import type { Library } from './library-index';
@@ -38,7 +42,7 @@ function isCommittedSince(
 ): RawBuilder<boolean> {
   const xid = sql.ref(xidColumn);
   return sql<boolean>`
-    ${xid} >= pg_snapshot_xmin(${snapshot})
+    ${xid} >= pg_snapshot_xmin(${hideFromPlanner(snapshot, 'pg_snapshot')})
     and ${xid} < pg_snapshot_xmax(pg_current_snapshot())
     and not pg_visible_in_snapshot(${xid}, ${snapshot})
   `;
@@ -49,7 +53,7 @@ export function readChanges(
   database: Database,
   snapshot: string | null,
 ): Promise<Changes> {
-  return database
+  return withPreparedStatements(database)
     .selectNoFrom([
       sql<string>`pg_current_snapshot()`.as('snapshot'),
       STORAGE_ID.as('storageId'),

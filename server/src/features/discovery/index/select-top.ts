@@ -1,7 +1,32 @@
+type Scores = Float32Array | Uint16Array;
+
 interface SelectOptions {
   limit: number;
   /** Selects only the items that rank after this one. */
   after?: { score: number; id: string };
+}
+
+/** Returns `scores.length` if no score from `startIndex` on reaches `minScore`. */
+function findNextIndex(
+  scores: Scores,
+  startIndex: number,
+  minScore: number,
+): number {
+  let index = startIndex;
+  while (index < scores.length && (scores[index] ?? 0) < minScore) {
+    index += 1;
+  }
+  return index;
+}
+
+/** A typed array sorts natively, several times faster than with a comparator. */
+function findNthBestScore(
+  scores: Scores,
+  indexes: number[],
+  rank: number,
+): number {
+  const values = new Float32Array(indexes.map((index) => scores[index] ?? 0));
+  return values.sort().at(-rank) ?? 0;
 }
 
 /**
@@ -9,31 +34,32 @@ interface SelectOptions {
  * breaks a tie, so that every process gives the same order.
  */
 export function selectTopIndexes(
-  scores: Float32Array | Uint16Array,
+  scores: Scores,
   ids: readonly string[],
   { limit, after = { score: Infinity, id: '' } }: SelectOptions,
 ): number[] {
   const compareIndexes = (first: number, second: number): number =>
     (scores[second] ?? 0) - (scores[first] ?? 0) ||
     ((ids[first] ?? '') < (ids[second] ?? '') ? -1 : 1);
+  const isAfterCursor = (index: number): boolean =>
+    scores[index] === after.score
+      ? (ids[index] ?? '') > after.id
+      : (scores[index] ?? 0) < after.score;
 
-  const indexes: number[] = [];
+  let indexes: number[] = [];
+  let capacity = 2 * limit;
   let minScore = Number.MIN_VALUE;
-  for (let index = 0; index < scores.length; index += 1) {
-    const score = scores[index] ?? 0;
-    const isCandidate =
-      score >= minScore &&
-      (score === after.score
-        ? (ids[index] ?? '') > after.id
-        : score < after.score);
-    if (!isCandidate) {
-      continue;
+  let index = findNextIndex(scores, 0, minScore);
+  while (index < scores.length) {
+    if (isAfterCursor(index)) {
+      indexes.push(index);
     }
-    indexes.push(index);
-    if (indexes.length === 2 * limit) {
-      indexes.sort(compareIndexes).splice(limit);
-      minScore = scores[indexes[limit - 1] ?? 0] ?? 0;
+    if (indexes.length === capacity) {
+      minScore = findNthBestScore(scores, indexes, limit);
+      indexes = indexes.filter((kept) => (scores[kept] ?? 0) >= minScore);
+      capacity = 2 * indexes.length;
     }
+    index = findNextIndex(scores, index + 1, minScore);
   }
   return indexes.sort(compareIndexes).slice(0, limit);
 }

@@ -1,5 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
+import {
+  hideFromPlanner,
+  withPreparedStatements,
+} from '../../../platform/database/prepared-statements';
 import { selectBlockedIds } from '../../access/visibility';
 import type { LibraryIndex } from './library-index';
 import { getIndex, isInFive, isReading, packEntry } from './packed-entry';
@@ -59,11 +63,17 @@ export class Viewer {
 
   /** Includes the viewer. */
   countReaders(bookIndex: number): number {
-    const count = this.index.countReaders(bookIndex);
-    // Most members block nobody, and this is called for every book in the index.
-    return this.blockedReaderCounts.size === 0
-      ? count
-      : count - (this.blockedReaderCounts.get(bookIndex) ?? 0);
+    const blockedCount = this.blockedReaderCounts.get(bookIndex) ?? 0;
+    return this.index.countReaders(bookIndex) - blockedCount;
+  }
+
+  /** Returns `countReaders` of every book, by book index. */
+  copyReaderCounts(): Int32Array {
+    const counts = this.index.copyReaderCounts();
+    for (const bookIndex of this.blockedReaderCounts.keys()) {
+      counts[bookIndex] = this.countReaders(bookIndex);
+    }
+    return counts;
   }
 
   isBlocked(memberIndex: number): boolean {
@@ -102,13 +112,13 @@ function readPrivateFacts(
   database: Database,
   viewerId: string,
 ): Promise<PrivateFacts> {
-  return database
+  return withPreparedStatements(database)
     .selectNoFrom([
       sql<string[]>`array(${selectBlockedIds(viewerId)})`.as('blockedIds'),
       sql<PrivateFacts['hiddenRatings']>`(
         select json_object_agg(book_id, rating)
         from wheel_entry
-        where member_id = ${viewerId}
+        where member_id = ${hideFromPlanner(viewerId, 'uuid')}
           and rating is not null
           and not (select shows_ratings from member where id = ${viewerId})
       )`.as('hiddenRatings'),

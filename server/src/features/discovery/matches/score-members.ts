@@ -42,6 +42,7 @@ const COUNT_BIT_COUNT = 16;
 const COUNT_MASK = 0xffff;
 const RATED_UNIT = 2 ** COUNT_BIT_COUNT;
 const GAP_UNIT = RATED_UNIT ** 2;
+const STARS_PER_TALLY = 1 / (GAP_UNIT * QUARTERS_PER_STAR);
 const QUARTER_COUNTS = { length: 5 * QUARTERS_PER_STAR + 1 };
 
 /** One book's tally, by the two members' ratings in quarter stars. */
@@ -57,6 +58,22 @@ const BOOK_TALLIES = Array.from(QUARTER_COUNTS, (_, own) =>
 interface TasteSums {
   tallies: Float64Array;
   weights: Int32Array;
+}
+
+/** Reused by every call, since a megabyte for each would keep the collector busy. */
+let scratchSums: TasteSums | undefined;
+
+/** Returns zeroed sums, which the next call overwrites. */
+function resetScratchSums(memberCount: number): TasteSums {
+  if (scratchSums?.tallies.length !== memberCount) {
+    scratchSums = {
+      tallies: new Float64Array(memberCount),
+      weights: new Int32Array(memberCount),
+    };
+  }
+  scratchSums.tallies.fill(0);
+  scratchSums.weights.fill(0);
+  return scratchSums;
 }
 
 /** Returns the number of shared books, by member index. */
@@ -95,10 +112,7 @@ function addBookToSums(
 
 function sumSharedBooks(viewer: Viewer, maxReaderCount: number): TasteSums {
   const { index, library, libraryCount } = viewer;
-  const sums = {
-    tallies: new Float64Array(index.members.ids.length),
-    weights: new Int32Array(index.members.ids.length),
-  };
+  const sums = resetScratchSums(index.members.ids.length);
   const seriesCounts = countSeriesBooks(index.books, library);
   for (const entry of library) {
     const book = getIndex(entry);
@@ -128,14 +142,15 @@ export function scoreTaste(
   maxReaderCount = Infinity,
 ): Float32Array {
   const { tallies, weights } = sumSharedBooks(viewer, maxReaderCount);
-  const { size, meanRating, meanSquareRating } = viewer.index.summaries;
+  const { sizeFactor, meanRating, meanSquareRating } = viewer.index.summaries;
   const { damping, priorBookCount, meanGapPerRmsGap } = TASTE;
   const own = summarizeLibrary(viewer.index.books, viewer.library);
   const scores = new Float32Array(tallies.length);
 
   for (let member = 0; member < scores.length; member += 1) {
     const tally = tallies[member] ?? 0;
-    const sharedCount = tally & COUNT_MASK;
+    const counts = tally | 0;
+    const sharedCount = counts & COUNT_MASK;
     if (sharedCount === 0) {
       continue;
     }
@@ -147,12 +162,13 @@ export function scoreTaste(
           (meanSquareRating[member] ?? 0) -
           2 * own.meanRating * (meanRating[member] ?? 0),
       );
-    const ratedCount = tally >>> COUNT_BIT_COUNT;
-    const gapSum = Math.floor(tally / GAP_UNIT) / QUARTERS_PER_STAR;
+    const ratedCount = counts >> COUNT_BIT_COUNT;
+    const gapSum = (tally - counts) * STARS_PER_TALLY;
     const meanGap =
       (gapSum + priorBookCount * expectedGap) / (ratedCount + priorBookCount);
     scores[member] =
-      ((weights[member] ?? 0) / Math.sqrt(size[member] ?? 1)) *
+      (weights[member] ?? 0) *
+      (sizeFactor[member] ?? 0) *
       (sharedCount / (sharedCount + damping)) *
       (GAP_FACTORS[Math.floor(meanGap * GAP_SCALE)] ?? 0);
   }

@@ -1,11 +1,12 @@
 import {
+  getMarks,
   getRating,
   isDisliked,
   isInFive,
   packEntry,
   tabulateByMarks,
 } from '../index/packed-entry';
-import type { OwnBook } from './own-books';
+import type { OwnMarks } from './own-books';
 
 /** For zero to five stars. Fractions are interpolated. */
 const STAR_AFFINITIES = [-0.5, -0.5, -0.1, 0.5, 1, 1.3];
@@ -14,8 +15,7 @@ const STOPPED_AFFINITY = -0.5;
 /** A mild like. */
 export const UNRATED_AFFINITY = 0.7;
 
-/** How much a member liked the book of a packed entry. A dislike is negative. */
-export const getAffinity = tabulateByMarks((entry) => {
+const AFFINITIES = tabulateByMarks((entry) => {
   if (isInFive(entry) && !isDisliked(entry)) {
     return FIVE_AFFINITY;
   }
@@ -28,7 +28,12 @@ export const getAffinity = tabulateByMarks((entry) => {
   return lower + (upper - lower) * (rating % 1);
 });
 
-export function getOwnAffinity({ state, rating, isInFive }: OwnBook): number {
+/** How much a member liked the book of a packed entry. A dislike is negative. */
+export function getAffinity(entry: number): number {
+  return AFFINITIES[getMarks(entry)] ?? 0;
+}
+
+export function getOwnAffinity({ state, rating, isInFive }: OwnMarks): number {
   const entry = packEntry(0, { rating, isInFive, isReading: false });
   switch (state) {
     case 'reading':

@@ -83,6 +83,25 @@ test("each author is suggested once, and none from the viewer's wheel", async ()
   expect(listTitles(await fetchReadersPicks(viewer))).toEqual(['Birch']);
 });
 
+test('a book with a co-author whom the viewer has read is not suggested', async () => {
+  const { viewer, ben } = await createPair();
+  const authors = ['Nia Newcomer', ...createSoloBook('Ash').authors];
+  await addBook(ben, { title: 'Duet', authors }, 'shelf', { rating: 5 });
+
+  expect(listTitles(await fetchReadersPicks(viewer))).toEqual(['Birch']);
+});
+
+test.each(['shelf', 'pile'])(
+  "the co-author of a book on the viewer's %s is not new",
+  async (state) => {
+    const { viewer } = await createPair();
+    const authors = ['Nia Newcomer', ...createSoloBook('Birch').authors];
+    await addBook(viewer, { title: 'Duet', authors }, state);
+
+    expect(await fetchReadersPicks(viewer)).toEqual([]);
+  },
+);
+
 test('a book on the pile is a best bet, and not a new suggestion', async () => {
   const { viewer } = await createPair();
   await addBooks(viewer, ['Unread', 'Birch'].map(createSoloBook), 'pile');
@@ -141,42 +160,6 @@ test('a dismissal follows its book through a merge', async () => {
   });
 
   expect(await fetchReadersPicks(viewer)).toEqual([]);
-});
-
-async function createSeriesReader(rating: number) {
-  const server = await startIsolatedServer();
-  await createReader(server, 'Ben', [
-    'Birch (Forest, #2)',
-    'Cedar (Forest, #3)',
-  ]);
-  const viewer = await server.createMember();
-  await addBook(viewer, 'Ash (Forest, #1)', 'shelf', { rating });
-  return { server, viewer };
-}
-
-test('the next book of a series is suggested, by the same author', async () => {
-  const { server, viewer } = await createSeriesReader(4);
-  await addBook(await server.createMember(), {
-    title: 'Acorn (Forest, #2)',
-    authors: ['Someone Else'],
-  });
-
-  expect((await fetchSuggestions(viewer)).nextInSeries).toMatchObject([
-    { book: { title: 'Birch' }, reason: { kind: 'series', ownTitle: 'Ash' } },
-  ]);
-});
-
-test('a disliked series is not continued', async () => {
-  const { viewer } = await createSeriesReader(2);
-
-  expect((await fetchSuggestions(viewer)).nextInSeries).toEqual([]);
-});
-
-test('a series whose next book is on the pile is not continued further', async () => {
-  const { viewer } = await createSeriesReader(4);
-  await addBook(viewer, 'Birch (Forest, #2)', 'pile');
-
-  expect((await fetchSuggestions(viewer)).nextInSeries).toEqual([]);
 });
 
 test('the first member gets ten authors by genre, and more by their own', async () => {

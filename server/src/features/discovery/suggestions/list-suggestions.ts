@@ -3,17 +3,17 @@ import type {
   Suggestions,
 } from '@book-lovers/core/discovery/suggestion';
 import type { Database } from '../../../platform/database/database';
-import { toAuthorKey } from '../index/book-table';
+import { toAuthorKeys } from '../index/book-table';
 import { findRecords } from '../index/find-records';
 import type { Viewer } from '../index/viewer';
 import { suggestByKnownAuthors, suggestFromCatalogue } from './fallbacks';
 import { suggestNextInSeries } from './next-in-series';
 import { listOwnBooks, type OwnBook } from './own-books';
+import { loadOwnLibrary } from './own-library';
 import { pickBooks, type BookPick } from './pick-books';
 
 const NEW_AUTHOR_COUNT = 10;
-/** The index knows only first authors, so `takeNewAuthors` may drop some picks. */
-const PICK_LIMITS = { newAuthors: 2 * NEW_AUTHOR_COUNT, pileBets: 5 };
+const PICK_LIMITS = { newAuthors: NEW_AUTHOR_COUNT, pileBets: 5 };
 const NAMED_MEMBER_COUNT = 2;
 
 async function describePicks(
@@ -61,7 +61,7 @@ function takeNewAuthors(
   const suggestions: Suggestion[] = [];
   for (const candidate of candidates) {
     const { authors } = candidate.book;
-    const names = [...authors, toAuthorKey(authors)];
+    const names = [...authors, ...toAuthorKeys(authors)];
     if (!names.some((name) => seenNames.has(name))) {
       names.forEach((name) => seenNames.add(name));
       suggestions.push(candidate);
@@ -73,22 +73,32 @@ function takeNewAuthors(
   return suggestions;
 }
 
+async function suggestFromReaders(
+  database: Database,
+  viewer: Viewer,
+): Promise<Pick<Suggestions, 'newAuthors' | 'pileBets'>> {
+  const ownLibrary = await loadOwnLibrary(database, viewer);
+  const picks = pickBooks(viewer, ownLibrary, PICK_LIMITS);
+  const [newAuthors, pileBets] = await Promise.all([
+    describePicks(database, viewer.id, picks.newAuthors),
+    describePicks(database, viewer.id, picks.pileBets),
+  ]);
+  return { newAuthors, pileBets };
+}
+
 export async function listSuggestions(
   database: Database,
   viewer: Viewer,
 ): Promise<Suggestions> {
-  const ownBooks = await listOwnBooks(database, viewer.id);
-  const picks = pickBooks(viewer, ownBooks, PICK_LIMITS);
-  const [fromReaders, pileBets, nextInSeries] = await Promise.all([
-    describePicks(database, viewer.id, picks.newAuthors),
-    describePicks(database, viewer.id, picks.pileBets),
-    suggestNextInSeries(database, ownBooks),
+  const [{ newAuthors, pileBets }, nextInSeries] = await Promise.all([
+    suggestFromReaders(database, viewer),
+    suggestNextInSeries(database, viewer.id),
   ]);
-  const newAuthors = takeNewAuthors(fromReaders, ownBooks);
   if (newAuthors.length === NEW_AUTHOR_COUNT) {
     return { newAuthors, nextInSeries, pileBets, byKnownAuthors: [] };
   }
 
+  const ownBooks = await listOwnBooks(database, viewer.id);
   const [fromCatalogue, byKnownAuthors] = await Promise.all([
     suggestFromCatalogue(database, ownBooks),
     suggestByKnownAuthors(database, ownBooks),

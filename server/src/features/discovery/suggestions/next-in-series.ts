@@ -5,81 +5,83 @@ import {
 } from '@book-lovers/core/books/matching/author-names';
 import { MAX_DISLIKED_RATING } from '@book-lovers/core/discovery/ratings';
 import type { Suggestion } from '@book-lovers/core/discovery/suggestion';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { bookJson, isBookPublic } from '../../books/book-columns';
-import type { OwnBook } from './own-books';
+import { selectOwnBooks, selectOwnEntries } from './own-books';
 
 const MAX_SERIES_COUNT = 200;
 /** Unrelated series can have one name, and members can add a volume twice. */
 const MAX_CANDIDATE_COUNT = 5;
 
 interface FollowedSeries {
-  seriesKey: string;
-  lastBook: OwnBook;
-  nextNumber: number;
+  /** Of the member's furthest book. */
+  title: string;
+  authors: string[];
+  /** The public books that have the next number. */
+  candidates: { book: StoredBook; isOwn: boolean }[];
 }
 
-/** A member follows a series unless they stopped or disliked their furthest book. */
-function listFollowedSeries(ownBooks: OwnBook[]): FollowedSeries[] {
-  const ownVolumes = new Set<string>();
-  const lastBooks = new Map<string, OwnBook>();
-  for (const book of ownBooks) {
-    const { seriesKey, seriesNumber, state } = book;
-    if (seriesKey === null || seriesNumber === null) {
-      continue;
-    }
-    ownVolumes.add(`${seriesNumber} ${seriesKey}`);
-    const isStarted = state !== 'pile' && state !== 'dismissed';
-    const lastNumber = lastBooks.get(seriesKey)?.seriesNumber ?? -1;
-    if (isStarted && seriesNumber > lastNumber) {
-      lastBooks.set(seriesKey, book);
-    }
-  }
-  return Array.from(lastBooks, ([seriesKey, lastBook]) => ({
-    seriesKey,
-    lastBook,
-    nextNumber: Math.floor(lastBook.seriesNumber ?? 0) + 1,
-  })).filter(
-    ({ seriesKey, lastBook: { state, rating }, nextNumber }) =>
-      state !== 'stopped' &&
-      (rating === null || rating > MAX_DISLIKED_RATING) &&
-      !ownVolumes.has(`${nextNumber} ${seriesKey}`),
-  );
+/**
+ * The furthest started book of each series, unless the member stopped or
+ * disliked it, or already has the next one.
+ */
+function selectFollowedSeries(memberId: string): RawBuilder<unknown> {
+  return sql`(
+    select * from (
+      select distinct on ("seriesKey")
+        own_book.*,
+        floor("seriesNumber")::real + 1::real as next_number,
+        array_agg("seriesNumber") over series as own_numbers,
+        max(read_on) filter (where is_started) over series as last_read_on
+      from (${selectOwnBooks(memberId)}) as own_book, lateral (
+        select state not in ('pile', 'dismissed') as is_started
+      ) as progress
+      where "seriesKey" is not null and "seriesNumber" is not null
+      window series as (partition by "seriesKey")
+      order by
+        "seriesKey", is_started desc, "seriesNumber" desc, read_on desc nulls last, "bookId"
+    ) as furthest_book
+    where state in ('reading', 'shelf')
+      and (rating is null or rating > ${MAX_DISLIKED_RATING})
+      and next_number <> all(own_numbers)
+    order by last_read_on desc nulls last, "bookId"
+    limit ${MAX_SERIES_COUNT}
+  )`;
 }
 
 /** The most recently read series first. */
 export async function suggestNextInSeries(
   database: Database,
-  ownBooks: OwnBook[],
+  memberId: string,
 ): Promise<Suggestion[]> {
-  const series = listFollowedSeries(ownBooks).slice(0, MAX_SERIES_COUNT);
-  const { rows } = await sql<{ candidates: StoredBook[] }>`
-    select to_json(array(
-      select ${bookJson}
+  const { rows } = await sql<FollowedSeries>`
+    select followed.title, followed.authors, to_json(array(
+      select json_build_object(
+        'book', ${bookJson},
+        'isOwn', book.id in (select book_id from ${selectOwnEntries(memberId)} as own)
+      )
       from book
       where series is not null
-        and lower(series) = volume.series_key
-        and series_number = volume.number
+        and lower(series) = followed."seriesKey"
+        and series_number = followed.next_number
         and ${isBookPublic}
-      order by popularity_rank, title, id
+      order by popularity_rank, book.title, book.id
       limit ${MAX_CANDIDATE_COUNT}
     )) as candidates
-    from unnest(
-      ${series.map(({ seriesKey }) => seriesKey)}::text[],
-      ${series.map(({ nextNumber }) => nextNumber)}::real[]
-    ) with ordinality as volume (series_key, number, serial)
-    order by serial
+    from ${selectFollowedSeries(memberId)} as followed
+    order by last_read_on desc nulls last, "bookId"
   `.execute(database);
 
-  const ownBookIds = new Set(ownBooks.map(({ bookId }) => bookId));
-  return series.flatMap(({ lastBook }, index) => {
-    const names = parseAuthorNames(lastBook.authors);
-    const book = rows[index]?.candidates.find(({ authors }) =>
-      hasCommonAuthor(names, parseAuthorNames(authors)),
+  return rows.flatMap(({ title, authors, candidates }) => {
+    const next = candidates.find(({ book }) =>
+      hasCommonAuthor(
+        parseAuthorNames(authors),
+        parseAuthorNames(book.authors),
+      ),
     );
-    return book && !ownBookIds.has(book.id)
-      ? { book, reason: { kind: 'series', ownTitle: lastBook.title } }
+    return next && !next.isOwn
+      ? { book: next.book, reason: { kind: 'series', ownTitle: title } }
       : [];
   });
 }

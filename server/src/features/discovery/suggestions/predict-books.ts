@@ -1,92 +1,19 @@
-import { NO_GROUP } from '../index/book-table';
 import { getIndex } from '../index/packed-entry';
 import type { Viewer } from '../index/viewer';
-import { getAffinity, getOwnAffinity } from './affinity';
-import type { OwnBook } from './own-books';
+import { getAffinity } from './affinity';
+import { RowScaler } from './row-scaler';
 import { fitRidgeRegression, type SparseRow } from './ridge-regression';
 
 /** These two bound the cost of a request on a server of any size. */
 const MAX_NEIGHBOR_COUNT = 2000;
 const MAX_NEIGHBOR_ENTRY_COUNT = 200_000;
-const RIDGE_OPTIONS = { penalty: 6, iterationCount: 5 };
+const RIDGE_OPTIONS = { penalty: 6, maxIterationCount: 5, tolerance: 0.01 };
 
 export interface Prediction {
   /** By book index. A higher score is a likelier favourite. */
   bookScores: Float32Array;
   /** The indexes of the members behind the scores, the most similar first. */
   neighbors: number[];
-}
-
-type RowScaler = (row: SparseRow) => void;
-
-function getRarity({ libraryCount }: Viewer, readerCount: number): number {
-  const ratio = (libraryCount + 1) / Math.max(readerCount, 1);
-  return Math.sqrt(Math.max(Math.log(ratio), 0));
-}
-
-/**
- * The function scales a row of affinities to a unit vector, in place. A rare
- * book weighs more, and one author's books together weigh as much as one.
- */
-function createRowScaler(viewer: Viewer): RowScaler {
-  const { books, members } = viewer.index;
-  // Dense copies fit the CPU's cache, which the random reads below depend on.
-  const rarities = new Float32Array(books.bookIds.ids.length);
-  const authors = new Int32Array(rarities.length);
-  const raritiesByCount = new Float32Array(members.ids.length + 1);
-  for (let book = 0; book < rarities.length; book += 1) {
-    const readerCount = viewer.countReaders(book);
-    raritiesByCount[readerCount] ||= getRarity(viewer, readerCount);
-    rarities[book] = raritiesByCount[readerCount] ?? 0;
-    authors[book] = books.getAuthorIndex(book);
-  }
-  const authorCounts = new Uint16Array(books.authorKeys.ids.length);
-  return (row) => scaleRow(row, rarities, authors, authorCounts);
-}
-
-/** `authorCounts` is scratch space, which is all zeros before and after. */
-function scaleRow(
-  { columns, values }: SparseRow,
-  rarities: Float32Array,
-  authors: Int32Array,
-  authorCounts: Uint16Array,
-): void {
-  for (let offset = 0; offset < columns.length; offset += 1) {
-    const author = authors[columns[offset] ?? 0] ?? NO_GROUP;
-    authorCounts[author] = (authorCounts[author] ?? 0) + 1;
-  }
-  authorCounts[NO_GROUP] = 1;
-
-  let squareSum = 0;
-  for (let offset = 0; offset < columns.length; offset += 1) {
-    const book = columns[offset] ?? 0;
-    const value =
-      ((values[offset] ?? 0) * (rarities[book] ?? 0)) /
-      Math.sqrt(authorCounts[authors[book] ?? NO_GROUP] ?? 1);
-    values[offset] = value;
-    squareSum += value * value;
-  }
-
-  const factor = squareSum > 0 ? 1 / Math.sqrt(squareSum) : 0;
-  for (let offset = 0; offset < columns.length; offset += 1) {
-    values[offset] = (values[offset] ?? 0) * factor;
-    authorCounts[authors[columns[offset] ?? 0] ?? NO_GROUP] = 0;
-  }
-}
-
-function buildOwnRow({ index }: Viewer, ownBooks: OwnBook[]): SparseRow {
-  const affinities = new Map<number, number>();
-  for (const ownBook of ownBooks) {
-    const bookIndex = index.books.bookIds.findIndex(ownBook.bookId);
-    const affinity = getOwnAffinity(ownBook);
-    if (bookIndex !== undefined && affinity !== 0) {
-      affinities.set(bookIndex, affinity);
-    }
-  }
-  return {
-    columns: Int32Array.from(affinities.keys()),
-    values: Float32Array.from(affinities.values()),
-  };
 }
 
 function addAffinities(
@@ -102,21 +29,23 @@ function addAffinities(
 }
 
 /** Approximates each member's cosine with `ownRow`, without building their row. */
-function estimateSimilarities(viewer: Viewer, ownRow: SparseRow): Float32Array {
+function estimateSimilarities(
+  viewer: Viewer,
+  ownRow: SparseRow,
+  rarities: Float32Array,
+): Float32Array {
   const { index } = viewer;
   const sums = new Float32Array(index.members.ids.length);
   const maxReaderCount = viewer.getMaxScannedReaderCount(ownRow.columns);
   ownRow.columns.forEach((book, offset) => {
-    const readerCount = viewer.countReaders(book);
-    if (readerCount <= maxReaderCount) {
-      const weight =
-        (ownRow.values[offset] ?? 0) * getRarity(viewer, readerCount);
+    if (viewer.countReaders(book) <= maxReaderCount) {
+      const weight = (ownRow.values[offset] ?? 0) * (rarities[book] ?? 0);
       addAffinities(sums, index.getReaders(book), weight);
     }
   });
-  const sizes = index.summaries.size;
+  const { sizeFactor } = index.summaries;
   for (let member = 0; member < sums.length; member += 1) {
-    sums[member] = (sums[member] ?? 0) / Math.sqrt(sizes[member] || 1);
+    sums[member] = (sums[member] ?? 0) * (sizeFactor[member] ?? 0);
   }
   return sums;
 }
@@ -159,11 +88,14 @@ function buildNeighborRows(
  * Reconstructs the viewer's library from similar ones. Unlike a vote, the
  * regression divides one weight among near-identical readers.
  */
-export function predictBooks(viewer: Viewer, ownBooks: OwnBook[]): Prediction {
-  const scaleToUnitVector = createRowScaler(viewer);
-  const ownRow = buildOwnRow(viewer, ownBooks);
-  scaleToUnitVector(ownRow);
-  const similarities = estimateSimilarities(viewer, ownRow);
+export function predictBooks(
+  viewer: Viewer,
+  affinities: SparseRow,
+): Prediction {
+  const scaler = new RowScaler(viewer);
+  const ownRow = { ...affinities, values: affinities.values.slice() };
+  scaler.scaleRow(ownRow);
+  const similarities = estimateSimilarities(viewer, ownRow, scaler.rarities);
   const neighbors = viewer.selectMembers(similarities, {
     limit: MAX_NEIGHBOR_COUNT,
   });
@@ -172,7 +104,7 @@ export function predictBooks(viewer: Viewer, ownBooks: OwnBook[]): Prediction {
     target[book] = ownRow.values[offset] ?? 0;
   });
   const rows = buildNeighborRows(viewer, neighbors);
-  rows.forEach(scaleToUnitVector);
+  rows.forEach((row) => scaler.scaleRow(row));
   return {
     bookScores: fitRidgeRegression(rows, target, RIDGE_OPTIONS),
     neighbors: neighbors.slice(0, rows.length),

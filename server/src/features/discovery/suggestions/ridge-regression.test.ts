@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { fitRidgeRegression } from './ridge-regression';
 
-const OPTIONS = { penalty: 1, iterationCount: 5 };
+const OPTIONS = { penalty: 1, tolerance: 0, maxIterationCount: 5 };
 
 function createRow(columns: number[]) {
   return {

@@ -6,7 +6,9 @@ export interface SparseRow {
 
 interface RidgeOptions {
   penalty: number;
-  iterationCount: number;
+  maxIterationCount: number;
+  /** Iteration stops once the residual's norm has fallen to this fraction. */
+  tolerance: number;
 }
 
 function multiplyRow(
@@ -51,7 +53,7 @@ function addScaledVector(
 export function fitRidgeRegression(
   rows: SparseRow[],
   target: Float32Array,
-  { penalty, iterationCount }: RidgeOptions,
+  { penalty, maxIterationCount, tolerance }: RidgeOptions,
 ): Float32Array {
   const sum = new Float32Array(target.length);
   function sumRows(factors: number[]): void {
@@ -63,7 +65,12 @@ export function fitRidgeRegression(
   let residual = rows.map((row) => multiplyRow(row, target));
   let direction = residual;
   let error = computeDotProduct(residual, residual);
-  for (let count = 0; count < iterationCount && error > 0; count += 1) {
+  const maxError = error * tolerance ** 2;
+  for (
+    let count = 0;
+    count < maxIterationCount && error > maxError;
+    count += 1
+  ) {
     sumRows(direction);
     const product = addScaledVector(
       rows.map((row) => multiplyRow(row, sum)),
