@@ -9,7 +9,7 @@ interface TokenClaims {
   expiresAt: Date;
 }
 
-/** By secret and token. A signature check waits for the thread pool. */
+/** By secret and token. Saves each request a signature check in the thread pool. */
 const verifiedClaims = new LRUCache<string, TokenClaims>({ max: 2000 });
 
 export function signToken(

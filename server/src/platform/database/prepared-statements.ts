@@ -59,14 +59,15 @@ export class StatementNamingCompiler extends PostgresQueryCompiler {
     queryId: QueryId,
   ): CompiledQuery {
     const query = super.compileQuery(node, queryId);
-    const { size } = statementNamesByText;
-    if (
-      markedQueryIds.has(queryId) &&
-      size < MAX_STATEMENT_COUNT &&
-      !statementNamesByText.has(query.sql)
-    ) {
-      statementNamesByText.set(query.sql, `statement_${size}`);
+    if (!markedQueryIds.delete(queryId)) {
+      return query;
     }
-    return query;
+    // The comment keeps an unmarked query with the same text from getting the name.
+    const text = `/* prepared */ ${query.sql}`;
+    const { size } = statementNamesByText;
+    if (size < MAX_STATEMENT_COUNT && !statementNamesByText.has(text)) {
+      statementNamesByText.set(text, `statement_${size}`);
+    }
+    return { ...query, sql: text };
   }
 }

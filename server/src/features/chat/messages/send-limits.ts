@@ -9,7 +9,7 @@ import type { DatabaseTransaction } from '../../../platform/database/database';
 const MAX_MESSAGES_PER_MINUTE = 30;
 const MAX_STRANGERS_PER_DAY = 20;
 
-export function countRecentMessages(
+export function selectRecentMessageCount(
   senderId: string,
   now: Date,
 ): RawBuilder<number> {

@@ -1,7 +1,7 @@
 import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../../platform/database/database';
-import { countRecentMessages } from './send-limits';
+import { selectRecentMessageCount } from './send-limits';
 import { selectStreamHead, type Stream } from './stream';
 
 interface SendAttempt {
@@ -37,7 +37,7 @@ export async function readSendState(
       sql<string | null>`(
         select id from (${selectStreamHead(stream)}) as head
       )`.as('streamId'),
-      countRecentMessages(senderId, now).as('recentMessageCount'),
+      selectRecentMessageCount(senderId, now).as('recentMessageCount'),
     ])
     .executeTakeFirstOrThrow();
   if (
