@@ -88,7 +88,7 @@ export function startPeopleIndex({
       index = new LibraryIndex();
       loadedBookCount = 0;
       await loadLibraries(await readMemberIds(database));
-      index.finishLoad();
+      await index.finishLoad();
     }
     if (changes.hasDeletedMembers) {
       index.retainMembers(new Set(await readMemberIds(database)));

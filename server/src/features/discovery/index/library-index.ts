@@ -1,8 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { BookTable, type IndexedBook } from './book-table';
 import { IdTable } from './id-table';
 import { summarizeLibrary, type LibrarySummary } from './library-summary';
 import { getIndex, packEntry, replaceIndex } from './packed-entry';
 import { PackedLists } from './packed-lists';
+
+const MEMBERS_PER_TICK = 500;
 
 export interface Library {
   memberId: string;
@@ -76,22 +79,22 @@ export class LibraryIndex {
     });
   }
 
-  /** Builds the reader lists and the summaries. Later writes keep them up to date. */
-  finishLoad(): void {
+  /** Builds the reader lists and the summaries. No write may overlap this. */
+  async finishLoad(): Promise<void> {
     const readerCounts = this.books.bookIds.ids.map(() => 0);
-    for (const memberIndex of this.members.ids.keys()) {
+    await this.visitMembers((memberIndex) => {
       for (const entry of this.getLibrary(memberIndex)) {
         const bookIndex = getIndex(entry);
         readerCounts[bookIndex] = (readerCounts[bookIndex] ?? 0) + 1;
       }
-    }
+    });
     const readerLists = new PackedLists(readerCounts);
-    for (const memberIndex of this.members.ids.keys()) {
+    await this.visitMembers((memberIndex) => {
       for (const entry of this.getLibrary(memberIndex)) {
         readerLists.addValue(getIndex(entry), replaceIndex(entry, memberIndex));
       }
       this.updateSummary(memberIndex);
-    }
+    });
     this.readerLists = readerLists;
   }
 
@@ -121,6 +124,17 @@ export class LibraryIndex {
     return counts?.slice() ?? new Int32Array(bookCount);
   }
 
+  private async visitMembers(
+    visitMember: (memberIndex: number) => void,
+  ): Promise<void> {
+    for (const memberIndex of this.members.ids.keys()) {
+      if (memberIndex % MEMBERS_PER_TICK === 0) {
+        await setImmediate();
+      }
+      visitMember(memberIndex);
+    }
+  }
+
   private setEntries(memberIndex: number, entries: Int32Array): void {
     const { readerLists } = this;
     const oldEntries = this.getLibrary(memberIndex);
@@ -136,7 +150,9 @@ export class LibraryIndex {
     this.nonEmptyLibraryCount +=
       Number(entries.length > 0) - Number(oldEntries.length > 0);
     this.libraries.setValues(memberIndex, entries);
-    this.updateSummary(memberIndex);
+    if (readerLists) {
+      this.updateSummary(memberIndex);
+    }
   }
 
   private updateSummary(memberIndex: number): void {

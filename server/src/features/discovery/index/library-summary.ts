@@ -11,7 +11,7 @@ export const RATING_PRIOR = { count: 5, mean: 3.9, meanSquare: 16 };
 export const WEIGHT_SCALE = 1000;
 
 export interface LibrarySummary {
-  /** One over the root of the number of books, with each series discounted. */
+  /** The inverse square root of the book count, with series discounted. Zero if empty. */
   sizeFactor: number;
   meanRating: number;
   meanSquareRating: number;

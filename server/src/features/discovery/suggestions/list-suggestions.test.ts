@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { sendChanges } from '../../../../../dev/wheel-client';
+import { createNumberedTitles } from '../../../../../test/support/imports-helpers';
 import {
   createAdmin,
   createRater,
@@ -81,6 +82,31 @@ test("each author is suggested once, and none from the viewer's wheel", async ()
   await addBooks(ben, sequels, 'shelf', { rating: 4 });
 
   expect(listTitles(await fetchReadersPicks(viewer))).toEqual(['Birch']);
+});
+
+test("an author with sixty loved books does not hide another's one", async () => {
+  const { viewer, ben } = await createPair();
+  const books = createNumberedTitles('Tale', 60).map((title) => ({
+    title,
+    authors: ['Pat Prolific'],
+  }));
+  await addBooks(ben, books, 'shelf', { rating: 5 });
+  await addBook(ben, createSoloBook('Cedar'), 'shelf', { rating: 2.75 });
+  await addBooks(
+    ben,
+    createNumberedTitles('Cone', 24).map((title) => ({
+      ...createSoloBook('Cedar'),
+      title,
+    })),
+    'shelf',
+    { rating: 1 },
+  );
+
+  expect(listTitles(await fetchReadersPicks(viewer))).toEqual([
+    'Birch',
+    expect.stringContaining('Tale'),
+    'Cedar',
+  ]);
 });
 
 test('a book with a co-author whom the viewer has read is not suggested', async () => {

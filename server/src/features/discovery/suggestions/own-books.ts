@@ -18,6 +18,7 @@ export interface OwnMarks {
 }
 
 interface OwnBookGroup extends OwnMarks {
+  isPinned: boolean;
   bookIds: string[];
 }
 
@@ -33,7 +34,7 @@ export interface OwnBook extends OwnMarks {
 export function selectOwnEntries(memberId: string): RawBuilder<unknown> {
   return sql`(
     select
-      book_id, state, rating, title, authors, series, series_number,
+      book_id, state, rating, title, authors, series, series_number, is_book_pinned,
       id in (select entry_id from five_slot where member_id = ${memberId})
         as is_in_five,
       case state when 'reading' then 'infinity' else finished_on end as read_on
@@ -42,7 +43,7 @@ export function selectOwnEntries(memberId: string): RawBuilder<unknown> {
     union all
     select
       coalesce(target_book_id, book_id), 'dismissed',
-      null, null, null, null, null, false, null
+      null, null, null, null, null, false, false, null
     from dismissed_suggestion left join book_redirect using (book_id)
     where member_id = ${memberId}
   )`;
@@ -54,9 +55,11 @@ export async function listOwnBookGroups(
   memberId: string,
 ): Promise<OwnBookGroup[]> {
   const { rows } = await sql<OwnBookGroup>`
-    select state, rating, is_in_five as "isInFive", json_agg(book_id) as "bookIds"
+    select
+      state, rating, is_in_five as "isInFive", is_book_pinned as "isPinned",
+      json_agg(book_id) as "bookIds"
     from ${selectOwnEntries(memberId)} as own
-    group by state, rating, is_in_five
+    group by state, rating, is_in_five, is_book_pinned
   `.execute(database);
   return rows;
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../../../platform/database/database';
+import { NO_GROUP } from '../index/book-table';
 import type { Viewer } from '../index/viewer';
 import { getOwnAffinity } from './affinity';
 import { listOwnBookGroups, listOwnBooks } from './own-books';
@@ -8,7 +9,7 @@ import type { SparseRow } from './ridge-regression';
 export interface OwnLibrary {
   bookIndexes: number[];
   pileIndexes: number[];
-  /** The authors of each book that the index lacks, because nobody shares it. */
+  /** Authors that the index may lack: of unshared or new books, and of pinned entries. */
   unindexedAuthors: string[][];
   /** By book index. */
   affinities: SparseRow;
@@ -25,10 +26,15 @@ export async function loadOwnLibrary(
     const affinity = getOwnAffinity(group);
     for (const bookId of group.bookIds) {
       const index = books.bookIds.findIndex(bookId);
-      if (index === undefined) {
-        unindexedBookIds.push(bookId);
-      } else {
+      if (index !== undefined) {
         entries.push({ index, affinity, isOnPile: group.state === 'pile' });
+      }
+      if (
+        index === undefined ||
+        group.isPinned ||
+        books.getAuthorIndex(index) === NO_GROUP
+      ) {
+        unindexedBookIds.push(bookId);
       }
     }
   }

@@ -1,17 +1,15 @@
 import { NO_GROUP, toAuthorKeys, type BookTable } from '../index/book-table';
 import { selectTopIndexes } from '../index/select-top';
 import type { Viewer } from '../index/viewer';
-import { findEndorsers, type Endorsers } from './find-endorsers';
 import type { OwnLibrary } from './own-library';
+import { PickList, type BookPick } from './pick-list';
 import { predictBooks } from './predict-books';
 
 /** A series is better started at its first book. */
 const SEQUEL_FACTOR = 0.5;
 const CANDIDATES_PER_SCAN = 50;
-
-export interface BookPick extends Endorsers {
-  bookId: string;
-}
+/** One scan is enough unless a few authors have most of its candidates. */
+const MAX_SCAN_COUNT = 10;
 
 type ListName = 'newAuthors' | 'pileBets';
 
@@ -33,45 +31,52 @@ function flagOwnAuthors(
   return flags;
 }
 
-function scoreNewAuthorBooks(
+function discountSequels(
   books: BookTable,
   bookScores: Float32Array,
-  ownAuthorFlags: Uint8Array,
 ): Float32Array {
   const scores = new Float32Array(bookScores.length);
   for (let book = 0; book < scores.length; book += 1) {
-    const score = bookScores[book] ?? 0;
-    if (score > 0 && !ownAuthorFlags[books.getAuthorIndex(book)]) {
-      scores[book] = books.isSequel(book) ? score * SEQUEL_FACTOR : score;
-    }
+    const factor = books.isSequel(book) ? SEQUEL_FACTOR : 1;
+    scores[book] = (bookScores[book] ?? 0) * factor;
   }
   return scores;
 }
 
-/** Returns the best books whose authors are unflagged, and flags those authors. */
-function selectNewAuthorBooks(
+function zeroFlaggedAuthors(
+  scores: Float32Array,
+  authors: Int32Array,
+  authorFlags: Uint8Array,
+): void {
+  for (let book = 0; book < scores.length; book += 1) {
+    if (authorFlags[authors[book] ?? NO_GROUP]) {
+      scores[book] = 0;
+    }
+  }
+}
+
+/** Adds the best books whose authors are unflagged, and flags those authors. */
+function pickNewAuthors(
+  picks: PickList,
   books: BookTable,
   bookScores: Float32Array,
   authorFlags: Uint8Array,
-  limit: number,
-): number[] {
-  const scores = scoreNewAuthorBooks(books, bookScores, authorFlags);
-  const selectedBooks: number[] = [];
-  let candidates: number[];
-  do {
-    candidates = selectTopIndexes(scores, books.bookIds.ids, {
+): void {
+  const scores = discountSequels(books, bookScores);
+  for (let count = 0; count < MAX_SCAN_COUNT && !picks.isFull; count += 1) {
+    zeroFlaggedAuthors(scores, books.getAuthorColumn(), authorFlags);
+    const candidates = selectTopIndexes(scores, books.bookIds.ids, {
       limit: CANDIDATES_PER_SCAN,
     });
     for (const book of candidates) {
       scores[book] = 0;
       const authors = books.listAuthorIndexes(book);
-      if (authors.every((author) => !authorFlags[author])) {
+      const isNew = authors.every((author) => !authorFlags[author]);
+      if (isNew && picks.tryAddBook(book)) {
         authors.forEach((author) => (authorFlags[author] = 1));
-        selectedBooks.push(book);
       }
     }
-  } while (selectedBooks.length < limit && candidates.length > 0);
-  return selectedBooks.slice(0, limit);
+  }
 }
 
 function selectPileBooks(
@@ -103,25 +108,21 @@ export function pickBooks(
     library: viewer.index.getLibrary(memberIndex),
   }));
 
-  function addEndorsers(bookIndexes: number[]): BookPick[] {
-    const picks: BookPick[] = [];
-    for (const book of bookIndexes) {
-      const citedBookIds = picks.flatMap((pick) => pick.sharedBookId ?? []);
-      const endorsers = findEndorsers(viewer, libraries, book, citedBookIds);
-      if (endorsers) {
-        picks.push({ bookId: books.bookIds.getId(book), ...endorsers });
-      }
-    }
-    return picks;
+  const newAuthors = new PickList(viewer, libraries, limits.newAuthors);
+  pickNewAuthors(
+    newAuthors,
+    books,
+    bookScores,
+    flagOwnAuthors(books, ownLibrary),
+  );
+  const pileBets = new PickList(viewer, libraries, limits.pileBets);
+  for (const book of selectPileBooks(
+    books,
+    bookScores,
+    ownLibrary,
+    limits.pileBets,
+  )) {
+    pileBets.tryAddBook(book);
   }
-
-  const authorFlags = flagOwnAuthors(books, ownLibrary);
-  return {
-    newAuthors: addEndorsers(
-      selectNewAuthorBooks(books, bookScores, authorFlags, limits.newAuthors),
-    ),
-    pileBets: addEndorsers(
-      selectPileBooks(books, bookScores, ownLibrary, limits.pileBets),
-    ),
-  };
+  return { newAuthors: newAuthors.items, pileBets: pileBets.items };
 }
