@@ -114,12 +114,14 @@ export async function insertTitles(
       "isDerived" boolean
     )
     cross join unnest("titleKeys") as input_key
-    where not exists (
-      select from book_title as stored
+    -- With NOT EXISTS, the planner hashes every stored title for one input row.
+    where (
+      select true from book_title as stored
       where stored.book_id = input."bookId"
         and (stored.title_key, stored.title, stored.authors)
           = (input_key, input.title, input.authors)
-    )
+      limit 1
+    ) is null
   `.execute(transaction);
 }
 
