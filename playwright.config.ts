@@ -21,6 +21,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumLaunchOptions(['--deny-permission-prompts']),
+    launchOptions: getChromiumLaunchOptions([
+      '--deny-permission-prompts',
+      // A journey ends before optimizing Skia's WebAssembly would pay off.
+      '--js-flags=--no-wasm-tier-up,--no-wasm-dynamic-tiering,--wasm-lazy-validation',
+    ]),
   },
 });

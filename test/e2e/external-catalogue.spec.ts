@@ -32,6 +32,13 @@ const test = base.extend({
   },
 });
 
+test.beforeEach(async ({ page }) => {
+  // The stub has no image, and one that fails to load is removed.
+  await page.route('**/covers/42', (route) =>
+    route.fulfill({ path: 'app/assets/covers/austen-emma.webp' }),
+  );
+});
+
 test('"Search more catalogues" finds a book in Open Library', async ({
   page,
   server,
@@ -63,10 +70,6 @@ test('a member-made book gains its cover on an open wheel', async ({
   page,
   server,
 }) => {
-  // The stub has no image, and one that fails to load is removed.
-  await page.route('**/covers/42', (route) =>
-    route.fulfill({ path: 'app/assets/covers/austen-emma.webp' }),
-  );
   const member = await server.createMember();
   await addBook(
     member,

@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { resolve } = require('node:path');
 
 /** Packages that are published as ES modules or with JSX. */
@@ -45,5 +46,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 180_000,
 };

@@ -23,6 +23,7 @@ export function createCameraTest(barcode: RenderOptions) {
         ...launchOptions,
         ...getChromiumLaunchOptions([
           '--use-fake-device-for-media-stream',
+          '--use-fake-ui-for-media-stream',
           `--use-file-for-fake-video-capture=${videoPath}`,
         ]),
       });

@@ -87,4 +87,9 @@ timeoutManager.setTimeoutProvider({
 globalThis.fetch = globalThis.nodeFetch;
 globalThis.WebSocket = globalThis.NodeWebSocket;
 
+// The real server's replies arrive between a test's steps, outside any act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 configure({ asyncUtilTimeout: 20_000 });
