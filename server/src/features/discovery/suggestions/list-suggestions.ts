@@ -10,7 +10,8 @@ import { suggestByKnownAuthors, suggestFromCatalogue } from './fallbacks';
 import { suggestNextInSeries } from './next-in-series';
 import { listOwnBooks, type OwnBook } from './own-books';
 import { loadOwnLibrary } from './own-library';
-import { pickBooks, type BookPick } from './pick-books';
+import { pickBooks } from './pick-books';
+import type { BookPick } from './pick-list';
 
 const NEW_AUTHOR_COUNT = 10;
 const PICK_LIMITS = { newAuthors: NEW_AUTHOR_COUNT, pileBets: 5 };
