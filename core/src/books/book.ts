@@ -30,6 +30,12 @@ export interface StoredBook extends Book {
   id: string;
 }
 
+/** Enough of a book to show its cover. */
+export type CoverBook = Omit<
+  StoredBook,
+  'workKey' | 'isbn13' | 'year' | 'pageCount'
+>;
+
 export const MAX_PAGE_COUNT = 100_000;
 const MAX_SERIES_NUMBER = 9999;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { StoredBook } from '../books/book';
+import type { CoverBook } from '../books/book';
 import { idSchema } from '../id-schema';
 import type { MemberSummary } from './member-summary';
 
@@ -33,7 +33,7 @@ export interface Match {
   member: MemberSummary;
   sharedCount: number;
   /** Up to three, the best reason first. */
-  books: StoredBook[];
+  books: CoverBook[];
   /** About the first of `books`. Null if one of the two disliked each shared book. */
   reason: MatchReason | null;
 }

@@ -1,4 +1,4 @@
-import type { StoredBook } from '@book-lovers/core/books/book';
+import type { CoverBook } from '@book-lovers/core/books/book';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Cover } from '../../../ui/cover/cover';
@@ -22,7 +22,7 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 /** Up to three overlapping covers, the first in front. */
-export function CoverStack({ books }: { books: StoredBook[] }): ReactNode {
+export function CoverStack({ books }: { books: CoverBook[] }): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.stack}>

@@ -1,15 +1,20 @@
-import type { StoredBook } from '@book-lovers/core/books/book';
 import type { MemberSummary } from '@book-lovers/core/people/member-summary';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 import { matchAny } from '../../../platform/database/expressions';
 import { withPreparedStatements } from '../../../platform/database/prepared-statements';
 import { isVisibleTo } from '../../access/visibility';
-import { bookJson } from '../../books/book-columns';
 
-interface Records {
+interface RecordQuery<Book> {
+  memberIds?: string[];
+  bookIds: string[];
+  /** Builds a `Book` from the query's `book` row. */
+  bookJson: RawBuilder<Book>;
+}
+
+interface Records<Book> {
   membersById: Map<string, MemberSummary>;
-  booksById: Map<string, StoredBook>;
+  booksById: Map<string, Book>;
 }
 
 function indexById<Item extends { id: string }>(
@@ -22,11 +27,11 @@ function indexById<Item extends { id: string }>(
  * Loads what the index knows only by id. A member is missing if SQL hides them,
  * and a book if it was merged after the index was refreshed.
  */
-export async function findRecords(
+export async function findRecords<Book extends { id: string }>(
   database: Database,
   viewerId: string,
-  { memberIds = [], bookIds }: { memberIds?: string[]; bookIds: string[] },
-): Promise<Records> {
+  { memberIds = [], bookIds, bookJson }: RecordQuery<Book>,
+): Promise<Records<Book>> {
   const { members, books } = await withPreparedStatements(database)
     .selectNoFrom([
       sql<MemberSummary[]>`to_json(array(
@@ -35,7 +40,7 @@ export async function findRecords(
         where id = ${matchAny(memberIds)}
           and ${isVisibleTo(viewerId, sql.ref('member.id'))}
       ))`.as('members'),
-      sql<StoredBook[]>`to_json(array(
+      sql<Book[]>`to_json(array(
         select ${bookJson} from book where id = ${matchAny([...new Set(bookIds)])}
       ))`.as('books'),
     ])

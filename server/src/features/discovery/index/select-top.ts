@@ -12,8 +12,9 @@ function findNextIndex(
   startIndex: number,
   minScore: number,
 ): number {
+  const { length } = scores;
   let index = startIndex;
-  while (index < scores.length && (scores[index] ?? 0) < minScore) {
+  while (index < length && (scores[index] ?? 0) < minScore) {
     index += 1;
   }
   return index;

@@ -45,6 +45,7 @@ async function sampleSharedBooks(
   const bestBooks = selectBestReasons(groupBooks, SAMPLE_SIZE);
   const { booksById } = await findRecords(database, viewerId, {
     bookIds: bestBooks.map(({ bookId }) => bookId),
+    bookJson,
   });
   return {
     totalCount: groupBooks.length,

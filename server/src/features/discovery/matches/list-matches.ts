@@ -1,5 +1,6 @@
 import type { MatchPage, MatchQuery } from '@book-lovers/core/people/match';
 import type { Database } from '../../../platform/database/database';
+import { coverBookJson } from '../../books/book-columns';
 import { findRecords } from '../index/find-records';
 import type { Viewer } from '../index/viewer';
 import { countSharedBooks, scoreTaste } from './score-members';
@@ -53,6 +54,7 @@ export async function listMatches(
     bookIds: page.flatMap(({ bestBooks }) =>
       bestBooks.map(({ bookId }) => bookId),
     ),
+    bookJson: coverBookJson,
   });
 
   const items = page.flatMap(({ memberId, sharedCount, bestBooks }) => {

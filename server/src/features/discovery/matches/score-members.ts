@@ -86,7 +86,8 @@ export function countSharedBooks({ index, library }: Viewer): Uint16Array {
 }
 
 function incrementCounts(counts: Uint16Array, readers: Int32Array): void {
-  for (let offset = 0; offset < readers.length; offset += 1) {
+  const { length } = readers;
+  for (let offset = 0; offset < length; offset += 1) {
     const member = getIndex(readers[offset] ?? 0);
     counts[member] = (counts[member] ?? 0) + 1;
   }
@@ -100,7 +101,8 @@ function addBookToSums(
 ): void {
   const bookTallies = BOOK_TALLIES[ownQuarters] ?? new Float64Array(0);
   const fiveWeight = weight * TASTE.fiveFactor;
-  for (let offset = 0; offset < readers.length; offset += 1) {
+  const { length } = readers;
+  for (let offset = 0; offset < length; offset += 1) {
     const reader = readers[offset] ?? 0;
     const member = getIndex(reader);
     tallies[member] =
@@ -151,9 +153,6 @@ export function scoreTaste(
     const tally = tallies[member] ?? 0;
     const counts = tally | 0;
     const sharedCount = counts & COUNT_MASK;
-    if (sharedCount === 0) {
-      continue;
-    }
     // The gap between two unrelated ratings, from each member's mean and variance.
     const expectedGap =
       meanGapPerRmsGap *

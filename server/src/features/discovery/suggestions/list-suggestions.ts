@@ -3,6 +3,7 @@ import type {
   Suggestions,
 } from '@book-lovers/core/discovery/suggestion';
 import type { Database } from '../../../platform/database/database';
+import { bookJson } from '../../books/book-columns';
 import { toAuthorKeys } from '../index/book-table';
 import { findRecords } from '../index/find-records';
 import type { Viewer } from '../index/viewer';
@@ -30,6 +31,7 @@ async function describePicks(
       ...picks.map(({ bookId }) => bookId),
       ...picks.flatMap(({ sharedBookId }) => sharedBookId ?? []),
     ],
+    bookJson,
   });
 
   return picks.flatMap((pick) => {
