@@ -200,17 +200,16 @@ export const MessageRow = memo(function MessageRow(
   const isAuthorShown = context.channelKind !== 'conversation' && !isOwn;
   const isFlagged =
     isAuthorShown && quote?.author?.id === context.reader.memberId;
+  const dayLabel = props.isFirstOfDay
+    ? formatMessageDay(message.createdAt, parseISO(context.today))
+    : null;
 
   return (
     <>
-      {props.isFirstOfDay && (
-        <TimelineDivider
-          label={formatMessageDay(message.createdAt, parseISO(context.today))}
-        />
-      )}
-      {props.isFirstUnread && (
-        <TimelineDivider label="New messages" isHighlighted />
-      )}
+      <TimelineDivider
+        dayLabel={dayLabel}
+        isFirstUnread={props.isFirstUnread}
+      />
       <View style={isFirstInGroup ? styles.groupStart : styles.row}>
         {isAuthorShown && (isFirstInGroup || isFlagged) && (
           <View style={[styles.line, styles.besideAvatar]}>

@@ -16,27 +16,38 @@ const useStyles = createStylesHook((colors) => ({
     height: StyleSheet.hairlineWidth,
     backgroundColor: colors.border,
   },
+  label: { flexShrink: 1 },
   highlightedRule: { backgroundColor: colors.shelf },
 }));
 
 interface TimelineDividerProps {
-  label: string;
-  isHighlighted?: boolean;
+  /** Null unless the next message is the first of its day. */
+  dayLabel: string | null;
+  isFirstUnread: boolean;
 }
 
+/** One line for a new day, the first unread message, or both. */
 export function TimelineDivider({
-  label,
-  isHighlighted,
+  dayLabel,
+  isFirstUnread,
 }: TimelineDividerProps): ReactNode {
   const styles = useStyles();
-  const ruleStyle = [styles.rule, isHighlighted && styles.highlightedRule];
+  const label = [dayLabel, isFirstUnread && 'New messages']
+    .filter(Boolean)
+    .join(' · ');
+  if (label === '') {
+    return null;
+  }
+  const ruleStyle = [styles.rule, isFirstUnread && styles.highlightedRule];
   return (
     <View style={styles.divider}>
       <View style={ruleStyle} />
       <Text
         role="heading"
         variant="overline"
-        color={isHighlighted ? 'shelf' : 'textMuted'}
+        align="center"
+        style={styles.label}
+        color={isFirstUnread ? 'shelf' : 'textMuted'}
       >
         {label}
       </Text>
