@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
-/** Keeps a task to a tenth of the time, until the pause reaches MAX_PAUSE_MS. */
-const PAUSE_TO_RUN_RATIO = 9;
-const MAX_PAUSE_MS = 100;
+/** Keeps a task to a sixteenth of the time, until the pause reaches MAX_PAUSE_MS. */
+const PAUSE_TO_RUN_RATIO = 15;
+const MAX_PAUSE_MS = 80;
 const RETRY_DELAY_MS = 500;
 
 /**
