@@ -4,10 +4,8 @@ import type { WheelEntry } from '../wheel/wheel-entry';
 
 export const exportCursorSchema = z.object({
   sectionIndex: z.int().min(0).max(100),
-  /** The number of the section's rows that earlier pages held. */
-  offset: z.int().min(0),
-  /** The id of the last of those rows, in a section that is ordered by id. */
-  lastId: z.uuid().nullable(),
+  /** The sort key of the section's last row so far. */
+  afterKey: z.array(z.string().max(500)).max(3).nullable(),
 });
 
 export type ExportCursor = z.infer<typeof exportCursorSchema>;

@@ -16,7 +16,8 @@ const MAX_WAIT_MS = 60_000;
 const memberLimiter = new CallLimiter({
   // A retry may overlap the attempt whose reply it did not wait for.
   maxConcurrentCount: 2,
-  maxCountPerMinute: 300,
+  // More than an export, which fetches one page at a time, reaches over a network.
+  maxCountPerMinute: 3000,
   message:
     'Your earlier import or export is still running. Please try again when it has finished.',
 });
