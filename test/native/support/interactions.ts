@@ -49,10 +49,12 @@ export function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
+/** `userEvent` holds a press, and a slow render can turn that into a tab's long press. */
 export async function openTab(name) {
-  await userEvent.press(
-    await screen.findByLabelText(new RegExp(`^${name}(,|$)`)),
-  );
+  const tab = await screen.findByLabelText(new RegExp(`^${name}(,|$)`));
+  // Runs the effects of the latest render, which listen for the press.
+  await act(async () => {});
+  await act(async () => fireEvent.press(tab));
 }
 
 export async function signOut() {
