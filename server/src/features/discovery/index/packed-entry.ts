@@ -4,16 +4,20 @@ import {
   MIN_LOVED_RATING,
 } from '@book-lovers/core/discovery/ratings';
 
-/*
- * An entry as one 32-bit integer. The high bits hold the book's index in a
+/**
+ * An entry is one 32-bit integer. The high bits hold the book's index in a
  * library, or the member's index in a reader list. The low bits are the marks.
+ * An enum, because the bundler inlines its values in the loops over readers.
  */
-const MARK_BIT_COUNT = 7;
-const MARK_MASK = 0b111_1111;
-const FIVE_BIT = 0b100_0000;
-const READING_BIT = 0b010_0000;
-/** The rating in quarter stars. Zero is unrated. */
-const RATING_MASK = 0b001_1111;
+const enum Layout {
+  MarkBitCount = 7,
+  MarkMask = 0b111_1111,
+  FiveBit = 0b100_0000,
+  ReadingBit = 0b010_0000,
+  /** The rating in quarter stars. Zero is unrated. */
+  RatingMask = 0b001_1111,
+}
+
 export const QUARTERS_PER_STAR = 4;
 
 export interface EntryMarks {
@@ -24,25 +28,25 @@ export interface EntryMarks {
 
 export function packEntry(index: number, marks: EntryMarks): number {
   return (
-    (index << MARK_BIT_COUNT) |
-    (marks.isInFive ? FIVE_BIT : 0) |
-    (marks.isReading ? READING_BIT : 0) |
+    (index << Layout.MarkBitCount) |
+    (marks.isInFive ? Layout.FiveBit : 0) |
+    (marks.isReading ? Layout.ReadingBit : 0) |
     Math.round((marks.rating ?? 0) * QUARTERS_PER_STAR)
   );
 }
 
 /** Converts a library's entry to a reader list's. */
 export function replaceIndex(entry: number, index: number): number {
-  return (index << MARK_BIT_COUNT) | (entry & MARK_MASK);
+  return (index << Layout.MarkBitCount) | (entry & Layout.MarkMask);
 }
 
 export function getIndex(entry: number): number {
-  return entry >> MARK_BIT_COUNT;
+  return entry >> Layout.MarkBitCount;
 }
 
 /** Zero is unrated. */
 export function getQuarters(entry: number): number {
-  return entry & RATING_MASK;
+  return entry & Layout.RatingMask;
 }
 
 /** In stars. Zero is unrated. */
@@ -51,11 +55,11 @@ export function getRating(entry: number): number {
 }
 
 export function isReading(entry: number): boolean {
-  return (entry & READING_BIT) !== 0;
+  return (entry & Layout.ReadingBit) !== 0;
 }
 
 export function isInFive(entry: number): boolean {
-  return (entry & FIVE_BIT) !== 0;
+  return (entry & Layout.FiveBit) !== 0;
 }
 
 export function isDisliked(entry: number): boolean {
@@ -75,14 +79,14 @@ export function isLiked(entry: number): boolean {
 }
 
 export function getMarks(entry: number): number {
-  return entry & MARK_MASK;
+  return entry & Layout.MarkMask;
 }
 
 /** Precomputes `getValue` for each result of `getMarks`. */
 export function tabulateByMarks(
   getValue: (entry: number) => number,
 ): Float64Array {
-  return Float64Array.from({ length: MARK_MASK + 1 }, (_, marks) =>
+  return Float64Array.from({ length: Layout.MarkMask + 1 }, (_, marks) =>
     getValue(marks),
   );
 }

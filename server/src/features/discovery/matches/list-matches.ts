@@ -3,7 +3,8 @@ import type { Database } from '../../../platform/database/database';
 import { coverBookJson } from '../../books/book-columns';
 import { findRecords } from '../index/find-records';
 import type { Viewer } from '../index/viewer';
-import { countSharedBooks, scoreTaste } from './score-members';
+import { countSharedBooks } from './count-shared-books';
+import { scoreTaste } from './score-members';
 import {
   listSharedBooks,
   selectBestReasons,

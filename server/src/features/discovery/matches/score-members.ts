@@ -34,22 +34,24 @@ const GAP_FACTORS = Float64Array.from({ length: 5 * GAP_SCALE }, (_, gap) =>
   Math.exp((-TASTE.gapPenalty * gap) / GAP_SCALE),
 );
 
-/*
+/**
  * A tally holds three sums in one double, which halves the time of a scan: 16
  * bits of shared books, 16 bits of books that both rated, and their gaps above.
  */
-const COUNT_BIT_COUNT = 16;
-const COUNT_MASK = 0xffff;
-const RATED_UNIT = 2 ** COUNT_BIT_COUNT;
-const GAP_UNIT = RATED_UNIT ** 2;
-const STARS_PER_TALLY = 1 / (GAP_UNIT * QUARTERS_PER_STAR);
+const enum Tally {
+  CountBitCount = 16,
+  CountMask = 0xffff,
+  RatedUnit = 0x1_0000,
+  GapUnit = 0x1_0000_0000,
+}
+
 const QUARTER_COUNTS = { length: 5 * QUARTERS_PER_STAR + 1 };
 
 /** One book's tally, by the two members' ratings in quarter stars. */
 const BOOK_TALLIES = Array.from(QUARTER_COUNTS, (_, own) =>
   Float64Array.from(QUARTER_COUNTS, (_, theirs) =>
     own > 0 && theirs > 0
-      ? 1 + RATED_UNIT + Math.abs(own - theirs) * GAP_UNIT
+      ? 1 + Tally.RatedUnit + Math.abs(own - theirs) * Tally.GapUnit
       : 1,
   ),
 );
@@ -58,6 +60,14 @@ const BOOK_TALLIES = Array.from(QUARTER_COUNTS, (_, own) =>
 interface TasteSums {
   tallies: Float64Array;
   weights: Int32Array;
+}
+
+/** What one of the viewer's books adds to the sums of each of its readers. */
+interface BookTerms {
+  /** By the reader's rating in quarter stars. */
+  tallies: Float64Array;
+  weight: number;
+  fiveWeight: number;
 }
 
 /** Reused by every call, since a megabyte for each would keep the collector busy. */
@@ -76,39 +86,34 @@ function resetScratchSums(memberCount: number): TasteSums {
   return scratchSums;
 }
 
-/** Returns the number of shared books, by member index. */
-export function countSharedBooks({ index, library }: Viewer): Uint16Array {
-  const counts = new Uint16Array(index.members.ids.length);
-  for (const entry of library) {
-    incrementCounts(counts, index.getReaders(getIndex(entry)));
-  }
-  return counts;
-}
-
-function incrementCounts(counts: Uint16Array, readers: Int32Array): void {
-  const { length } = readers;
-  for (let offset = 0; offset < length; offset += 1) {
-    const member = getIndex(readers[offset] ?? 0);
-    counts[member] = (counts[member] ?? 0) + 1;
-  }
-}
-
-function addBookToSums(
+function addReaderToSums(
   { tallies, weights }: TasteSums,
-  readers: Int32Array,
-  weight: number,
-  ownQuarters: number,
+  book: BookTerms,
+  reader = 0,
 ): void {
-  const bookTallies = BOOK_TALLIES[ownQuarters] ?? new Float64Array(0);
-  const fiveWeight = weight * TASTE.fiveFactor;
+  const member = getIndex(reader);
+  tallies[member] =
+    (tallies[member] ?? 0) + (book.tallies[getQuarters(reader)] ?? 0);
+  weights[member] =
+    (weights[member] ?? 0) + (isInFive(reader) ? book.fiveWeight : book.weight);
+}
+
+/** Unrolled, for the same reason as `countReaders`. */
+function addBookToSums(
+  sums: TasteSums,
+  book: BookTerms,
+  readers: Int32Array,
+): void {
   const { length } = readers;
-  for (let offset = 0; offset < length; offset += 1) {
-    const reader = readers[offset] ?? 0;
-    const member = getIndex(reader);
-    tallies[member] =
-      (tallies[member] ?? 0) + (bookTallies[getQuarters(reader)] ?? 0);
-    weights[member] =
-      (weights[member] ?? 0) + (isInFive(reader) ? fiveWeight : weight);
+  let offset = 0;
+  for (; offset + 3 < length; offset += 4) {
+    addReaderToSums(sums, book, readers[offset]);
+    addReaderToSums(sums, book, readers[offset + 1]);
+    addReaderToSums(sums, book, readers[offset + 2]);
+    addReaderToSums(sums, book, readers[offset + 3]);
+  }
+  for (; offset < length; offset += 1) {
+    addReaderToSums(sums, book, readers[offset]);
   }
 }
 
@@ -130,7 +135,12 @@ function sumSharedBooks(viewer: Viewer, maxReaderCount: number): TasteSums {
         seriesCount ** (SERIES_EXPONENT - 1) *
         WEIGHT_SCALE,
     );
-    addBookToSums(sums, index.getReaders(book), weight, getQuarters(entry));
+    const terms = {
+      tallies: BOOK_TALLIES[getQuarters(entry)] ?? new Float64Array(0),
+      weight,
+      fiveWeight: weight * TASTE.fiveFactor,
+    };
+    addBookToSums(sums, terms, index.getReaders(book));
   }
   return sums;
 }
@@ -146,23 +156,26 @@ export function scoreTaste(
   const { tallies, weights } = sumSharedBooks(viewer, maxReaderCount);
   const { sizeFactor, meanRating, meanSquareRating } = viewer.index.summaries;
   const { damping, priorBookCount, meanGapPerRmsGap } = TASTE;
-  const own = summarizeLibrary(viewer.index.books, viewer.library);
-  const scores = new Float32Array(tallies.length);
+  const { meanRating: ownMean, meanSquareRating: ownMeanSquare } =
+    summarizeLibrary(viewer.index.books, viewer.library);
+  const starsPerTally = 1 / (Tally.GapUnit * QUARTERS_PER_STAR);
+  const memberCount = tallies.length;
+  const scores = new Float32Array(memberCount);
 
-  for (let member = 0; member < scores.length; member += 1) {
+  for (let member = 0; member < memberCount; member += 1) {
     const tally = tallies[member] ?? 0;
     const counts = tally | 0;
-    const sharedCount = counts & COUNT_MASK;
+    const sharedCount = counts & Tally.CountMask;
     // The gap between two unrelated ratings, from each member's mean and variance.
     const expectedGap =
       meanGapPerRmsGap *
       Math.sqrt(
-        own.meanSquareRating +
+        ownMeanSquare +
           (meanSquareRating[member] ?? 0) -
-          2 * own.meanRating * (meanRating[member] ?? 0),
+          2 * ownMean * (meanRating[member] ?? 0),
       );
-    const ratedCount = counts >> COUNT_BIT_COUNT;
-    const gapSum = (tally - counts) * STARS_PER_TALLY;
+    const ratedCount = counts >> Tally.CountBitCount;
+    const gapSum = (tally - counts) * starsPerTally;
     const meanGap =
       (gapSum + priorBookCount * expectedGap) / (ratedCount + priorBookCount);
     scores[member] =

@@ -14,6 +14,9 @@ import type { Viewer } from '../index/viewer';
 /** On a large server, a book is rare while at most this share of members has it. */
 export const MAX_RARE_READER_SHARE = 0.02;
 
+/** The best matches have libraries many times as long as the usual viewer's. */
+const SKIP_LENGTH = 16;
+
 const REASON_RANKS = {
   bothFives: 0,
   lovedAndRare: 1,
@@ -75,6 +78,24 @@ function compareReasons(first: SharedBook, second: SharedBook): number {
   );
 }
 
+/** Returns the first offset from `startOffset` on whose book is not before `bookIndex`. */
+function seekBook(
+  library: Int32Array,
+  startOffset: number,
+  bookIndex: number,
+): number {
+  const isBefore = (offset: number): boolean =>
+    offset < library.length && getIndex(library[offset] ?? 0) < bookIndex;
+  let offset = startOffset;
+  while (isBefore(offset + SKIP_LENGTH)) {
+    offset += SKIP_LENGTH;
+  }
+  while (isBefore(offset)) {
+    offset += 1;
+  }
+  return offset;
+}
+
 /** Intersects two libraries, which are sorted by book index. */
 export function listSharedBooks(
   viewer: Viewer,
@@ -89,12 +110,7 @@ export function listSharedBooks(
   let offset = 0;
   for (const viewerEntry of viewer.library) {
     const bookIndex = getIndex(viewerEntry);
-    while (
-      offset < library.length &&
-      getIndex(library[offset] ?? 0) < bookIndex
-    ) {
-      offset += 1;
-    }
+    offset = seekBook(library, offset, bookIndex);
     const memberEntry = library[offset];
     if (memberEntry !== undefined && getIndex(memberEntry) === bookIndex) {
       const readerCount = viewer.countReaders(bookIndex);
