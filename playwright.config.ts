@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './dev/chromium';
+import { getJourneyLaunchOptions } from './test/e2e/support/launch-options';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -21,10 +21,6 @@ export default defineConfig({
     actionTimeout: 20_000,
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumLaunchOptions([
-      '--deny-permission-prompts',
-      // A journey ends before optimizing Skia's WebAssembly would pay off.
-      '--js-flags=--no-wasm-tier-up,--no-wasm-dynamic-tiering,--wasm-lazy-validation',
-    ]),
+    launchOptions: getJourneyLaunchOptions(['--deny-permission-prompts']),
   },
 });

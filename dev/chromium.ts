@@ -46,15 +46,19 @@ function findChromium(): string {
 
 export function getChromiumLaunchOptions(
   extraArguments: string[] = [],
+  extraDisabledFeatures: string[] = [],
 ): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
       '--disable-background-networking',
       '--disable-component-update',
-      `--disable-features=${DISABLED_FEATURES.join()}`,
+      `--disable-features=${[...DISABLED_FEATURES, ...extraDisabledFeatures].join()}`,
       '--disable-quic',
       '--disable-sync',
+      // Blocks every other host. A Playwright route would disable the HTTP cache.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      '--no-proxy-server',
       ...extraArguments,
     ],
   };

@@ -24,6 +24,8 @@ export interface ScratchServerOptions extends Partial<
   Pick<ServerDependencies, 'mailer' | 'logger'>
 > {
   config?: Partial<ServerConfig>;
+  /** By default, any free one. */
+  port?: number;
   /** A migrated database to clone. */
   templateName?: string;
   /** An exported web app to serve. */
@@ -43,7 +45,7 @@ export interface ScratchServer {
   close(): Promise<void>;
 }
 
-/** Starts the real server in this process, on a free port and a scratch database. */
+/** Starts the real server in this process, on a scratch database. */
 export async function startScratchServer(
   options: ScratchServerOptions = {},
 ): Promise<ScratchServer> {
@@ -65,7 +67,7 @@ export async function startScratchServer(
   if (options.webAppDirectory) {
     await registerWebApp(app, options.webAppDirectory);
   }
-  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const url = await app.listen({ host: '127.0.0.1', port: options.port ?? 0 });
 
   let memberCount = 0;
   return {

@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 /** Fails on any serious or critical axe violation on the current screen. */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
   const descriptions = violations

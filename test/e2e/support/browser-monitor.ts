@@ -1,4 +1,9 @@
-import type { BrowserContext } from '@playwright/test';
+import type {
+  BrowserContext,
+  ConsoleMessage,
+  Request,
+  WebError,
+} from '@playwright/test';
 
 const EXTERNAL_URL = /^(http|ws)s?:\/\/(?!127\.0\.0\.1[:/])/;
 
@@ -8,20 +13,33 @@ export function createBrowserMonitor() {
   const errorMessages: string[] = [];
   const allowedPatterns: RegExp[] = [];
 
+  function recordRequest(request: Request) {
+    if (EXTERNAL_URL.test(request.url())) {
+      externalUrls.push(request.url());
+    }
+  }
+
+  function recordPageError(event: WebError) {
+    errorMessages.push(event.error().stack);
+  }
+
+  function recordConsoleMessage(message: ConsoleMessage) {
+    if (message.type() === 'error') {
+      errorMessages.push(`${message.text()} at ${message.location().url}`);
+    }
+  }
+
   return {
-    async watchContext(context: BrowserContext) {
-      await context.route(EXTERNAL_URL, (route) => {
-        externalUrls.push(route.request().url());
-        return route.abort();
-      });
-      context.on('weberror', (event) =>
-        errorMessages.push(event.error().stack),
-      );
-      context.on('console', (message) => {
-        if (message.type() === 'error') {
-          errorMessages.push(`${message.text()} at ${message.location().url}`);
-        }
-      });
+    watchContext(context: BrowserContext) {
+      context.on('request', recordRequest);
+      context.on('weberror', recordPageError);
+      context.on('console', recordConsoleMessage);
+    },
+
+    unwatchContext(context: BrowserContext) {
+      context.off('request', recordRequest);
+      context.off('weberror', recordPageError);
+      context.off('console', recordConsoleMessage);
     },
 
     /** Chromium logs every 4xx response, so a test of a refusal allows it. */

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { toBuffer, type RenderOptions } from 'bwip-js/node';
 import { PNG } from 'pngjs';
-import { getChromiumLaunchOptions } from '../../../dev/chromium';
 import { test } from './fixtures';
+import { getJourneyLaunchOptions } from './launch-options';
 
 const FRAME_WIDTH = 640;
 const FRAME_HEIGHT = 480;
@@ -21,7 +21,7 @@ export function createCameraTest(barcode: RenderOptions) {
       await writeFile(videoPath, await renderVideo(barcode));
       await use({
         ...launchOptions,
-        ...getChromiumLaunchOptions([
+        ...getJourneyLaunchOptions([
           '--use-fake-device-for-media-stream',
           '--use-fake-ui-for-media-stream',
           `--use-file-for-fake-video-capture=${videoPath}`,

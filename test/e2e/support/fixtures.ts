@@ -4,6 +4,7 @@ import {
   type BrowserContext,
   type Page,
 } from '@playwright/test';
+import getPort from 'get-port';
 import type { MemberClient } from '../../../dev/member-client';
 import {
   startScratchServer,
@@ -13,6 +14,7 @@ import {
 import { WEB_APP_DIRECTORY } from '../../../dev/web-build';
 import { createBrowserMonitor } from './browser-monitor';
 import { openAsMember } from './session';
+import { createSharedContext } from './shared-context';
 
 interface Fixtures {
   serverOptions: ScratchServerOptions;
@@ -24,13 +26,35 @@ interface Fixtures {
   setOffline: (page: Page, isOffline: boolean) => Promise<void>;
 }
 
-export const test = base.extend<Fixtures>({
+interface WorkerFixtures {
+  /** The same for a worker's journeys, because Chromium caches code by URL. */
+  serverPort: number;
+  sharedContext: ReturnType<typeof createSharedContext>;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  serverPort: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+    async ({}, use) => use(await getPort({ host: '127.0.0.1' })),
+    { scope: 'worker' },
+  ],
+
+  sharedContext: [
+    async ({ browser }, use) => {
+      const sharedContext = createSharedContext(browser);
+      await use(sharedContext);
+      await sharedContext.closeContext();
+    },
+    { scope: 'worker' },
+  ],
+
   serverOptions: [{}, { option: true }],
 
-  server: async ({ serverOptions }, use) => {
+  server: async ({ serverOptions, serverPort }, use) => {
     const server = await startScratchServer({
       templateName: process.env.TEST_TEMPLATE_DATABASE,
       webAppDirectory: WEB_APP_DIRECTORY,
+      port: serverPort,
       ...serverOptions,
     });
     await use(server);
@@ -39,11 +63,35 @@ export const test = base.extend<Fixtures>({
 
   baseURL: ({ server }, use) => use(server.url),
 
+  // `test.use` can vary only the context options that are listed here.
+  context: async (
+    {
+      sharedContext,
+      contextOptions,
+      hasTouch,
+      permissions,
+      serviceWorkers,
+      viewport,
+    },
+    use,
+  ) => {
+    const options = {
+      ...contextOptions,
+      hasTouch,
+      permissions,
+      serviceWorkers,
+      viewport,
+    };
+    await use(await sharedContext.acquireContext(options));
+    await sharedContext.releaseContext();
+  },
+
   browserMonitor: [
     async ({ context }, use) => {
       const monitor = createBrowserMonitor();
-      await monitor.watchContext(context);
+      monitor.watchContext(context);
       await use(monitor);
+      monitor.unwatchContext(context);
       expect(monitor.listProblems()).toEqual([]);
     },
     { auto: true },
@@ -54,7 +102,7 @@ export const test = base.extend<Fixtures>({
     await use(async (member, path = '/') => {
       const context = await browser.newContext();
       contexts.push(context);
-      await browserMonitor.watchContext(context);
+      browserMonitor.watchContext(context);
       const page = await context.newPage();
       await (member ? openAsMember(page, member, path) : page.goto(path));
       return page;

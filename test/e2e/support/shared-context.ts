@@ -1,0 +1,72 @@
+import { isDeepStrictEqual } from 'node:util';
+import type {
+  Browser,
+  BrowserContext,
+  BrowserContextOptions,
+  Page,
+} from '@playwright/test';
+
+interface OpenContext {
+  context: BrowserContext;
+  options: BrowserContextOptions;
+  /** Keeps the renderer process, and the code that it has compiled, alive. */
+  idlePage: Page;
+}
+
+/** Playwright cannot uninstall a context's fake clock. */
+function hasFakeClock(page: Page) {
+  return page.evaluate(() => !String(Date.now).includes('[native code]'));
+}
+
+async function clearOriginData(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin: new URL(page.url()).origin,
+    storageTypes:
+      'cache_storage,cookies,file_systems,indexeddb,local_storage,service_workers',
+  });
+  await session.detach();
+}
+
+/**
+ * Lends one browser context to a worker's journeys in turn, so that Chromium
+ * downloads and compiles the app once. Each gets new pages and empty storage.
+ */
+export function createSharedContext(browser: Browser) {
+  let current: OpenContext | undefined;
+
+  async function closeContext() {
+    await current?.context.close();
+    current = undefined;
+  }
+
+  return {
+    closeContext,
+
+    async acquireContext(options: BrowserContextOptions) {
+      if (!isDeepStrictEqual(options, current?.options)) {
+        await closeContext();
+        const context = await browser.newContext({ ...options });
+        const idlePage = await context.newPage();
+        await idlePage.goto('/manifest.json');
+        current = { context, options, idlePage };
+      } else if (options.permissions) {
+        await current.context.grantPermissions(options.permissions);
+      }
+      return current.context;
+    },
+
+    async releaseContext() {
+      const { context, idlePage } = current;
+      if (await hasFakeClock(idlePage)) {
+        await closeContext();
+        return;
+      }
+      const usedPages = context.pages().filter((page) => page !== idlePage);
+      await Promise.all(usedPages.map((page) => page.close()));
+      await context.setOffline(false);
+      await context.clearPermissions();
+      await clearOriginData(idlePage);
+    },
+  };
+}
