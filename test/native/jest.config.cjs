@@ -1,5 +1,6 @@
-const { availableParallelism } = require('node:os');
 const { resolve } = require('node:path');
+
+const PLATFORMS = ['ios', 'android'];
 
 /** Packages that are published as ES modules or with JSX. */
 const TRANSFORMED_PACKAGES = [
@@ -45,7 +46,9 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
-  maxWorkers: Math.min(availableParallelism(), 4),
+  projects: PLATFORMS.map(createProject),
+  globalSetup: resolve(__dirname, 'support/global-setup.cjs'),
+  // A second worker for a platform would repeat the first one's Babel transforms.
+  maxWorkers: PLATFORMS.length,
   testTimeout: 180_000,
 };

@@ -6,7 +6,10 @@ import { sendMessage } from '../../support/chat-helpers';
 import { addBook, addBooks, fetchWheel } from '../../support/wheel-helpers';
 
 const mailer = createFakeMailer();
-const server = await startScratchServer({ mailer });
+const server = await startScratchServer({
+  mailer,
+  templateName: process.env.TEST_TEMPLATE_DATABASE,
+});
 const clientsByToken = new Map();
 
 const COMMANDS = {
