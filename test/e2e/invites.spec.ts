@@ -156,6 +156,10 @@ test.describe('with SIGN_UP=invite', () => {
     await pressButton(page, 'Add invite');
     await submitInvite(page, inviteCode);
     await pressButton(page, 'Accept and sign in');
+    await expect(
+      page.getByText(`Your invite ${inviteCode} is saved.`),
+    ).toBeVisible();
+    await expect(page.getByRole('alert')).toBeHidden();
     await pressButton(page, 'Continue');
 
     await expect(page.getByText(NAME_HEADING)).toBeVisible();

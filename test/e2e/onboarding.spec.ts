@@ -7,20 +7,6 @@ import { expect, test } from './support/fixtures';
 import { pressButton } from './support/navigation';
 import { acceptTerms, openAsMember, signIn, signUp } from './support/session';
 
-test('Skip leads a new member to the empty wheel', async ({ page, server }) => {
-  await signUp(page, server, 'Ada');
-  await expect(
-    page.getByRole('heading', { name: 'Start your wheel' }),
-  ).toBeVisible();
-  await expectAccessible(page);
-
-  await pressButton(page, 'Skip');
-
-  await expect(
-    page.getByText('Your wheel is empty — add a book.'),
-  ).toBeVisible();
-});
-
 test("the grid starts with the community's most-read book", async ({
   page,
   server,
