@@ -1,5 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import type { MemberClient } from '../../dev/member-client';
+import { createNumberedTitles, importTitles } from '../support/imports-helpers';
 import {
   addBook,
   addBooks,
@@ -168,11 +169,8 @@ test('a large wheel draws before all its books have arrived', async ({
   ada,
   bea,
 }) => {
-  const titles = Array.from(
-    { length: 40 },
-    (_, index) => `Almanac ${index + 1}`,
-  );
-  await addBooks(bea, ['Gilead', ...titles, 'Sula'], 'pile');
+  const titles = createNumberedTitles('Almanac', 40);
+  await importTitles(bea, ['Gilead', ...titles, 'Sula']);
   const heldRoutes: Route[] = [];
   await page.route(
     /getMemberWheel(?!Preview)/,

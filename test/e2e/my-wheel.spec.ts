@@ -1,4 +1,5 @@
 import { toLocalDate } from '@book-lovers/core/dates/calendar-date';
+import { createNumberedTitles, importTitles } from '../support/imports-helpers';
 import { addBook, addBooks } from '../support/wheel-helpers';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
@@ -83,11 +84,10 @@ test('a long pile can be thinned out from the back of a distant book', async ({
   server,
 }) => {
   const ada = await server.createMember('Ada');
-  const titles = Array.from({ length: 30 }, (_, index) => `Unread ${index}`);
-  await addBooks(ada, titles, 'pile');
+  await importTitles(ada, createNumberedTitles('Unread', 30));
   await openAsMember(page, ada);
   await pressButton(page, 'Pile, 30 books');
-  await openBook(page, 'Unread 29');
+  await openBook(page, 'Unread 30');
   await pressButton(page, 'Help with a long pile');
   await expectAccessible(page);
 
@@ -135,8 +135,7 @@ test('the wheel turns to a book that moves to the end of the pile', async ({
   server,
 }) => {
   const ada = await server.createMember('Ada');
-  const titles = Array.from({ length: 30 }, (_, index) => `Unread ${index}`);
-  await addBooks(ada, titles, 'pile');
+  await importTitles(ada, createNumberedTitles('Unread', 30));
   await addBook(ada, 'Beloved', 'reading');
   await openAsMember(page, ada);
 

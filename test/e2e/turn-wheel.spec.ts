@@ -5,16 +5,12 @@ import {
   getScrubber,
   measureRim,
 } from '../../dev/wheel-gestures';
-import { addBooks } from '../support/wheel-helpers';
+import { createNumberedTitles, importTitles } from '../support/imports-helpers';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton } from './support/navigation';
 import { openAsMember } from './support/session';
 import { expectTopBook, getBook, getWheel, showList } from './support/wheel';
-
-function listTitles(prefix: string, count: number) {
-  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
-}
 
 async function pressScrubber(page: Page, fraction: number) {
   const box = await getScrubber(page).boundingBox();
@@ -27,13 +23,15 @@ test.use({ hasTouch: true });
 
 test.beforeEach(async ({ page, server }) => {
   const ada = await server.createMember('Ada');
-  await addBooks(ada, listTitles('Old', 30), 'shelf', {
+  await importTitles(ada, createNumberedTitles('Old', 30), {
+    state: 'shelf',
     finishedOn: '2019-05',
   });
-  await addBooks(ada, listTitles('Recent', 10), 'shelf', {
+  await importTitles(ada, createNumberedTitles('Recent', 10), {
+    state: 'shelf',
     finishedOn: '2024-03',
   });
-  await addBooks(ada, listTitles('Unread', 60), 'pile');
+  await importTitles(ada, createNumberedTitles('Unread', 60));
   await openAsMember(page, ada);
   await expect(getBook(page, 'Unread 1')).toBeVisible();
 });

@@ -47,6 +47,15 @@ export function createNumberedTitles(prefix: string, titleCount: number) {
   );
 }
 
+/** For dozens of books, this is several times quicker than `addBooks`. */
+export function importTitles(
+  { api }: MemberClient,
+  titles: string[],
+  fields: Partial<ImportEntry> = {},
+) {
+  return api.imports.importBooks.mutate(createImportRequest(titles, fields));
+}
+
 /** Returns the text of the member's JSON export. */
 export function exportMemberData({ api }: Pick<MemberClient, 'api'>) {
   return downloadMemberData(

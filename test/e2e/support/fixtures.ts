@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http';
 import {
   test as base,
   expect,
@@ -32,6 +33,13 @@ interface WorkerFixtures {
   sharedContext: ReturnType<typeof createSharedContext>;
 }
 
+/** Chromium caches the encoded bytes, so it would decompress 10 MB at every start. */
+function refuseCompressedBinaries(request: IncomingMessage) {
+  if (/\.(db|wasm)$/.test(request.url)) {
+    delete request.headers['accept-encoding'];
+  }
+}
+
 export const test = base.extend<Fixtures, WorkerFixtures>({
   serverPort: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
@@ -57,6 +65,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       port: serverPort,
       ...serverOptions,
     });
+    server.app.server.prependListener('request', refuseCompressedBinaries);
     await use(server);
     await server.close();
   },

@@ -92,4 +92,7 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+// React captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 15;
+
 configure({ asyncUtilTimeout: 20_000 });
