@@ -135,10 +135,11 @@ export function selectBestReasons(
 ): SharedBook[] {
   const bestBooks: SharedBook[] = [];
   for (const book of books) {
-    const lastBook = bestBooks[limit - 1];
-    if (!lastBook || compareReasons(book, lastBook) < 0) {
-      bestBooks.push(book);
-      bestBooks.sort(compareReasons).splice(limit);
+    const index =
+      bestBooks.findLastIndex((best) => compareReasons(best, book) < 0) + 1;
+    if (index < limit) {
+      bestBooks.splice(index, 0, book);
+      bestBooks.splice(limit);
     }
   }
   return bestBooks;
