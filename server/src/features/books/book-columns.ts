@@ -1,4 +1,4 @@
-import type { CoverBook, StoredBook } from '@book-lovers/core/books/book';
+import type { StoredBook } from '@book-lovers/core/books/book';
 import { listStatesWith } from '@book-lovers/core/wheel/entry-policy';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -22,16 +22,6 @@ export const bookJson = sql<StoredBook>`json_build_object(
   'series', book.series,
   'seriesNumber', book.series_number,
   'pageCount', book.page_count,
-  'genre', book.genre,
-  'coverUrl', book.cover_url
-)`;
-
-export const coverBookJson = sql<CoverBook>`json_build_object(
-  'id', book.id,
-  'title', book.title,
-  'authors', book.authors,
-  'series', book.series,
-  'seriesNumber', book.series_number,
   'genre', book.genre,
   'coverUrl', book.cover_url
 )`;

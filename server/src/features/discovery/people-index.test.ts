@@ -61,6 +61,41 @@ test("a deleted member no longer counts among a book's readers", async () => {
   ]);
 });
 
+test('a new display name is in the next answer', async () => {
+  const server = await startIsolatedServer();
+  const ada = await createReader(server, 'Ada', ['Emma']);
+  const ben = await createReader(server, 'Ben', ['Emma']);
+  expect(await fetchMatchNames(ada)).toEqual(['Ben']);
+
+  await ben.api.members.updateProfile.mutate({ displayName: 'Benedict' });
+
+  expect(await fetchMatchNames(ada)).toEqual(['Benedict']);
+});
+
+test.each([
+  ['title', 'title', '雪国'],
+  ['authors', 'authors', ['Ann Lee']],
+  ['series', 'series', 'Almanacs'],
+  ['series_number', 'seriesNumber', 2.5],
+  ['genre', 'genre', 'poetry'],
+  ['cover_url', 'coverUrl', '/covers/42'],
+])("a book's new %s is in the next answer", async (column, field, value) => {
+  const server = await startIsolatedServer();
+  const ada = await createReader(server, 'Ada', ['Salt Road']);
+  await createReader(server, 'Ben', ['Salt Road']);
+  expect(await fetchAllMatches(ada)).toHaveLength(1);
+
+  await server.context.database
+    .updateTable('book')
+    .set({ [column]: value })
+    .where('title', '=', 'Salt Road')
+    .execute();
+
+  expect(await fetchAllMatches(ada)).toMatchObject([
+    { books: [{ [field]: value }] },
+  ]);
+});
+
 test('tables restored under a running server are loaded again', async () => {
   const server = await startIsolatedServer();
   const { database } = server.context;

@@ -43,7 +43,7 @@ export function createPeopleRouter(peopleIndex: PeopleIndex) {
   return createRouter({
     listMatches: viewerProcedure
       .input(matchQuerySchema)
-      .query(({ ctx, input }) => listMatches(ctx.database, ctx.viewer, input)),
+      .query(({ ctx, input }) => listMatches(ctx.viewer, input)),
 
     listOtherReaders: memberProcedure.query(({ ctx }) =>
       listOtherReaders(ctx.database, ctx.memberId),

@@ -19,6 +19,7 @@ import * as activity from './migrations/0016-activity';
 import * as reportedTexts from './migrations/0017-reported-texts';
 import * as discovery from './migrations/0018-discovery';
 import * as queryPlans from './migrations/0019-query-plans';
+import * as indexedNames from './migrations/0020-indexed-names';
 
 /** Append only: a released migration is never edited or renamed. */
 const MIGRATIONS = {
@@ -41,6 +42,7 @@ const MIGRATIONS = {
   '0017-reported-texts': reportedTexts,
   '0018-discovery': discovery,
   '0019-query-plans': queryPlans,
+  '0020-indexed-names': indexedNames,
 };
 
 /** Safe to run concurrently: kysely takes an advisory lock for the transaction. */

@@ -1,13 +1,22 @@
+import type { CoverBook } from '@book-lovers/core/books/book';
 import { parseAuthorNames } from '@book-lovers/core/books/matching/author-names';
 import { IdTable } from './id-table';
 import { IntegerColumn } from './integer-column';
+import { JsonColumn } from './json-column';
 
-export interface IndexedBook {
-  id: string;
-  authors: string[];
+export interface IndexedBook extends CoverBook {
   seriesKey: string | null;
-  seriesNumber: number | null;
 }
+
+/** A `CoverBook` without its id and field names, which would double its size. */
+type PackedCover = [
+  CoverBook['title'],
+  CoverBook['authors'],
+  CoverBook['series'],
+  CoverBook['seriesNumber'],
+  CoverBook['genre'],
+  CoverBook['coverUrl'],
+];
 
 /** The author or series index of a book that has none. */
 export const NO_GROUP = 0;
@@ -19,7 +28,7 @@ export function toAuthorKeys(authors: string[]): string[] {
   );
 }
 
-/** The authors and the series of each book in the index. */
+/** The authors, series and cover of each book in the index. */
 export class BookTable {
   readonly bookIds = new IdTable();
   readonly authorKeys = new IdTable();
@@ -29,6 +38,7 @@ export class BookTable {
   private readonly coauthorIndexes = new Map<number, number[]>();
   private readonly seriesIndexes = new IntegerColumn();
   private readonly sequelFlags = new IntegerColumn();
+  private readonly covers = new JsonColumn<PackedCover>();
 
   constructor() {
     // Reserves NO_GROUP.
@@ -36,9 +46,17 @@ export class BookTable {
     this.seriesKeys.getIndex('');
   }
 
-  /** Adds or updates `book`, and returns its index. */
-  setBook({ id, authors, seriesKey, seriesNumber }: IndexedBook): number {
-    const index = this.bookIds.getIndex(id);
+  setBook(book: IndexedBook): void {
+    const { title, authors, series, seriesNumber, genre, coverUrl } = book;
+    const index = this.bookIds.getIndex(book.id);
+    this.covers.setValue(index, [
+      title,
+      authors,
+      series,
+      seriesNumber,
+      genre,
+      coverUrl,
+    ]);
     const [author = NO_GROUP, ...coauthors] = toAuthorKeys(authors).map((key) =>
       this.authorKeys.getIndex(key),
     );
@@ -50,10 +68,27 @@ export class BookTable {
     }
     this.seriesIndexes.setValue(
       index,
-      this.seriesKeys.getIndex(seriesKey ?? ''),
+      this.seriesKeys.getIndex(book.seriesKey ?? ''),
     );
     this.sequelFlags.setValue(index, Number((seriesNumber ?? 1) > 1));
-    return index;
+  }
+
+  /** Returns undefined for a book that was merged before `setBook` got it. */
+  findCover(bookId: string): CoverBook | undefined {
+    const cover = this.covers.findValue(this.bookIds.getIndex(bookId));
+    if (!cover) {
+      return undefined;
+    }
+    const [title, authors, series, seriesNumber, genre, coverUrl] = cover;
+    return {
+      id: bookId,
+      title,
+      authors,
+      series,
+      seriesNumber,
+      genre,
+      coverUrl,
+    };
   }
 
   /** The first author's. */

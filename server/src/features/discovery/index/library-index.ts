@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import type { MemberSummary } from '@book-lovers/core/people/member-summary';
 import { BookTable, type IndexedBook } from './book-table';
 import { IdTable } from './id-table';
+import { JsonColumn } from './json-column';
 import { summarizeLibrary, type LibrarySummary } from './library-summary';
 import { getIndex, packEntry, replaceIndex } from './packed-entry';
 import { PackedLists } from './packed-lists';
@@ -9,6 +11,8 @@ const MEMBERS_PER_TICK = 500;
 
 export interface Library {
   memberId: string;
+  /** Null for a member who is hidden from everyone. */
+  displayName: string | null;
   bookIds: string[];
   /** Parallel to `bookIds`. Null where a rating is missing or hidden. */
   ratings: (number | null)[];
@@ -35,6 +39,7 @@ export class LibraryIndex {
     meanSquareRating: [],
   };
   private nonEmptyLibraryCount = 0;
+  private readonly displayNames = new JsonColumn<string | null>();
   private readonly libraries = new PackedLists();
   /** Built by `finishLoad`, when the length of each list is known. */
   private readerLists: PackedLists | undefined;
@@ -46,14 +51,19 @@ export class LibraryIndex {
   setBooks(books: IndexedBook[]): void {
     const readerIndexes = new Set<number>();
     for (const book of books) {
-      for (const reader of this.getReaders(this.books.setBook(book))) {
-        readerIndexes.add(getIndex(reader));
+      const bookIndex = this.books.bookIds.getIndex(book.id);
+      const oldSeriesIndex = this.books.getSeriesIndex(bookIndex);
+      this.books.setBook(book);
+      if (this.books.getSeriesIndex(bookIndex) !== oldSeriesIndex) {
+        for (const reader of this.getReaders(bookIndex)) {
+          readerIndexes.add(getIndex(reader));
+        }
       }
     }
     readerIndexes.forEach((memberIndex) => this.updateSummary(memberIndex));
   }
 
-  /** A new book has no author or series until it is passed to `setBooks`. */
+  /** A new book has no author, series or cover until it is passed to `setBooks`. */
   setLibrary(library: Library): void {
     const readingBookIds = new Set(library.readingBookIds);
     const fiveBookIds = new Set(library.fiveBookIds);
@@ -64,16 +74,16 @@ export class LibraryIndex {
         isInFive: fiveBookIds.has(bookId),
       }),
     );
-    this.setEntries(
-      this.members.getIndex(library.memberId),
-      new Int32Array(entries).sort(),
-    );
+    const memberIndex = this.members.getIndex(library.memberId);
+    this.displayNames.setValue(memberIndex, library.displayName);
+    this.setEntries(memberIndex, new Int32Array(entries).sort());
   }
 
-  /** Empties the library of every member who is not in `memberIds`. */
+  /** Drops the name and library of every member who is not in `memberIds`. */
   retainMembers(memberIds: ReadonlySet<string>): void {
     this.members.ids.forEach((memberId, memberIndex) => {
       if (!memberIds.has(memberId)) {
+        this.displayNames.setValue(memberIndex, null);
         this.setEntries(memberIndex, new Int32Array(0));
       }
     });
@@ -101,6 +111,15 @@ export class LibraryIndex {
   /** The number of members who have at least one book in the index. */
   countLibraries(): number {
     return this.nonEmptyLibraryCount;
+  }
+
+  /** Every member whose library is not empty has one. */
+  getMemberSummary(memberIndex: number): MemberSummary {
+    const displayName = this.displayNames.findValue(memberIndex);
+    if (!displayName) {
+      throw new RangeError(`No display name has memberIndex ${memberIndex}`);
+    }
+    return { id: this.members.getId(memberIndex), displayName };
   }
 
   /** Packed entries by ascending book index. The next write invalidates the view. */

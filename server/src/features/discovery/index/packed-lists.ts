@@ -1,6 +1,8 @@
 import { IntegerColumn } from './integer-column';
 
 const GROWTH_FACTOR = 1.25;
+/** Smaller, because the room between lists is resident, unlike a buffer's unused end. */
+const INITIAL_HEADROOM_FACTOR = 1.05;
 
 function addHeadroom(length: number): number {
   return Math.ceil(length * GROWTH_FACTOR);
@@ -14,13 +16,16 @@ function addHeadroom(length: number): number {
 export class PackedLists {
   private buffer = new Int32Array(0);
   private usedLength = 0;
-  private readonly offsets: number[] = [];
+  private listCount = 0;
+  private readonly offsets = new IntegerColumn();
   private readonly lengths = new IntegerColumn();
-  private readonly capacities: number[];
+  private readonly capacities = new IntegerColumn();
 
   /** Reserves room, so that no list moves until it exceeds its expected length. */
   constructor(expectedLengths: number[] = []) {
-    this.capacities = expectedLengths.map(addHeadroom);
+    expectedLengths.forEach((length, listIndex) =>
+      this.setCapacity(listIndex, Math.ceil(length * INITIAL_HEADROOM_FACTOR)),
+    );
     this.compactBuffer();
   }
 
@@ -65,16 +70,21 @@ export class PackedLists {
   }
 
   private getOffset(listIndex: number): number {
-    return this.offsets[listIndex] ?? 0;
+    return this.offsets.getValue(listIndex);
   }
 
   private getCapacity(listIndex: number): number {
-    return this.capacities[listIndex] ?? 0;
+    return this.capacities.getValue(listIndex);
+  }
+
+  private setCapacity(listIndex: number, capacity: number): void {
+    this.capacities.setValue(listIndex, capacity);
+    this.listCount = Math.max(this.listCount, listIndex + 1);
   }
 
   /** Moves a list to the end of the buffer, which leaves a gap where it was. */
   private moveList(listIndex: number, capacity: number): void {
-    this.capacities[listIndex] = capacity;
+    this.setCapacity(listIndex, capacity);
     if (this.usedLength + capacity > this.buffer.length) {
       this.compactBuffer();
     } else {
@@ -84,13 +94,14 @@ export class PackedLists {
 
   /** Copies every list to a new buffer, without gaps and with room to grow. */
   private compactBuffer(): void {
-    const totalCapacity = this.capacities.reduce(
+    const capacities = this.capacities.getValues(this.listCount);
+    const totalCapacity = capacities.reduce(
       (sum, capacity) => sum + capacity,
       0,
     );
     const buffer = new Int32Array(addHeadroom(totalCapacity));
     this.usedLength = 0;
-    for (const listIndex of this.capacities.keys()) {
+    for (const listIndex of capacities.keys()) {
       this.appendList(buffer, listIndex);
     }
     this.buffer = buffer;
@@ -98,7 +109,7 @@ export class PackedLists {
 
   private appendList(targetBuffer: Int32Array, listIndex: number): void {
     targetBuffer.set(this.getValues(listIndex), this.usedLength);
-    this.offsets[listIndex] = this.usedLength;
+    this.offsets.setValue(listIndex, this.usedLength);
     this.usedLength += this.getCapacity(listIndex);
   }
 }

@@ -87,9 +87,11 @@ export async function readLibraries(
   database: Database,
   memberIds: string[],
 ): Promise<Library[]> {
+  const isActive = isActiveMember(sql.ref('member.id'));
   const { rows } = await sql<Library>`
     select
       member.id as "memberId",
+      case when ${isActive} then display_name end as "displayName",
       library.*,
       to_json(array(
         select book_id
@@ -107,7 +109,7 @@ export async function readLibraries(
       from public_entry
       where member_id = member.id
         and state = ${matchAny(listStatesWith('isShared'))}
-        and ${isActiveMember(sql.ref('member.id'))}
+        and ${isActive}
     ) as library
     where member.id = ${matchAny(memberIds)}
   `.execute(database);
@@ -122,9 +124,13 @@ export function readBooks(
     .selectFrom('book')
     .select([
       'id',
+      'title',
       'authors',
+      'series',
       sql<string | null>`lower(series)`.as('seriesKey'),
       'series_number as seriesNumber',
+      'genre',
+      'cover_url as coverUrl',
     ])
     .where('id', '=', matchAny(bookIds))
     .execute();

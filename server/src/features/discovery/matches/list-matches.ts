@@ -1,77 +1,54 @@
-import type { MatchPage, MatchQuery } from '@book-lovers/core/people/match';
-import type { Database } from '../../../platform/database/database';
-import { coverBookJson } from '../../books/book-columns';
-import { findRecords } from '../index/find-records';
+import type {
+  Match,
+  MatchPage,
+  MatchQuery,
+} from '@book-lovers/core/people/match';
 import type { Viewer } from '../index/viewer';
 import { countSharedBooks } from './count-shared-books';
 import { scoreTaste } from './score-members';
-import {
-  listSharedBooks,
-  selectBestReasons,
-  type SharedBook,
-} from './shared-books';
+import { listSharedBooks, selectBestReasons } from './shared-books';
 
 export const MATCH_PAGE_SIZE = 30;
 export const COVERS_PER_MATCH = 3;
 
 const SCORERS = { mostShared: countSharedBooks, closestTaste: scoreTaste };
 
-interface RankedMember {
-  memberId: string;
-  score: number;
-  sharedCount: number;
-  bestBooks: SharedBook[];
+function createMatch(viewer: Viewer, memberIndex: number): Match {
+  const { index } = viewer;
+  const sharedBooks = listSharedBooks(viewer, memberIndex);
+  const bestBooks = selectBestReasons(sharedBooks, COVERS_PER_MATCH).flatMap(
+    ({ bookId, kind, readerCount }) => {
+      const cover = index.books.findCover(bookId);
+      return cover ? { cover, reason: kind && { kind, readerCount } } : [];
+    },
+  );
+  return {
+    member: index.getMemberSummary(memberIndex),
+    sharedCount: sharedBooks.length,
+    books: bestBooks.map(({ cover }) => cover),
+    reason: bestBooks[0]?.reason ?? null,
+  };
 }
 
-function rankMembers(
+export function listMatches(
   viewer: Viewer,
   { order, cursor }: MatchQuery,
-  limit: number,
-): RankedMember[] {
+): MatchPage {
   const scores = SCORERS[order](viewer);
-  const after = cursor
-    ? { score: cursor.score, id: cursor.memberId }
-    : undefined;
-  return viewer.selectMembers(scores, { limit, after }).map((memberIndex) => {
-    const sharedBooks = listSharedBooks(viewer, memberIndex);
-    return {
-      memberId: viewer.index.members.getId(memberIndex),
-      score: scores[memberIndex] ?? 0,
-      sharedCount: sharedBooks.length,
-      bestBooks: selectBestReasons(sharedBooks, COVERS_PER_MATCH),
-    };
+  const ranking = viewer.selectMembers(scores, {
+    limit: MATCH_PAGE_SIZE + 1,
+    after: cursor ? { score: cursor.score, id: cursor.memberId } : undefined,
   });
-}
-
-export async function listMatches(
-  database: Database,
-  viewer: Viewer,
-  query: MatchQuery,
-): Promise<MatchPage> {
-  const ranking = rankMembers(viewer, query, MATCH_PAGE_SIZE + 1);
   const page = ranking.slice(0, MATCH_PAGE_SIZE);
-  const { membersById, booksById } = await findRecords(database, viewer.id, {
-    memberIds: page.map(({ memberId }) => memberId),
-    bookIds: page.flatMap(({ bestBooks }) =>
-      bestBooks.map(({ bookId }) => bookId),
-    ),
-    bookJson: coverBookJson,
-  });
-
-  const items = page.flatMap(({ memberId, sharedCount, bestBooks }) => {
-    const member = membersById.get(memberId);
-    const books = bestBooks.flatMap(
-      ({ bookId }) => booksById.get(bookId) ?? [],
-    );
-    const first = bestBooks.find(({ bookId }) => booksById.has(bookId));
-    const reason = first?.kind
-      ? { kind: first.kind, readerCount: first.readerCount }
-      : null;
-    return member ? { member, sharedCount, books, reason } : [];
-  });
-  const last = ranking.length > page.length ? page.at(-1) : undefined;
+  const lastIndex = ranking.length > page.length ? page.at(-1) : undefined;
   return {
-    items,
-    nextCursor: last ? { score: last.score, memberId: last.memberId } : null,
+    items: page.map((memberIndex) => createMatch(viewer, memberIndex)),
+    nextCursor:
+      lastIndex === undefined
+        ? null
+        : {
+            score: scores[lastIndex] ?? 0,
+            memberId: viewer.index.members.getId(lastIndex),
+          },
   };
 }
