@@ -6,7 +6,7 @@ import {
   type ImportResult,
 } from '@book-lovers/core/imports/import-protocol';
 import { TRPCError } from '@trpc/server';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { Insertable } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { ImportJobTable } from '../../platform/database/tables/imports';

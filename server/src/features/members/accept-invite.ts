@@ -1,5 +1,5 @@
 import { TRPCError } from '@trpc/server';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import { isVisibleTo } from '../access/visibility';
