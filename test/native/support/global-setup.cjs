@@ -1,5 +1,6 @@
 const { fork } = require('node:child_process');
 const { once } = require('node:events');
+const process = require('node:process');
 
 /** Creates the template database in a child process, which drops it when Jest exits. */
 module.exports = async function startTemplateProcess() {
