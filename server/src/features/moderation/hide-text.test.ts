@@ -3,6 +3,7 @@ import { fetchSentences } from '../../../../test/support/activity-helpers';
 import {
   blockMember,
   createAdmin,
+  fetchAllMatches,
 } from '../../../../test/support/people-helpers';
 import { startIsolatedServer } from '../../../../test/support/test-server';
 import {
@@ -198,4 +199,18 @@ test('a blocked member cannot probe for a note by reporting it', async () => {
   await expect(reportText('note')).rejects.toThrow(
     "This note isn't available.",
   );
+});
+
+test('a hidden title leaves the covers in People', async () => {
+  const { ada, hideText } = await createClub();
+  await addBook(ada, 'Rude Words');
+  expect(await fetchAllMatches(ada)).toMatchObject([
+    { books: [{ title: 'Rude Words' }] },
+  ]);
+
+  await hideText('title');
+
+  expect(await fetchAllMatches(ada)).toMatchObject([
+    { books: [{ title: 'Hidden title' }] },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 
-/** The People index holds display names and covers, so it must hear of their changes. */
+/** The People index holds display names and covers, so their changes are recorded. */
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     drop trigger member_visibility_changed on member;
@@ -12,8 +12,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       ) execute function stamp_wheel_xid();
 
     drop trigger book_changed on book;
+    -- A column list would miss the wording that the trigger title_hidden replaces.
     create trigger book_changed
-      after update of title, authors, series, series_number, genre, cover_url on book
+      after update on book
       for each row when (
         (old.title, old.authors, old.series, old.series_number, old.genre, old.cover_url)
           is distinct from
