@@ -1,7 +1,7 @@
 import { IntegerColumn } from './integer-column';
 
 const GROWTH_FACTOR = 1.25;
-/** Smaller, because the room between lists is resident, unlike a buffer's unused end. */
+/** Smaller, because unused capacity between lists is resident, unlike a buffer's end. */
 const INITIAL_HEADROOM_FACTOR = 1.05;
 
 function addHeadroom(length: number): number {

@@ -4,23 +4,23 @@ import type { Viewer } from '../index/viewer';
 /** Reused by every call, since new memory takes longer to touch than to zero. */
 let scratchCounts = new Uint16Array(0);
 
-function countReader(counts: Uint16Array, reader = 0): void {
+function incrementCount(counts: Uint16Array, reader: number): void {
   const member = getIndex(reader);
   counts[member] = (counts[member] ?? 0) + 1;
 }
 
 /** Unrolled, because V8 repeats its checks of both arrays in each iteration. */
-function countReaders(counts: Uint16Array, readers: Int32Array): void {
+function incrementCounts(counts: Uint16Array, readers: Int32Array): void {
   const { length } = readers;
   let offset = 0;
   for (; offset + 3 < length; offset += 4) {
-    countReader(counts, readers[offset]);
-    countReader(counts, readers[offset + 1]);
-    countReader(counts, readers[offset + 2]);
-    countReader(counts, readers[offset + 3]);
+    incrementCount(counts, readers[offset] ?? 0);
+    incrementCount(counts, readers[offset + 1] ?? 0);
+    incrementCount(counts, readers[offset + 2] ?? 0);
+    incrementCount(counts, readers[offset + 3] ?? 0);
   }
   for (; offset < length; offset += 1) {
-    countReader(counts, readers[offset]);
+    incrementCount(counts, readers[offset] ?? 0);
   }
 }
 
@@ -32,7 +32,7 @@ export function countSharedBooks({ index, library }: Viewer): Uint16Array {
   }
   scratchCounts.fill(0);
   for (const entry of library) {
-    countReaders(scratchCounts, index.getReaders(getIndex(entry)));
+    incrementCounts(scratchCounts, index.getReaders(getIndex(entry)));
   }
   return scratchCounts;
 }

@@ -89,7 +89,7 @@ function resetScratchSums(memberCount: number): TasteSums {
 function addReaderToSums(
   { tallies, weights }: TasteSums,
   book: BookTerms,
-  reader = 0,
+  reader: number,
 ): void {
   const member = getIndex(reader);
   tallies[member] =
@@ -98,7 +98,7 @@ function addReaderToSums(
     (weights[member] ?? 0) + (isInFive(reader) ? book.fiveWeight : book.weight);
 }
 
-/** Unrolled, for the same reason as `countReaders`. */
+/** Unrolled, for the same reason as `incrementCounts`. */
 function addBookToSums(
   sums: TasteSums,
   book: BookTerms,
@@ -107,13 +107,13 @@ function addBookToSums(
   const { length } = readers;
   let offset = 0;
   for (; offset + 3 < length; offset += 4) {
-    addReaderToSums(sums, book, readers[offset]);
-    addReaderToSums(sums, book, readers[offset + 1]);
-    addReaderToSums(sums, book, readers[offset + 2]);
-    addReaderToSums(sums, book, readers[offset + 3]);
+    addReaderToSums(sums, book, readers[offset] ?? 0);
+    addReaderToSums(sums, book, readers[offset + 1] ?? 0);
+    addReaderToSums(sums, book, readers[offset + 2] ?? 0);
+    addReaderToSums(sums, book, readers[offset + 3] ?? 0);
   }
   for (; offset < length; offset += 1) {
-    addReaderToSums(sums, book, readers[offset]);
+    addReaderToSums(sums, book, readers[offset] ?? 0);
   }
 }
 
