@@ -34,7 +34,7 @@ interface WorkerFixtures {
 }
 
 /** Chromium caches the encoded bytes, so it would decompress 10 MB at every start. */
-function refuseCompressedBinaries(request: IncomingMessage) {
+function disableBinaryCompression(request: IncomingMessage) {
   if (/\.(db|wasm)$/.test(request.url)) {
     delete request.headers['accept-encoding'];
   }
@@ -65,14 +65,14 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       port: serverPort,
       ...serverOptions,
     });
-    server.app.server.prependListener('request', refuseCompressedBinaries);
+    server.app.server.prependListener('request', disableBinaryCompression);
     await use(server);
     await server.close();
   },
 
   baseURL: ({ server }, use) => use(server.url),
 
-  // `test.use` can vary only the context options that are listed here.
+  // Set any other option inside `contextOptions`, or later journeys may inherit it.
   context: async (
     {
       sharedContext,
@@ -83,6 +83,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       viewport,
     },
     use,
+    testInfo,
   ) => {
     const options = {
       ...contextOptions,
@@ -92,7 +93,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       viewport,
     };
     await use(await sharedContext.acquireContext(options));
-    await sharedContext.releaseContext();
+    if (testInfo.status === testInfo.expectedStatus) {
+      await sharedContext.releaseContext();
+    } else {
+      await sharedContext.closeContext();
+    }
   },
 
   browserMonitor: [

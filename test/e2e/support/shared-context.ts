@@ -29,13 +29,15 @@ async function clearOriginData(page: Page) {
 }
 
 /**
- * Lends one browser context to a worker's journeys in turn, so that Chromium
+ * Reuses one browser context for all of a worker's journeys, so that Chromium
  * downloads and compiles the app once. Each gets new pages and empty storage.
  */
 export function createSharedContext(browser: Browser) {
   let current: OpenContext | undefined;
 
   async function closeContext() {
+    // Playwright describes a failure by the context's first open page.
+    await current?.idlePage.close();
     await current?.context.close();
     current = undefined;
   }

@@ -1,0 +1,3 @@
+import { ensureWebBuild } from './web-build';
+
+await ensureWebBuild();
