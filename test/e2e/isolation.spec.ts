@@ -54,6 +54,20 @@ isolationTest('the next journey is online', async ({ openNextPage }) => {
   expect(await nextPage.evaluate(() => navigator.onLine)).toBe(true);
 });
 
+test('a write after a journey has ended does not reach the next', async ({
+  browser,
+}) => {
+  const sharedContext = createSharedContext(browser);
+  const [idlePage] = (await sharedContext.acquireContext({})).pages();
+  await sharedContext.releaseContext();
+  await idlePage.evaluate(() => localStorage.setItem('session', 'late'));
+
+  const nextContext = await sharedContext.acquireContext({});
+
+  expect((await nextContext.storageState()).origins).toEqual([]);
+  await sharedContext.closeContext();
+});
+
 test('a request to another host name is blocked and reported', async ({
   browser,
   server,

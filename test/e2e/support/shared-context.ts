@@ -13,9 +13,17 @@ interface OpenContext {
   idlePage: Page;
 }
 
-/** Playwright cannot uninstall a context's fake clock. */
-function hasFakeClock(page: Page) {
-  return page.evaluate(() => !String(Date.now).includes('[native code]'));
+/**
+ * Playwright cannot uninstall a context's fake clock, and a closing page can
+ * write to storage after it was cleared.
+ */
+function hasLeftoverState(page: Page) {
+  return page.evaluate(
+    async () =>
+      !String(Date.now).includes('[native code]') ||
+      (await indexedDB.databases()).length > 0 ||
+      localStorage.length > 0,
+  );
 }
 
 async function clearOriginData(page: Page) {
@@ -46,7 +54,10 @@ export function createSharedContext(browser: Browser) {
     closeContext,
 
     async acquireContext(options: BrowserContextOptions) {
-      if (!isDeepStrictEqual(options, current?.options)) {
+      if (
+        !isDeepStrictEqual(options, current?.options) ||
+        (await hasLeftoverState(current.idlePage))
+      ) {
         await closeContext();
         const context = await browser.newContext({ ...options });
         const idlePage = await context.newPage();
@@ -60,10 +71,6 @@ export function createSharedContext(browser: Browser) {
 
     async releaseContext() {
       const { context, idlePage } = current;
-      if (await hasFakeClock(idlePage)) {
-        await closeContext();
-        return;
-      }
       const usedPages = context.pages().filter((page) => page !== idlePage);
       await Promise.all(usedPages.map((page) => page.close()));
       await context.setOffline(false);
