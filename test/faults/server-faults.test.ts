@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { expect, test } from 'vitest';
 import { createImportRequest } from '../support/imports-helpers';
 import { startCluster } from './support/cluster';
@@ -32,6 +34,16 @@ test('on SIGTERM a server answers the request in progress and then exits cleanly
 
   expect(await importResult).toMatchObject({ addedCount: 1 });
   expect(await exitCode).toBe(0);
+});
+
+test('on SIGTERM a server with an unused connection exits cleanly', async () => {
+  const [server] = (await startCluster()).servers;
+  const { hostname, port } = new URL(server.url);
+  await once(connect(Number(port), hostname), 'connect');
+  // Connections are accepted in order, so the server now has the unused one.
+  await fetch(`${server.url}/health`);
+
+  expect(await server.sendSignal('SIGTERM')).toBe(0);
 });
 
 test('on SIGTERM a worker exits cleanly', async () => {

@@ -5,6 +5,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { registerConnectionDrain } from './connection-drain';
 import { registerHealthRoute } from './health';
 import { registerRequestLog } from './request-log';
 
@@ -48,16 +49,6 @@ function registerErrorHandler(
   });
 }
 
-/** Fastify closes only connections that are idle when its shutdown begins. */
-function registerKeepAliveDrain(app: FastifyInstance): void {
-  app.addHook('onResponse', (_request, _reply, done) => {
-    if (!app.server.listening) {
-      app.server.closeIdleConnections();
-    }
-    done();
-  });
-}
-
 /** The base of the API and the worker: headers, limits, logging and `/health`. */
 export async function createHttpServer(
   context: ServerContext,
@@ -73,6 +64,8 @@ export async function createHttpServer(
     trustProxy: config.trustedProxies,
   });
 
+  // First, because a later hook may answer a request without running the rest.
+  registerConnectionDrain(app);
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -94,7 +87,6 @@ export async function createHttpServer(
 
   registerRequestLog(app, context.logger);
   registerErrorHandler(app, context);
-  registerKeepAliveDrain(app);
   registerHealthRoute(app, context, isReady);
   return app;
 }
