@@ -1,8 +1,11 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { sendChanges, sendSyncRequest } from '../../../../dev/wheel-client';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { addBook } from '../../../../test/support/wheel-helpers';
+import { refreshSharedBooks } from '../books/shared-wording';
 import { mergeWheelEntries } from './merge-wheel-entries';
+
+vi.mock('../books/shared-wording', { spy: true });
 
 const server = await startSharedServer();
 const { database } = server.context;
@@ -151,4 +154,35 @@ test('a joined note that exceeds the limit can still be hidden', async () => {
   expect((await sendSyncRequest(member)).entries).toMatchObject([
     { note, isNoteShared: false },
   ]);
+});
+
+test('a book whose only entry becomes private is no longer searchable', async () => {
+  const member = await server.createMember();
+  const source = await addBook(member, 'Hazel', 'pile', { isPrivate: true });
+  const target = await addBook(member, 'Juniper', 'shelf');
+
+  await mergeBooks(source, target);
+
+  const book = await database
+    .selectFrom('book')
+    .select('search_vector')
+    .where('id', '=', target.bookId)
+    .executeTakeFirst();
+  expect(book).toEqual({ search_vector: '' });
+});
+
+test('the books are refreshed once, however many members hold both', async () => {
+  const [first, second] = [
+    await server.createMember(),
+    await server.createMember(),
+  ];
+  const source = await addBook(first, 'Larch');
+  const target = await addBook(first, 'Maple');
+  await addBook(second, 'Larch');
+  await addBook(second, 'Maple');
+  refreshSharedBooks.mockClear();
+
+  await mergeBooks(source, target);
+
+  expect(refreshSharedBooks).toHaveBeenCalledTimes(1);
 });

@@ -9,9 +9,13 @@ import type {
 import { TRPCError } from '@trpc/server';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../platform/database/database';
+import { refreshSharedBooks } from '../books/shared-wording';
 import { listWheelEntries } from './read-entries';
 import { VERSION_INCREMENT, type WheelWrite } from './wheel-write';
-import { deleteEntries, writeEntries } from './write-entries';
+import {
+  deleteEntriesWithoutRefresh,
+  writeEntriesWithoutRefresh,
+} from './write-entries';
 
 interface BookMerge {
   sourceBookId: string;
@@ -90,9 +94,9 @@ async function combineMemberEntries(
   const droppedIds = entries
     .map((entry) => entry.id)
     .filter((id) => id !== mergedEntry.id);
-  await deleteEntries(write, droppedIds, mergedEntry.id);
+  await deleteEntriesWithoutRefresh(write, droppedIds, mergedEntry.id);
   const mergeNotice = getMergeNotice(entries, mergedEntry);
-  await writeEntries(write, [{ ...mergedEntry, mergeNotice }]);
+  await writeEntriesWithoutRefresh(write, [{ ...mergedEntry, mergeNotice }]);
 }
 
 async function moveShelfEvents(
@@ -122,6 +126,8 @@ export async function mergeWheelEntries(
   for (const holder of await listHoldersOfBoth(transaction, merge)) {
     await combineMemberEntries({ transaction, now, ...holder }, merge);
   }
+  // A refresh reads every holder's entry, so one for each holder would be quadratic.
+  await refreshSharedBooks(transaction, [sourceBookId, targetBookId]);
   // A pinned entry has no vote, so the target keeps the wording that the admin chose.
   const isTargetMemberMade = sql`(
     select source = 'manual' from book where id = ${targetBookId}

@@ -79,8 +79,8 @@ function listAffectedBookIds(
   return isUnchanged ? [] : visibleEntries.map(getBookId);
 }
 
-/** Inserts or updates `entries`, with their five slots, shelf events and shared books. */
-export async function writeEntries(
+/** Inserts or updates `entries`, with their five slots and shelf events. */
+export async function writeEntriesWithoutRefresh(
   write: WheelWrite,
   entries: WheelEntry[],
   {
@@ -99,12 +99,19 @@ export async function writeEntries(
   await clearFiveSlots(write, filterChanged('fiveSlot'));
   await insertFiveSlots(write, filterChanged('fiveSlot'));
   await recordShelfEvents(write, filterChanged('state'));
+}
+
+/** Writes `entries`, and refreshes the shared books that derive from them. */
+export async function writeEntries(
+  write: WheelWrite,
+  entries: WheelEntry[],
+  options: Required<WriteOptions>,
+): Promise<void> {
+  await writeEntriesWithoutRefresh(write, entries, options);
   await refreshSharedBooks(
     write.transaction,
     entries.flatMap((entry) =>
-      previousEntries
-        ? listAffectedBookIds(previousEntries.get(entry.id), entry)
-        : getBookId(entry),
+      listAffectedBookIds(options.previousEntries.get(entry.id), entry),
     ),
   );
 }
@@ -149,14 +156,17 @@ export async function insertEntries(
   await refreshSharedBooks(write.transaction, await listOutdatedBookIds(write));
 }
 
-/** Deletes entries and leaves the tombstones that tell clients of it. */
-export async function deleteEntries(
+/**
+ * Deletes entries and leaves the tombstones that tell clients of it. Returns the
+ * ids of the books that lost a visible entry.
+ */
+export async function deleteEntriesWithoutRefresh(
   { transaction, memberId, version }: WheelWrite,
   entryIds: string[],
-  replacementEntryId: string | null = null,
-): Promise<void> {
+  replacementEntryId: string | null,
+): Promise<string[]> {
   if (entryIds.length === 0) {
-    return;
+    return [];
   }
   const deletedRows = await transaction
     .deleteFrom('wheel_entry')
@@ -164,10 +174,6 @@ export async function deleteEntries(
     .where('id', '=', matchAny(entryIds))
     .returning(['book_id', 'state', 'is_private as isPrivate'])
     .execute();
-  await refreshSharedBooks(
-    transaction,
-    deletedRows.filter(isEntryVisible).map((row) => row.book_id),
-  );
   if (replacementEntryId !== null) {
     await transaction
       .updateTable('wheel_tombstone')
@@ -185,6 +191,21 @@ export async function deleteEntries(
       replacement_entry_id = excluded.replacement_entry_id,
       version = excluded.version
   `.execute(transaction);
+  return deletedRows.filter(isEntryVisible).map((row) => row.book_id);
+}
+
+/** Deletes entries, and refreshes the shared books that derived from them. */
+export async function deleteEntries(
+  write: WheelWrite,
+  entryIds: string[],
+  replacementEntryId: string | null = null,
+): Promise<void> {
+  const bookIds = await deleteEntriesWithoutRefresh(
+    write,
+    entryIds,
+    replacementEntryId,
+  );
+  await refreshSharedBooks(write.transaction, bookIds);
 }
 
 /** Stops redirecting the edits of an entry id that is in use again. */
