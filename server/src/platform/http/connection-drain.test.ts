@@ -80,3 +80,19 @@ test.each([
 
   expect(await text(socket)).toMatch(/slow response$/);
 });
+
+test('a shutdown lets a slow client finish a large download', async () => {
+  const { app, sendSlowResponse } = await startApp();
+  const socket = await openConnection(app);
+  // Larger than the kernel's send and receive buffers together.
+  sendSlowResponse('x'.repeat(32_000_000));
+  socket.write(formatRequest('/slow'));
+  await once(socket, 'readable');
+
+  const shutdown = app.close();
+  await expect.poll(() => app.server.listening).toBe(false);
+  const [, body] = (await text(socket)).split('\r\n\r\n');
+  await shutdown;
+
+  expect(body.length).toBe(32_000_000);
+});

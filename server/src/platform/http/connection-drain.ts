@@ -17,6 +17,15 @@ export function registerConnectionDrain(app: FastifyInstance): void {
     }
   }
 
+  function closeDrainedConnections(): void {
+    for (const socket of connectionsBySocket.keys()) {
+      closeIfDrained(socket);
+    }
+  }
+
+  // `server.close` calls this, and Node's version truncates an unflushed response.
+  app.server.closeIdleConnections = closeDrainedConnections;
+
   app.server.on('connection', (socket) => {
     connectionsBySocket.set(socket, { requestCount: 0 });
     socket.once('close', () => connectionsBySocket.delete(socket));
@@ -39,9 +48,7 @@ export function registerConnectionDrain(app: FastifyInstance): void {
 
   app.addHook('preClose', (done) => {
     isShuttingDown = true;
-    for (const socket of connectionsBySocket.keys()) {
-      closeIfDrained(socket);
-    }
+    closeDrainedConnections();
     done();
   });
 }
