@@ -81,6 +81,8 @@ async function runDevEnvironment(isLan: boolean): Promise<void> {
   printAddresses(hostname);
 
   await once(expo, 'exit');
+  // A stalled upload would otherwise block the exit, which has no timeout here.
+  api.server.closeAllConnections();
   await Promise.all([api.close(), worker.close(), mailbox.close()]);
   await closeContext(context);
   process.exitCode = expo.exitCode ?? 0;
