@@ -17,6 +17,9 @@ import { createBrowserMonitor } from './browser-monitor';
 import { openAsMember } from './session';
 import { createSharedContext } from './shared-context';
 
+/** Below the ephemeral range, so that no `listen(0)` takes it between journeys. */
+const PREFERRED_PORT = 20_000 + (process.pid % 10_000);
+
 interface Fixtures {
   serverOptions: ScratchServerOptions;
   /** The real server with the web app, on a database for this test alone. */
@@ -43,7 +46,8 @@ function disableBinaryCompression(request: IncomingMessage) {
 export const test = base.extend<Fixtures, WorkerFixtures>({
   serverPort: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
-    async ({}, use) => use(await getPort({ host: '127.0.0.1' })),
+    async ({}, use) =>
+      use(await getPort({ host: '127.0.0.1', port: PREFERRED_PORT })),
     { scope: 'worker' },
   ],
 
