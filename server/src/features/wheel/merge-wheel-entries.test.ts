@@ -1,17 +1,14 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { sendChanges, sendSyncRequest } from '../../../../dev/wheel-client';
 import { startSharedServer } from '../../../../test/support/test-server';
 import { addBook } from '../../../../test/support/wheel-helpers';
-import { refreshSharedBooks } from '../books/shared-wording';
 import { mergeWheelEntries } from './merge-wheel-entries';
-
-vi.mock('../books/shared-wording', { spy: true });
 
 const server = await startSharedServer();
 const { database } = server.context;
 
-function mergeBooks(source, target) {
-  return database.transaction().execute((transaction) =>
+function mergeBooks(source, target, mergeDatabase = database) {
+  return mergeDatabase.transaction().execute((transaction) =>
     mergeWheelEntries(transaction, {
       sourceBookId: source.bookId,
       targetBookId: target.bookId,
@@ -171,7 +168,7 @@ test('a book whose only entry becomes private is no longer searchable', async ()
   expect(book).toEqual({ search_vector: '' });
 });
 
-test('the books are refreshed once, however many members hold both', async () => {
+test('a merge scans the visible entries once, however many members hold both books', async () => {
   const [first, second] = [
     await server.createMember(),
     await server.createMember(),
@@ -180,9 +177,17 @@ test('the books are refreshed once, however many members hold both', async () =>
   const target = await addBook(first, 'Maple');
   await addBook(second, 'Larch');
   await addBook(second, 'Maple');
-  refreshSharedBooks.mockClear();
+  const queries = [];
+  const recordingDatabase = database.withPlugin({
+    transformQuery({ node }) {
+      queries.push(JSON.stringify(node));
+      return node;
+    },
+    transformResult: async ({ result }) => result,
+  });
 
-  await mergeBooks(source, target);
+  await mergeBooks(source, target, recordingDatabase);
 
-  expect(refreshSharedBooks).toHaveBeenCalledTimes(1);
+  const scans = queries.filter((query) => query.includes('visible_entry'));
+  expect(scans).toHaveLength(1);
 });
