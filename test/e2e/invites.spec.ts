@@ -7,6 +7,7 @@ import { createCameraTest } from './support/fake-camera';
 import { expect, test } from './support/fixtures';
 import { openTab, pressButton } from './support/navigation';
 import {
+  acceptInvite,
   enterCode,
   openAsMember,
   signUp,
@@ -33,6 +34,7 @@ test('an invite link survives a restart and records the inviter', async ({
   await page.goto(`/invite/${await fetchInviteCode(ada)}`);
   await expect(page.getByText("You're invited")).toBeVisible();
   await expectAccessible(page);
+  await acceptInvite(page);
 
   await signUp(page, server, 'Ben');
 

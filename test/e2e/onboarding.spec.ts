@@ -5,7 +5,13 @@ import { expectAccessible } from './support/accessibility';
 import { doubleTap } from './support/double-tap';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/navigation';
-import { acceptTerms, openAsMember, signIn, signUp } from './support/session';
+import {
+  acceptInvite,
+  acceptTerms,
+  openAsMember,
+  signIn,
+  signUp,
+} from './support/session';
 
 test("the grid starts with the community's most-read book", async ({
   page,
@@ -70,7 +76,7 @@ test('an invited member sees the inviter, follows them and ticks one of their bo
 }) => {
   const ada = await createReader(server, 'Ada', ['Salzwiesen']);
   await page.goto(`/invite/${await fetchInviteCode(ada)}`);
-  await expect(page.getByText("You're invited")).toBeVisible();
+  await acceptInvite(page);
   await signUp(page, server, 'Ben');
   await expect(
     page.getByRole('button', { name: 'Ada invited you' }),

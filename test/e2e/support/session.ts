@@ -27,6 +27,12 @@ export async function signIn(page: Page, server: ScratchServer, email: string) {
   await enterCode(page, await submitEmail(page, server, email));
 }
 
+/** Accepts the open invite and waits until it is stored, so that a reload keeps it. */
+export async function acceptInvite(page: Page) {
+  await pressButton(page, 'Accept and sign in');
+  await expect(page.getByText(/^Your invite \w+ is saved/)).toBeVisible();
+}
+
 export async function acceptTerms(page: Page) {
   await page.getByRole('checkbox', { name: /^I am 16 or older/ }).check();
 }
