@@ -76,6 +76,7 @@ test('an invited member sees the inviter, follows them and ticks one of their bo
 }) => {
   const ada = await createReader(server, 'Ada', ['Salzwiesen']);
   await page.goto(`/invite/${await fetchInviteCode(ada)}`);
+  await expect(page.getByText("You're invited")).toBeVisible();
   await acceptInvite(page);
   await signUp(page, server, 'Ben');
   await expect(
